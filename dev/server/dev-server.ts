@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+
+import { smtpMailer } from '@pataca/server/features/mail/smtp-mailer';
+import type { PartnerSecrets } from '@pataca/server/http/guards';
+import { createLog } from '@pataca/server/log';
+import { openPostgresStorage } from '@pataca/server/postgres-storage';
+import { startServer, type RunningServer } from '@pataca/server/start-server';
+import cors from 'cors';
+import express, { json, Router, type Response as Reply } from 'express';
+
+import { readAacOrOpusClip } from './browser-clip-reader';
+import { startInbox, type Inbox } from './inbox';
+import { openMemoryStorage } from './memory/memory-storage';
+import { newPartnerSecrets, simulatePartners, type Partners } from './partners';
+import { SettableClock } from './settable-clock';
+
+export interface DevServer extends RunningServer {
+  url: string;
+  secrets: PartnerSecrets;
+  partners: Partners;
+  inbox: Inbox;
+  clock: SettableClock;
+  /** Mounted at `/dev`. */
+  devRoutes: Router;
+}
+
+async function relay(send: Partners['issuer'], type: string, fields: object, reply: Reply): Promise<void> {
+  const event = { id: randomUUID(), ...fields, type };
+  const answer = await send(event);
+  reply.status(answer.status).json({ id: event.id, ...((await answer.json()) as object) });
+}
+
+/** The production server with stand-ins handed in. With no `databaseUrl` it keeps everything in memory. */
+export async function startDevServer({
+  databaseUrl,
+  host = '127.0.0.1',
+  port = 0,
+}: {
+  databaseUrl?: string;
+  host?: string;
+  port?: number;
+}): Promise<DevServer> {
+  const log = createLog('error');
+  const inbox = await startInbox();
+  const clock = new SettableClock();
+  const secrets = newPartnerSecrets();
+  const devRoutes = Router().use(json());
+  const server = await startServer({
+    storage: databaseUrl ? await openPostgresStorage(databaseUrl, log) : openMemoryStorage(),
+    mailer: smtpMailer(inbox.url, 'Pataca <no-reply@example.com>'),
+    readClip: readAacOrOpusClip,
+    clock,
+    log,
+    secrets,
+    host,
+    port,
+    trustedProxies: 0,
+    // In a browser the app comes from another port, so it needs CORS, which phones don't.
+    wrap: (api) =>
+      express()
+        .use(
+          cors({
+            origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+            maxAge: 600,
+            exposedHeaders: 'Retry-After',
+          }),
+        )
+        .use('/dev', devRoutes)
+        .use(api),
+  });
+
+  const url = `http://127.0.0.1:${server.port}`;
+  const partners = simulatePartners(url, secrets);
+  devRoutes
+    .post('/card-auth', ({ body }, reply) =>
+      relay(partners.issuer, 'purchase.requested', body as object, reply),
+    )
+    .post('/card-reversal', ({ body }, reply) =>
+      relay(partners.issuer, 'purchase.reversed', body as object, reply),
+    )
+    .post('/deposit', ({ body }, reply) => relay(partners.bank, 'account.moved', body as object, reply));
+
+  return {
+    ...server,
+    url,
+    secrets,
+    partners,
+    inbox,
+    clock,
+    devRoutes,
+    stop: () => server.stop().then(() => inbox.stop()),
+  };
+}

@@ -1,0 +1,30 @@
+/** In Unicode code points. */
+export const TEXT_LIMITS = {
+  firstName: 40,
+  note: 80,
+  reason: 200,
+  reply: 200,
+  explanation: 500,
+  deviceLabel: 100,
+  fullName: 200,
+  merchant: 200,
+  partnerId: 100,
+  pushToken: 4096,
+} as const;
+
+export const PASSWORD_LENGTH = { min: 8, max: 128 } as const;
+export const PIN_DIGITS = { guardian: 6, child: 4 } as const;
+
+export const SIGN_IN_CODE_DIGITS = 6;
+export const SIGN_IN_CODE_MINUTES = 10;
+
+/** Leaves out the look-alikes 0, O, 1, I and L. */
+export const PAIRING_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+export const PAIRING_CODE_LENGTH = 8;
+export const PAIRING_CODE_MINUTES = 15;
+
+export const MAX_PENDING_REQUESTS = 5;
+export const MAX_CLIP_SECONDS = 60;
+export const PHOTO_LONGEST_SIDE = 1600;
+
+export const PAGE_LIMIT = { usual: 50, most: 200 } as const;

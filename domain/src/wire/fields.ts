@@ -1,0 +1,88 @@
+import { z } from 'zod';
+
+import { PAIRING_CODE_LENGTH, SIGN_IN_CODE_DIGITS, TEXT_LIMITS } from '../limits';
+import { MAX_AMOUNT_CENTS } from '../money';
+
+// With the u flag a surrogate matches only when it stands alone.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Letter case, spaces and hyphens don't matter in a typed code. */
+export function tidyCode(typed: string): string {
+  return typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
+}
+
+function bounded(base: z.ZodString, minimum: number, maximum: number): z.ZodString {
+  return base.superRefine((text, context) => {
+    const length = countCodePoints(text);
+    if (length < minimum) context.addIssue({ code: 'too_small', origin: 'string', minimum, inclusive: true });
+    if (length > maximum) context.addIssue({ code: 'too_big', origin: 'string', maximum, inclusive: true });
+    if (UNSTORABLE.test(text)) context.addIssue('Contains NUL or a lone surrogate');
+  });
+}
+
+/** Text that is kept exactly as given, such as a password. */
+export function verbatimText(minimum: number, maximum: number): z.ZodString {
+  return bounded(z.string(), minimum, maximum);
+}
+
+export function requiredText(maximum: number): z.ZodString {
+  return bounded(z.string().trim(), 1, maximum);
+}
+
+/** Absent and null both read as null. */
+export function orNull<Value>(
+  schema: z.ZodType<Value, Value>,
+): z.ZodDefault<z.ZodNullable<z.ZodType<Value, Value>>> {
+  return schema.nullable().default(null);
+}
+
+export function optionalText(maximum: number): ReturnType<typeof orNull<string | null>> {
+  return orNull<string | null>(bounded(z.string().trim(), 0, maximum).transform((text) => text || null));
+}
+
+export const idField = z.guid().toLowerCase();
+export const partnerIdField = verbatimText(1, TEXT_LIMITS.partnerId);
+export const emailField = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email({ pattern: z.regexes.html5Email }));
+export const amountField = z.int().min(1).max(MAX_AMOUNT_CENTS);
+export const pinHashField = z
+  .string()
+  .regex(/^[0-9a-f]{64}$/i, 'Expected 64 hex digits')
+  .toLowerCase();
+export const pairingCodeField = bounded(
+  z.string().overwrite(tidyCode),
+  PAIRING_CODE_LENGTH,
+  PAIRING_CODE_LENGTH,
+);
+export const signInCodeField = z
+  .string()
+  .overwrite(tidyCode)
+  .length(SIGN_IN_CODE_DIGITS)
+  .regex(/^\d*$/, 'Expected digits');
+
+const UPLOADS_PREFIX = '/uploads/';
+
+export function uploadPath(uploadId: string): string {
+  return `${UPLOADS_PREFIX}${uploadId}`;
+}
+
+export function uploadIdOf(path: string): string {
+  return path.slice(UPLOADS_PREFIX.length);
+}
+
+export const uploadPathField = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .refine(
+    (path) => path.startsWith(UPLOADS_PREFIX) && idField.safeParse(uploadIdOf(path)).success,
+    'Expected a path from POST /uploads',
+  );

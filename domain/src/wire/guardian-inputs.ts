@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { CATEGORIES } from '../categories';
+import { TEXT_LIMITS } from '../limits';
+import { amountField, idField, optionalText, orNull, requiredText } from './fields';
+import { AVATAR_COLORS, TRANSFER_DIRECTIONS } from './shapes';
+
+export const childProfileInput = z.object({
+  firstName: requiredText(TEXT_LIMITS.firstName),
+  avatarColor: z.enum(AVATAR_COLORS),
+});
+
+export const newChildInput = childProfileInput.extend({ id: idField, birthDate: z.iso.date() });
+export type NewChildInput = z.infer<typeof newChildInput>;
+
+export const childEditInput = childProfileInput.partial();
+export type ChildEditInput = z.infer<typeof childEditInput>;
+
+export const transferOrderInput = z.object({
+  id: idField,
+  childId: idField,
+  amountCents: amountField,
+  note: optionalText(TEXT_LIMITS.note),
+  direction: z.enum(TRANSFER_DIRECTIONS).default('to_child'),
+});
+export type TransferOrder = z.infer<typeof transferOrderInput>;
+
+export const decisionInput = z.discriminatedUnion('decision', [
+  z.object({ decision: z.literal('approve'), amountCents: orNull(amountField) }),
+  z.object({ decision: z.literal('decline'), reply: optionalText(TEXT_LIMITS.reply) }),
+]);
+export type DecisionInput = z.infer<typeof decisionInput>;
+
+export const restrictionsInput = z.object({
+  childId: idField,
+  categories: z.partialRecord(z.enum(CATEGORIES), z.boolean()).optional(),
+  allowAbroad: z.boolean().optional(),
+});
+export type RestrictionsInput = z.infer<typeof restrictionsInput>;
+
+export const cardRequestInput = z.object({ id: idField, childId: idField });
+export type CardRequestInput = z.infer<typeof cardRequestInput>;
+
+export const cardActionInput = z.object({ cardId: idField });

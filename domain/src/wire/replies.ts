@@ -1,0 +1,54 @@
+import type { DeclineReason } from '../authorisation';
+import type { Category } from '../categories';
+import type { Child, Entry, Guardian, MoneyRequest } from './shapes';
+
+export type Me = { role: 'guardian'; guardian: Guardian } | { role: 'child'; child: Child };
+
+export interface PairingCode {
+  code: string;
+  expiresAt: string;
+}
+
+export interface PairedDevice {
+  id: string;
+  deviceLabel: string;
+  pairedAt: string;
+}
+
+/** What changed after revision `since`, up to `until`. More remain while `until < child.revision`. */
+export interface Changes {
+  childId: string;
+  since: number;
+  until: number;
+  child: Child;
+  entries: Entry[];
+  requests: MoneyRequest[];
+}
+
+export interface StatementPage {
+  entries: Entry[];
+  nextBefore: number | null;
+  revision: number;
+}
+
+export interface RequestPage {
+  requests: MoneyRequest[];
+  nextBefore: number | null;
+}
+
+export interface StatementTotals {
+  inCents: number;
+  outCents: number;
+  spentByCategory: Record<Category, number>;
+}
+
+export interface CardDecision {
+  status: 'approved' | 'declined';
+  declineReason: DeclineReason | null;
+}
+
+export interface CardOrder {
+  cardId: string;
+  nameOnCard: string;
+  bankAccountId: string;
+}

@@ -1,0 +1,125 @@
+import { z } from 'zod';
+
+import { DECLINE_REASONS } from '../authorisation';
+import { CARD_STATES } from '../card-states';
+import { CATEGORIES, CHANNELS } from '../categories';
+
+export const ROLES = ['guardian', 'child'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const AVATAR_COLORS = ['ocean', 'mint', 'lime', 'sun', 'orange', 'rose', 'grape', 'sky'] as const;
+export type AvatarColor = (typeof AVATAR_COLORS)[number];
+
+export const TRANSFER_DIRECTIONS = ['to_child', 'to_guardian'] as const;
+export type TransferDirection = (typeof TRANSFER_DIRECTIONS)[number];
+
+export const REQUEST_STATUSES = ['pending', 'approved', 'declined', 'cancelled'] as const;
+export type RequestStatus = (typeof REQUEST_STATUSES)[number];
+
+const instant = z.iso.datetime();
+
+export const guardianSchema = z.object({
+  id: z.string(),
+  fullName: z.string(),
+  email: z.string(),
+  balanceCents: z.int(),
+  revision: z.int(),
+});
+export type Guardian = z.infer<typeof guardianSchema>;
+
+const cardSchema = z.object({
+  id: z.string(),
+  state: z.enum(CARD_STATES),
+  last4: z.string().nullable(),
+  nameOnCard: z.string(),
+  updatedAt: instant,
+});
+export type Card = z.infer<typeof cardSchema>;
+
+export const childSchema = z.object({
+  id: z.string(),
+  firstName: z.string(),
+  birthDate: z.iso.date(),
+  avatarColor: z.enum(AVATAR_COLORS),
+  balanceCents: z.int(),
+  currency: z.literal('BRL'),
+  status: z.enum(['active', 'closed']),
+  revision: z.int(),
+  allowAbroad: z.boolean(),
+  categories: z.record(z.enum(CATEGORIES), z.boolean()),
+  /** The newest, cancelled or not. */
+  card: cardSchema.nullable(),
+  pendingRequestCount: z.int(),
+  unexplainedCount: z.int(),
+  deviceCount: z.int(),
+});
+export type Child = z.infer<typeof childSchema>;
+
+const transferSchema = z.object({
+  id: z.string(),
+  childId: z.string(),
+  direction: z.enum(TRANSFER_DIRECTIONS),
+  amountCents: z.int(),
+  note: z.string().nullable(),
+  requestId: z.string().nullable(),
+  status: z.enum(['completed', 'failed']),
+  failureReason: z.string().nullable(),
+  createdAt: instant,
+});
+export type Transfer = z.infer<typeof transferSchema>;
+
+const purchaseSchema = z.object({
+  id: z.string(),
+  merchantName: z.string(),
+  mcc: z.string(),
+  category: z.enum(CATEGORIES),
+  channel: z.enum(CHANNELS),
+  country: z.string(),
+  amountCents: z.int(),
+  originalAmount: z.int().nullable(),
+  originalCurrency: z.string().nullable(),
+  status: z.enum(['approved', 'declined', 'reversed']),
+  declineReason: z.enum(DECLINE_REASONS).nullable(),
+  reversedCents: z.int(),
+});
+export type Purchase = z.infer<typeof purchaseSchema>;
+
+const justificationSchema = z.object({
+  text: z.string().nullable(),
+  audioPath: z.string().nullable(),
+  audioSeconds: z.number().nullable(),
+  photoPath: z.string().nullable(),
+  updatedAt: instant,
+});
+export type Justification = z.infer<typeof justificationSchema>;
+
+export const entrySchema = z.object({
+  id: z.string(),
+  childId: z.string(),
+  sequence: z.int(),
+  revision: z.int(),
+  kind: z.enum(['transfer_in', 'transfer_out', 'card_purchase', 'card_decline', 'reversal']),
+  refId: z.string(),
+  amountCents: z.int(),
+  balanceAfterCents: z.int(),
+  occurredAt: instant,
+  transfer: transferSchema.nullable(),
+  purchase: purchaseSchema.nullable(),
+  justification: justificationSchema.nullable(),
+});
+export type Entry = z.infer<typeof entrySchema>;
+
+export const moneyRequestSchema = z.object({
+  id: z.string(),
+  childId: z.string(),
+  revision: z.int(),
+  amountCents: z.int(),
+  reason: z.string(),
+  status: z.enum(REQUEST_STATUSES),
+  approvedAmountCents: z.int().nullable(),
+  guardianReply: z.string().nullable(),
+  createdAt: instant,
+  decidedAt: instant.nullable(),
+  justification: justificationSchema.nullable(),
+});
+export type MoneyRequest = z.infer<typeof moneyRequestSchema>;

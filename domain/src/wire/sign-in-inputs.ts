@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { PASSWORD_LENGTH, TEXT_LIMITS } from '../limits';
+import {
+  emailField,
+  orNull,
+  pairingCodeField,
+  pinHashField,
+  requiredText,
+  signInCodeField,
+  verbatimText,
+} from './fields';
+
+export const loginInput = z.object({ email: emailField, password: verbatimText(1, PASSWORD_LENGTH.max) });
+export const codeRequestInput = z.object({ email: emailField });
+export const codeVerifyInput = z.object({ email: emailField, code: signInCodeField });
+export const pinInput = z.object({ pinHash: pinHashField });
+export const passwordInput = z.object({ password: verbatimText(PASSWORD_LENGTH.min, PASSWORD_LENGTH.max) });
+export const logoutInput = z.object({ everywhere: orNull(z.boolean()) });
+export const pushTokenInput = z.object({ token: requiredText(TEXT_LIMITS.pushToken) });
+
+export const pairCheckInput = z.object({ code: pairingCodeField });
+export const pairInput = pairCheckInput.extend({
+  deviceLabel: requiredText(TEXT_LIMITS.deviceLabel),
+  pinHash: pinHashField,
+});
+export type PairInput = z.infer<typeof pairInput>;

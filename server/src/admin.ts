@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+
+import { bankEventInput, formatReais } from '@pataca/domain';
+import { Command, InvalidArgumentError } from 'commander';
+
+import { systemClock } from './clock';
+import { connectToDatabase } from './database/connect';
+import { requireMigrated } from './database/migrator';
+import { findBalanceDifferences } from './features/ledger/reconcile';
+import { createLog } from './log';
+import { parseInput } from './parse-input';
+import { openPostgresStorage } from './postgres-storage';
+import { runCommand } from './run-command';
+import { createBankingServices } from './services';
+import { databaseSettings, readSettings } from './settings';
+
+function databaseUrl(): string {
+  return readSettings(databaseSettings).DATABASE_URL;
+}
+
+// Number() would read "1.000" as one centavo.
+function wholeCentavos(typed: string): number {
+  if (!/^-?\d+$/.test(typed.trim()))
+    throw new InvalidArgumentError('Expected whole centavos, such as 5000 for R$50.00.');
+  return Number(typed);
+}
+
+async function actAsBank(fields: object): Promise<void> {
+  const event = parseInput(bankEventInput, { id: `admin-${randomUUID()}`, ...fields });
+  const storage = await openPostgresStorage(databaseUrl(), createLog('error'));
+  const { fullName, email, balanceCents } = await createBankingServices(
+    storage,
+    systemClock,
+  ).bankService.receive(event);
+  await storage.close();
+  console.log(`${fullName} <${email}> has ${formatReais(balanceCents, 'en')}`);
+}
+
+async function reconcile(): Promise<void> {
+  const sequelize = await connectToDatabase(databaseUrl());
+  await requireMigrated(sequelize);
+  const differences = await findBalanceDifferences(sequelize);
+  await sequelize.close();
+  for (const { holder, id, storedCents, recomputedCents } of differences) {
+    console.log(
+      `${holder} ${id}: stored ${formatReais(storedCents, 'en')}, recomputed ${formatReais(recomputedCents, 'en')}`,
+    );
+  }
+  if (differences.length > 0) throw new Error(`Balances that differ from their rows: ${differences.length}`);
+  console.log('Every balance matches its rows');
+}
+
+const program = new Command('npm run admin --');
+program
+  .command('enrol')
+  .description('enrol a customer of the bank as a guardian')
+  .requiredOption('--account <id>', "the bank's id for the account")
+  .requiredOption('--name <name>', 'full name')
+  .requiredOption('--email <address>', 'where sign-in codes go')
+  .action(({ account, name, email }: Record<string, string>) =>
+    actAsBank({ type: 'customer.enrolled', bankAccountId: account, fullName: name, email }),
+  );
+program
+  .command('deposit')
+  .description("credit a guardian's bank balance, or debit it with a negative amount")
+  .requiredOption('--account <id>', "the bank's id for the account")
+  .requiredOption('--cents <amount>', 'whole centavos', wholeCentavos)
+  .option('--id <id>', 'repeating the command with the same id moves the money once')
+  .action(({ account, cents, ...id }: Record<string, unknown>) =>
+    actAsBank({ type: 'account.moved', bankAccountId: account, amountCents: cents, ...id }),
+  );
+program.command('reconcile').description('recompute every balance from its rows').action(reconcile);
+
+runCommand(async () => {
+  await program.parseAsync();
+});

@@ -1,0 +1,11 @@
+import { route, type Route } from '../../http/route';
+import type { FamilyAccounts } from './account.service';
+
+export function accountRoutes(accounts: FamilyAccounts): Route[] {
+  return [
+    route('get', '/me', 'family', ({ caller }) => accounts.me(caller)),
+    route('get', '/children', 'family', async ({ caller }) => ({
+      children: await accounts.children(caller),
+    })),
+  ];
+}

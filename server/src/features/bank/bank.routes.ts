@@ -1,0 +1,12 @@
+import { bankEventInput } from '@pataca/domain';
+
+import { route, type Route } from '../../http/route';
+import type { BankService } from './bank.service';
+
+export function bankRoutes(bank: BankService): Route[] {
+  return [
+    route('post', '/bank/events', 'bank', async ({ body }) => ({
+      guardian: await bank.receive(await body(bankEventInput)),
+    })),
+  ];
+}

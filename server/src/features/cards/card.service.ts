@@ -1,0 +1,101 @@
+import {
+  canRequestCard,
+  cardStateAfter,
+  type Card,
+  type CardAction,
+  type CardOrder,
+  type CardRequestInput,
+  type GuardianCardAction,
+  type IssuerEvent,
+} from '@pataca/domain';
+
+import { found, Refusal } from '../../refusal';
+import type { CardRecord } from '../accounts/child.repository';
+import { cardView } from '../accounts/child.view';
+import type { Ledger } from '../ledger/ledger.service';
+import type { LockedChild } from '../ledger/locked-child';
+import { visibleChild, type Caller } from '../sessions/caller';
+import type { CardRepository } from './card.repository';
+
+const ORDERS_PER_CALL = 200;
+
+interface Needs {
+  ledger: Ledger;
+  cards: CardRepository;
+}
+
+export class CardService {
+  constructor(private readonly needs: Needs) {}
+
+  request(caller: Caller, input: CardRequestInput): Promise<Card> {
+    return this.needs.ledger.book(async (booking) => {
+      const account = await booking.lockChild(caller, input.childId);
+      await booking.once('card', input, async () => {
+        account.requireOpen();
+        const newest = await this.newestCard(account);
+        if (!canRequestCard(newest?.state ?? null)) throw new Refusal('card_exists');
+        const { child, now } = account;
+        await this.needs.cards.add({
+          ...input,
+          state: 'requested',
+          last4: null,
+          nameOnCard: child.firstName.toUpperCase(),
+          createdAt: now,
+          updatedAt: now,
+        });
+        account.revise({ newestCardId: input.id });
+      });
+      return cardView(await this.card(input.id));
+    });
+  }
+
+  act(caller: Caller, cardId: string, action: GuardianCardAction): Promise<Card> {
+    return this.needs.ledger.book(async (booking) => {
+      const account = await booking.lockCardHolder(cardId);
+      visibleChild(caller, account.child);
+      return cardView(await this.move(account, await this.card(cardId), action));
+    });
+  }
+
+  markIssued(event: Extract<IssuerEvent, { type: 'card.issued' }>): Promise<Card> {
+    return this.needs.ledger.book(async (booking) => {
+      const account = await booking.lockCardHolder(event.cardId);
+      await booking.once('issuer', event, async () => {
+        const card = await this.card(event.cardId);
+        // Events come in any order, so a card that has moved on stays as it is.
+        if (card.state === 'requested') await this.move(account, { ...card, last4: event.last4 }, 'issue');
+        else if (card.state !== 'cancelled' && card.last4 !== event.last4)
+          throw new Refusal('card_state', 'The card was already issued with other digits');
+      });
+      return cardView(await this.card(event.cardId));
+    });
+  }
+
+  orders(): Promise<CardOrder[]> {
+    return this.needs.cards.orders(ORDERS_PER_CALL);
+  }
+
+  async cancelCardOf(account: LockedChild): Promise<void> {
+    const card = await this.newestCard(account);
+    if (card) await this.move(account, card, 'lost');
+  }
+
+  private async move(account: LockedChild, card: CardRecord, action: CardAction): Promise<CardRecord> {
+    const state = cardStateAfter(card.state, action);
+    if (state === card.state) return card;
+    account.requireOpen();
+    if (state === null) throw new Refusal('card_state', `Cannot ${action} a card that is ${card.state}`);
+    const moved = { ...card, state, updatedAt: account.now };
+    await this.needs.cards.replace(moved);
+    account.revise();
+    return moved;
+  }
+
+  private async card(id: string): Promise<CardRecord> {
+    return found(await this.needs.cards.find(id));
+  }
+
+  private async newestCard({ child }: LockedChild): Promise<CardRecord | null> {
+    return child.newestCardId === null ? null : this.card(child.newestCardId);
+  }
+}

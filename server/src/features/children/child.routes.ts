@@ -1,0 +1,21 @@
+import { childEditInput, newChildInput, restrictionsInput } from '@pataca/domain';
+
+import { route, type Route } from '../../http/route';
+import type { ChildService } from './child.service';
+
+export function childRoutes(children: ChildService): Route[] {
+  return [
+    route('post', '/children', 'guardian', async ({ caller, body }) =>
+      children.open(caller, await body(newChildInput)),
+    ),
+    route('patch', '/children/:id', 'guardian', async ({ caller, pathId, body }) => ({
+      child: await children.edit(caller, pathId(), await body(childEditInput)),
+    })),
+    route('post', '/children/:id/close', 'confirmedGuardian', async ({ caller, pathId }) => ({
+      child: await children.close(caller, pathId()),
+    })),
+    route('put', '/restrictions', 'confirmedGuardian', async ({ caller, body }) => ({
+      child: await children.restrict(caller, await body(restrictionsInput)),
+    })),
+  ];
+}

@@ -1,0 +1,12 @@
+import { justificationInput } from '@pataca/domain';
+
+import { route, type Route } from '../../http/route';
+import type { ExplanationService } from './explanation.service';
+
+export function explanationRoutes(explanations: ExplanationService): Route[] {
+  return [
+    route('post', '/justifications', 'child', async ({ caller, body }) => ({
+      justification: await explanations.explain(caller, await body(justificationInput)),
+    })),
+  ];
+}

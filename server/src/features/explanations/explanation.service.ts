@@ -1,0 +1,61 @@
+import {
+  awaitsExplanation,
+  canBeExplained,
+  type Justification,
+  type JustificationInput,
+} from '@pataca/domain';
+
+import { found, invalidFields, Refusal } from '../../refusal';
+import type { JustificationWriter } from '../justifications/justification-writer';
+import type { JustificationRepository } from '../justifications/justification.repository';
+import { justificationView } from '../justifications/justification.view';
+import type { LedgerRepository } from '../ledger/ledger.repository';
+import type { Ledger } from '../ledger/ledger.service';
+import type { LockedChild } from '../ledger/locked-child';
+import type { RequestRepository } from '../requests/request.repository';
+import type { ChildCaller } from '../sessions/caller';
+import { entryView } from '../statement/entry.view';
+import type { StatementRepository } from '../statement/statement.repository';
+
+interface Needs {
+  ledger: Ledger;
+  ledgerRows: LedgerRepository;
+  statement: StatementRepository;
+  requests: RequestRepository;
+  justifications: JustificationRepository;
+  justificationWriter: JustificationWriter;
+}
+
+export class ExplanationService {
+  constructor(private readonly needs: Needs) {}
+
+  explain(caller: ChildCaller, input: JustificationInput): Promise<Justification> {
+    const { ledger, justificationWriter, justifications } = this.needs;
+    return ledger.book(async (booking) => {
+      const account = await booking.lockChild(caller, caller.childId);
+      await booking.once('justification', { ...input, childId: caller.childId }, async () => {
+        if (input.targetType === 'entry') await this.reviseEntry(account, input.targetId);
+        else await this.reviseRequest(account, input.targetId);
+        await justificationWriter.replace(account, input);
+        account.revise();
+      });
+      return justificationView(found(await justifications.find(input)));
+    });
+  }
+
+  private async reviseEntry(account: LockedChild, id: string): Promise<void> {
+    const entry = await this.needs.statement.findEntry(id);
+    if (entry?.childId !== account.child.id) throw new Refusal('not_found');
+    if (!canBeExplained(entry.kind))
+      throw invalidFields({ targetId: 'Only a purchase or a declined attempt can be explained' });
+    if (awaitsExplanation(entryView(entry))) account.countUnexplained(-1);
+    await this.needs.ledgerRows.reviseEntries(account.child.id, entry.refId, account.revision);
+  }
+
+  private async reviseRequest(account: LockedChild, id: string): Promise<void> {
+    const request = await this.needs.requests.find(id);
+    if (request?.childId !== account.child.id) throw new Refusal('not_found');
+    if (request.status !== 'pending') throw new Refusal('request_decided');
+    await this.needs.requests.update(id, { revision: account.revision });
+  }
+}

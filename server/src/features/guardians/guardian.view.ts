@@ -1,0 +1,7 @@
+import type { Guardian } from '@pataca/domain';
+
+import type { GuardianRecord } from './guardian.repository';
+
+export function guardianView({ id, fullName, email, balanceCents, revision }: GuardianRecord): Guardian {
+  return { id, fullName, email, balanceCents, revision };
+}

@@ -1,0 +1,19 @@
+import { uploadPath, type Justification } from '@pataca/domain';
+
+import type { JustificationRecord } from './justification.repository';
+
+export function justificationView({
+  text,
+  audioId,
+  audioSeconds,
+  photoId,
+  updatedAt,
+}: JustificationRecord): Justification {
+  return {
+    text,
+    audioPath: audioId && uploadPath(audioId),
+    audioSeconds,
+    photoPath: photoId && uploadPath(photoId),
+    updatedAt: updatedAt.toISOString(),
+  };
+}

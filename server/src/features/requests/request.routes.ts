@@ -1,0 +1,32 @@
+import { decisionInput, moneyRequestInput, requestsQuery } from '@pataca/domain';
+import { z } from 'zod';
+
+import { route, type Route } from '../../http/route';
+import type { RequestService } from './request.service';
+
+const anyDecision = z.object({ decision: z.unknown().optional() });
+
+export function requestRoutes(requests: RequestService): Route[] {
+  return [
+    route('get', '/requests', 'family', ({ caller, query }) => requests.list(caller, query(requestsQuery))),
+    route('get', '/requests/:id', 'family', async ({ caller, pathId }) => ({
+      request: await requests.find(caller, pathId()),
+    })),
+    route('post', '/requests', 'child', async ({ caller, body }) => ({
+      request: await requests.ask(caller, await body(moneyRequestInput)),
+    })),
+    route('post', '/requests/:id/cancel', 'child', async ({ caller, pathId }) => ({
+      request: await requests.cancel(caller, pathId()),
+    })),
+    route('post', '/requests/:id/decision', 'guardian', async ({ caller, confirm, pathId, body }) => {
+      // Confirmation is checked before the rest of the input, and only an approval needs it.
+      if ((await body(anyDecision)).decision === 'approve') await confirm();
+      const input = await body(decisionInput);
+      const decided =
+        input.decision === 'approve'
+          ? requests.approve(caller, pathId(), input.amountCents)
+          : requests.decline(caller, pathId(), input.reply);
+      return { request: await decided };
+    }),
+  ];
+}

@@ -1,0 +1,30 @@
+import type { Server } from 'node:http';
+
+import { STREAM_CLOSE, STREAM_PING_MS } from '@pataca/domain';
+import { WebSocketServer } from 'ws';
+
+import { MAX_BODY_BYTES } from '../../http/read-body';
+import type { Announcer } from '../announcements/announcer';
+import type { StreamHub } from './stream-hub';
+import { StreamSocket } from './stream-socket';
+
+/** Serves `/stream`, and gives the function that closes it. */
+export async function openStream(
+  server: Server,
+  hub: StreamHub,
+  announcer: Announcer,
+): Promise<() => Promise<void>> {
+  const stopListening = await announcer.listen(hub);
+  const sockets = new WebSocketServer({ noServer: true, path: '/stream', maxPayload: MAX_BODY_BYTES });
+  server.on('upgrade', (request, connection, head) =>
+    sockets.handleUpgrade(request, connection, head, (socket) => void hub.admit(new StreamSocket(socket))),
+  );
+  const pings = setInterval(() => hub.ping(), STREAM_PING_MS);
+
+  return async () => {
+    clearInterval(pings);
+    sockets.close();
+    sockets.clients.forEach((socket) => socket.close(STREAM_CLOSE.tryAgainLater));
+    await stopListening();
+  };
+}

@@ -1,0 +1,6 @@
+import type { TransferRecord } from '../ledger/ledger.repository';
+
+/** Transfers are written by the ledger. */
+export interface TransferRepository {
+  find(id: string): Promise<TransferRecord | null>;
+}

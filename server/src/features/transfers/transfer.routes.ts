@@ -1,0 +1,15 @@
+import { transferOrderInput } from '@pataca/domain';
+
+import { route, type Route } from '../../http/route';
+import type { TransferService } from './transfer.service';
+
+export function transferRoutes(transfers: TransferService): Route[] {
+  return [
+    route('post', '/transfers', 'confirmedGuardian', async ({ caller, body }) => ({
+      transfer: await transfers.send(caller, await body(transferOrderInput)),
+    })),
+    route('get', '/transfers/:id', 'guardian', async ({ caller, pathId }) => ({
+      transfer: await transfers.find(caller, pathId()),
+    })),
+  ];
+}

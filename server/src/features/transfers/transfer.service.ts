@@ -1,0 +1,38 @@
+import type { Transfer, TransferOrder } from '@pataca/domain';
+
+import { found, Refusal } from '../../refusal';
+import type { FamilyAccounts } from '../accounts/account.service';
+import type { Ledger } from '../ledger/ledger.service';
+import type { Caller } from '../sessions/caller';
+import { bookTransfer, lockBothSides } from './book-transfer';
+import type { TransferRepository } from './transfer.repository';
+import { transferView } from './transfer.view';
+
+interface Needs {
+  ledger: Ledger;
+  accounts: FamilyAccounts;
+  transfers: TransferRepository;
+}
+
+export class TransferService {
+  constructor(private readonly needs: Needs) {}
+
+  async send({ guardianId }: Caller, order: TransferOrder): Promise<Transfer> {
+    const transfer = await this.needs.ledger.book(async (booking) => {
+      const sides = await lockBothSides(booking, guardianId, order.childId);
+      return booking.once('transfer', order, () => {
+        sides.account.requireOpen();
+        return transferView(bookTransfer(sides, order));
+      });
+    });
+    // Refused only now, so that the failed transfer stays on record.
+    if (transfer.status === 'failed') throw new Refusal('insufficient_balance');
+    return transfer;
+  }
+
+  async find(caller: Caller, id: string): Promise<Transfer> {
+    const transfer = found(await this.needs.transfers.find(id));
+    await this.needs.accounts.requireVisible(caller, transfer.childId);
+    return transferView(transfer);
+  }
+}

@@ -1,0 +1,7 @@
+import type { Transfer } from '@pataca/domain';
+
+import type { TransferRecord } from '../ledger/ledger.repository';
+
+export function transferView(transfer: TransferRecord): Transfer {
+  return { ...transfer, createdAt: transfer.createdAt.toISOString() };
+}

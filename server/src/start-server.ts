@@ -1,0 +1,72 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { milliseconds } from 'date-fns/milliseconds';
+
+import { openStream } from './features/stream/open-stream';
+import { StreamHub } from './features/stream/stream-hub';
+import { createApp } from './http/create-app';
+import { createGuards, type PartnerSecrets } from './http/guards';
+import type { Route } from './http/route';
+import { allRoutes } from './routes';
+import { createServices, type Services, type Surroundings } from './services';
+
+/** Longer than a load balancer's usual 60 seconds, so that it never reuses a connection being closed. */
+const KEEP_ALIVE_MS = 65_000;
+const CLOSE_IDLE_EVERY_MS = 50;
+
+interface ServerOptions extends Surroundings {
+  secrets: PartnerSecrets;
+  host: string;
+  port: number;
+  trustedProxies: number;
+  /** Lets an entry point put routes of its own in front of the API. */
+  wrap?: (api: RequestListener) => RequestListener;
+}
+
+export interface RunningServer {
+  port: number;
+  routes: Route[];
+  services: Services;
+  /** Finishes the calls and the mail under way, then closes the storage. */
+  stop(): Promise<void>;
+}
+
+export async function startServer({
+  secrets,
+  host,
+  port,
+  trustedProxies,
+  wrap,
+  ...surroundings
+}: ServerOptions): Promise<RunningServer> {
+  const { storage, log } = surroundings;
+  const services = createServices(surroundings);
+  const routes = allRoutes(services, storage.transactions);
+  const api = createApp(routes, createGuards(services.sessionService, secrets), trustedProxies, log);
+
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, wrap?.(api) ?? api);
+  const closeStream = await openStream(server, new StreamHub({ ...services, log }), storage.announcer);
+  await once(server.listen(port, host), 'listening');
+
+  const sweep = (): void => services.background.run('sweep uploads', () => services.uploadService.sweep());
+  const sweeps = setInterval(sweep, milliseconds({ hours: 1 }));
+  sweep();
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    routes,
+    services,
+    async stop() {
+      clearInterval(sweeps);
+      // close() drops only the connections idle at that moment, not those that finish a call later.
+      const closingIdle = setInterval(() => server.closeIdleConnections(), CLOSE_IDLE_EVERY_MS);
+      server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+      await Promise.all([once(server.close(), 'close'), closeStream()]);
+      clearInterval(closingIdle);
+      await services.background.finish();
+      await storage.close();
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import type { Transactions } from './database/transactions';
+import type { ChildRepository } from './features/accounts/child.repository';
+import type { Announcer } from './features/announcements/announcer';
+import type { CardRepository } from './features/cards/card.repository';
+import type { JustificationRepository } from './features/justifications/justification.repository';
+import type { GuardianRepository } from './features/guardians/guardian.repository';
+import type { LedgerRepository } from './features/ledger/ledger.repository';
+import type { LimiterFactory } from './features/limits/rate-limits';
+import type { PairingCodeRepository } from './features/pairing/pairing-code.repository';
+import type { PurchaseRepository } from './features/purchases/purchase.repository';
+import type { RequestRepository } from './features/requests/request.repository';
+import type { SessionRepository } from './features/sessions/session.repository';
+import type { SignInCodeRepository } from './features/sign-in/sign-in-code.repository';
+import type { StatementRepository } from './features/statement/statement.repository';
+import type { TransferRepository } from './features/transfers/transfer.repository';
+import type { UploadRepository } from './features/uploads/upload.repository';
+
+/** Everything that the services keep. It only stores and fetches, and holds no rule. */
+export interface Storage {
+  transactions: Transactions;
+  announcer: Announcer;
+  createLimiter: LimiterFactory;
+  guardians: GuardianRepository;
+  children: ChildRepository;
+  sessions: SessionRepository;
+  signInCodes: SignInCodeRepository;
+  pairingCodes: PairingCodeRepository;
+  ledgerRows: LedgerRepository;
+  transfers: TransferRepository;
+  cards: CardRepository;
+  purchases: PurchaseRepository;
+  statement: StatementRepository;
+  requests: RequestRepository;
+  justifications: JustificationRepository;
+  uploads: UploadRepository;
+  close(): Promise<void>;
+}

@@ -1,0 +1,94 @@
+import { expect, test } from 'vitest';
+
+import { signatureHeaders } from '../../dev/server/partners';
+import { askForCode, caller, enrolGuardian, newFamily, newId, read, tally, times } from '../support/api';
+import { serverForFile } from '../support/servers';
+
+const server = serverForFile();
+const bank = (event) => read(server.partners.bank(event));
+
+test('an enrolment delivered five times at once makes one guardian, and a second one is refused', async () => {
+  const event = {
+    id: newId(),
+    type: 'customer.enrolled',
+    bankAccountId: 'A-1',
+    fullName: ' Ana Lima ',
+    email: 'Ana@Example.com',
+  };
+  const replies = await times(5, () => bank(event));
+
+  expect(new Set(replies.map(({ guardian }) => guardian.id)).size).toBe(1);
+  expect(replies[0].guardian).toMatchObject({
+    fullName: 'Ana Lima',
+    email: 'ana@example.com',
+    balanceCents: 0,
+  });
+  expect((await bank({ ...event, id: newId(), email: 'other@example.com' })).outcome).toBe('id_reused');
+  expect((await bank({ ...event, id: newId(), bankAccountId: 'A-2' })).outcome).toBe('id_reused');
+});
+
+test('a movement counts once, and its id cannot carry another amount', async () => {
+  const guardian = await enrolGuardian(server, 0);
+  expect(tally(await times(5, () => guardian.deposit(700, 'salary')))).toEqual({ ok: 5 });
+  expect((await guardian.deposit(701, 'salary')).outcome).toBe('id_reused');
+  expect(await guardian.balance()).toBe(700);
+});
+
+test('a debit above the balance is refused without using up its id', async () => {
+  const guardian = await enrolGuardian(server, 500);
+  expect((await guardian.deposit(-600, 'rent')).outcome).toBe('insufficient_balance');
+  await guardian.deposit(100);
+  expect((await guardian.deposit(-600, 'rent')).guardian.balanceCents).toBe(0);
+});
+
+test('balances beyond 32 bits stay exact, and one that could not is refused', async () => {
+  const { guardian, child } = await newFamily(server, { bankCents: Number.MAX_SAFE_INTEGER });
+  expect((await guardian.deposit(1)).outcome).toBe('invalid_input');
+  await child.receive(2);
+  expect(await guardian.balance()).toBe(9_007_199_254_740_989);
+});
+
+test("a new address ends the guardian's sign-ins and the code sent to the old one", async () => {
+  const { guardian, child } = await newFamily(server);
+  const update = {
+    type: 'customer.updated',
+    bankAccountId: guardian.bankAccountId,
+    fullName: 'Marina Souza',
+  };
+  await bank({ ...update, email: guardian.email });
+  expect((await guardian.get('/me')).guardian.fullName).toBe('Marina Souza');
+
+  const code = await askForCode(server, guardian.email);
+  await bank({ ...update, email: 'moved@example.com' });
+  expect([(await guardian.get('/me')).http, (await child.get('/me')).http]).toEqual([401, 200]);
+  expect((await caller(server.url).post('/auth/verify', { email: 'moved@example.com', code })).outcome).toBe(
+    'code_invalid',
+  );
+});
+
+test('unsigned, stale, altered and wrongly signed events change nothing', async () => {
+  const { guardian, child } = await newFamily(server, { childCents: 5000 });
+  const events = [
+    [
+      'bank',
+      'issuer',
+      { id: newId(), type: 'account.moved', bankAccountId: guardian.bankAccountId, amountCents: 900 },
+    ],
+    ['issuer', 'bank', child.purchase(900)],
+  ];
+  for (const [partner, otherPartner, event] of events) {
+    const body = JSON.stringify(event);
+    const secret = server.secrets[partner];
+    const badHeaders = [
+      {},
+      signatureHeaders(secret, body, new Date(Date.now() - 360_000)),
+      signatureHeaders(secret, `${body} `),
+      signatureHeaders(server.secrets[otherPartner], body),
+    ];
+    const replies = await Promise.all(
+      badHeaders.map((headers) => caller(server.url, { headers }).post(`/${partner}/events`, body)),
+    );
+    expect(tally(replies)).toEqual({ unauthenticated: 4 });
+  }
+  expect([await guardian.balance(), (await child.entries()).length]).toEqual([95_000, 1]);
+});

@@ -1,0 +1,147 @@
+import { childSchema, switchesAllowing } from '@pataca/domain';
+import { expect, test } from 'vitest';
+
+import {
+  addChild,
+  bornYearsAgo,
+  caller,
+  enrolGuardian,
+  newFamily,
+  newId,
+  newPinHash,
+  tally,
+  times,
+} from '../support/api';
+import { serverForFile } from '../support/servers';
+
+const server = serverForFile();
+const luna = (more) => ({
+  id: newId(),
+  firstName: 'Luna',
+  birthDate: bornYearsAgo(9),
+  avatarColor: 'grape',
+  ...more,
+});
+const pair = (code) =>
+  caller(server.url).post('/pair', { code, deviceLabel: 'Galaxy A15', pinHash: newPinHash() });
+const check = (code) => caller(server.url).post('/pair/check', { code });
+
+test('a new account starts empty with everything off, and a retry brings the same code', async () => {
+  const guardian = await enrolGuardian(server);
+  const input = luna({ firstName: '  Luna ' });
+  const [first, retry] = await times(2, () => guardian.post('/children', input));
+
+  expect(childSchema.strict().parse(first.child)).toMatchObject({
+    firstName: 'Luna',
+    birthDate: input.birthDate,
+    balanceCents: 0,
+    allowAbroad: false,
+    categories: switchesAllowing([]),
+    card: null,
+  });
+  expect(first.pairingCode.code).toMatch(/^[2-9A-HJKMNP-Z]{8}$/);
+  expect(retry.pairingCode).toEqual(first.pairingCode);
+  expect((await (await enrolGuardian(server)).post('/children', input)).outcome).toBe('id_reused');
+});
+
+test('a name is counted in code points, and a bad field is named', async () => {
+  const guardian = await enrolGuardian(server);
+  expect((await guardian.post('/children', luna({ firstName: '🦕'.repeat(40) }))).child.firstName).toBe(
+    '🦕'.repeat(40),
+  );
+  for (const [field, value] of [
+    ['firstName', '🦕'.repeat(41)],
+    ['firstName', '  '],
+    ['firstName', 'a\0b'],
+    ['firstName', '\ud83e'],
+    ['birthDate', '2018-02-31'],
+    ['avatarColor', 'plaid'],
+  ]) {
+    const { error } = await guardian.post('/children', luna({ [field]: value }));
+    expect([error.code, Object.keys(error.fields)]).toEqual(['invalid_input', [field]]);
+  }
+});
+
+test.each([5, 13, 14])('a child of %i is refused', async (age) => {
+  const guardian = await enrolGuardian(server);
+  expect((await guardian.post('/children', luna({ birthDate: bornYearsAgo(age) }))).outcome).toBe(
+    'age_out_of_range',
+  );
+});
+
+test('a code typed in lower case with a hyphen pairs one phone only', async () => {
+  const { guardian, child } = await newFamily(server, { paired: false });
+  const typed = ` ${child.pairingCode.slice(0, 4)}-${child.pairingCode.slice(4)}`.toLowerCase();
+
+  expect((await check(typed)).http).toBe(204);
+  expect(tally(await times(3, () => pair(typed)))).toEqual({ ok: 1, code_invalid: 2 });
+  expect((await guardian.get(`/devices?childId=${child.id}`)).devices).toEqual([
+    { id: expect.any(String), deviceLabel: 'Galaxy A15', pairedAt: expect.any(String) },
+  ]);
+});
+
+test('a code expires after 15 minutes, and regenerating voids it', async () => {
+  const { guardian, child } = await newFamily(server, { paired: false });
+  server.clock.advanceMinutes(16);
+  expect((await pair(child.pairingCode)).outcome).toBe('code_expired');
+  expect((await child.state()).deviceCount).toBe(0);
+
+  const { pairingCode } = await guardian.post(`/children/${child.id}/pairing-code`);
+  expect((await pair(child.pairingCode)).outcome).toBe('code_invalid');
+  expect((await pair(pairingCode.code)).child).toMatchObject({ id: child.id, deviceCount: 1 });
+});
+
+test("unpairing ends that device's token", async () => {
+  const { guardian, child } = await newFamily(server);
+  const { devices } = await guardian.get(`/devices?childId=${child.id}`);
+  await guardian.delete(`/devices/${devices[0].id}`);
+  expect([(await child.get('/me')).http, (await child.state()).deviceCount]).toEqual([401, 0]);
+});
+
+test('an edit changes only the fields named, and a child sees only itself', async () => {
+  const { guardian, child } = await newFamily(server);
+  await addChild(server, guardian, { firstName: 'Téo' });
+  await guardian.patch(`/children/${child.id}`, { avatarColor: 'sky', balanceCents: 999 });
+  expect((await child.get('/children')).children).toMatchObject([
+    { firstName: 'Luna', avatarColor: 'sky', balanceCents: 0 },
+  ]);
+});
+
+test('closing returns a balance above the ceiling and ends the card, the requests and the devices', async () => {
+  const { guardian, child } = await newFamily(server, { bankCents: 3_000_000, childCents: 1_000_000 });
+  await child.receive(1_000_000);
+  const purchase = await child.buy(800);
+  await child.ask(500);
+  const { pairingCode } = await guardian.post(`/children/${child.id}/pairing-code`);
+
+  const [closed] = await times(2, () => guardian.post(`/children/${child.id}/close`));
+  expect(closed.child).toMatchObject({
+    status: 'closed',
+    balanceCents: 0,
+    card: { state: 'cancelled' },
+    pendingRequestCount: 0,
+    deviceCount: 0,
+  });
+  expect(await guardian.balance()).toBe(2_999_200);
+  expect([
+    (await child.get('/me')).outcome,
+    (await child.receive(1)).outcome,
+    (await pair(pairingCode.code)).outcome,
+  ]).toEqual(['unauthenticated', 'account_closed', 'code_invalid']);
+
+  await purchase.reverse();
+  expect(await guardian.balance()).toBe(3_000_000);
+  expect(
+    (await child.entries()).slice(0, 3).map(({ kind, balanceAfterCents }) => [kind, balanceAfterCents]),
+  ).toEqual([
+    ['transfer_out', 0],
+    ['reversal', 800],
+    ['transfer_out', 0],
+  ]);
+});
+
+test('closing an empty account writes no entry', async () => {
+  const { guardian, child } = await newFamily(server);
+  await guardian.post(`/children/${child.id}/close`);
+  expect(await child.entries()).toEqual([]);
+});
