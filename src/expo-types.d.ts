@@ -1,1 +1,8 @@
 /// <reference types="expo/types" />
+
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_API_URL?: string;
+    EXPO_PUBLIC_SENTRY_DSN?: string;
+  }
+}

@@ -36,6 +36,9 @@ async function findPostgres(): Promise<string> {
 }
 
 interface OwnDatabase {
+  name: string;
+  /** The address of the database that it was created from. */
+  serverUrl: string;
   url: string;
   drop: () => Promise<void>;
 }
@@ -55,6 +58,8 @@ export async function prepareDatabase(name: string): Promise<OwnDatabase> {
   await migrateDatabase(sequelize);
   await sequelize.close();
   return {
+    name,
+    serverUrl,
     url,
     drop: async () =>
       void (await runSql(serverUrl, `DROP DATABASE ${pg.escapeIdentifier(name)} WITH (FORCE)`)),

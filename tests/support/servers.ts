@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import pg from 'pg';
 import { afterAll, afterEach, beforeAll } from 'vitest';
 
 import { startDevServer } from '../../dev/server/dev-server';
@@ -26,6 +27,37 @@ export function serverForFile() {
   return server;
 }
 
+function databaseControls({ name, url, serverUrl }) {
+  const sql = (text, values) => runSql(url, text, values);
+  const cutConnections = () =>
+    runSql(
+      serverUrl,
+      "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND application_name LIKE 'pataca%'",
+      [name],
+    );
+  const allowConnections = (allowed) =>
+    runSql(serverUrl, `ALTER DATABASE ${name} ALLOW_CONNECTIONS ${allowed}`);
+  return {
+    sql,
+    cutConnections,
+    callsWaiting: async () =>
+      (await sql("SELECT FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'", [name]))
+        .length,
+    /** Locks the child's row, and gives the function that lets go. */
+    async holdChild(childId) {
+      const holder = new pg.Client(url);
+      await holder.connect();
+      await holder.query(`BEGIN; SELECT FROM children WHERE id = '${childId}' FOR UPDATE`);
+      return () => holder.end();
+    },
+    async whileDatabaseIsDown(work) {
+      await allowConnections(false);
+      await cutConnections();
+      await work().finally(() => allowConnections(true));
+    },
+  };
+}
+
 /** Built production servers on one database of their own. `cluster.at(n)` takes turns between them. */
 export function clusterForFile(size = 2) {
   const cluster = { nodes: [], at: (index) => cluster.nodes[index % size] };
@@ -35,11 +67,8 @@ export function clusterForFile(size = 2) {
     cluster.inbox = await startInbox();
     const secrets = newPartnerSecrets();
     cluster.settings = productionSettings(database.url, cluster.inbox.url, secrets);
-    cluster.sql = (sql, values) => runSql(database.url, sql, values);
-    cluster.cutConnections = () =>
-      cluster.sql(
-        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND application_name LIKE 'pataca%'",
-      );
+
+    Object.assign(cluster, databaseControls(database));
     cluster.spawn = async (settings, cwd) => {
       const node = await spawnServer({ ...cluster.settings, ...settings }, cwd);
       return { ...node, inbox: cluster.inbox, partners: simulatePartners(node.url, secrets) };

@@ -55,7 +55,7 @@ export const childSchema = z.object({
 });
 export type Child = z.infer<typeof childSchema>;
 
-const transferSchema = z.object({
+export const transferSchema = z.object({
   id: z.string(),
   childId: z.string(),
   direction: z.enum(TRANSFER_DIRECTIONS),

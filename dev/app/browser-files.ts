@@ -1,0 +1,28 @@
+import type { MediaFiles } from '@/device/files.adapter';
+
+/** Keeps files in the browser's Cache Storage, which outlasts a reload and works offline. */
+export function browserFiles(phoneName: string): MediaFiles {
+  const [kept, downloads] = [`${phoneName} kept`, `${phoneName} downloads`];
+
+  async function write(folder: string, name: string, content: Blob): Promise<void> {
+    await (await caches.open(folder)).put(`/${name}`, new Response(content));
+  }
+  async function read(folder: string, name: string): Promise<Blob | null> {
+    return (await caches.match(`/${name}`, { cacheName: folder }))?.blob() ?? null;
+  }
+  const uriOf = (content: Blob | null): string | null => content && URL.createObjectURL(content);
+
+  return {
+    keep: async (name, uri) => write(kept, name, await (await fetch(uri)).blob()),
+    keptUri: (name) => read(kept, name).then(uriOf),
+    keptAsFormPart: (name) => read(kept, name),
+    removeKept: async (name) => void (await (await caches.open(kept)).delete(`/${name}`)),
+    async saveDownload(name, bytes) {
+      const content = new Blob([bytes]);
+      await write(downloads, name, content);
+      return URL.createObjectURL(content);
+    },
+    downloadUri: (name) => read(downloads, name).then(uriOf),
+    clearCache: async () => void (await caches.delete(downloads)),
+  };
+}

@@ -1,0 +1,52 @@
+import { prepareZXingModule } from 'barcode-detector';
+import { Asset } from 'expo-asset';
+import qrDecoder from 'zxing-wasm/reader/zxing_reader.wasm';
+
+import type { KeyValueStore } from '@/device/key-value.adapter';
+import type { Phone } from '@/device/phone';
+import type { PushMessage } from '@/device/push.adapter';
+
+import { browserFiles } from './browser-files';
+import { emitPush } from './hand-worked-alerts';
+
+declare global {
+  /** Set by browser tests. */
+  var patacaRefusesNotifications: boolean | undefined;
+}
+
+function within(prefix: string, store: KeyValueStore): KeyValueStore {
+  return {
+    read: (key) => store.read(prefix + key),
+    write: (key, value) => store.write(prefix + key, value),
+    remove: (key) => store.remove(prefix + key),
+  };
+}
+
+/** What a browser lacks of a phone. Frames with different names get storage of their own. */
+export function browserStandIns({ storage, alerts }: Phone): Partial<Phone> {
+  const phoneName = window.name || 'phone';
+  // Left alone, expo-camera fetches its decoder from a CDN.
+  prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(qrDecoder).uri } });
+  window.addEventListener(
+    'message',
+    ({ data }: MessageEvent<{ push?: PushMessage } | null>) => data?.push && emitPush(data.push),
+  );
+
+  return {
+    modelName: 'Browser',
+    storage: within(`${phoneName}/`, storage),
+    secrets: within(`${phoneName}/secret/`, storage),
+    files: browserFiles(phoneName),
+    biometrics: {
+      isAvailable: async () => true,
+      recognise: async (prompt) => window.confirm(`Biometrics stand-in\n\n${prompt}`),
+    },
+    alerts: {
+      ...alerts,
+      pushToken: async (channel) =>
+        globalThis.patacaRefusesNotifications ? null : alerts.pushToken(channel),
+      setIconBadge: async (count) => void (document.title = count > 0 ? `(${count}) Pataca` : 'Pataca'),
+    },
+    async hideInAppSwitcher() {},
+  };
+}

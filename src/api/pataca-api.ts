@@ -1,0 +1,126 @@
+import {
+  uploadPath,
+  type CardRequestInput,
+  type Changes,
+  type Child,
+  type ChildEditInput,
+  type DecisionInput,
+  type Entry,
+  type Guardian,
+  type GuardianCardAction,
+  type JustificationInput,
+  type Me,
+  type MoneyRequest,
+  type MoneyRequestInput,
+  type NewChildInput,
+  type PairedDevice,
+  type PairingCode,
+  type PairInput,
+  type RequestPage,
+  type RequestsQuery,
+  type RestrictionsInput,
+  type StatementPage,
+  type StatementQuery,
+  type StatementTotals,
+  type TotalsQuery,
+  type Transfer,
+  type TransferOrder,
+} from '@pataca/domain';
+
+import type { Transport } from './transport';
+
+/** A file on a weak signal needs longer than a call does. */
+const FILE_PATIENCE_MS = 120_000;
+
+interface GuardianSignIn {
+  token: string;
+  guardian: Guardian;
+}
+
+/** The server's routes, one method each. */
+export class PatacaApi {
+  constructor(readonly transport: Transport) {}
+
+  login = (email: string, password: string): Promise<GuardianSignIn> =>
+    this.send('post', '/auth/login', { email, password });
+  mailCode = (email: string): Promise<void> => this.send('post', '/auth/code', { email });
+  verifyCode = (email: string, code: string): Promise<GuardianSignIn> =>
+    this.send('post', '/auth/verify', { email, code });
+  setPin = (pinHash: string, oldPinHash?: string): Promise<void> =>
+    this.send('put', '/auth/pin', { pinHash }, oldPinHash);
+  setPassword = (password: string, pinHash: string): Promise<void> =>
+    this.send('put', '/auth/password', { password }, pinHash);
+  logout = (everywhere: boolean): Promise<void> => this.send('post', '/auth/logout', { everywhere });
+  savePushToken = (token: string): Promise<void> => this.send('put', '/push-token', { token });
+  me = (): Promise<Me> => this.get('/me');
+
+  children = (): Promise<{ children: Child[] }> => this.get('/children');
+  addChild = (input: NewChildInput): Promise<{ child: Child }> => this.send('post', '/children', input);
+  editChild = (id: string, edits: ChildEditInput): Promise<{ child: Child }> =>
+    this.send('patch', `/children/${id}`, edits);
+  closeChild = (id: string, pinHash: string): Promise<{ child: Child }> =>
+    this.send('post', `/children/${id}/close`, {}, pinHash);
+
+  newPairingCode = (childId: string): Promise<{ pairingCode: PairingCode }> =>
+    this.send('post', `/children/${childId}/pairing-code`, {});
+  checkPairingCode = (code: string): Promise<void> => this.send('post', '/pair/check', { code });
+  pair = (input: PairInput): Promise<{ token: string; child: Child }> => this.send('post', '/pair', input);
+  devices = (childId: string): Promise<{ devices: PairedDevice[] }> => this.get('/devices', { childId });
+  unpair = (deviceId: string): Promise<void> => this.send('delete', `/devices/${deviceId}`);
+
+  sendTransfer = (order: TransferOrder, pinHash: string): Promise<{ transfer: Transfer }> =>
+    this.send('post', '/transfers', order, pinHash);
+  transfer = (id: string): Promise<{ transfer: Transfer }> => this.get(`/transfers/${id}`);
+
+  restrict = (input: RestrictionsInput, pinHash: string): Promise<{ child: Child }> =>
+    this.send('put', '/restrictions', input, pinHash);
+  requestCard = (input: CardRequestInput, pinHash: string): Promise<unknown> =>
+    this.send('post', '/card/request', input, pinHash);
+  actOnCard = (action: GuardianCardAction, cardId: string, pinHash: string): Promise<unknown> =>
+    this.send('post', `/card/${action}`, { cardId }, pinHash);
+
+  statementPage = (query: Partial<StatementQuery>): Promise<StatementPage> => this.get('/statement', query);
+  changes = (childId: string, since: number): Promise<Changes> => this.get('/statement', { childId, since });
+  totals = (period: TotalsQuery): Promise<StatementTotals> => this.get('/statement/summary', period);
+  entry = (id: string): Promise<{ entry: Entry }> => this.get(`/entries/${encodeURIComponent(id)}`);
+
+  requests = (query: Partial<RequestsQuery>): Promise<RequestPage> => this.get('/requests', query);
+  request = (id: string): Promise<{ request: MoneyRequest }> => this.get(`/requests/${id}`);
+  ask = (input: MoneyRequestInput): Promise<{ request: MoneyRequest }> =>
+    this.send('post', '/requests', input);
+  cancelRequest = (id: string): Promise<{ request: MoneyRequest }> =>
+    this.send('post', `/requests/${id}/cancel`, {});
+  decide = (id: string, decision: DecisionInput, pinHash?: string): Promise<{ request: MoneyRequest }> =>
+    this.send('post', `/requests/${id}/decision`, decision, pinHash);
+  explain = (input: JustificationInput): Promise<unknown> => this.send('post', '/justifications', input);
+
+  upload(id: string, file: Blob): Promise<unknown> {
+    const data = new FormData();
+    data.append('id', id);
+    data.append('file', file);
+    // Without the header, axios on React Native labels the form as URL-encoded and Android refuses to send it.
+    return this.transport.call({
+      method: 'post',
+      url: '/uploads',
+      data,
+      headers: { 'Content-Type': 'multipart/form-data' },
+      timeout: FILE_PATIENCE_MS,
+    });
+  }
+
+  download(uploadId: string): Promise<ArrayBuffer> {
+    return this.transport.call({
+      url: uploadPath(uploadId),
+      responseType: 'arraybuffer',
+      timeout: FILE_PATIENCE_MS,
+    });
+  }
+
+  private get<Reply>(url: string, params?: object): Promise<Reply> {
+    return this.transport.call({ url, params });
+  }
+
+  private send<Reply>(method: string, url: string, data?: object, pinHash?: string): Promise<Reply> {
+    return this.transport.call({ method, url, data, headers: { 'X-Confirmation': pinHash } });
+  }
+}

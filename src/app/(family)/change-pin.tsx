@@ -1,0 +1,1 @@
+export { PinChangeScreen as default } from '@/features/lock/components/pin-change-screen';

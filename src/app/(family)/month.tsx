@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { ChildRoute } from '@/features/children/components/child-route';
+import { MonthScreen } from '@/features/statement/components/month-screen';
+
+export default function Month(): ReactNode {
+  return <ChildRoute screen={MonthScreen} />;
+}

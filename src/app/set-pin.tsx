@@ -1,0 +1,1 @@
+export { GuardianPinScreen as default } from '@/features/sign-in/components/guardian-pin-screen';

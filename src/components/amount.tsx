@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, useWindowDimensions, type StyleProp, type TextStyle } from 'react-native';
+
+import { typefaces, type Ink } from '@/constants/tokens';
+import { usePalette } from '@/hooks/use-palette';
+
+/** `room` is the share of the screen's width that the amount may take. */
+const SIZES = {
+  row: { points: 15, room: 0.48 },
+  card: { points: 20, room: 0.6 },
+  hero: { points: 34, room: 0.76 },
+  giant: { points: 46, room: 0.76 },
+};
+const MONO_CHARACTER_WIDTH = 0.6;
+
+interface Props {
+  children: string;
+  size?: keyof typeof SIZES;
+  ink?: Ink;
+  struck?: boolean;
+  style?: StyleProp<TextStyle>;
+}
+
+/** Formatted money. It shrinks to fit, and is never cut off. */
+export function Amount({ children, size = 'row', ink = 'text', struck, style }: Props): ReactNode {
+  const color = usePalette()[ink];
+  const { width, fontScale } = useWindowDimensions();
+  const { points, room } = SIZES[size];
+  const fontSize = Math.floor(
+    Math.min(points * fontScale, (width * room) / (children.length * MONO_CHARACTER_WIDTH)),
+  );
+  // A mono space is as wide as a digit, which sets the symbol too far from its number.
+  const [symbol, space, digits] = children.split(/(\s)/);
+  return (
+    <Text
+      allowFontScaling={false}
+      style={[
+        styles.amount,
+        { color, fontSize, lineHeight: Math.ceil(fontSize * 1.35) },
+        struck && styles.struck,
+        style,
+      ]}
+    >
+      {symbol}
+      {space && <Text style={styles.space}>{space}</Text>}
+      {digits}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { fontFamily: typefaces.mono, flexShrink: 0 },
+  space: { fontFamily: typefaces.bold },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Emblem } from '@/constants/icons';
+import { tintOf } from '@/constants/tokens';
+import { usePalette } from '@/hooks/use-palette';
+
+import { Icon } from './icon';
+
+export function IconTile({ icon, ink, size = 42 }: Emblem & { size?: number }): ReactNode {
+  const backgroundColor = tintOf(usePalette()[ink]);
+  return (
+    <View style={[styles.tile, { backgroundColor, width: size, height: size, borderRadius: size * 0.3 }]}>
+      <Icon name={icon} ink={ink} size={Math.round(size * 0.56)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

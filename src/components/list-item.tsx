@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type PressableProps } from 'react-native';
+
+import type { Emblem } from '@/constants/icons';
+import { corners, gaps } from '@/constants/tokens';
+import { usePalette } from '@/hooks/use-palette';
+
+import { AppText } from './app-text';
+import { Icon } from './icon';
+import { IconTile } from './icon-tile';
+import { Column, Row } from './layout';
+import { Touchable } from './touchable';
+
+interface Props {
+  title: string;
+  detail?: string;
+  emblem?: Emblem;
+  trailing?: ReactNode;
+}
+
+export function ListItem({ title, detail, emblem, trailing }: Props): ReactNode {
+  return (
+    <Row>
+      {emblem && <IconTile {...emblem} />}
+      <Column grow>
+        <AppText kind="strong">{title}</AppText>
+        {detail && (
+          <AppText kind="detail" ink="quiet">
+            {detail}
+          </AppText>
+        )}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
+export function ListAction({
+  title,
+  detail,
+  emblem,
+  trailing = <Icon name="next" ink="quiet" />,
+  ...pressable
+}: Props & Omit<PressableProps, 'style'>): ReactNode {
+  return (
+    <Touchable aria-label={detail ? `${title}. ${detail}` : title} {...pressable}>
+      <ListItem title={title} detail={detail} emblem={emblem} trailing={trailing} />
+    </Touchable>
+  );
+}
+
+/** The whole row is the switch. */
+export function ListSwitch({
+  on,
+  onFlip,
+  disabled,
+  ...item
+}: Props & { on: boolean; onFlip: (on: boolean) => void; disabled?: boolean }): ReactNode {
+  const palette = usePalette();
+  const track = (
+    <View
+      style={[
+        styles.track,
+        on && styles.on,
+        disabled && styles.disabled,
+        { backgroundColor: on ? palette.accent : palette.switchOff },
+      ]}
+    >
+      <View style={[styles.thumb, { backgroundColor: palette.card }]} />
+    </View>
+  );
+  return (
+    <ListAction
+      role="switch"
+      aria-checked={on}
+      disabled={disabled}
+      onPress={() => onFlip(!on)}
+      {...item}
+      trailing={track}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { width: 50, padding: gaps.xs, borderRadius: corners.round },
+  on: { alignItems: 'flex-end' },
+  disabled: { opacity: 0.45 },
+  thumb: { width: 22, height: 22, borderRadius: corners.round },
+});

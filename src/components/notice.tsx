@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ProblemCode } from '@/api/problem';
+import type { Glyph } from '@/constants/icons';
+import { corners, gaps, tintOf, type Ink } from '@/constants/tokens';
+import { usePalette } from '@/hooks/use-palette';
+import { useTexts } from '@/i18n/use-texts';
+
+import { AppText } from './app-text';
+import { Icon } from './icon';
+import { Column, Row } from './layout';
+
+interface Props {
+  text: string;
+  title?: string;
+  icon?: Glyph;
+  ink?: Ink;
+  /** Actions, under the text. */
+  children?: ReactNode;
+}
+
+export function Notice({ text, title, icon = 'info', ink = 'accent', children }: Props): ReactNode {
+  const backgroundColor = tintOf(usePalette()[ink]);
+  return (
+    <Column
+      role={ink === 'danger' ? 'alert' : undefined}
+      gap="md"
+      style={[styles.notice, { backgroundColor }]}
+    >
+      <Row>
+        <Icon name={icon} ink={ink} />
+        <Column grow>
+          {title && (
+            <AppText kind="strong" ink={ink}>
+              {title}
+            </AppText>
+          )}
+          <AppText kind="small">{text}</AppText>
+        </Column>
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+export function ProblemNotice({
+  problem,
+  ...notice
+}: Pick<Props, 'title' | 'children'> & { problem?: ProblemCode | null }): ReactNode {
+  const t = useTexts();
+  return problem && <Notice icon="alert" ink="danger" text={t.common.problems[problem]} {...notice} />;
+}
+
+const styles = StyleSheet.create({ notice: { padding: gaps.md, borderRadius: corners.row } });

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { gaps } from '@/constants/tokens';
+import { useAmbience } from '@/hooks/use-ambience';
+import { usePalette } from '@/hooks/use-palette';
+
+import { Pill } from './pill';
+import { TitleBar, type TitleBarProps } from './title-bar';
+
+interface Props extends TitleBarProps {
+  children: ReactNode;
+  /** Pinned at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** For a page whose content is a list that scrolls by itself. */
+  holdsList?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
+}
+
+/** The frame of every screen. While the app is locked it draws nothing, and the screen above it keeps its state. */
+export function Page({ children, footer, holdsList, refreshControl, ...titleBar }: Props): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { concealed, offlineNotice } = useAmbience();
+  if (concealed) return null;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.page, { backgroundColor: palette.background, paddingTop: insets.top }]}
+    >
+      {titleBar.title !== undefined && <TitleBar {...titleBar} />}
+      {offlineNotice && (
+        <View role="status" style={styles.offline}>
+          <Pill icon="clock" ink="waiting" label={offlineNotice} />
+        </View>
+      )}
+      {holdsList ? (
+        children
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={[styles.content, { paddingBottom: gaps.lg + (footer ? 0 : insets.bottom) }]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <View
+          style={[styles.footer, { backgroundColor: palette.card, paddingBottom: gaps.md + insets.bottom }]}
+        >
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  offline: { alignItems: 'center', paddingHorizontal: gaps.lg, paddingBottom: gaps.sm },
+  content: { flexGrow: 1, gap: gaps.md, paddingHorizontal: gaps.lg },
+  footer: { gap: gaps.sm, paddingHorizontal: gaps.lg, paddingTop: gaps.md },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Glyph } from '@/constants/icons';
+import { gaps, type Ink } from '@/constants/tokens';
+
+import { AppText } from './app-text';
+import { IconTile } from './icon-tile';
+import { Column } from './layout';
+
+interface Props {
+  icon: Glyph;
+  ink?: Ink;
+  title: string;
+  detail?: string;
+  children?: ReactNode;
+}
+
+/** A large icon over a line or two: an empty list, a result, the head of a detail page. */
+export function Spotlight({ icon, ink = 'accent', title, detail, children }: Props): ReactNode {
+  return (
+    <Column centred gap="sm" style={styles.spotlight}>
+      <IconTile icon={icon} ink={ink} size={64} />
+      <AppText role="heading" kind="heading" centred>
+        {title}
+      </AppText>
+      {detail && (
+        <AppText ink="quiet" centred>
+          {detail}
+        </AppText>
+      )}
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ spotlight: { paddingVertical: gaps.lg, paddingHorizontal: gaps.sm } });

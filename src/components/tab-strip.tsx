@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Glyph } from '@/constants/icons';
+import { corners, gaps, textStyles } from '@/constants/tokens';
+import { useAmbience } from '@/hooks/use-ambience';
+import { usePalette } from '@/hooks/use-palette';
+
+import { AppText } from './app-text';
+import { Icon } from './icon';
+import { Touchable } from './touchable';
+
+export interface TabSpec {
+  label: string;
+  icon: Glyph;
+  onPress: () => void;
+  selected?: boolean;
+  count?: number;
+  /** The filled tile that opens the role's main action. */
+  main?: boolean;
+}
+
+function Tab({ label, icon, onPress, selected = false, count = 0, main }: TabSpec): ReactNode {
+  const palette = usePalette();
+  const ink = main ? 'onAccent' : selected ? 'accent' : 'quiet';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      aria-label={count > 0 ? `${label}, ${count}` : label}
+      onPress={onPress}
+      fill={main ? 'accent' : undefined}
+      style={styles.tab}
+    >
+      <View>
+        <Icon name={icon} ink={ink} />
+        {count > 0 && (
+          <View style={[styles.count, { backgroundColor: palette.coin }]}>
+            <AppText kind="tag" ink="onCoin" allowFontScaling={false} style={styles.label}>
+              {count > 9 ? '9+' : count}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <AppText kind="tag" ink={ink} maxFontSizeMultiplier={1.2} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function TabStrip({ tabs }: { tabs: TabSpec[] }): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  if (useAmbience().concealed) return null;
+  return (
+    <View
+      role="tablist"
+      style={[styles.strip, { backgroundColor: palette.card, paddingBottom: gaps.sm + insets.bottom }]}
+    >
+      {tabs.map((tab) => (
+        <Tab key={tab.label} {...tab} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', paddingTop: gaps.sm, paddingHorizontal: gaps.xs },
+  tab: { flex: 1, alignItems: 'center', minHeight: 56, borderRadius: corners.card },
+  label: { fontSize: textStyles.tag.fontSize },
+  count: {
+    position: 'absolute',
+    top: -6,
+    left: 15,
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corners.round,
+  },
+});

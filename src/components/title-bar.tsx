@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { gaps, TOUCH_TARGET } from '@/constants/tokens';
+import { goBack } from '@/hooks/go-back';
+import { useTexts } from '@/i18n/use-texts';
+
+import { AppText } from './app-text';
+import { IconButton } from './icon-button';
+import { Row } from './layout';
+
+export interface TitleBarProps {
+  title?: string;
+  /** `back` for a pushed screen and `close` for a modal one. A tab has neither. */
+  exit?: 'back' | 'close';
+  onExit?: () => void;
+  mark?: ReactNode;
+  action?: ReactNode;
+}
+
+export function TitleBar({ title, exit, onExit = goBack, mark, action }: TitleBarProps): ReactNode {
+  const t = useTexts();
+  return (
+    <Row gap="sm" style={[styles.bar, !exit && styles.tab]}>
+      {exit ? <IconButton icon={exit} label={t.common[exit]} onPress={onExit} /> : mark}
+      <AppText
+        role="heading"
+        kind={exit ? 'heading' : 'title'}
+        centred={exit !== undefined}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      <View style={styles.action}>{action}</View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: 64, paddingHorizontal: gaps.xs, paddingVertical: gaps.xs },
+  tab: { paddingLeft: gaps.lg },
+  title: { flex: 1 },
+  action: { minWidth: TOUCH_TARGET, maxWidth: '50%' },
+});

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import type { Glyph } from '@/constants/icons';
+import { corners, gaps, TOUCH_TARGET } from '@/constants/tokens';
+import { useAmbience } from '@/hooks/use-ambience';
+
+import { AppText } from './app-text';
+import { Icon } from './icon';
+import { Column } from './layout';
+import { Touchable } from './touchable';
+
+export interface ToastSpec {
+  title: string;
+  detail?: string | null;
+  icon?: Glyph;
+  onPress?: () => void;
+}
+
+export function showToast({ title, detail, icon = 'check', onPress }: ToastSpec): void {
+  Toast.show({
+    type: 'pataca',
+    text1: title,
+    text2: detail ?? undefined,
+    props: { icon },
+    onShow: () => AccessibilityInfo.announceForAccessibility(title),
+    onPress() {
+      Toast.hide();
+      onPress?.();
+    },
+  });
+}
+
+function renderToast({
+  isVisible,
+  text1,
+  text2,
+  onPress,
+  props,
+}: ToastConfigParams<{ icon: Glyph }>): ReactNode {
+  if (!isVisible) return null;
+  return (
+    <View style={styles.frame}>
+      <Touchable fill="text" onPress={onPress} style={styles.toast}>
+        <Icon name={props.icon} ink="background" />
+        <Column grow>
+          <AppText kind="smallStrong" ink="background">
+            {text1}
+          </AppText>
+          {text2 && (
+            <AppText kind="detail" ink="background" numberOfLines={2}>
+              {text2}
+            </AppText>
+          )}
+        </Column>
+      </Touchable>
+    </View>
+  );
+}
+
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    !useAmbience().concealed && (
+      <Toast type="pataca" config={{ pataca: renderToast }} topOffset={insets.top + gaps.xs} />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  // Narrower than the screen, so that the title bar's buttons stay in reach.
+  frame: { alignSelf: 'stretch', marginHorizontal: TOUCH_TARGET + gaps.xs },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gaps.sm,
+    paddingHorizontal: gaps.md,
+    paddingVertical: gaps.sm,
+    borderRadius: corners.card,
+  },
+});

@@ -1,0 +1,4 @@
+export interface Biometrics {
+  isAvailable(): Promise<boolean>;
+  recognise(promptMessage: string, cancelLabel: string): Promise<boolean>;
+}

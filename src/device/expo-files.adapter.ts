@@ -1,0 +1,40 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { MediaFiles } from './files.adapter';
+
+const DOWNLOADS = 'downloads';
+/** Ours, then those of expo-camera, expo-image-manipulator and expo-audio on Android and on iOS. */
+const CACHE_FOLDERS = [DOWNLOADS, 'Camera', 'ImageManipulator', 'Audio', 'ExpoAudio'];
+
+function fileIn(parent: Directory, folderName: string, name: string): File {
+  const folder = new Directory(parent, folderName);
+  folder.create({ idempotent: true });
+  return new File(folder, name);
+}
+
+const keptFile = (name: string): File => fileIn(Paths.document, 'outbox', name);
+const downloadedFile = (name: string): File => fileIn(Paths.cache, DOWNLOADS, name);
+const uriIfPresent = (file: File): string | null => (file.exists ? file.uri : null);
+
+function deleteIfPresent(item: File | Directory): void {
+  if (item.exists) item.delete();
+}
+
+export const expoFiles: MediaFiles = {
+  keep: (name, uri) => new File(uri).copy(keptFile(name)),
+  keptUri: async (name) => uriIfPresent(keptFile(name)),
+  async keptAsFormPart(name) {
+    const uri = uriIfPresent(keptFile(name));
+    // React Native's FormData takes a file's address where a browser's takes a Blob.
+    return uri === null ? null : ({ uri, name, type: 'application/octet-stream' } as Partial<Blob> as Blob);
+  },
+  removeKept: async (name) => deleteIfPresent(keptFile(name)),
+
+  async saveDownload(name, bytes) {
+    const file = downloadedFile(name);
+    file.write(bytes);
+    return file.uri;
+  },
+  downloadUri: async (name) => uriIfPresent(downloadedFile(name)),
+  clearCache: async () => CACHE_FOLDERS.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name))),
+};

@@ -1,0 +1,23 @@
+import type { Biometrics } from './biometrics.adapter';
+import type { PhoneCrypto } from './crypto.adapter';
+import type { MediaFiles } from './files.adapter';
+import type { KeyValueStore } from './key-value.adapter';
+import type { PhoneAlerts } from './push.adapter';
+import type { PhoneSignals } from './signals.adapter';
+
+/** Everything outside the app's own code, as an entry point hands it in. */
+export interface Phone {
+  apiUrl: string;
+  /** Such as "Moto G54", for the guardian's list of devices. */
+  modelName: string | null;
+  storage: KeyValueStore;
+  secrets: KeyValueStore;
+  crypto: PhoneCrypto;
+  signals: PhoneSignals;
+  biometrics: Biometrics;
+  files: MediaFiles;
+  alerts: PhoneAlerts;
+  openSocket: (url: string) => WebSocket;
+  hideInAppSwitcher: () => Promise<void>;
+  reportCrash: (error: unknown) => void;
+}

@@ -1,0 +1,58 @@
+import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus, type AudioPlayer } from 'expo-audio';
+import { useEffect, useRef } from 'react';
+
+/** Holds the one player that may be heard. */
+const speaker = new Set<AudioPlayer>();
+
+export function silenceClips(): void {
+  speaker.forEach((player) => player.pause());
+  speaker.clear();
+}
+
+interface ClipPlayback {
+  playing: boolean;
+  elapsedSeconds: number;
+  play: () => Promise<void>;
+  pause: () => void;
+}
+
+/** `locate` gives the clip's local address, and is first called when it is played. */
+export function useClipPlayback(locate: () => Promise<string>): ClipPlayback {
+  const player = useAudioPlayer(null, { updateInterval: 100 });
+  const { playing, currentTime, didJustFinish, duration } = useAudioPlayerStatus(player);
+  const state = useRef({ loaded: false, mounted: false });
+  const atEnd = didJustFinish || (duration > 0 && currentTime >= duration);
+
+  useEffect(() => {
+    const own = state.current;
+    own.mounted = true;
+    return () => {
+      own.mounted = false;
+      speaker.delete(player);
+    };
+  }, [player]);
+
+  async function play(): Promise<void> {
+    const uri = state.current.loaded ? null : await locate();
+    await setAudioModeAsync({
+      allowsRecording: false,
+      playsInSilentMode: true,
+      shouldRouteThroughEarpiece: false,
+    });
+    // The player is released with its screen, which may have closed during the download.
+    if (!state.current.mounted) return;
+    silenceClips();
+    speaker.add(player);
+    if (uri) player.replace({ uri });
+    else if (atEnd) await player.seekTo(0);
+    state.current.loaded = true;
+    player.play();
+  }
+
+  return {
+    playing: playing && !atEnd,
+    elapsedSeconds: atEnd ? 0 : currentTime,
+    play,
+    pause: () => player.pause(),
+  };
+}

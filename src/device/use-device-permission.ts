@@ -1,0 +1,48 @@
+import { PermissionStatus, type PermissionResponse } from 'expo';
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import { Camera } from 'expo-camera';
+import { useEffect, useState } from 'react';
+
+import { underSystemDialog } from './system-dialog';
+import { usePhone } from './use-phone';
+
+type Sensor = 'camera' | 'microphone';
+
+const PERMISSIONS: Record<Sensor, Record<'read' | 'request', () => Promise<PermissionResponse>>> = {
+  camera: {
+    read: () => Camera.getCameraPermissionsAsync(),
+    request: () => Camera.requestCameraPermissionsAsync(),
+  },
+  microphone: {
+    read: () => getRecordingPermissionsAsync(),
+    request: () => requestRecordingPermissionsAsync(),
+  },
+};
+
+export interface SensorPermission {
+  granted: boolean;
+  refused: boolean;
+  ask: () => Promise<boolean>;
+}
+
+export function useDevicePermission(sensor: Sensor): SensorPermission {
+  const { signals } = usePhone();
+  const [status, setStatus] = useState(PermissionStatus.UNDETERMINED);
+
+  useEffect(() => {
+    const read = (): void =>
+      void PERMISSIONS[sensor].read().then((permission) => setStatus(permission.status));
+    read();
+    // It may have been changed in the phone's settings meanwhile.
+    return signals.onForeground((inFront) => inFront && read());
+  }, [sensor, signals]);
+
+  async function ask(): Promise<boolean> {
+    const permission = await underSystemDialog(PERMISSIONS[sensor].request);
+    setStatus(permission.status);
+    return permission.granted;
+  }
+
+  const granted = status === PermissionStatus.GRANTED;
+  return { granted, refused: status === PermissionStatus.DENIED, ask: async () => granted || ask() };
+}

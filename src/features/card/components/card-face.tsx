@@ -1,0 +1,79 @@
+import type { Child } from '@pataca/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { CoinMark } from '@/components/coin-mark';
+import { Icon } from '@/components/icon';
+import { Column, Row } from '@/components/layout';
+import { Notice } from '@/components/notice';
+import { Pill } from '@/components/pill';
+import { Spotlight } from '@/components/spotlight';
+import { avatarPaints, corners, gaps, tintOf } from '@/constants/tokens';
+import { useAmbience } from '@/hooks/use-ambience';
+import { usePalette } from '@/hooks/use-palette';
+import { useTexts } from '@/i18n/use-texts';
+
+import { CARD_EMBLEMS } from '../card-emblems';
+
+/** The card drawn in the child's colour, over a line on what its state means. */
+export function CardFace({ child: { card, avatarColor } }: { child: Child }): ReactNode {
+  const t = useTexts();
+  const palette = usePalette();
+  const meanings = useAmbience().forChild ? t.card.forChild : t.card.forGuardian;
+  if (!card) return <Spotlight icon="card" title={t.card.status.none} detail={meanings.none} />;
+
+  const { state, last4, nameOnCard } = card;
+  const { fill, ink: color } =
+    state === 'cancelled' ? { fill: palette.track, ink: palette.text } : avatarPaints[avatarColor];
+  const sentence = [t.card.status[state], nameOnCard, last4 && t.card.endingIn(last4)]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <>
+      <View accessible role="img" aria-label={sentence} style={[styles.face, { backgroundColor: fill }]}>
+        <View style={[styles.sun, { backgroundColor: tintOf(color) }]} />
+        <Row spread>
+          <Row gap="sm">
+            <CoinMark />
+            <AppText kind="heading" style={{ color }}>
+              {t.common.appName}
+            </AppText>
+          </Row>
+          <Icon name="contactless" color={color} size={30} />
+        </Row>
+        <Column gap="sm">
+          <AppText kind="key" style={{ color }}>
+            •••• {last4 ?? '••••'}
+          </AppText>
+          <Row spread>
+            <AppText kind="figure" style={{ color }}>
+              {nameOnCard}
+            </AppText>
+            <Pill {...CARD_EMBLEMS[state]} label={t.card.state[state]} solid />
+          </Row>
+        </Column>
+      </View>
+      {state !== 'active' && <Notice {...CARD_EMBLEMS[state]} text={meanings[state]} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: {
+    minHeight: 208,
+    justifyContent: 'space-between',
+    gap: gaps.lg,
+    padding: gaps.xl,
+    borderRadius: corners.hero,
+    overflow: 'hidden',
+  },
+  sun: {
+    position: 'absolute',
+    right: -150,
+    bottom: -170,
+    width: 300,
+    height: 300,
+    borderRadius: corners.round,
+  },
+});

@@ -1,0 +1,29 @@
+import type { Child } from '@pataca/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { avatarPaints, corners, typefaces } from '@/constants/tokens';
+
+export function Avatar({
+  child,
+  size = 44,
+}: {
+  child: Pick<Child, 'firstName' | 'avatarColor'>;
+  size?: number;
+}): ReactNode {
+  const { fill, ink } = avatarPaints[child.avatarColor];
+  return (
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: fill }]}>
+      <Text
+        allowFontScaling={false}
+        style={{ color: ink, fontFamily: typefaces.bold, fontSize: size * 0.44 }}
+      >
+        {Array.from(child.firstName.trim())[0]?.toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: corners.round },
+});

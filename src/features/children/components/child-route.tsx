@@ -1,0 +1,29 @@
+import type { Child } from '@pataca/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ComponentType, ReactNode } from 'react';
+
+import { MissingScreen } from '@/components/missing-screen';
+import { Page } from '@/components/page';
+import { AwaitingSync } from '@/features/sync/components/awaiting-sync';
+import { useTexts } from '@/i18n/use-texts';
+import { selectChild, selectOwnAccount } from '@/store/family.selectors';
+import { usePhoneState } from '@/store/hooks';
+import { selectIsGuardian } from '@/store/session.slice';
+
+/** Hands a screen its child: the one that the route names, or on a child's phone that child. */
+export function ChildRoute({ screen: Screen }: { screen: ComponentType<{ child: Child }> }): ReactNode {
+  const t = useTexts();
+  const { childId } = useLocalSearchParams<{ childId?: string }>();
+  const child = usePhoneState((state) =>
+    selectIsGuardian(state) ? selectChild(state, childId) : selectOwnAccount(state),
+  );
+  const known = usePhoneState(({ family }) => family.known);
+
+  if (child) return <Screen key={child.id} child={child} />;
+  if (known) return <MissingScreen />;
+  return (
+    <Page title={t.common.appName} exit={childId ? 'back' : undefined}>
+      <AwaitingSync heights={[150, 96, 68]} />
+    </Page>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { attachmentKey, type Attachments } from '@/features/outbox/attachment';
+
+import { ClipPlayer } from './clip-player';
+import { PhotoFrame } from './photo-frame';
+
+export function AttachedMedia({ audio, photo }: Partial<Attachments>): ReactNode {
+  return (
+    <>
+      {audio && <ClipPlayer key={attachmentKey(audio)} clip={audio} />}
+      {photo && <PhotoFrame photo={photo} />}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { silenceClips } from '@/device/use-clip-playback';
+import { useDevicePermission } from '@/device/use-device-permission';
+import { useVoiceRecorder, type VoiceRecorder } from '@/device/use-voice-recorder';
+import type { Attachments } from '@/features/outbox/attachment';
+import { useTask } from '@/hooks/use-task';
+
+const SHORTEST_CLIP_SECONDS = 0.8;
+
+export interface AttachmentDraft extends Attachments {
+  changed: boolean;
+  microphoneRefused: boolean;
+  voiceTrouble: 'tooShort' | 'microphoneBusy' | null;
+  recording: VoiceRecorder['progress'];
+  record: () => void;
+  set: (attachments: Partial<Attachments>) => void;
+  /** Stops a recording under way, so that tapping Send in mid-sentence keeps it. */
+  finish: () => Promise<Attachments>;
+}
+
+/** Call it above the Page, so that what was recorded outlasts the lock. */
+export function useAttachments({ audio, photo }: Attachments): AttachmentDraft {
+  const microphone = useDevicePermission('microphone');
+  const starting = useTask();
+  const [draft, setDraft] = useState({ audio, photo, changed: false });
+  const latest = useRef(draft);
+  const [tooShort, setTooShort] = useState(false);
+
+  function set(attachments: Partial<Attachments>): void {
+    latest.current = { ...latest.current, ...attachments, changed: true };
+    setDraft(latest.current);
+  }
+
+  const recorder = useVoiceRecorder(({ uri, seconds, heard }) => {
+    if (uri && heard && seconds >= SHORTEST_CLIP_SECONDS) set({ audio: { uri, seconds } });
+    else setTooShort(true);
+  });
+
+  async function record(): Promise<void> {
+    Keyboard.dismiss();
+    silenceClips();
+    setTooShort(false);
+    if (await microphone.ask()) await recorder.start();
+  }
+
+  const emptyClip = tooShort ? 'tooShort' : null;
+  return {
+    ...draft,
+    changed: draft.changed || recorder.progress !== null,
+    microphoneRefused: microphone.refused,
+    voiceTrouble: starting.problem ? 'microphoneBusy' : emptyClip,
+    recording: recorder.progress,
+    record: () => starting.run(record),
+    set,
+    finish: () => recorder.stop().then(() => latest.current),
+  };
+}

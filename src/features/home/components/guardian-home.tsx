@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { CoinMark } from '@/components/coin-mark';
+import { IconButton } from '@/components/icon-button';
+import { Page } from '@/components/page';
+import { Section } from '@/components/section';
+import { NoChildren } from '@/features/children/components/no-children';
+import { useRefresher } from '@/features/sync/use-refresher';
+import { TransferNotices } from '@/features/transfers/components/transfer-notices';
+import { useTexts } from '@/i18n/use-texts';
+import { selectChildren, selectOpenChildren } from '@/store/family.selectors';
+import { usePhoneState } from '@/store/hooks';
+
+import { BankHero } from './bank-hero';
+import { ChildTile } from './child-tile';
+
+export function GuardianHome(): ReactNode {
+  const t = useTexts();
+  const refresher = useRefresher();
+  const guardian = usePhoneState(({ family }) => family.guardian);
+  const children = [
+    ...usePhoneState(selectOpenChildren),
+    ...usePhoneState(selectChildren).filter(({ status }) => status === 'closed'),
+  ];
+  const add = children.length > 0 && (
+    <IconButton icon="plus" label={t.children.add} onPress={() => router.navigate('/add-child')} />
+  );
+
+  return (
+    <Page title={t.common.appName} mark={<CoinMark />} action={add} refreshControl={refresher}>
+      <TransferNotices />
+      {guardian && <BankHero guardian={guardian} accounts={children} />}
+      {children.length === 0 ? (
+        <NoChildren />
+      ) : (
+        <Section title={t.home.children}>
+          {children.map((child) => (
+            <ChildTile key={child.id} child={child} />
+          ))}
+        </Section>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+
+import { Page } from '@/components/page';
+import { Spotlight } from '@/components/spotlight';
+import { showToast } from '@/components/toasts';
+import { goBack } from '@/hooks/go-back';
+import { useTexts } from '@/i18n/use-texts';
+import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import { selectIsGuardian } from '@/store/session.slice';
+
+import { choosePin } from '../pin.service';
+import { IdentityCheck } from './identity-check';
+import { PinChooser } from './pin-chooser';
+
+export function PinChangeScreen(): ReactNode {
+  const t = useTexts();
+  const dispatch = usePhoneDispatch();
+  const owner = usePhoneState(selectIsGuardian) ? 'guardian' : 'child';
+  const [proved, setProved] = useState(false);
+
+  async function change(pin: string): Promise<void> {
+    await dispatch(choosePin(pin));
+    showToast({ title: t.settings.pinChanged });
+    goBack();
+  }
+
+  return (
+    <Page title={t.settings.changePin} exit="back">
+      {proved ? (
+        <PinChooser owner={owner} onChosen={change} />
+      ) : (
+        <>
+          <Spotlight icon="lock" title={t.lock.enterCurrent} />
+          <IdentityCheck onProved={() => setProved(true)} />
+        </>
+      )}
+    </Page>
+  );
+}

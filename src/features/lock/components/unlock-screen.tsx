@@ -1,0 +1,65 @@
+import type { Role } from '@pataca/domain';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { CoinMark } from '@/components/coin-mark';
+import { Column } from '@/components/layout';
+import { Page } from '@/components/page';
+import { Sheet } from '@/components/sheet';
+import { signOut, wipePhone } from '@/features/session/session.service';
+import { AmbienceContext, OPEN_AMBIENCE } from '@/hooks/use-ambience';
+import { useTask } from '@/hooks/use-task';
+import { useTexts } from '@/i18n/use-texts';
+import { usePhoneDispatch } from '@/store/hooks';
+import { sessionChanged } from '@/store/session.slice';
+
+import { IdentityCheck } from './identity-check';
+
+/** Lies over the navigator, whose pages draw nothing meanwhile, so a link opened now shows after unlocking. */
+export function UnlockScreen({ owner }: { owner: Role }): ReactNode {
+  const t = useTexts();
+  const dispatch = usePhoneDispatch();
+  const task = useTask();
+  const [forgot, setForgot] = useState(false);
+  const leave = (): void => task.run(() => dispatch(owner === 'guardian' ? signOut(false) : wipePhone()));
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <AmbienceContext value={OPEN_AMBIENCE}>
+        <Page>
+          <Column centred gap="lg" style={styles.head}>
+            <CoinMark size={72} />
+            <AppText role="heading" kind="title" centred>
+              {t.lock.enter}
+            </AppText>
+          </Column>
+          <IdentityCheck
+            prompt={t.lock.unlock}
+            promptAtOnce
+            onProved={() => dispatch(sessionChanged({ locked: false }))}
+          />
+          <Button look="plain" label={t.lock.forgot} onPress={() => setForgot(true)} />
+          {forgot && (
+            <Sheet
+              title={t.lock.forgot}
+              detail={t.lock.forgotDetail[owner]}
+              onDismiss={() => setForgot(false)}
+            >
+              <Button
+                look="danger"
+                icon="signOut"
+                label={t.lock.forgotAction[owner]}
+                busy={task.busy}
+                onPress={leave}
+              />
+            </Sheet>
+          )}
+        </Page>
+      </AmbienceContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ head: { flexGrow: 1, minHeight: 160, justifyContent: 'center' } });

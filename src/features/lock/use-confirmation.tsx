@@ -1,0 +1,41 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Sheet } from '@/components/sheet';
+import { usePhoneDispatch } from '@/store/hooks';
+
+import { IdentityCheck } from './components/identity-check';
+import { confirmationHash } from './pin.service';
+
+interface Question {
+  title: string;
+  detail?: string;
+}
+
+interface Confirmation {
+  /** Gives the hash that the server wants, or null when the guardian backs out. */
+  confirm: (question: Question) => Promise<string | null>;
+  sheet: ReactNode;
+}
+
+export function useConfirmation(): Confirmation {
+  const dispatch = usePhoneDispatch();
+  const [asking, setAsking] = useState<(Question & { answer: (proved: boolean) => void }) | null>(null);
+
+  useEffect(() => () => asking?.answer(false), [asking]);
+
+  async function confirm(question: Question): Promise<string | null> {
+    Keyboard.dismiss();
+    const proved = await new Promise<boolean>((answer) => setAsking({ ...question, answer }));
+    setAsking(null);
+    return proved ? dispatch(confirmationHash()) : null;
+  }
+
+  // Biometrics wait for a tap, since Face ID would otherwise say yes before the question is read.
+  const sheet = asking && (
+    <Sheet title={asking.title} detail={asking.detail} onDismiss={() => asking.answer(false)}>
+      <IdentityCheck prompt={asking.title} onProved={() => asking.answer(true)} />
+    </Sheet>
+  );
+  return { confirm, sheet };
+}

@@ -1,0 +1,66 @@
+import type { Changes } from '@pataca/domain';
+import type { Href } from 'expo-router';
+
+import type { ToastSpec } from '@/components/toasts';
+import { selectRequests } from '@/features/requests/request.service';
+import { describeEntry } from '@/features/statement/describe-entry';
+import type { Texts } from '@/i18n/use-texts';
+import { selectEntries } from '@/store/family.selectors';
+import type { PhoneState } from '@/store/root-reducer';
+import { selectIsGuardian } from '@/store/session.slice';
+
+export type News = Omit<ToastSpec, 'onPress'> & { href: Href };
+
+function forGuardian({ child: { firstName }, entries, requests }: Changes, t: Texts): News | null {
+  const asked = requests.find(({ status }) => status === 'pending');
+  if (asked)
+    return {
+      icon: 'hand',
+      title: t.notifications.asked(firstName, t.format.money(asked.amountCents)),
+      detail: asked.reason,
+      href: '/requests',
+    };
+
+  const entry = entries.find(({ kind }) => kind === 'card_purchase' || kind === 'card_decline');
+  if (!entry) return null;
+  const title =
+    entry.kind === 'card_decline'
+      ? t.notifications.wasDeclined(firstName)
+      : t.notifications.spent(firstName, t.format.money(-entry.amountCents));
+  return { icon: 'card', title, detail: entry.purchase?.merchantName, href: `/entry/${entry.id}` };
+}
+
+function forChild({ entries, requests }: Changes, t: Texts): News | null {
+  const entry = entries.find(({ kind }) => kind === 'transfer_in');
+  if (entry)
+    return {
+      icon: 'gift',
+      title: t.notifications.moneyArrived(t.format.money(entry.amountCents)),
+      detail: describeEntry(entry, t).detail,
+      href: `/entry/${entry.id}`,
+    };
+
+  const declined = requests.find(({ status }) => status === 'declined');
+  return declined
+    ? {
+        icon: 'hand',
+        title: t.notifications.requestDeclined,
+        detail: declined.guardianReply,
+        href: '/requests',
+      }
+    : null;
+}
+
+/** The newest thing in these changes that this phone's owner didn't do and hasn't seen. */
+export function newsIn(changes: Changes, before: PhoneState, t: Texts): News | null {
+  const newestSeen = selectEntries(before, changes.childId)[0]?.sequence ?? 0;
+  const seenRequests = selectRequests(before);
+  const unseen = {
+    ...changes,
+    entries: changes.entries.filter(({ sequence }) => sequence > newestSeen).reverse(),
+    requests: changes.requests
+      .filter(({ id, status }) => !seenRequests.some((seen) => seen.id === id && seen.status === status))
+      .reverse(),
+  };
+  return selectIsGuardian(before) ? forGuardian(unseen, t) : forChild(unseen, t);
+}

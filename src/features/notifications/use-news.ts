@@ -1,0 +1,74 @@
+import { addListener } from '@reduxjs/toolkit';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { showToast } from '@/components/toasts';
+import type { PushMessage } from '@/device/push.adapter';
+import type { StopWatching } from '@/device/signals.adapter';
+import { usePhone } from '@/device/use-phone';
+import { selectUnexplainedCount } from '@/features/explanations/explanation.selectors';
+import { catchUp } from '@/features/sync/catch-up';
+import { useTexts } from '@/i18n/use-texts';
+import { selectOwnAccount, selectPendingCount } from '@/store/family.selectors';
+import { changesReceived } from '@/store/family.slice';
+import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import type { Thunk } from '@/store/phone-store';
+import type { PhoneState } from '@/store/root-reducer';
+import { selectIsGuardian, selectSession } from '@/store/session.slice';
+import type { Changes } from '@pataca/domain';
+
+import { newsIn, type News } from './news';
+
+function watchChanges(listener: (changes: Changes, before: PhoneState) => void): Thunk<StopWatching> {
+  return (_dispatch, _getState, { listeners }) =>
+    listeners.startListening({
+      actionCreator: changesReceived,
+      effect: ({ payload }, store) => listener(payload, store.getOriginalState()),
+    });
+}
+
+function watchPushes(channelName: string, listener: (message: PushMessage) => void): Thunk<StopWatching> {
+  return (_dispatch, _getState, { api, phone: { alerts } }) => {
+    const gateway = alerts.openGateway(api.savePushToken);
+    alerts
+      .pushToken(channelName)
+      .then((token) => (token === null ? undefined : gateway.register(token)))
+      // Without a token the in-app badges do the job, and the next launch tries again.
+      .catch(() => undefined);
+    return gateway.onMessage(listener);
+  };
+}
+
+/** Toasts what arrives, keeps the icon's count, and follows a tapped notification. */
+export function useNews(): void {
+  const t = useTexts();
+  const dispatch = usePhoneDispatch();
+  const { alerts, reportCrash } = usePhone();
+  const { locked } = usePhoneState(selectSession);
+  const count = usePhoneState((state) =>
+    selectIsGuardian(state)
+      ? selectPendingCount(state)
+      : selectUnexplainedCount(state, selectOwnAccount(state)),
+  );
+
+  function tell(news: News | null): void {
+    if (news && !locked) showToast({ ...news, onPress: () => router.navigate(news.href) });
+  }
+  const onChanges = useEffectEvent((changes: Changes, before: PhoneState) =>
+    tell(newsIn(changes, before, t)),
+  );
+  const onPush = useEffectEvent(({ topic, tapped }: PushMessage) => {
+    const href = topic.about === 'entry' ? (`/entry/${topic.entryId}` as const) : '/requests';
+    void dispatch(catchUp());
+    if (tapped) router.navigate(href);
+    else tell({ icon: 'info', title: t.notifications.news[topic.about], href });
+  });
+
+  useEffect(() => dispatch(watchChanges((changes, before) => onChanges(changes, before))), [dispatch]);
+  useEffect(
+    () => dispatch(watchPushes(t.notifications.channel, (message) => onPush(message))),
+    [dispatch, t.notifications.channel],
+  );
+  useEffect(() => void alerts.setIconBadge(count).catch(reportCrash), [alerts, count, reportCrash]);
+  useEffect(() => () => void alerts.setIconBadge(0).catch(reportCrash), [alerts, reportCrash]);
+}

@@ -1,0 +1,14 @@
+import type { Thunk } from '@/store/phone-store';
+
+import { fileNameOf, type Attachment, type AttachmentKind } from './attachment';
+
+/** Gives an address on the phone from which to show or play the file, downloading it once if need be. */
+export function locateAttachment(kind: AttachmentKind, attachment: Attachment): Thunk<Promise<string>> {
+  return async (_dispatch, _getState, { api, phone: { files } }) => {
+    if ('uri' in attachment) return attachment.uri;
+    const name = fileNameOf(kind, attachment.uploadId);
+    const onPhone =
+      (attachment.keptName && (await files.keptUri(attachment.keptName))) ?? (await files.downloadUri(name));
+    return onPhone ?? files.saveDownload(name, new Uint8Array(await api.download(attachment.uploadId)));
+  };
+}

@@ -1,0 +1,92 @@
+import {
+  amountField,
+  MAX_AMOUNT_CENTS,
+  MAX_PENDING_REQUESTS,
+  moneyRequestInput,
+  TEXT_LIMITS,
+  type Child,
+} from '@pataca/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { Button } from '@/components/button';
+import { DiscardGuard } from '@/components/discard-guard';
+import { Field } from '@/components/field';
+import { Notice, ProblemNotice } from '@/components/notice';
+import { Page } from '@/components/page';
+import { Section } from '@/components/section';
+import { AttachmentComposer } from '@/features/explanations/components/attachment-composer';
+import { useAttachments } from '@/features/explanations/use-attachments';
+import { NO_ATTACHMENTS } from '@/features/outbox/attachment';
+import { enqueue } from '@/features/outbox/outbox.service';
+import { useCheckedForm } from '@/hooks/use-checked-form';
+import { translated } from '@/i18n/describe-issue';
+import { useTexts, type Texts } from '@/i18n/use-texts';
+import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+
+import { centsOfTyped, typedOfCents } from '../reais-keypad';
+import { selectWaitingCount } from '../request.service';
+import { AmountChooser } from './amount-chooser';
+import { WishChips } from './wish-chips';
+
+function askSchema({ requests, format }: Texts): z.ZodType<{ amount: number; reason: string }> {
+  const amount = z
+    .string()
+    .transform(centsOfTyped)
+    .refine((cents) => cents > 0, translated(requests.needsAmount))
+    .refine(
+      (cents) => amountField.safeParse(cents).success,
+      translated(requests.aboveCeiling(format.money(MAX_AMOUNT_CENTS))),
+    );
+  return z.object({ amount, reason: moneyRequestInput.shape.reason });
+}
+
+export function AskScreen({ child }: { child: Child }): ReactNode {
+  const t = useTexts();
+  const dispatch = usePhoneDispatch();
+  const suggested = useLocalSearchParams<{ cents?: string; reason?: string }>();
+  const tooMany = usePhoneState(selectWaitingCount) >= MAX_PENDING_REQUESTS;
+  const draft = useAttachments(NO_ATTACHMENTS);
+  const form = useCheckedForm({
+    initialValues: {
+      amount: typedOfCents(amountField.safeParse(Number(suggested.cents)).data ?? 0),
+      reason: String(suggested.reason ?? ''),
+    },
+    schema: askSchema(t),
+    changedElsewhere: draft.changed,
+    async onSubmit({ amount, reason }) {
+      await dispatch(
+        enqueue(child.id, { kind: 'request', amountCents: amount, reason }, await draft.finish()),
+      );
+      router.dismissTo('/requests');
+    },
+  });
+
+  const footer = (
+    <>
+      {tooMany && !form.busy && (
+        <Notice icon="clock" ink="waiting" text={t.common.problems.too_many_pending} />
+      )}
+      <ProblemNotice problem={form.problem} />
+      <Button icon="send" label={t.requests.send} disabled={tooMany} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Page title={t.requests.ask} exit="close" footer={footer}>
+      <AmountChooser {...form.field('amount')} />
+      <Section title={t.requests.whatFor}>
+        <WishChips reason={form.values.reason} onChange={form.field('reason').onChangeText} />
+        <Field
+          icon="note"
+          label={t.requests.reason}
+          placeholder={t.requests.reasonHint}
+          limit={TEXT_LIMITS.reason}
+          {...form.field('reason')}
+        />
+      </Section>
+      <AttachmentComposer draft={draft} />
+      <DiscardGuard when={form.unsaved} />
+    </Page>
+  );
+}

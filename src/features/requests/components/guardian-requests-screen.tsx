@@ -1,0 +1,33 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Page } from '@/components/page';
+import { Segments } from '@/components/segments';
+import { Spotlight } from '@/components/spotlight';
+import { gaps } from '@/constants/tokens';
+import { useTexts } from '@/i18n/use-texts';
+import { usePhoneState } from '@/store/hooks';
+
+import { selectAnsweredRequests, selectPendingRequests } from '../request.service';
+import { RequestList } from './request-list';
+
+export function GuardianRequestsScreen(): ReactNode {
+  const words = useTexts().requests;
+  const [view, setView] = useState<keyof typeof words.views>('pending');
+  const requests = usePhoneState(view === 'pending' ? selectPendingRequests : selectAnsweredRequests);
+  return (
+    <Page title={words.title} holdsList>
+      <View style={styles.views}>
+        <Segments labels={words.views} chosen={view} onChoose={setView} />
+      </View>
+      <RequestList
+        key={view}
+        items={requests}
+        withHistory={view === 'answered'}
+        empty={<Spotlight icon="hand" title={words.none[view]} detail={words.noneDetail} />}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ views: { paddingHorizontal: gaps.lg, paddingBottom: gaps.md } });

@@ -1,0 +1,36 @@
+import type { MoneyRequest, RequestStatus } from '@pataca/domain';
+import type { ReactNode } from 'react';
+
+import { Row } from '@/components/layout';
+import { Notice } from '@/components/notice';
+import { Pill } from '@/components/pill';
+import type { Emblem } from '@/constants/icons';
+import { useTexts } from '@/i18n/use-texts';
+
+const EMBLEMS: Record<RequestStatus, Emblem> = {
+  pending: { icon: 'clock', ink: 'waiting' },
+  approved: { icon: 'check', ink: 'moneyIn' },
+  declined: { icon: 'close', ink: 'danger' },
+  cancelled: { icon: 'forbidden', ink: 'quiet' },
+};
+
+export function RequestOutcome({
+  status,
+  amountCents,
+  approvedAmountCents,
+  guardianReply,
+}: Partial<MoneyRequest> & { status: RequestStatus }): ReactNode {
+  const { requests, format } = useTexts();
+  const lowered = approvedAmountCents && approvedAmountCents !== amountCents;
+  return (
+    <>
+      <Row>
+        <Pill
+          {...EMBLEMS[status]}
+          label={lowered ? requests.approvedAt(format.money(approvedAmountCents)) : requests.statuses[status]}
+        />
+      </Row>
+      {guardianReply && <Notice icon="guardian" ink="quiet" text={guardianReply} />}
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import type { StatementFilter } from '@pataca/domain';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Awaiting } from '@/components/awaiting';
+import { Button } from '@/components/button';
+import { Column } from '@/components/layout';
+import { Segments } from '@/components/segments';
+import { Spotlight } from '@/components/spotlight';
+import { gaps } from '@/constants/tokens';
+import { AwaitingSync } from '@/features/sync/components/awaiting-sync';
+import { useRefresher } from '@/features/sync/use-refresher';
+import { useNow } from '@/hooks/use-now';
+import { usePalette } from '@/hooks/use-palette';
+import { useTask } from '@/hooks/use-task';
+import { useTexts } from '@/i18n/use-texts';
+import { selectEntries } from '@/store/family.selectors';
+import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+
+import { withDayHeadings, type StatementLine } from '../day-lines';
+import { loadOlderEntries, selectStatement, selectWholeFrom } from '../statement.service';
+import { ArrivingRow } from './arriving-row';
+import { MonthGlance } from './month-glance';
+
+const ROWS_PER_SCREEN = 15;
+/** While the head of the list is in view, a new row pushes the others down. Further on, what is being read stays put. */
+const HEAD_IN_VIEW = 150;
+
+export function StatementList({ childId }: { childId: string }): ReactNode {
+  const t = useTexts();
+  const dispatch = usePhoneDispatch();
+  const backgroundColor = usePalette().background;
+  const refresher = useRefresher();
+  const now = useNow();
+  const paging = useTask();
+  const [filter, setFilter] = useState<StatementFilter>('all');
+  const [atHead, setAtHead] = useState(true);
+  const entries = usePhoneState((state) => selectStatement(state, childId, filter));
+  const wholeFrom = usePhoneState((state) => selectWholeFrom(state, childId, filter));
+  const newestSequence = usePhoneState((state) => selectEntries(state, childId)[0]?.sequence ?? 0);
+  const lines = withDayHeadings(entries);
+
+  const shownUpTo = useRef(Infinity);
+  useEffect(() => {
+    if (wholeFrom !== undefined) shownUpTo.current = newestSequence;
+  }, [newestSequence, wholeFrom]);
+
+  const loadOlder = (): void => paging.run(() => dispatch(loadOlderEntries(childId, filter)));
+  // A list too short to scroll never reports its end.
+  const fillScreen = useEffectEvent(loadOlder);
+  const needsFilling =
+    Boolean(wholeFrom) && entries.length < ROWS_PER_SCREEN && !paging.busy && !paging.problem;
+  useEffect(() => {
+    if (needsFilling) fillScreen();
+  }, [needsFilling]);
+
+  function renderLine({ item }: { item: StatementLine }): ReactElement {
+    return (
+      <View style={[styles.line, { backgroundColor }]}>
+        {'day' in item ? (
+          <AppText role="heading" kind="eyebrow" ink="quiet" style={styles.day}>
+            {t.format.day(item.day, now)}
+          </AppText>
+        ) : (
+          <ArrivingRow entry={item} shownUpTo={shownUpTo} />
+        )}
+      </View>
+    );
+  }
+
+  function renderEnd(): ReactNode {
+    if (wholeFrom === undefined) return <AwaitingSync />;
+    if (wholeFrom > 0) return <Awaiting heights={[68]} problem={paging.problem} onRetry={loadOlder} />;
+    if (newestSequence === 0)
+      return <Spotlight icon="statement" title={t.statement.empty.all} detail={t.statement.emptyDetail} />;
+    return (
+      entries.length === 0 && (
+        <Spotlight icon="switches" title={t.statement.empty[filter]}>
+          <Button look="tonal" label={t.statement.showAll} onPress={() => setFilter('all')} />
+        </Spotlight>
+      )
+    );
+  }
+
+  return (
+    <FlashList
+      testID="statement"
+      data={lines}
+      renderItem={renderLine}
+      keyExtractor={({ id }) => id}
+      getItemType={(line) => ('day' in line ? 'day' : 'entry')}
+      stickyHeaderIndices={lines.flatMap((line, index) => ('day' in line ? index : []))}
+      maintainVisibleContentPosition={{ disabled: atHead }}
+      onScroll={({ nativeEvent }) => setAtHead(nativeEvent.contentOffset.y < HEAD_IN_VIEW)}
+      onEndReached={loadOlder}
+      onEndReachedThreshold={2}
+      refreshControl={refresher}
+      ListHeaderComponent={
+        <Column gap="md" style={styles.line}>
+          <MonthGlance childId={childId} now={now} />
+          <Segments labels={t.statement.filters} chosen={filter} onChoose={setFilter} />
+        </Column>
+      }
+      ListFooterComponent={<View style={styles.line}>{renderEnd()}</View>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: gaps.lg, paddingBottom: gaps.sm },
+  day: { paddingTop: gaps.sm, paddingLeft: gaps.xs },
+});

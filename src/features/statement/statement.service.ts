@@ -1,0 +1,74 @@
+import {
+  awaitsExplanation,
+  passesFilter,
+  type Entry,
+  type StatementFilter,
+  type StatementTotals,
+} from '@pataca/domain';
+import { createSelector } from '@reduxjs/toolkit';
+import { addMonths } from 'date-fns/addMonths';
+
+import { selectEntries } from '@/store/family.selectors';
+import { olderPageReceived, received } from '@/store/family.slice';
+import type { Thunk } from '@/store/phone-store';
+import type { PhoneState } from '@/store/root-reducer';
+
+/** Undefined until the child's first page has come. */
+export function selectWholeFrom(
+  state: PhoneState,
+  childId: string,
+  filter: StatementFilter,
+): number | undefined {
+  return state.family.feeds[childId]?.wholeFrom[filter];
+}
+
+/** Leaves out older entries that came on their own, since the ones between them are not here yet. */
+export const selectStatement = createSelector(
+  [
+    selectEntries,
+    selectWholeFrom,
+    (_state: PhoneState, _childId: string, filter: StatementFilter): StatementFilter => filter,
+  ],
+  (entries, wholeFrom = Infinity, filter) =>
+    entries.filter(({ sequence, kind }) => sequence >= wholeFrom && passesFilter(kind, filter)),
+);
+
+/** Gives false when there was no older page. */
+export function loadOlderEntries(childId: string, filter: StatementFilter): Thunk<Promise<boolean>> {
+  return async (dispatch, getState, { api }) => {
+    const before = selectWholeFrom(getState(), childId, filter);
+    if (!before) return false;
+    dispatch(
+      olderPageReceived({ childId, filter, page: await api.statementPage({ childId, filter, before }) }),
+    );
+    return true;
+  };
+}
+
+export function loadEntry(id: string): Thunk {
+  return async (dispatch, _getState, { api }) => {
+    const { entry } = await api.entry(id);
+    dispatch(received({ entries: [entry] }));
+    const requestId = entry.transfer?.requestId;
+    if (requestId) dispatch(received({ requests: [(await api.request(requestId)).request] }));
+  };
+}
+
+/** `monthStart` is in epoch milliseconds. */
+export function loadMonthTotals(childId: string, monthStart: number): Thunk<Promise<StatementTotals>> {
+  return (_dispatch, _getState, { api }) =>
+    api.totals({ childId, from: new Date(monthStart), to: addMonths(monthStart, 1) });
+}
+
+/** The newest purchase that waits for an explanation, however far back it is. */
+export function findUnexplained(childId: string, alreadyQueued: string[]): Thunk<Promise<Entry | undefined>> {
+  return async (dispatch, getState) => {
+    do {
+      const entry = selectEntries(getState(), childId).find(
+        (each) => awaitsExplanation(each) && !alreadyQueued.includes(each.id),
+      );
+      if (entry) return entry;
+    } while (await dispatch(loadOlderEntries(childId, 'out')));
+    return undefined;
+  };
+}

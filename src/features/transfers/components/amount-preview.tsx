@@ -1,0 +1,50 @@
+import { MAX_AMOUNT_CENTS, type Child, type TransferDirection } from '@pataca/domain';
+import type { ReactNode } from 'react';
+
+import { Amount } from '@/components/amount';
+import { AppText } from '@/components/app-text';
+import { Column } from '@/components/layout';
+import type { Ink } from '@/constants/tokens';
+import { useTexts } from '@/i18n/use-texts';
+import { usePhoneState } from '@/store/hooks';
+
+interface Props {
+  child: Child;
+  direction: TransferDirection;
+  amountCents: number;
+}
+
+/** The amount being typed, over what it would do or why it can't be sent. */
+export function AmountPreview({ child, direction, amountCents }: Props): ReactNode {
+  const { transfers, format } = useTexts();
+  const bankCents = usePhoneState(({ family }) => family.guardian?.balanceCents ?? 0);
+  const toChild = direction === 'to_child';
+  const availableCents = toChild ? bankCents : child.balanceCents;
+
+  function remark(): [text: string, ink: Ink] {
+    if (amountCents === 0) return [transfers.needsAmount(format.money(availableCents)), 'quiet'];
+    if (amountCents > MAX_AMOUNT_CENTS)
+      return [transfers.aboveCeiling(format.money(MAX_AMOUNT_CENTS)), 'danger'];
+    if (amountCents > availableCents)
+      return [transfers.aboveBalance(format.money(availableCents)), 'waiting'];
+    return [
+      transfers.afterwards(
+        child.firstName,
+        format.money(child.balanceCents + (toChild ? amountCents : -amountCents)),
+      ),
+      'quiet',
+    ];
+  }
+  const [text, ink] = remark();
+
+  return (
+    <Column accessible aria-live="polite" centred>
+      <Amount size="giant" ink={amountCents === 0 ? 'quiet' : 'text'}>
+        {format.money(amountCents)}
+      </Amount>
+      <AppText kind="detail" ink={ink} centred>
+        {text}
+      </AppText>
+    </Column>
+  );
+}

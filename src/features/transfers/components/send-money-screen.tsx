@@ -1,0 +1,41 @@
+import type { TransferDirection } from '@pataca/domain';
+import { useState, type ReactNode } from 'react';
+
+import { Page } from '@/components/page';
+import { NoChildren } from '@/features/children/components/no-children';
+import { useTexts } from '@/i18n/use-texts';
+import { selectChild, selectOpenChildren } from '@/store/family.selectors';
+import { usePhoneState } from '@/store/hooks';
+import { selectTrackedTransfers } from '@/store/transfers.slice';
+
+import { TransferForm } from './transfer-form';
+
+interface Props {
+  childId?: string;
+  direction: TransferDirection;
+  initialCents: number;
+}
+
+export function SendMoneyScreen({ childId, direction, initialCents }: Props): ReactNode {
+  const t = useTexts();
+  const options = usePhoneState(selectOpenChildren);
+  const [unfinished] = usePhoneState(selectTrackedTransfers);
+  const [chosenId, setChosenId] = useState(childId ?? unfinished?.order.childId);
+  const chosen = usePhoneState((state) => selectChild(state, chosenId)) ?? options[0];
+
+  if (!chosen)
+    return (
+      <Page title={t.transfers.title[direction]} exit="close">
+        <NoChildren />
+      </Page>
+    );
+  return (
+    <TransferForm
+      direction={direction}
+      initialCents={initialCents}
+      options={options}
+      chosen={chosen}
+      onChoose={setChosenId}
+    />
+  );
+}

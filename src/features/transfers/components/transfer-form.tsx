@@ -1,0 +1,86 @@
+import { TEXT_LIMITS, transferOrderInput, type TransferDirection } from '@pataca/domain';
+import { useState, type ReactNode } from 'react';
+
+import { DiscardGuard } from '@/components/discard-guard';
+import { Field } from '@/components/field';
+import { Keypad } from '@/components/keypad';
+import { Page } from '@/components/page';
+import { QuickAmounts } from '@/components/quick-amounts';
+import { usePhone } from '@/device/use-phone';
+import { ChildChips, type ChildChoice } from '@/features/children/components/child-chips';
+import { OnlineButton } from '@/features/sync/components/online-button';
+import { useTexts } from '@/i18n/use-texts';
+import { usePhoneState } from '@/store/hooks';
+import { selectTrackedTransfers } from '@/store/transfers.slice';
+
+import { withDigits, withoutLastDigit } from '../centavo-keypad';
+import { useTransferSending } from '../use-transfer-sending';
+import { AmountPreview } from './amount-preview';
+import { PendingTransfer } from './pending-transfer';
+import { TransferResult } from './transfer-result';
+
+const QUICK_CENTS = [1000, 2000, 5000, 10_000];
+const draftSchema = transferOrderInput.omit({ id: true });
+
+/** A child's earlier transfer is shown in the form's place until the guardian has seen how it ended. */
+export function TransferForm({
+  direction,
+  initialCents,
+  ...choice
+}: ChildChoice & { direction: TransferDirection; initialCents: number }): ReactNode {
+  const t = useTexts();
+  const { newId } = usePhone().crypto;
+  const sending = useTransferSending();
+  const child = choice.chosen;
+  const tracked = usePhoneState(selectTrackedTransfers).find(({ order }) => order.childId === child.id);
+  const [amountCents, setAmountCents] = useState(initialCents);
+  const [note, setNote] = useState('');
+  const draft = draftSchema.safeParse({ childId: child.id, amountCents, note, direction }).data;
+
+  function changeAmount(change: (cents: number) => number): void {
+    sending.clearProblem();
+    setAmountCents(change);
+  }
+  const addDigits = (digits: string): void => changeAmount((cents) => withDigits(cents, digits));
+
+  if (tracked?.outcome) return <TransferResult transfer={tracked.outcome} child={child} />;
+  if (tracked) return <PendingTransfer order={tracked.order} child={child} sending={sending} />;
+
+  return (
+    <Page
+      title={t.transfers.title[direction]}
+      exit="close"
+      footer={
+        <OnlineButton
+          icon="biometrics"
+          label={t.transfers.confirm}
+          disabled={!draft}
+          problem={sending.problem}
+          onPress={() => draft && sending.send({ ...draft, id: newId() }, child)}
+        />
+      }
+    >
+      <ChildChips {...choice} />
+      <AmountPreview child={child} direction={direction} amountCents={amountCents} />
+      <QuickAmounts
+        options={QUICK_CENTS}
+        chosenCents={amountCents}
+        onChoose={(cents) => changeAmount(() => cents)}
+      />
+      <Field
+        icon="note"
+        label={t.transfers.optionalNote}
+        limit={TEXT_LIMITS.note}
+        value={note}
+        onChangeText={setNote}
+      />
+      <Keypad
+        onDigit={addDigits}
+        onErase={() => changeAmount(withoutLastDigit)}
+        extra={{ label: '00', onPress: () => addDigits('00') }}
+      />
+      <DiscardGuard when={note.trim() !== ''} />
+      {sending.sheet}
+    </Page>
+  );
+}

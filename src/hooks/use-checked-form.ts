@@ -1,0 +1,74 @@
+import { useFormik, type FormikErrors } from 'formik';
+import { useState } from 'react';
+import type { z } from 'zod';
+
+import type { ProblemCode } from '@/api/problem';
+import { describeIssue } from '@/i18n/describe-issue';
+import { useTexts } from '@/i18n/use-texts';
+
+import { useTask } from './use-task';
+
+export interface FieldBinding {
+  value: string;
+  error: string | undefined;
+  onChangeText: (text: string) => void;
+}
+
+interface CheckedForm<Values> {
+  values: Values;
+  busy: boolean;
+  problem: ProblemCode | null;
+  /** Something was typed that has not been submitted. */
+  unsaved: boolean;
+
+  field: (name: keyof Values & string) => FieldBinding;
+  submit: () => void;
+}
+
+interface FormOptions<Values, Input> {
+  initialValues: Values;
+  /** Built from the domain's schemas, so that the form and the server hold the same rules. */
+  schema: z.ZodType<Input>;
+  /** Something outside the fields, such as a recording, would be lost too. */
+  changedElsewhere?: boolean;
+  /** Resolving with false means that the user backed out, and the form stays open. */
+  onSubmit: (input: Input) => Promise<unknown>;
+}
+
+export function useCheckedForm<Values extends Record<string, string>, Input>({
+  initialValues,
+  schema,
+  changedElsewhere = false,
+  onSubmit,
+}: FormOptions<Values, Input>): CheckedForm<Values> {
+  const t = useTexts();
+  const task = useTask();
+  const [submitted, setSubmitted] = useState(false);
+  const formik = useFormik({
+    initialValues,
+    validate(values) {
+      const issues = schema.safeParse(values).error?.issues ?? [];
+      return Object.fromEntries(
+        issues.reverse().map((issue) => [String(issue.path[0]), describeIssue(issue, t)]),
+      ) as FormikErrors<Values>;
+    },
+    onSubmit: (values) =>
+      task.run(async () => setSubmitted((await onSubmit(schema.parse(values))) !== false)),
+  });
+
+  return {
+    values: formik.values,
+    busy: task.busy,
+    problem: task.problem,
+    unsaved: (formik.dirty || changedElsewhere) && !task.busy && !submitted,
+    submit: () => void formik.submitForm(),
+    field: (name) => ({
+      value: formik.values[name] ?? '',
+      error: formik.submitCount > 0 ? (formik.errors[name] as string | undefined) : undefined,
+      onChangeText(text) {
+        task.clearProblem();
+        void formik.setFieldValue(name, text);
+      },
+    }),
+  };
+}

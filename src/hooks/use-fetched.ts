@@ -1,0 +1,43 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { problemOf, type ProblemCode } from '@/api/problem';
+import { selectReachable } from '@/store/connection.slice';
+import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import type { Thunk } from '@/store/phone-store';
+
+export interface Fetched<Data> {
+  data?: Data;
+  problem?: ProblemCode;
+  retry: () => void;
+}
+
+/**
+ * Fetches the thing that `subject` names. It fetches again, keeping what it has on show,
+ * when `version` changes and when the server comes back in reach.
+ */
+export function useFetched<Data>(
+  fetch: Thunk<Promise<Data>>,
+  subject: string,
+  version?: number,
+): Fetched<Data> {
+  const dispatch = usePhoneDispatch();
+  const reachable = usePhoneState(selectReachable);
+  const [tries, setTries] = useState(0);
+  const [result, setResult] = useState<{ subject: string; data?: Data; problem?: ProblemCode }>({ subject });
+  const start = useEffectEvent(() => dispatch(fetch));
+
+  useEffect(() => {
+    let wanted = true;
+    start().then(
+      (data) => wanted && setResult({ subject, data }),
+      (error: unknown) =>
+        wanted &&
+        setResult((last) => ({ ...(last.subject === subject && last), subject, problem: problemOf(error) })),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [subject, version, reachable, tries]);
+
+  return { ...(result.subject === subject && result), retry: () => setTries(tries + 1) };
+}

@@ -1,0 +1,81 @@
+import {
+  decimalSeparator,
+  formatForeignAmount,
+  formatReais,
+  formatRoundReais,
+  formatSignedReais,
+  type Language,
+} from '@pataca/domain';
+import type { Locale } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+
+type Instant = Date | string | number;
+
+interface Conventions {
+  language: Language;
+  locale: Locale;
+  today: string;
+  yesterday: string;
+  patterns: Record<'day' | 'dayOfYear' | 'monthOfYear', string>;
+  countries: Record<string, string | string[]>;
+}
+
+export interface Formats {
+  decimalKey: string;
+  money: (cents: number) => string;
+  signedMoney: (cents: number) => string;
+  roundMoney: (cents: number) => string;
+  foreignMoney: (minorUnits: number, currency: string) => string;
+  time: (instant: Instant) => string;
+  date: (instant: Instant) => string;
+  dateAndTime: (instant: Instant) => string;
+  /** "Today", "Yesterday" or the date, in the phone's time zone. */
+  day: (instant: Instant, now: Date) => string;
+  dayAndTime: (instant: Instant, now: Date) => string;
+  month: (instant: Instant) => string;
+  monthOfYear: (instant: Instant) => string;
+  minutesAndSeconds: (seconds: number) => string;
+  country: (code: string) => string;
+}
+
+export function createFormats({
+  language,
+  locale,
+  today,
+  yesterday,
+  patterns,
+  countries,
+}: Conventions): Formats {
+  const inPattern =
+    (pattern: string) =>
+    (instant: Instant): string =>
+      format(instant, pattern, { locale });
+  const time = inPattern('HH:mm');
+  function day(instant: Instant, now: Date): string {
+    const thisYear = new Date(instant).getFullYear() === now.getFullYear();
+    return (
+      [today, yesterday][differenceInCalendarDays(now, instant)] ??
+      inPattern(thisYear ? patterns.day : patterns.dayOfYear)(instant)
+    );
+  }
+
+  return {
+    decimalKey: decimalSeparator(language),
+    money: (cents) => formatReais(cents, language),
+    signedMoney: (cents) => formatSignedReais(cents, language),
+    roundMoney: (cents) => formatRoundReais(cents, language),
+    foreignMoney: (minorUnits, currency) => formatForeignAmount(minorUnits, currency, language),
+    time,
+    date: inPattern(patterns.dayOfYear),
+    dateAndTime: inPattern(`${patterns.dayOfYear}, HH:mm`),
+    day,
+    dayAndTime: (instant, now) => `${day(instant, now)}, ${time(instant)}`,
+    month: inPattern('MMMM'),
+    monthOfYear: (instant) =>
+      inPattern(patterns.monthOfYear)(instant).replace(/^./, (initial) => initial.toUpperCase()),
+    minutesAndSeconds: (seconds) =>
+      `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`,
+    country: (code) => [countries[code]].flat()[0] ?? code,
+  };
+}

@@ -1,0 +1,32 @@
+export const children = {
+  add: 'Add child',
+  edit: 'Edit account',
+  firstName: 'First name',
+  birthDate: 'Birth date',
+  datePattern: 'DD/MM/YYYY',
+  dateIncomplete: 'Type the day, the month and the year, such as 25/03/2018.',
+  noSuchDate: (typed: string): string => `${typed} isn't a real date.`,
+  colour: 'Colour',
+  colours: {
+    ocean: 'Ocean',
+    mint: 'Mint',
+    lime: 'Lime',
+    sun: 'Sun',
+    orange: 'Orange',
+    rose: 'Rose',
+    grape: 'Grape',
+    sky: 'Sky',
+  },
+  choose: 'Choose a child',
+  none: 'No child accounts yet',
+  noneDetail: 'Open an account for a child aged 6 to 12.',
+  age: (years: number): string => `${years} years old`,
+  outgrown: (name: string, years: number): string =>
+    `${name} is now ${years}. Pataca is made for ages 6 to 12, but the account keeps working until you close it.`,
+  closed: 'Account closed',
+  closedDetail: 'This account is closed. You can still read its statement.',
+  close: 'Close account',
+  closeQuestion: (name: string): string => `Close ${name}'s account?`,
+  closeDetail: (balance: string): string =>
+    `${balance} goes back to you. The card and pending requests are cancelled, and phones are unpaired. This can't be undone.`,
+};

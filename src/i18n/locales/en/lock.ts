@@ -1,0 +1,26 @@
+export const lock = {
+  title: 'Your PIN',
+  choose: (digits: number): string => `Choose a ${digits}-digit PIN`,
+  chooseDetail: {
+    guardian: 'It opens the app and confirms what you do with money. Keep it from your children.',
+    child: 'Your secret numbers open the app.',
+  },
+  repeat: 'Type it once more',
+  mismatch: "The two PINs weren't the same. Start again.",
+  enter: 'Enter your PIN',
+  enterCurrent: 'Enter your current PIN',
+  typed: (count: number, digits: number): string => `${count} of ${digits} digits typed`,
+  wrong: "That's not the PIN. Try again.",
+  wait: (left: string): string => `Too many tries. Wait ${left}.`,
+  biometrics: 'Face or fingerprint',
+  biometricsDetail: 'Any that is saved on this phone works in place of the PIN',
+  useBiometrics: 'Use biometrics',
+  usePin: 'Use PIN',
+  unlock: 'Unlock Pataca',
+  forgot: 'Forgot PIN',
+  forgotDetail: {
+    guardian: 'Sign out, then sign in again and choose a new PIN.',
+    child: 'Ask your guardian for a new code. Then you can choose a new PIN. Your money stays safe.',
+  },
+  forgotAction: { guardian: 'Sign out', child: 'Use a new code' },
+};

@@ -1,0 +1,25 @@
+export const restrictions = {
+  title: 'Restrictions',
+  intro: (name: string): string => `${name}'s card works only where you switch it on. Changes apply at once.`,
+  question: (name: string): string => `Change where ${name}'s card works?`,
+  allowAbroad: 'Allow purchases abroad',
+  abroadDetail: 'Foreign websites count as abroad',
+  adultOnly: 'Betting, bars, tobacconists and cash withdrawals are always declined.',
+  notSaved: (what: string): string => `“${what}” wasn't saved, so it went back.`,
+  categories: {
+    restaurants: { name: 'Restaurants', short: 'Meals', examples: 'Restaurants, pizzerias, buffets' },
+    snack_bars: { name: 'Snack bars', short: 'Snacks', examples: 'School canteens, bakeries, ice cream' },
+    entertainment: { name: 'Cinema and entertainment', short: 'Cinema', examples: 'Cinemas, parks, museums' },
+    stationery_books: {
+      name: 'Stationery and books',
+      short: 'Books',
+      examples: 'Stationers, bookshops, newsstands',
+    },
+    supermarkets: { name: 'Supermarkets', short: 'Market', examples: 'Supermarkets, grocers, butchers' },
+    transport: { name: 'Transport', short: 'Transport', examples: 'Bus, metro, taxis' },
+    pharmacies: { name: 'Pharmacies', short: 'Pharmacy', examples: 'Pharmacies and drugstores' },
+    toys_games: { name: 'Toys and games', short: 'Toys', examples: 'Toy shops and game shops' },
+    online: { name: 'Online purchases', short: 'Internet', examples: 'Any site or app, whatever it sells' },
+    other: { name: 'Other', short: 'Other', examples: 'Clothes, pet shops and all the rest' },
+  },
+};

@@ -1,0 +1,18 @@
+export const signIn = {
+  tagline: 'A first account and card, to learn about money together.',
+  guardian: "I'm a guardian",
+  guardianDetail: 'Sign in with the e-mail your bank has',
+  child: "I'm a child",
+  childDetail: "Scan the code on your guardian's phone",
+  title: 'Sign in',
+  email: 'E-mail',
+  password: 'Password',
+  withCode: 'E-mail code',
+  codeHint: "First time here, or forgot your password? We'll e-mail you a code.",
+  sendCode: 'Send code',
+  code: '6-digit code',
+  codeSent: (email: string): string =>
+    `If ${email} is the address your bank has, a code is on its way. It lasts 10 minutes.`,
+  sendAgain: 'Send a new code',
+  sentAgain: 'We sent a new code',
+};

@@ -1,0 +1,15 @@
+export { card } from './card';
+export { children } from './children';
+export { common } from './common';
+export { explanations } from './explanations';
+export { format } from './format';
+export { home } from './home';
+export { lock } from './lock';
+export { notifications } from './notifications';
+export { pairing } from './pairing';
+export { requests } from './requests';
+export { restrictions } from './restrictions';
+export { settings } from './settings';
+export { signIn } from './sign-in';
+export { statement } from './statement';
+export { transfers } from './transfers';

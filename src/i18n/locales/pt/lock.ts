@@ -1,0 +1,28 @@
+import type * as en from '../en';
+
+export const lock: typeof en.lock = {
+  title: 'Seu PIN',
+  choose: (digits) => `Crie um PIN de ${digits} números`,
+  chooseDetail: {
+    guardian: 'Ele abre o app e confirma suas movimentações. Não conte para as crianças.',
+    child: 'Seus números secretos abrem o app.',
+  },
+  repeat: 'Digite mais uma vez',
+  mismatch: 'Os dois PINs ficaram diferentes. Comece de novo.',
+  enter: 'Digite seu PIN',
+  enterCurrent: 'Digite seu PIN atual',
+  typed: (count, digits) => `${count} de ${digits} números digitados`,
+  wrong: 'Esse não é o PIN. Tente de novo.',
+  wait: (left) => `Muitas tentativas. Espere ${left}.`,
+  biometrics: 'Rosto ou digital',
+  biometricsDetail: 'Qualquer um salvo neste celular vale no lugar do PIN',
+  useBiometrics: 'Usar biometria',
+  usePin: 'Usar PIN',
+  unlock: 'Desbloquear o Pataca',
+  forgot: 'Esqueci o PIN',
+  forgotDetail: {
+    guardian: 'Saia, entre de novo e crie um novo PIN.',
+    child: 'Peça um código novo ao seu responsável. Aí você cria outro PIN. Seu dinheiro continua guardado.',
+  },
+  forgotAction: { guardian: 'Sair da conta', child: 'Usar um código novo' },
+};

@@ -1,0 +1,35 @@
+import type * as en from '../en';
+
+export const restrictions: typeof en.restrictions = {
+  title: 'Restrições',
+  intro: (name) => `O cartão de ${name} só funciona onde você liberar. As mudanças valem na hora.`,
+  question: (name) => `Mudar onde o cartão de ${name} funciona?`,
+  allowAbroad: 'Permitir compras no exterior',
+  abroadDetail: 'Inclui sites de outros países',
+  adultOnly: 'Casas de apostas, bares, tabacarias e saques são sempre recusados.',
+  notSaved: (what) => `A mudança em “${what}” não foi salva e foi desfeita.`,
+  categories: {
+    restaurants: { name: 'Restaurantes', short: 'Refeições', examples: 'Restaurantes, pizzarias, bufês' },
+    snack_bars: { name: 'Lanchonetes', short: 'Lanches', examples: 'Cantinas, padarias, sorveterias' },
+    entertainment: { name: 'Cinema e diversão', short: 'Cinema', examples: 'Cinemas, parques, museus' },
+    stationery_books: {
+      name: 'Papelaria e livros',
+      short: 'Livros',
+      examples: 'Papelarias, livrarias, bancas',
+    },
+    supermarkets: { name: 'Supermercados', short: 'Mercado', examples: 'Mercados, mercearias, açougues' },
+    transport: { name: 'Transporte', short: 'Transporte', examples: 'Ônibus, metrô, táxis' },
+    pharmacies: { name: 'Farmácias', short: 'Farmácia', examples: 'Farmácias e drogarias' },
+    toys_games: {
+      name: 'Brinquedos e jogos',
+      short: 'Brinquedos',
+      examples: 'Lojas de brinquedos e de jogos',
+    },
+    online: {
+      name: 'Compras on-line',
+      short: 'Internet',
+      examples: 'Qualquer site ou app, venda o que vender',
+    },
+    other: { name: 'Outros', short: 'Outros', examples: 'Roupas, pet shops e todo o resto' },
+  },
+};

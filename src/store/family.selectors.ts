@@ -1,0 +1,31 @@
+import type { Child, Entry } from '@pataca/domain';
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { PhoneState } from './root-reducer';
+
+const NO_ENTRIES: Entry[] = [];
+
+export const selectChildren = (state: PhoneState): Child[] => state.family.children;
+export const selectOpenChildren = createSelector(selectChildren, (children) =>
+  children.filter(({ status }) => status === 'active'),
+);
+export const selectChild = (state: PhoneState, id: string | undefined): Child | undefined =>
+  state.family.children.find((child) => child.id === id);
+
+/** On a child's phone, which holds that child alone. */
+export const selectOwnAccount = (state: PhoneState): Child | undefined => state.family.children[0];
+
+export const selectEntries = (state: PhoneState, childId: string): Entry[] =>
+  state.family.entries[childId] ?? NO_ENTRIES;
+
+export const selectEntry = (state: PhoneState, id: string): Entry | undefined =>
+  Object.values(state.family.entries)
+    .flat()
+    .find((entry) => entry.id === id);
+
+export const selectPendingCount = (state: PhoneState): number =>
+  state.family.children.reduce((count, child) => count + child.pendingRequestCount, 0);
+
+/** True while the phone knows of a revision whose changes it has not applied. */
+export const selectIsBehind = ({ family }: PhoneState): boolean =>
+  family.children.some(({ id, revision }) => revision > (family.feeds[id]?.cursor ?? -1));

@@ -1,0 +1,56 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { PatacaApi } from '@/api/pataca-api';
+import type { Phone } from '@/device/phone';
+
+import { loadState, stateSaver, type SaveState } from './persistence';
+import { rootReducer, type PhoneState } from './root-reducer';
+
+/** Gathers a burst of changes into one write, after the screen has shown them. */
+const SAVE_DELAY_MS = 200;
+
+interface ThunkTools {
+  api: PatacaApi;
+  phone: Phone;
+  save: SaveState;
+  listeners: ReturnType<typeof createListenerMiddleware<PhoneState>>;
+}
+
+export type Thunk<Result = Promise<void>> = ThunkAction<Result, PhoneState, ThunkTools, UnknownAction>;
+export type PhoneDispatch = ThunkDispatch<PhoneState, ThunkTools, UnknownAction>;
+export type PhoneStore = Store<PhoneState> & { dispatch: PhoneDispatch };
+
+export async function createPhoneStore(phone: Phone, api: PatacaApi): Promise<PhoneStore> {
+  const listeners = createListenerMiddleware<PhoneState>();
+  const save = stateSaver(phone.storage, () => store.getState());
+  const store: PhoneStore = configureStore({
+    reducer: rootReducer,
+    preloadedState: await loadState(phone.storage),
+    devTools: false,
+    middleware: (defaults) =>
+      // The two checks walk a whole statement on every action.
+      defaults({
+        thunk: { extraArgument: { api, phone, save, listeners } },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(listeners.middleware),
+  });
+
+  let saveIsDue = false;
+  store.subscribe(() => {
+    if (saveIsDue) return;
+    saveIsDue = true;
+    setTimeout(() => {
+      saveIsDue = false;
+      save().catch(phone.reportCrash);
+    }, SAVE_DELAY_MS);
+  });
+  return store;
+}

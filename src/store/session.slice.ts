@@ -1,0 +1,25 @@
+import type { Role } from '@pataca/domain';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+interface SignInState {
+  /** Null when nobody is signed in. */
+  role: Role | null;
+  hasPin: boolean;
+  usesBiometrics: boolean;
+  locked: boolean;
+}
+
+const SIGNED_OUT: SignInState = { role: null, hasPin: false, usesBiometrics: false, locked: false };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: SIGNED_OUT,
+  reducers: {
+    sessionChanged: (state, { payload }: PayloadAction<Partial<SignInState>>) => ({ ...state, ...payload }),
+    sessionEnded: () => SIGNED_OUT,
+  },
+  selectors: { selectSession: (state) => state, selectIsGuardian: ({ role }) => role === 'guardian' },
+});
+
+export const { sessionChanged, sessionEnded } = sessionSlice.actions;
+export const { selectSession, selectIsGuardian } = sessionSlice.selectors;

@@ -1,0 +1,136 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { stayLive } from '@/features/sync/stay-live';
+
+import { newFamily, newId, read, times } from '../support/api';
+import { runBuilt } from '../support/commands';
+import { signedInApp } from '../support/node-phone';
+import { clusterForFile } from '../support/servers';
+import { phoneView, serverView } from '../support/synced';
+
+const OPERATIONS = Number(process.env.FAULT_OPERATIONS ?? 600);
+const FAULTS = Number(process.env.FAULT_COUNT ?? 6);
+const [FAMILIES, WRITERS, BANK_CENTS, CHILD_CENTS] = [4, 8, 900_000_000, 5000];
+
+const cluster = clusterForFile();
+
+/** Retries as a phone or a partner does: the same call, on whichever server answers. */
+async function untilAnswered(call) {
+  for (let attempt = 0; attempt < 2000; attempt++) {
+    const reply = await call(cluster.at(Math.floor(Math.random() * 2))).catch(() => null);
+    if (reply?.http === 500) throw new Error('The server answered 500');
+    if (reply && reply.http !== 503) return reply;
+    await sleep(15);
+  }
+  throw new Error('No server answered');
+}
+
+const post = (who, path, body) => untilAnswered(({ url }) => who.with({ url }).post(path, body));
+const issuer = (event) => untilAnswered(({ partners }) => read(partners.issuer(event)));
+
+/** Each gives the entry that the server's acknowledgement promises, if any. */
+const ACTIONS = {
+  async transfer({ guardian, child }, amountCents) {
+    const { transfer } = await post(guardian, '/transfers', { id: newId(), childId: child.id, amountCents });
+    return `transfer_in ${transfer.id} ${amountCents}`;
+  },
+  async takeBack({ guardian, child }, amountCents) {
+    const { transfer } = await post(guardian, '/transfers', {
+      id: newId(),
+      childId: child.id,
+      amountCents,
+      direction: 'to_guardian',
+    });
+    return transfer && `transfer_out ${transfer.id} ${-amountCents}`;
+  },
+  async purchase({ child, purchaseIds }, amountCents) {
+    const id = newId();
+    const { status } = await issuer(child.purchase(amountCents * 2, { id, merchant: id }));
+    purchaseIds.push(id);
+    return status === 'approved' ? `card_purchase ${id} ${-amountCents * 2}` : `card_decline ${id} 0`;
+  },
+  async reversal({ purchaseIds }, amountCents) {
+    const purchaseId = purchaseIds[amountCents % purchaseIds.length] ?? 'unknown';
+    const { creditedCents } = await issuer({
+      id: newId(),
+      type: 'purchase.reversed',
+      purchaseId,
+      amountCents,
+    });
+    return creditedCents > 0 && `reversal ${purchaseId} ${creditedCents}`;
+  },
+  async approval({ guardian, child }, amountCents) {
+    const { request } = await post(child, '/requests', { id: newId(), amountCents, reason: 'Lanche' });
+    if (request)
+      expect(
+        (await post(guardian, `/requests/${request.id}/decision`, { decision: 'approve' })).outcome,
+      ).toBe('ok');
+    return request && `transfer_in ${request.id} ${amountCents}`;
+  },
+};
+
+const describeEntry = ({ kind, amountCents, transfer, purchase }) =>
+  `${kind} ${purchase?.merchantName ?? transfer.requestId ?? transfer.id} ${amountCents}`;
+
+async function strike(fault) {
+  if (fault === 'cut') return cluster.cutConnections();
+  const { port, stop } = cluster.nodes[fault];
+  await stop('SIGKILL');
+  cluster.nodes[fault] = await cluster.spawn({ PORT: String(port) });
+}
+
+test(`${OPERATIONS} operations through ${FAULTS} kills and cuts are each stored once, and every phone ends equal to the server`, async () => {
+  const families = await times(FAMILIES, async () => {
+    const { guardian, child } = await newFamily(cluster.at(0), {
+      bankCents: BANK_CENTS,
+      childCents: CHILD_CENTS,
+    });
+    const phones = [
+      await signedInApp('guardian', guardian),
+      await signedInApp('child', child.with({ url: cluster.at(1).url })),
+    ];
+    phones.forEach((phone) => phone.keep(stayLive()));
+    return { guardian, child, phones, purchaseIds: [], promised: (await child.entries()).map(describeEntry) };
+  });
+  const plan = fc.sample(
+    fc.tuple(
+      fc.nat(FAMILIES - 1),
+      fc.constantFrom(...Object.keys(ACTIONS)),
+      fc.integer({ min: 1, max: 3000 }),
+    ),
+    { seed: 2027, numRuns: OPERATIONS, unbiased: true },
+  );
+  const spacing = Math.floor(OPERATIONS / (FAULTS + 1));
+  let [started, struck, striking] = [0, 0, Promise.resolve()];
+
+  await times(WRITERS, async () => {
+    while (started < OPERATIONS) {
+      const [index, action, amountCents] = plan[started++];
+      // The other writers carry on, so each fault lands on calls under way.
+      if (started % spacing === 0 && started / spacing <= FAULTS)
+        await (striking = striking.then(() => strike([0, 'cut', 1, 'cut'][struck++ % 4])));
+      const entry = await ACTIONS[action](families[index], amountCents);
+      if (entry) families[index].promised.push(entry);
+    }
+  });
+
+  expect(struck).toBe(FAULTS);
+  expect((await runBuilt('admin', ['reconcile'], cluster.settings)).code).toBe(0);
+  for (const { guardian, child, phones, promised } of families) {
+    const truth = await serverView(child);
+    expect(truth.entries.map(describeEntry).sort()).toEqual(promised.sort());
+    const bankCents = truth.entries.reduce(
+      (cents, { transfer, amountCents }) => (transfer ? cents - amountCents : cents),
+      BANK_CENTS,
+    );
+    expect(await guardian.balance()).toBe(bankCents);
+
+    for (const phone of phones)
+      await expect.poll(() => phoneView(phone, child.id), { timeout: 45_000, interval: 250 }).toEqual(truth);
+    await expect.poll(() => phones[0].getState().family.guardian.balanceCents).toBe(bankCents);
+    expect(phones.map((phone) => phone.getState().session.role)).toEqual(['guardian', 'child']);
+  }
+}, 600_000);

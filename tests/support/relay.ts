@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+
+import { onTestFinished } from 'vitest';
+
+/**
+ * Stands between the app and the server. `relay.meddle(call, forward)` gives the reply to pass on,
+ * or nothing to drop the connection.
+ */
+export async function startRelay(target) {
+  const relay = { mend: () => (relay.meddle = (_call, forward) => forward()) };
+  relay.mend();
+  const server = createServer(async (request, response) => {
+    const { method, url } = request;
+    const { 'transfer-encoding': _chunked, connection: _connection, ...headers } = request.headers;
+    const body = await buffer(request);
+    const forward = async () => {
+      const reply = await fetch(target + url, { method, headers, body: body.length > 0 ? body : undefined });
+      return {
+        status: reply.status,
+        type: reply.headers.get('content-type') ?? 'application/json',
+        body: Buffer.from(await reply.arrayBuffer()),
+      };
+    };
+    const reply = await relay.meddle(`${method} ${url.split('?')[0]}`, forward);
+    if (reply) response.writeHead(reply.status, { 'content-type': reply.type }).end(reply.body);
+    else response.destroy();
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => server.close().closeAllConnections());
+  return Object.assign(relay, { url: `http://127.0.0.1:${server.address().port}` });
+}
+
+export const dropping = (lost) => (call, forward) => (call === lost ? null : forward());
+export const losingReplyTo = (lost) => (call, forward) =>
+  forward().then((reply) => (call === lost ? null : reply));
