@@ -4,6 +4,6 @@ const { expo } = require('../app.json');
 module.exports = {
   ...JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../assets/')),
   platforms: [...expo.platforms, 'web'],
-  web: { output: 'single', favicon: '../assets/splash-icon.png' },
+  web: { output: 'single' },
   experiments: { ...expo.experiments, typedRoutes: false },
 };

@@ -53,9 +53,9 @@ function merged<Thing extends { id: string; revision: number }>(
   order?: (one: Thing, other: Thing) => number,
 ): Thing[] {
   const byId = new Map(held.map((thing) => [thing.id, thing]));
-  const news = arrived.filter(({ id, revision }) => revision > (byId.get(id)?.revision ?? -1));
-  if (news.length === 0) return held;
-  for (const thing of news.sort((one, other) => one.revision - other.revision)) byId.set(thing.id, thing);
+  const isNewer = ({ id, revision }: Thing): boolean => revision > (byId.get(id)?.revision ?? -1);
+  if (!arrived.some(isNewer)) return held;
+  for (const thing of arrived) if (isNewer(thing)) byId.set(thing.id, thing);
   const things = [...byId.values()];
   return order ? things.sort(order) : things;
 }

@@ -8,16 +8,18 @@ import { corners } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 
+const SAME_CODE_AGAIN_MS = 15_000;
+
 export function CodeScanner({ onCode }: { onCode: (code: string) => void }): ReactNode {
   const t = useTexts();
   const backgroundColor = usePalette().viewfinder;
   // The camera reports a code many times a second for as long as it sees it.
-  const lastCode = useRef('');
+  const last = useRef({ code: '', at: 0 });
 
   function read({ data }: { data: string }): void {
     const code = pairingCodeField.safeParse(data).data;
-    if (!code || code === lastCode.current) return;
-    lastCode.current = code;
+    if (!code || (code === last.current.code && Date.now() - last.current.at < SAME_CODE_AGAIN_MS)) return;
+    last.current = { code, at: Date.now() };
     onCode(code);
   }
 

@@ -24,30 +24,35 @@ export function PairScreen(): ReactNode {
   const dispatch = usePhoneDispatch();
   const camera = useDevicePermission('camera');
   const [checkedCode, setCheckedCode] = useState<string | null>(null);
-  const [lateRefusal, setLateRefusal] = useState<ProblemCode | null>(null);
+  const [problem, setProblem] = useState<ProblemCode | null>(null);
+  const check = (code: string): Promise<void> =>
+    dispatch(checkPairingCode(code)).then(
+      () => setCheckedCode(code),
+      (error: unknown) => setProblem(problemOf(error)),
+    );
   const form = useCheckedForm({
     initialValues: { code: '' },
     schema: pairCheckInput,
-    onSubmit: ({ code }) => dispatch(checkPairingCode(code)).then(() => setCheckedCode(code)),
+    onSubmit: ({ code }) => check(code),
   });
   const field = form.field('code');
-  const problem = form.problem ?? lateRefusal;
+
   const refusal =
     problem && (problem === 'code_expired' ? t.pairing.askForNewCode : t.common.problems[problem]);
 
   function type(typed: string): void {
-    setLateRefusal(null);
+    setProblem(null);
     field.onChangeText(maskPairingCode(typed));
   }
 
   function takeScan(code: string): void {
     type(code);
-    form.submit();
+    void check(code);
   }
 
   function backToCode(error: unknown): false {
     if (!isFinalRefusal(problemOf(error))) throw error;
-    setLateRefusal(problemOf(error));
+    setProblem(problemOf(error));
     setCheckedCode(null);
     return false;
   }

@@ -1,0 +1,82 @@
+import { hash } from 'node:crypto';
+
+import type { Role } from '@pataca/domain';
+import type { Browser, BrowserContextOptions, LaunchOptions, Page } from '@playwright/test';
+import which from 'which';
+
+export const TEST_PINS: Record<Role, string> = { guardian: '246810', child: '1357' };
+const TEST_SALT = '0'.repeat(64);
+
+export function testPinHash(role: Role): string {
+  return hash('sha256', TEST_PINS[role] + TEST_SALT);
+}
+
+export function chromiumOptions(moreArguments: string[] = []): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM ??
+    ['chromium', 'chromium-browser'].map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM to its executable.');
+  return {
+    executablePath,
+    args: [
+      '--use-fake-device-for-media-stream',
+      '--deny-permission-prompts',
+      '--disable-gpu',
+      '--disable-quic',
+      ...moreArguments,
+    ],
+  };
+}
+
+interface PhoneOptions extends BrowserContextOptions {
+  baseURL: string;
+  apiUrl: string;
+  /** Opens locked, behind the role's test PIN. */
+  signedIn?: { role: Role; token: string };
+}
+
+function storedSignIn({ role, token }: { role: Role; token: string }): { name: string; value: string }[] {
+  const pin = {
+    salt: TEST_SALT,
+    hash: testPinHash(role),
+    serverHash: testPinHash(role),
+    usesBiometrics: false,
+    wrongTries: 0,
+    waitUntil: 0,
+  };
+  const stored = {
+    'pataca.installed': true,
+    'secret/pataca.sign-in': { role, token },
+    'secret/pataca.pin': pin,
+  };
+  return Object.entries(stored).map(([key, value]) => ({
+    name: `phone/${key}`,
+    value: JSON.stringify({ version: 1, value }),
+  }));
+}
+
+/** A blank page of phone size, with storage of its own. */
+export async function newBrowserPhone(
+  browser: Browser,
+  { apiUrl, signedIn, ...options }: PhoneOptions,
+): Promise<Page> {
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'America/Sao_Paulo',
+    permissions: ['camera', 'microphone'],
+    storageState: {
+      cookies: [],
+      origins: signedIn ? [{ origin: options.baseURL, localStorage: storedSignIn(signedIn) }] : [],
+    },
+    ...options,
+  });
+  await context.addInitScript(`globalThis.patacaApiUrl = ${JSON.stringify(apiUrl)}`);
+  return context.newPage();
+}
+
+/** Taps digits on the keypad that is in front. */
+export async function tapKeys(page: Page, digits: string): Promise<void> {
+  for (const name of digits) await page.getByRole('button', { name, exact: true }).last().click();
+}

@@ -1,0 +1,50 @@
+import { fileURLToPath } from 'node:url';
+
+import type { Child } from '@pataca/domain';
+import { build } from 'esbuild';
+import { static as serveFiles } from 'express';
+
+import type { DevServer } from '../server/dev-server';
+import type { WorkbenchChild, WorkbenchState } from './workbench-state';
+
+const MAILS_SHOWN = 8;
+const besideThisFile = (name: string): string => fileURLToPath(new URL(name, import.meta.url));
+
+export async function mountWorkbench(
+  { devRoutes, services, inbox }: DevServer,
+  { appUrl, guardianId }: { appUrl: string; guardianId: string },
+): Promise<void> {
+  const guardian = { guardianId, childId: null };
+  const { outputFiles } = await build({
+    entryPoints: [besideThisFile('workbench.tsx')],
+    bundle: true,
+    minify: true,
+    write: false,
+    jsx: 'automatic',
+    tsconfigRaw: {},
+  });
+
+  async function withNewestEntry(child: Child): Promise<WorkbenchChild> {
+    const { entries } = await services.statementService.page(guardian, {
+      childId: child.id,
+      filter: 'all',
+      limit: 1,
+    });
+    return { ...child, newestEntryId: entries[0]?.id };
+  }
+
+  devRoutes
+    .use(serveFiles(besideThisFile('page')))
+    .get('/workbench.js', (_request, reply) => reply.type('js').send(outputFiles[0]?.text))
+    .post('/pairing-code/:childId', async ({ params }, reply) =>
+      reply.json(await services.pairingService.regenerate(guardian, params.childId)),
+    )
+    .get('/state', async (_request, reply) => {
+      const open = (await services.accounts.children(guardian)).filter(({ status }) => status === 'active');
+      reply.json({
+        appUrl,
+        children: await Promise.all(open.map(withNewestEntry)),
+        mails: inbox.mails.slice(-MAILS_SHOWN).reverse(),
+      } satisfies WorkbenchState);
+    });
+}

@@ -1,0 +1,14 @@
+import type { Child } from '@pataca/domain';
+
+import type { ReceivedMail } from '../server/inbox';
+
+export interface WorkbenchChild extends Child {
+  newestEntryId: string | undefined;
+}
+
+export interface WorkbenchState {
+  appUrl: string;
+  children: WorkbenchChild[];
+  /** Newest first. */
+  mails: ReceivedMail[];
+}

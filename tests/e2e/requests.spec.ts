@@ -1,0 +1,185 @@
+import { expect } from '@playwright/test';
+
+import { newFamily, times } from '../support/api';
+import { test } from '../support/phones';
+
+const requestCard = (phone, reason) => phone.page.getByRole('group', { name: reason }).last();
+
+async function takePhoto(phone) {
+  await phone.tap('Take photo');
+  await phone.seesViewfinder();
+  for (const name of ['Capture', 'Retake', 'Capture', 'Use photo']) await phone.tap(name);
+}
+
+async function record(phone, until) {
+  await phone.tap('Speak');
+  await phone.sees(until, { timeout: 30_000 });
+}
+
+test('check 9: R$30.00 asked for with a photo is approved at R$20.00', async ({ server, phones }) => {
+  const { guardian, child } = await newFamily(server);
+  const [guardians, childs] = [await phones.guardian(guardian), await phones.child(child)];
+  await childs.tap('Ask for money');
+  await childs.tap('Another amount');
+  await childs.keys('30');
+  await childs.choose('Book');
+  await takePhoto(childs);
+  await childs.tap('Send request');
+
+  await guardians.sees('1 request');
+  await expect(guardians.page).toHaveTitle('(1) Pataca');
+  await guardians.open('Requests, 1');
+  await guardians.tap('Open photo');
+  const photo = guardians.page.getByRole('dialog').getByRole('img', { name: 'Photo' });
+  await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(300);
+  await guardians.tap('Zoom');
+  await expect.poll(async () => (await photo.boundingBox()).width).toBe(390 * 2.5);
+  await guardians.tap('Close');
+
+  await guardians.tap('Approve');
+  await guardians.field('Amount to send').fill('3001');
+  await guardians.tap('Confirm');
+  await guardians.sees("You can't approve more than was asked for.");
+  await guardians.field('Amount to send').clear();
+  await guardians.field('Amount to send').pressSequentially('2000');
+  await guardians.tap('Confirm');
+  await guardians.confirm();
+  await expect(requestCard(childs, 'Book')).toContainText(/R\$30\.00.*Approved at R\$20\.00/);
+  await childs.open('Home');
+  await expect(childs.balance).toContainText('R$20.00');
+});
+
+test('check 10: a 10-second voice note clears the badge and plays for the guardian', async ({
+  server,
+  phones,
+}) => {
+  const { guardian, child } = await newFamily(server, { childCents: 5000 });
+  await child.buy(850);
+  const [guardians, childs] = [
+    await phones.guardian(guardian, { path: '/statement' }),
+    await phones.child(child),
+  ];
+  await expect(childs.tab('Statement')).toHaveAccessibleName('Statement, 1');
+  await childs.tap(/^What did you buy/);
+  await childs.tap('Send explanation');
+  await childs.sees('Speak, take a photo or write something.');
+  await record(childs, /^0:1\d$/);
+  await childs.tap('Stop recording');
+  await childs.tap('Play recording');
+  await childs.sees(/^0:0[1-9]$/);
+  await childs.tap('Send explanation');
+
+  await expect(childs.tab('Statement')).toHaveAccessibleName('Statement');
+  await expect(childs.button(/^What did you buy/)).toBeHidden();
+  await guardians.rows.filter({ hasText: '· Explained' }).click();
+  await guardians.sees(/^0:1\d$/);
+  await guardians.tap('Play recording');
+  await guardians.sees(/^0:0[2-9]$/);
+  await expect(guardians.button('Pause recording')).toBeVisible();
+  await expect(guardians.button('Change explanation')).toBeHidden();
+});
+
+test('check 12: offline, the statement shows with its time and a request waits for the connection', async ({
+  server,
+  phones,
+}) => {
+  const { guardian, child } = await newFamily(server, { childCents: 5000 });
+  const phone = await phones.child(child);
+  await phone.sees('+R$50.00');
+  await phone.setOffline(true);
+  await phone.open('Statement');
+  await expect(phone.rows).toHaveText([/\+R\$50\.00/]);
+  await phone.sees(/Last updated \d\d:\d\d$/);
+
+  await phone.open('Ask');
+  await phone.choose('R$10');
+  await phone.choose('Snack');
+  await takePhoto(phone);
+  await record(phone, /^0:0[2-9]$/);
+  await phone.tap('Send request');
+  await expect(requestCard(phone, 'Snack')).toContainText('Waiting to send');
+  expect((await guardian.get('/requests')).requests).toEqual([]);
+
+  await phone.setOffline(false);
+  await expect(requestCard(phone, 'Snack')).toContainText('Waiting for an answer');
+  expect((await guardian.get('/requests')).requests).toMatchObject([
+    { amountCents: 1000, justification: { audioPath: expect.any(String), photoPath: expect.any(String) } },
+  ]);
+});
+
+test('queued requests count toward the five, and cancelled and declined ones make room', async ({
+  server,
+  phones,
+}) => {
+  const { guardian, child } = await newFamily(server);
+  await times(4, (index) => child.ask(100, { reason: `Wish ${index}` }));
+  const [guardians, childs] = [
+    await phones.guardian(guardian, { path: '/requests' }),
+    await phones.child(child, { path: '/requests' }),
+  ];
+  await childs.sees('Wish 0');
+  await childs.setOffline(true);
+  await childs.open('Ask');
+  await childs.choose('R$5');
+  await childs.choose('Toy');
+  await childs.tap('Send request');
+  await childs.open('Ask');
+  await childs.sees(/^You already have 5 requests waiting/);
+  await expect(childs.button('Send request')).toBeDisabled();
+  await childs.tap('Close');
+  await requestCard(childs, 'Toy').getByRole('button', { name: 'Cancel request' }).click();
+
+  await childs.setOffline(false);
+  await requestCard(childs, 'Wish 0').getByRole('button', { name: 'Cancel request' }).click();
+  await expect(requestCard(childs, 'Wish 0')).toContainText('Cancelled');
+  await requestCard(guardians, 'Wish 1').getByRole('button', { name: 'Decline' }).click();
+  await guardians.field('Reply (optional)').fill('Next week');
+  await guardians.tap('Decline request');
+  await expect(requestCard(childs, 'Wish 1')).toContainText(/Declined.*Next week/);
+  expect((await child.state()).pendingRequestCount).toBe(2);
+});
+
+test('a recording stops at 60 seconds, and one that is interrupted outlasts the lock', async ({
+  server,
+  phones,
+}) => {
+  const { child } = await newFamily(server);
+  const phone = await phones.child(child, { path: '/ask', before: (page) => page.clock.install() });
+  await record(phone, /^0:0[2-9]$/);
+  await phone.page.clock.fastForward(60_000);
+  await phone.sees('1:00');
+
+  await phone.tap('Record again');
+  await phone.sees(/^0:0[2-9]$/);
+  await phone.setInFront(false);
+  await expect(phone.button('Play recording')).toBeVisible();
+  await phone.page.clock.fastForward(90_000);
+  await phone.setInFront(true);
+  await phone.keys('1357');
+  await expect(phone.button('Play recording')).toBeVisible();
+  await phone.sees(/^0:\d\d$/);
+});
+
+test('with the microphone and the camera refused, both are hidden, a note says why, and text explains', async ({
+  server,
+  phones,
+}) => {
+  const { child } = await newFamily(server, { childCents: 5000 });
+  await child.buy(850);
+  const phone = await phones.child(child, {
+    permissions: [],
+    path: `/entry/${(await child.entries())[0].id}`,
+  });
+  for (const [action, text] of [
+    ['Explain', 'Bread'],
+    ['Change explanation', '<b>Cheese</b> bread'],
+  ]) {
+    await phone.tap(action);
+    await phone.sees(/^Photos are off/);
+    await expect(phone.button(/^(Speak|Take photo)$/)).toBeHidden();
+    await phone.field('Or write it').fill(text);
+    await phone.tap('Send explanation');
+    await expect.poll(async () => (await child.entries())[0].justification?.text).toBe(text);
+    await phone.sees(text);
+  }
+});
