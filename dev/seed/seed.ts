@@ -5,8 +5,8 @@ import type { ChildCaller } from '@pataca/server/features/sessions/caller';
 import type { Services } from '@pataca/server/services';
 import { set, subDays, subMonths } from 'date-fns';
 
-import type { DevServer } from '../server/dev-server';
 import { DEMO_GUARDIAN, DEMO_SHOPS, type DemoShop } from './demo-family';
+import type { DevServer } from '../server/dev-server';
 
 const HISTORY_DAYS = 92;
 

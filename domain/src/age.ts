@@ -1,4 +1,4 @@
-export const YOUNGEST_AGE = 6;
+const YOUNGEST_AGE = 6;
 export const OLDEST_AGE = 12;
 
 // São Paulo keeps UTC-3 all year, and a phone's JavaScript engine has no time zone tables.

@@ -11,6 +11,8 @@ import { TitleBar, type TitleBarProps } from './title-bar';
 
 interface Props extends TitleBarProps {
   children: ReactNode;
+  /** Pinned under the title. */
+  head?: ReactNode;
   /** Pinned at the foot, above the keyboard. */
   footer?: ReactNode;
   /** For a page whose content is a list that scrolls by itself. */
@@ -19,7 +21,7 @@ interface Props extends TitleBarProps {
 }
 
 /** The frame of every screen. While the app is locked it draws nothing, and the screen above it keeps its state. */
-export function Page({ children, footer, holdsList, refreshControl, ...titleBar }: Props): ReactNode {
+export function Page({ children, head, footer, holdsList, refreshControl, ...titleBar }: Props): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { concealed, offlineNotice } = useAmbience();
@@ -36,6 +38,7 @@ export function Page({ children, footer, holdsList, refreshControl, ...titleBar 
           <Pill icon="clock" ink="waiting" label={offlineNotice} />
         </View>
       )}
+      {head && <View style={styles.head}>{head}</View>}
       {holdsList ? (
         children
       ) : (
@@ -62,6 +65,7 @@ export function Page({ children, footer, holdsList, refreshControl, ...titleBar 
 const styles = StyleSheet.create({
   page: { flex: 1 },
   offline: { alignItems: 'center', paddingHorizontal: gaps.lg, paddingBottom: gaps.sm },
+  head: { gap: gaps.sm, paddingHorizontal: gaps.lg, paddingBottom: gaps.md },
   content: { flexGrow: 1, gap: gaps.md, paddingHorizontal: gaps.lg },
   footer: { gap: gaps.sm, paddingHorizontal: gaps.lg, paddingTop: gaps.md },
 });

@@ -29,9 +29,16 @@ export function Spotlight({ icon, ink = 'accent', title, detail, children }: Pro
           {detail}
         </AppText>
       )}
-      {children}
+      {children && (
+        <Column centred gap="sm" style={styles.more}>
+          {children}
+        </Column>
+      )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ spotlight: { paddingVertical: gaps.lg, paddingHorizontal: gaps.sm } });
+const styles = StyleSheet.create({
+  spotlight: { paddingVertical: gaps.lg, paddingHorizontal: gaps.sm },
+  more: { marginTop: gaps.sm, maxWidth: '100%' },
+});

@@ -66,7 +66,8 @@ export const palettes = { light, dark };
 
 /** A wash of a colour, to stand behind text or an icon in that colour. */
 export function tintOf(color: string): string {
-  return `${color}21`;
+  // Dark amber washes out to mud, so it takes the coin's gold.
+  return color === light.waiting ? `${light.coin}30` : `${color}1C`;
 }
 
 export const avatarPaints: Record<AvatarColor, { fill: string; ink: string }> = {
@@ -80,7 +81,7 @@ export const avatarPaints: Record<AvatarColor, { fill: string; ink: string }> = 
   sky: { fill: '#86D0F7', ink: '#12261F' },
 };
 
-export const gaps = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;
+export const gaps = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;
 export const corners = { row: 12, card: 16, hero: 20, round: 999 } as const;
 export const TOUCH_TARGET = 48;
 

@@ -6,7 +6,7 @@ import { sessionEnded } from './session.slice';
 
 /** A transfer from Confirm until the guardian has seen how it ended. `outcome` is null while it is pending. */
 const trackedTransferSchema = z.object({ order: transferOrderInput, outcome: transferSchema.nullable() });
-export type TrackedTransfer = z.infer<typeof trackedTransferSchema>;
+type TrackedTransfer = z.infer<typeof trackedTransferSchema>;
 export const trackedTransfersSchema = z.array(trackedTransferSchema);
 
 const initialState: TrackedTransfer[] = [];

@@ -1,5 +1,5 @@
-import sharp from 'sharp';
 import { parseBuffer } from 'music-metadata';
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
 import { addChild, fixture, newFamily, newId, tally, times } from '../support/api';

@@ -1,5 +1,5 @@
 import { formatForeignAmount, formatReais, formatRoundReais, formatSignedReais } from '@pataca/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 const plain = (text) => text.replaceAll('\u00a0', ' ');

@@ -128,9 +128,11 @@ test('queued requests count toward the five, and cancelled and declined ones mak
   await expect(childs.button('Send request')).toBeDisabled();
   await childs.tap('Close');
   await requestCard(childs, 'Toy').getByRole('button', { name: 'Cancel request' }).click();
+  await childs.tap('Yes, cancel it');
 
   await childs.setOffline(false);
   await requestCard(childs, 'Wish 0').getByRole('button', { name: 'Cancel request' }).click();
+  await childs.tap('Yes, cancel it');
   await expect(requestCard(childs, 'Wish 0')).toContainText('Cancelled');
   await requestCard(guardians, 'Wish 1').getByRole('button', { name: 'Decline' }).click();
   await guardians.field('Reply (optional)').fill('Next week');

@@ -100,12 +100,10 @@ test('500 changes made while the phone was away are all there on its return', as
   await untilCached(phone, '"sequence":501');
   await phone.open('Statement');
   await scrollTo(phone, 'The very first');
-  const { scrollHeight, pitch } = await phone.rows
-    .first()
-    .evaluate((row) => ({
-      scrollHeight: row.closest('[data-testid=statement]').scrollHeight,
-      pitch: row.parentElement.parentElement.offsetHeight,
-    }));
+  const { scrollHeight, pitch } = await phone.rows.first().evaluate((row) => ({
+    scrollHeight: row.closest('[data-testid=statement]').scrollHeight,
+    pitch: row.parentElement.parentElement.offsetHeight,
+  }));
   expect(Math.floor(scrollHeight / pitch)).toBeGreaterThan(501);
 });
 

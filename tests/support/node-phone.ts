@@ -4,12 +4,12 @@ import { EventEmitter } from 'node:events';
 import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 
-import { launch } from '@/features/session/launch';
 import { newPinRecord } from '@/features/lock/pin.service';
+import { launch } from '@/features/session/launch';
 import { beginSession } from '@/features/session/session.service';
 
 /** What outlives the app on a phone. `structuredClone` of it is the phone at the moment the app is killed. */
-export const newDisk = () => ({ storage: new Map(), secrets: new Map(), files: new Map() });
+const newDisk = () => ({ storage: new Map(), secrets: new Map(), files: new Map() });
 
 function keyValueStore(map) {
   return {

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Sheet } from '@/components/sheet';
+import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
 
 import { IdentityCheck } from './components/identity-check';
@@ -19,6 +20,7 @@ interface Confirmation {
 }
 
 export function useConfirmation(): Confirmation {
+  const t = useTexts();
   const dispatch = usePhoneDispatch();
   const [asking, setAsking] = useState<(Question & { answer: (proved: boolean) => void }) | null>(null);
 
@@ -33,7 +35,11 @@ export function useConfirmation(): Confirmation {
 
   // Biometrics wait for a tap, since Face ID would otherwise say yes before the question is read.
   const sheet = asking && (
-    <Sheet title={asking.title} detail={asking.detail} onDismiss={() => asking.answer(false)}>
+    <Sheet
+      title={asking.title}
+      detail={asking.detail ?? t.lock.enterToConfirm}
+      onDismiss={() => asking.answer(false)}
+    >
       <IdentityCheck prompt={asking.title} onProved={() => asking.answer(true)} />
     </Sheet>
   );

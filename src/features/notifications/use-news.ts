@@ -1,4 +1,4 @@
-import { addListener } from '@reduxjs/toolkit';
+import type { Changes } from '@pataca/domain';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -15,7 +15,6 @@ import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import type { Thunk } from '@/store/phone-store';
 import type { PhoneState } from '@/store/root-reducer';
 import { selectIsGuardian, selectSession } from '@/store/session.slice';
-import type { Changes } from '@pataca/domain';
 
 import { newsIn, type News } from './news';
 

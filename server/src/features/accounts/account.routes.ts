@@ -1,5 +1,5 @@
-import { route, type Route } from '../../http/route';
 import type { FamilyAccounts } from './account.service';
+import { route, type Route } from '../../http/route';
 
 export function accountRoutes(accounts: FamilyAccounts): Route[] {
   return [

@@ -1,7 +1,7 @@
 import { bankEventInput } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
 import type { BankService } from './bank.service';
+import { route, type Route } from '../../http/route';
 
 export function bankRoutes(bank: BankService): Route[] {
   return [

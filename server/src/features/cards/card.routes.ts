@@ -1,7 +1,7 @@
 import { cardActionInput, cardRequestInput, GUARDIAN_CARD_ACTIONS } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
 import type { CardService } from './card.service';
+import { route, type Route } from '../../http/route';
 
 export function cardRoutes(cards: CardService): Route[] {
   return [

@@ -1,7 +1,7 @@
 import { childEditInput, newChildInput, restrictionsInput } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
 import type { ChildService } from './child.service';
+import { route, type Route } from '../../http/route';
 
 export function childRoutes(children: ChildService): Route[] {
   return [

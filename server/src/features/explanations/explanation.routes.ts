@@ -1,7 +1,7 @@
 import { justificationInput } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
 import type { ExplanationService } from './explanation.service';
+import { route, type Route } from '../../http/route';
 
 export function explanationRoutes(explanations: ExplanationService): Route[] {
   return [

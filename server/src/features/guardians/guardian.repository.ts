@@ -12,7 +12,7 @@ export interface GuardianRecord {
   createdAt: Date;
 }
 
-export type GuardianKey = { id: string } | { email: string } | { bankAccountId: string };
+type GuardianKey = { id: string } | { email: string } | { bankAccountId: string };
 
 export interface GuardianRepository {
   add(guardian: GuardianRecord): Promise<void>;

@@ -1,7 +1,7 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { ModelOf } from '../../database/select';
 import type { JustificationRecord } from './justification.repository';
+import type { ModelOf } from '../../database/select';
 
 export function justificationModel(sequelize: Sequelize): ModelOf<JustificationRecord> {
   return sequelize.define('justifications', {

@@ -1,3 +1,6 @@
+import type { LedgerBatch, LedgerRepository, OutcomeRecord } from './ledger.repository';
+import { LockedChild } from './locked-child';
+import { LockedGuardian } from './locked-guardian';
 import type { Clock } from '../../clock';
 import type { Transactions } from '../../database/transactions';
 import { digestOf } from '../../digest';
@@ -6,9 +9,6 @@ import type { ChildRepository } from '../accounts/child.repository';
 import type { Announcement } from '../announcements/announcer';
 import type { GuardianRepository } from '../guardians/guardian.repository';
 import { visibleChild, type Caller } from '../sessions/caller';
-import type { LedgerBatch, LedgerRepository, OutcomeRecord } from './ledger.repository';
-import { LockedChild } from './locked-child';
-import { LockedGuardian } from './locked-guardian';
 
 interface Needs {
   transactions: Transactions;

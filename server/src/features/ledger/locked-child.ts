@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { Refusal } from '../../refusal';
-import type { ChildRecord } from '../accounts/child.repository';
 import { balanceAfter } from './balance';
 import type { EntryRecord, LedgerBatch } from './ledger.repository';
+import { Refusal } from '../../refusal';
+import type { ChildRecord } from '../accounts/child.repository';
 
 type ChildFields = Omit<ChildRecord, 'id' | 'guardianId' | 'birthDate' | 'createdAt' | 'revision'>;
 

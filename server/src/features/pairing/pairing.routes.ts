@@ -1,7 +1,7 @@
 import { childQuery, pairCheckInput, pairInput } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
 import type { PairingService } from './pairing.service';
+import { route, type Route } from '../../http/route';
 
 export function pairingRoutes(pairing: PairingService): Route[] {
   return [

@@ -9,6 +9,7 @@ import {
 } from '@pataca/domain';
 import { addMinutes } from 'date-fns/addMinutes';
 
+import type { PairingCodeRecord, PairingCodeRepository } from './pairing-code.repository';
 import type { Clock } from '../../clock';
 import { randomCode } from '../../digest';
 import { found, Refusal } from '../../refusal';
@@ -20,7 +21,6 @@ import type { RateLimits } from '../limits/rate-limits';
 import type { Caller } from '../sessions/caller';
 import type { SessionRepository } from '../sessions/session.repository';
 import type { SessionService } from '../sessions/session.service';
-import type { PairingCodeRecord, PairingCodeRepository } from './pairing-code.repository';
 
 interface Needs {
   ledger: Ledger;

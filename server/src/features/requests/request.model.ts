@@ -1,7 +1,7 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { ModelOf } from '../../database/select';
 import type { NewRequestRecord } from './request.repository';
+import type { ModelOf } from '../../database/select';
 
 export function requestModel(sequelize: Sequelize): ModelOf<NewRequestRecord> {
   return sequelize.define('requests', {

@@ -1,7 +1,7 @@
 import type { MoneyRequest } from '@pataca/domain';
 
-import { justificationView } from '../justifications/justification.view';
 import type { FullRequest } from './request.repository';
+import { justificationView } from '../justifications/justification.view';
 
 export function requestView({
   position,

@@ -1,7 +1,7 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { ModelOf } from '../../database/select';
 import type { SessionRecord } from './session.repository';
+import type { ModelOf } from '../../database/select';
 
 export function sessionModel(sequelize: Sequelize): ModelOf<SessionRecord> {
   return sequelize.define('sessions', {

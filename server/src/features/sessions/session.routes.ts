@@ -1,7 +1,7 @@
 import { logoutInput, pinInput, pushTokenInput } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
 import type { SessionService } from './session.service';
+import { route, type Route } from '../../http/route';
 
 export function sessionRoutes(sessions: SessionService): Route[] {
   return [

@@ -1,7 +1,7 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { ModelOf } from '../../database/select';
 import type { SignInCodeRecord } from './sign-in-code.repository';
+import type { ModelOf } from '../../database/select';
 
 export function signInCodeModel(sequelize: Sequelize): ModelOf<SignInCodeRecord> {
   return sequelize.define('sign_in_codes', {

@@ -1,7 +1,7 @@
 import { codeRequestInput, codeVerifyInput, loginInput, passwordInput } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
 import type { SignInService } from './sign-in.service';
+import { route, type Route } from '../../http/route';
 
 export function signInRoutes(signIn: SignInService): Route[] {
   return [

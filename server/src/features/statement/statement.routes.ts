@@ -1,7 +1,7 @@
 import { statementQuery, totalsQuery } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
 import type { StatementService } from './statement.service';
+import { route, type Route } from '../../http/route';
 
 export function statementRoutes(statement: StatementService): Route[] {
   return [

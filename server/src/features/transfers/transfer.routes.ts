@@ -1,7 +1,7 @@
 import { transferOrderInput } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
 import type { TransferService } from './transfer.service';
+import { route, type Route } from '../../http/route';
 
 export function transferRoutes(transfers: TransferService): Route[] {
   return [

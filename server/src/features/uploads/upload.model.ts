@@ -1,7 +1,7 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { ModelOf } from '../../database/select';
 import type { UploadRecord } from './upload.repository';
+import type { ModelOf } from '../../database/select';
 
 export function uploadModel(sequelize: Sequelize): ModelOf<UploadRecord> {
   return sequelize.define('uploads', {

@@ -22,7 +22,12 @@ export function PhotoFrame({ photo }: { photo: Attachment }): ReactNode {
 
   return (
     <>
-      <Touchable aria-label={t.explanations.openPhoto} onPress={() => setOpen(true)}>
+      <Touchable
+        aria-label={t.explanations.openPhoto}
+        fill="track"
+        onPress={() => setOpen(true)}
+        style={styles.photo}
+      >
         {/* The library's own cache would outlive signing out. */}
         <Image
           source={uri}

@@ -28,19 +28,18 @@ export function FirstPinScreen({ owner, onChosen, onBack }: Props): ReactNode {
 
   return (
     <Page title={t.lock.title} exit="back" onExit={onBack}>
-      <PinChooser owner={owner} onChosen={choose}>
-        {biometrics.available && (
-          <Panel>
-            <ListSwitch
-              emblem={{ icon: 'biometrics', ink: 'accent' }}
-              title={t.lock.biometrics}
-              detail={t.lock.biometricsDetail}
-              on={withBiometrics}
-              onFlip={setWithBiometrics}
-            />
-          </Panel>
-        )}
-      </PinChooser>
+      <PinChooser owner={owner} onChosen={choose} />
+      {biometrics.available && (
+        <Panel>
+          <ListSwitch
+            emblem={{ icon: 'biometrics', ink: 'accent' }}
+            title={t.lock.biometrics}
+            detail={t.lock.biometricsDetail}
+            on={withBiometrics}
+            onFlip={setWithBiometrics}
+          />
+        </Panel>
+      )}
     </Page>
   );
 }

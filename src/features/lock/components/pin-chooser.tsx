@@ -9,10 +9,9 @@ import { PinEntry } from './pin-entry';
 interface Props {
   owner: Role;
   onChosen: (pin: string) => Promise<void>;
-  children?: ReactNode;
 }
 
-export function PinChooser({ owner, onChosen, children }: Props): ReactNode {
+export function PinChooser({ owner, onChosen }: Props): ReactNode {
   const t = useTexts();
   const [first, setFirst] = useState<string | null>(null);
   const [mismatch, setMismatch] = useState(false);
@@ -30,7 +29,6 @@ export function PinChooser({ owner, onChosen, children }: Props): ReactNode {
         title={first === null ? t.lock.choose(PIN_DIGITS[owner]) : t.lock.repeat}
         detail={t.lock.chooseDetail[owner]}
       />
-      {children}
       <PinEntry digits={PIN_DIGITS[owner]} onComplete={take} message={mismatch ? t.lock.mismatch : null} />
     </>
   );

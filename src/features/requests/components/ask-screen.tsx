@@ -68,6 +68,9 @@ export function AskScreen({ child }: { child: Child }): ReactNode {
       {tooMany && !form.busy && (
         <Notice icon="clock" ink="waiting" text={t.common.problems.too_many_pending} />
       )}
+      {form.field('reason').error && !form.values.reason.trim() && (
+        <Notice icon="shapes" ink="danger" text={t.requests.needsReason} />
+      )}
       <ProblemNotice problem={form.problem} />
       <Button icon="send" label={t.requests.send} disabled={tooMany} busy={form.busy} onPress={form.submit} />
     </>

@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Page } from '@/components/page';
 import { Segments } from '@/components/segments';
 import { Spotlight } from '@/components/spotlight';
-import { gaps } from '@/constants/tokens';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
@@ -16,10 +14,11 @@ export function GuardianRequestsScreen(): ReactNode {
   const [view, setView] = useState<keyof typeof words.views>('pending');
   const requests = usePhoneState(view === 'pending' ? selectPendingRequests : selectAnsweredRequests);
   return (
-    <Page title={words.title} holdsList>
-      <View style={styles.views}>
-        <Segments labels={words.views} chosen={view} onChoose={setView} />
-      </View>
+    <Page
+      title={words.title}
+      head={<Segments labels={words.views} chosen={view} onChoose={setView} />}
+      holdsList
+    >
       <RequestList
         key={view}
         items={requests}
@@ -29,5 +28,3 @@ export function GuardianRequestsScreen(): ReactNode {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ views: { paddingHorizontal: gaps.lg, paddingBottom: gaps.md } });

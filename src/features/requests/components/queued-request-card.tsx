@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/button';
 import { ProblemNotice } from '@/components/notice';
 import { QueueState } from '@/features/outbox/components/queue-state';
 import { withdrawItem } from '@/features/outbox/outbox.service';
 import { useTask } from '@/hooks/use-task';
-import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
 import type { QueuedItem } from '@/store/outbox.slice';
 
+import { CancelButton } from './cancel-button';
 import { RequestOutcome } from './request-outcome';
 import { RequestSummary } from './request-summary';
 
 export function QueuedRequestCard({ item }: { item: QueuedItem }): ReactNode {
-  const t = useTexts();
   const dispatch = usePhoneDispatch();
   const task = useTask();
   const { id, message, cancelled, refusal } = item;
@@ -24,12 +22,7 @@ export function QueuedRequestCard({ item }: { item: QueuedItem }): ReactNode {
       {cancelled ? <RequestOutcome status="cancelled" /> : <QueueState item={item} />}
       <ProblemNotice problem={task.problem} />
       {!cancelled && !refusal && (
-        <Button
-          look="danger"
-          icon="trash"
-          label={t.requests.cancel}
-          onPress={() => task.run(() => dispatch(withdrawItem(id)))}
-        />
+        <CancelButton busy={task.busy} onCancel={() => task.run(() => dispatch(withdrawItem(id)))} />
       )}
     </RequestSummary>
   );

@@ -7,7 +7,6 @@ import { Button } from '@/components/button';
 import { Row } from '@/components/layout';
 import { ProblemNotice } from '@/components/notice';
 import { attachmentsOf } from '@/features/outbox/attachment';
-import { OnlineButton } from '@/features/sync/components/online-button';
 import { useOfflineReason } from '@/features/sync/use-offline-reason';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
@@ -15,6 +14,7 @@ import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectIsGuardian } from '@/store/session.slice';
 
 import { cancelRequest } from '../request.service';
+import { CancelButton } from './cancel-button';
 import { RequestOutcome } from './request-outcome';
 import { RequestSummary } from './request-summary';
 
@@ -48,7 +48,6 @@ function AnswerButtons({ requestId }: { requestId: string }): ReactNode {
 }
 
 export function RequestCard({ request }: { request: MoneyRequest }): ReactNode {
-  const t = useTexts();
   const dispatch = usePhoneDispatch();
   const isGuardian = usePhoneState(selectIsGuardian);
   const task = useTask();
@@ -59,13 +58,7 @@ export function RequestCard({ request }: { request: MoneyRequest }): ReactNode {
       {pending && isGuardian ? <AnswerButtons requestId={request.id} /> : <RequestOutcome {...request} />}
       <ProblemNotice problem={task.problem} />
       {pending && !isGuardian && (
-        <OnlineButton
-          look="danger"
-          icon="trash"
-          label={t.requests.cancel}
-          busy={task.busy}
-          onPress={() => task.run(() => dispatch(cancelRequest(request.id)))}
-        />
+        <CancelButton busy={task.busy} onCancel={() => task.run(() => dispatch(cancelRequest(request.id)))} />
       )}
     </RequestSummary>
   );

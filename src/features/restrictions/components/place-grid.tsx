@@ -29,14 +29,20 @@ export function PlaceGrid({ child, allowed }: { child: Child; allowed: boolean }
 
   return (
     <Section title={allowed ? t.card.whereICanUse : t.card.whereICannot}>
-      <Panel style={styles.grid}>
+      <Panel gap="none" style={styles.grid}>
         {places.length === 0 && (
           <AppText ink="quiet" style={styles.nowhere}>
             {t.card.nowhereForChild}
           </AppText>
         )}
         {places.map(({ label, icon, ink }) => (
-          <Column key={label} accessible centred gap="xs" style={{ width: `${Math.floor(100 / columns)}%` }}>
+          <Column
+            key={label}
+            accessible
+            centred
+            gap="xs"
+            style={{ paddingVertical: gaps.sm, width: `${Math.floor(100 / columns)}%` }}
+          >
             <View>
               <IconTile icon={icon} ink={allowed ? ink : 'switchOff'} size={52} />
               {!allowed && (
@@ -56,7 +62,7 @@ export function PlaceGrid({ child, allowed }: { child: Child; allowed: boolean }
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0, paddingHorizontal: gaps.xs },
-  nowhere: { paddingHorizontal: gaps.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: gaps.xs, paddingVertical: gaps.sm },
+  nowhere: { paddingHorizontal: gaps.md, paddingVertical: gaps.sm },
   sign: { position: 'absolute', right: -gaps.xs, bottom: -gaps.xs, borderRadius: corners.round },
 });

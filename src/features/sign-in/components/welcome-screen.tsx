@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { CoinMark } from '@/components/coin-mark';
@@ -16,10 +16,11 @@ const PICTURED = ['snack_bars', 'stationery_books', 'toys_games', 'transport'] a
 
 export function WelcomeScreen(): ReactNode {
   const t = useTexts();
+  const { height } = useWindowDimensions();
   return (
     <Page>
-      <Panel fill="hero" gap="lg" style={styles.hero}>
-        <CoinMark size={112} />
+      <Panel fill="hero" style={styles.hero}>
+        <CoinMark size={height / 8} />
         <AppText role="heading" kind="display">
           {t.common.appName}
         </AppText>

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { DiscardGuard } from '@/components/discard-guard';
 import { Field } from '@/components/field';
 import { Keypad } from '@/components/keypad';
+import { Column } from '@/components/layout';
 import { Page } from '@/components/page';
 import { QuickAmounts } from '@/components/quick-amounts';
 import { usePhone } from '@/device/use-phone';
@@ -50,6 +51,7 @@ export function TransferForm({
     <Page
       title={t.transfers.title[direction]}
       exit="close"
+      head={<AmountPreview child={child} direction={direction} amountCents={amountCents} />}
       footer={
         <OnlineButton
           icon="biometrics"
@@ -61,7 +63,6 @@ export function TransferForm({
       }
     >
       <ChildChips {...choice} />
-      <AmountPreview child={child} direction={direction} amountCents={amountCents} />
       <QuickAmounts
         options={QUICK_CENTS}
         chosenCents={amountCents}
@@ -74,6 +75,7 @@ export function TransferForm({
         value={note}
         onChangeText={setNote}
       />
+      <Column grow />
       <Keypad
         onDigit={addDigits}
         onErase={() => changeAmount(withoutLastDigit)}

@@ -8,6 +8,7 @@ export const lock = {
   repeat: 'Type it once more',
   mismatch: "The two PINs weren't the same. Start again.",
   enter: 'Enter your PIN',
+  enterToConfirm: 'Enter your PIN to confirm.',
   enterCurrent: 'Enter your current PIN',
   typed: (count: number, digits: number): string => `${count} of ${digits} digits typed`,
   wrong: "That's not the PIN. Try again.",

@@ -10,6 +10,7 @@ export const lock: typeof en.lock = {
   repeat: 'Digite mais uma vez',
   mismatch: 'Os dois PINs ficaram diferentes. Comece de novo.',
   enter: 'Digite seu PIN',
+  enterToConfirm: 'Digite seu PIN para confirmar.',
   enterCurrent: 'Digite seu PIN atual',
   typed: (count, digits) => `${count} de ${digits} números digitados`,
   wrong: 'Esse não é o PIN. Tente de novo.',

@@ -1,0 +1,14 @@
+const UNTRANSPILED =
+  'react-native @react-native expo @expo @sentry @shopify standard-navigation react-redux @reduxjs immer p-limit yocto-queue';
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/tests/app'],
+    testMatch: ['**/*.test.ts?(x)'],
+    setupFiles: ['<rootDir>/tests/app/native-mocks.ts'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.replaceAll(' ', '|')})`],
+  })),
+};
