@@ -52,9 +52,9 @@ runCommand(async () => {
   console.log('Building the app. The first time takes about a minute.');
   startBundler(appPort, server.port, lan);
 
-  await mountWorkbench(server, { appUrl, guardianId: await seedDemoFamily(server) });
+  await mountWorkbench(server, { appPort, guardianId: await seedDemoFamily(server) });
   await untilBundled(appUrl);
-  console.log(`\nPataca is ready: ${server.url}/dev/\n`);
+  console.log(`\nPataca is ready: http://localhost:${server.port}/dev/\n`);
   if (lan) console.log(`On a phone, open exp://<this computer's address>:${appPort} in Expo Go.\n`);
   await keepIssuingCards(server.partners);
 });

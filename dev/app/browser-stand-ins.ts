@@ -22,9 +22,16 @@ function within(prefix: string, store: KeyValueStore): KeyValueStore {
   };
 }
 
+/** Frames share one history, so going back on one phone would move the other. */
+function stayOutOfBrowserHistory(): void {
+  history.pushState = history.replaceState.bind(history);
+  history.go = (): void => undefined;
+}
+
 /** What a browser lacks of a phone. Frames with different names get storage of their own. */
 export function browserStandIns({ storage, alerts }: Phone): Partial<Phone> {
   const phoneName = window.name || 'phone';
+  if (window.parent !== window) stayOutOfBrowserHistory();
   // Left alone, expo-camera fetches its decoder from a CDN.
   prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(qrDecoder).uri } });
   window.addEventListener(

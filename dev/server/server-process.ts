@@ -1,8 +1,13 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 
 import type { PartnerSecrets } from '@pataca/server/http/guards';
+
+const { scripts } = JSON.parse(readFileSync('package.json', 'utf8')) as {
+  scripts: Record<'server:start', string>;
+};
 
 export interface ServerProcess {
   url: string;
@@ -29,9 +34,10 @@ export function productionSettings(
   };
 }
 
-/** Runs the built production server, as `npm run server:start` does. */
+/** Runs the command of `npm run server:start` without npm, so that a signal reaches the server itself. */
 export function spawnServer(settings: Record<string, string>, cwd = '.'): Promise<ServerProcess> {
-  const server = spawn(process.execPath, ['server/dist/main.js'], {
+  const server = spawn(scripts['server:start'], {
+    shell: true,
     cwd,
     env: { ...process.env, ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],

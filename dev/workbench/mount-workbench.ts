@@ -12,7 +12,7 @@ const besideThisFile = (name: string): string => fileURLToPath(new URL(name, imp
 
 export async function mountWorkbench(
   { devRoutes, services, inbox }: DevServer,
-  { appUrl, guardianId }: { appUrl: string; guardianId: string },
+  { appPort, guardianId }: { appPort: number; guardianId: string },
 ): Promise<void> {
   const guardian = { guardianId, childId: null };
   const { outputFiles } = await build({
@@ -42,7 +42,7 @@ export async function mountWorkbench(
     .get('/state', async (_request, reply) => {
       const open = (await services.accounts.children(guardian)).filter(({ status }) => status === 'active');
       reply.json({
-        appUrl,
+        appPort,
         children: await Promise.all(open.map(withNewestEntry)),
         mails: inbox.mails.slice(-MAILS_SHOWN).reverse(),
       } satisfies WorkbenchState);

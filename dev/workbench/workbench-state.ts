@@ -7,7 +7,7 @@ export interface WorkbenchChild extends Child {
 }
 
 export interface WorkbenchState {
-  appUrl: string;
+  appPort: number;
   children: WorkbenchChild[];
   /** Newest first. */
   mails: ReceivedMail[];

@@ -111,7 +111,7 @@ function Workbench(): ReactNode {
           <iframe
             name={role}
             title={`The ${role}’s phone`}
-            src={state.appUrl}
+            src={`//${location.hostname}:${state.appPort}`}
             allow="camera; microphone; autoplay"
           />
         </section>

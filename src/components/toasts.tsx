@@ -4,13 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import type { Glyph } from '@/constants/icons';
-import { corners, gaps, TOUCH_TARGET } from '@/constants/tokens';
+import { corners, gaps } from '@/constants/tokens';
 import { useAmbience } from '@/hooks/use-ambience';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Column } from './layout';
 import { Touchable } from './touchable';
+
+const ABOVE_TABS_AND_FOOTERS = 84;
 
 export interface ToastSpec {
   title: string;
@@ -64,14 +66,18 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     !useAmbience().concealed && (
-      <Toast type="pataca" config={{ pataca: renderToast }} topOffset={insets.top + gaps.xs} />
+      <Toast
+        type="pataca"
+        config={{ pataca: renderToast }}
+        position="bottom"
+        bottomOffset={insets.bottom + ABOVE_TABS_AND_FOOTERS}
+      />
     )
   );
 }
 
 const styles = StyleSheet.create({
-  // Narrower than the screen, so that the title bar's buttons stay in reach.
-  frame: { alignSelf: 'stretch', marginHorizontal: TOUCH_TARGET + gaps.xs },
+  frame: { alignSelf: 'stretch', marginHorizontal: gaps.lg },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

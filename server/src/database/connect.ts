@@ -32,6 +32,8 @@ export async function connectToDatabase(url: string, queryTimeoutMs?: number): P
     pool: { max: 10, idle: 60_000, acquire: DATABASE_PATIENCE_MS },
     dialectOptions: {
       application_name: 'pataca',
+      // Compiling a query takes longer than any of ours runs.
+      options: '-c jit=off',
       connectionTimeoutMillis: DATABASE_PATIENCE_MS,
       lock_timeout: DATABASE_PATIENCE_MS,
       query_timeout: queryTimeoutMs,

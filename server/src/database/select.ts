@@ -19,6 +19,14 @@ export async function selectOne<Row extends object>(
   return row ?? null;
 }
 
+/**
+ * A LIMIT whose value the planner cannot see. It then always walks the index in order,
+ * where it would otherwise sort all of a child's rows, taking their number for the average child's.
+ */
+export function pageLimit(parameter: string): string {
+  return `LIMIT (SELECT ${parameter}::int)`;
+}
+
 export function rowOf<Row extends object, NewRow extends object>(
   instance: Model<Row, NewRow> | null,
 ): Row | null {

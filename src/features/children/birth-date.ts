@@ -10,8 +10,7 @@ const DATE_MASK = Array.from('00/00/0000', (place) => (place === '0' ? /\d/ : pl
 
 export function maskBirthDate(typed: string): string {
   const text = typed
-    .trim()
-    .replace(/^(\d{4})-(\d\d)-(\d\d)$/, '$3/$2/$1')
+    .replace(/(\d{4})-(\d\d)-(\d\d)/, '$3/$2/$1')
     // A separator after one digit means that the day or month is complete: 1/3/2018 is 01/03/2018.
     .replace(/(^|\D)(\d)(?=\D)/g, (_match, before: string, digit: string) => `${before}0${digit}`);
   return formatWithMask({ text, mask: DATE_MASK }).masked;

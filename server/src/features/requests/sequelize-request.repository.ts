@@ -2,7 +2,7 @@ import type { Sequelize } from 'sequelize';
 
 import { requestModel } from './request.model';
 import type { RequestRepository } from './request.repository';
-import { selectAll, selectOne } from '../../database/select';
+import { pageLimit, selectAll, selectOne } from '../../database/select';
 import { justificationColumn } from '../justifications/sequelize-justification.repository';
 
 export const FULL_REQUESTS = `SELECT requests.*, ${justificationColumn('request', 'requests')} FROM requests`;
@@ -12,7 +12,7 @@ const PAGE = `
   SELECT page.* FROM children, LATERAL (
     ${FULL_REQUESTS}
     WHERE "childId" = children.id AND ($3::text IS NULL OR status = $3) AND ($4::bigint IS NULL OR position < $4)
-    ORDER BY position DESC LIMIT $5
+    ORDER BY position DESC ${pageLimit('$5')}
   ) page
   WHERE "guardianId" = $1 AND ($2::uuid IS NULL OR children.id = $2)
   ORDER BY position DESC LIMIT $5`;

@@ -1,7 +1,7 @@
 import type { Sequelize } from 'sequelize';
 
 import type { StatementRepository } from './statement.repository';
-import { selectAll, selectOne } from '../../database/select';
+import { pageLimit, selectAll, selectOne } from '../../database/select';
 import { CHILD_OVERVIEWS } from '../accounts/sequelize-child.repository';
 import { justificationColumn } from '../justifications/sequelize-justification.repository';
 import { FULL_REQUESTS } from '../requests/sequelize-request.repository';
@@ -16,7 +16,7 @@ const FULL_ENTRIES = `
 
 const PAGE = `${FULL_ENTRIES}
   WHERE "childId" = $1 AND sequence < $2 AND ($3::text[] IS NULL OR kind = ANY($3))
-  ORDER BY sequence DESC LIMIT $4`;
+  ORDER BY sequence DESC ${pageLimit('$4')}`;
 
 const CHANGED = '"childId" = $1 AND revision > $2 AND revision <= $3';
 const CHANGES = `
@@ -28,7 +28,7 @@ const CHANGES = `
 const SUMS = `
   SELECT kind, category, sum(entries."amountCents")::bigint AS "amountCents",
     coalesce(sum("reversedCents"), 0)::bigint AS "reversedCents"
-  FROM entries LEFT JOIN purchases ON purchases.id = "refId" AND kind = 'card_purchase'
+  FROM entries LEFT JOIN LATERAL (SELECT * FROM purchases WHERE id = "refId" LIMIT 1) purchase ON true
   WHERE entries."childId" = $1 AND "occurredAt" >= $2 AND "occurredAt" < $3
   GROUP BY kind, category`;
 

@@ -1,0 +1,73 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { act, renderHook } from '@testing-library/react-native';
+
+import { useClipPlayback } from '@/device/use-clip-playback';
+import { PhoneContext } from '@/device/use-phone';
+import { useVoiceRecorder } from '@/device/use-voice-recorder';
+
+const audio = jest.requireMock('expo-audio');
+const recorder = audio.useAudioRecorder();
+const phone = { signals: { onForeground: () => () => undefined } };
+
+beforeEach(() => void jest.useFakeTimers().clearAllMocks());
+
+async function recordThrough(...statuses) {
+  const onRecorded = jest.fn();
+  const { result } = renderHook(() => useVoiceRecorder(onRecorded), {
+    wrapper: ({ children }) => <PhoneContext value={phone}>{children}</PhoneContext>,
+  });
+  await act(() => result.current.start());
+  for (const status of statuses) {
+    recorder.getStatus.mockReturnValue(status);
+    await act(() => jest.advanceTimersByTimeAsync(100));
+  }
+  return onRecorded.mock.calls.flat();
+}
+
+test('voice is recorded as AAC in MP4, stops at 60 seconds and hands the sound back to the loudspeaker', async () => {
+  expect(await recordThrough({ isRecording: true, durationMillis: 60_040, metering: -20 })).toEqual([
+    { uri: recorder.uri, seconds: 60, heard: true },
+  ]);
+  expect(recorder.prepareToRecordAsync.mock.calls[0][0]).toMatchObject({
+    extension: '.m4a',
+    android: { outputFormat: 'mpeg4', audioEncoder: 'aac' },
+    ios: { outputFormat: 'aac ' },
+  });
+  expect(audio.setAudioModeAsync.mock.calls.map(([{ allowsRecording }]) => allowsRecording)).toEqual([
+    true,
+    false,
+  ]);
+});
+
+test('a phone call that pauses the recorder keeps what was recorded', async () => {
+  const clips = await recordThrough(
+    { isRecording: true, durationMillis: 4000, metering: -30 },
+    { isRecording: false, durationMillis: 0 },
+  );
+  expect(clips).toEqual([{ uri: recorder.uri, seconds: 4, heard: true }]);
+});
+
+test('a microphone that gives only silence is noticed', async () => {
+  expect(await recordThrough({ isRecording: true, durationMillis: 60_000, metering: -160 })).toMatchObject([
+    { heard: false },
+  ]);
+});
+
+test('playing one clip pauses the other, and plays aloud even in silent mode', async () => {
+  const [first, second] = ['first', 'second'].map(
+    (name) => renderHook(() => useClipPlayback(async () => `file:///${name}.m4a`)).result,
+  );
+  await act(() => first.current.play());
+  await act(() => second.current.play());
+
+  expect(audio.players.map(({ play, pause }) => [play.mock.calls.length, pause.mock.calls.length])).toEqual([
+    [1, 1],
+    [1, 0],
+  ]);
+  expect(audio.players[1].replace).toHaveBeenCalledWith({ uri: 'file:///second.m4a' });
+  expect(audio.setAudioModeAsync).toHaveBeenLastCalledWith({
+    allowsRecording: false,
+    playsInSilentMode: true,
+    shouldRouteThroughEarpiece: false,
+  });
+});
