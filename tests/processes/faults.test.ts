@@ -16,12 +16,15 @@ const FAULTS = Number(process.env.FAULT_COUNT ?? 6);
 const [FAMILIES, WRITERS, BANK_CENTS, CHILD_CENTS] = [4, 8, 900_000_000, 5000];
 
 const cluster = clusterForFile();
+let turn = 0;
 
 /** Retries as a phone or a partner does: the same call, on whichever server answers. */
 async function untilAnswered(call) {
   for (let attempt = 0; attempt < 2000; attempt++) {
-    const reply = await call(cluster.at(Math.floor(Math.random() * 2))).catch(() => null);
-    if (reply?.http === 500) throw new Error('The server answered 500');
+    const node = cluster.at(turn++);
+    const reply = await call(node).catch(() => null);
+    if (reply?.http === 500)
+      throw new Error(`The server answered 500:\n${node.logLines.slice(-10).join('\n')}`);
     if (reply && reply.http !== 503) return reply;
     await sleep(15);
   }

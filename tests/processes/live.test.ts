@@ -66,3 +66,24 @@ test('while the database is down, calls and /health answer 503 and no token is l
   });
   await expect.poll(async () => (await child.receive(1)).outcome).toBe('ok');
 });
+
+test('connections cut at every stage, even while they open, bring only 503s and end no process', async () => {
+  const { guardian, child } = await newFamily(cluster.at(0), { bankCents: 1e9 });
+  let cutting = true;
+  const storm = cluster
+    .sql(
+      `DO $$ BEGIN FOR round IN 1..1000 LOOP
+        PERFORM pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND application_name LIKE 'pataca%';
+        PERFORM pg_sleep(random() * random() * 0.012), pg_stat_clear_snapshot();
+      END LOOP; END $$`,
+    )
+    .finally(() => (cutting = false));
+  const outcomes = new Set();
+  await times(8, async () => {
+    while (cutting) outcomes.add((await child.receive(1).catch(() => ({ outcome: 'no server' }))).outcome);
+  });
+  await storm;
+
+  expect([...outcomes].filter((outcome) => outcome !== 'ok')).toEqual(['unavailable']);
+  await expect.poll(async () => (await guardian.balance()) + (await child.state()).balanceCents).toBe(1e9);
+});

@@ -1,7 +1,7 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 
 import pg from 'pg';
-import { Sequelize } from 'sequelize';
+import { Sequelize, type Options } from 'sequelize';
 
 export const DATABASE_PATIENCE_MS = 5_000;
 
@@ -23,23 +23,35 @@ pg.types.setTypeParser(pg.types.builtins.JSON, (text): unknown =>
   ),
 );
 
+/** Sequelize listens for errors a tick after connecting, and one in between would end the process. */
+class HeardClient extends pg.Client {
+  constructor(config: pg.ClientConfig) {
+    super(config);
+    this.on('error', () => undefined);
+  }
+}
+
 /** Without `queryTimeoutMs` a query may run as long as it needs, as a migration may. */
 export async function connectToDatabase(url: string, queryTimeoutMs?: number): Promise<Sequelize> {
-  const sequelize = new Sequelize(url, {
-    dialectModule: pg,
+  const options: Options & { keepDefaultTimezone: boolean } = {
+    dialectModule: { ...pg, Client: HeardClient },
+    // With clientMinMessages below, this spares each connection a set-up query whose failure Sequelize doesn't wrap.
+    keepDefaultTimezone: true,
     logging: false,
     define: { timestamps: false, freezeTableName: true },
     pool: { max: 10, idle: 60_000, acquire: DATABASE_PATIENCE_MS },
     dialectOptions: {
       application_name: 'pataca',
       // Compiling a query takes longer than any of ours runs.
-      options: '-c jit=off',
+      options: '-c jit=off -c timezone=UTC',
+      clientMinMessages: 'ignore',
       connectionTimeoutMillis: DATABASE_PATIENCE_MS,
       lock_timeout: DATABASE_PATIENCE_MS,
       query_timeout: queryTimeoutMs,
       idle_in_transaction_session_timeout: 2 * DATABASE_PATIENCE_MS,
     },
-  });
+  };
+  const sequelize = new Sequelize(url, options);
   await sequelize.authenticate().catch((cause: Error) => {
     throw new Error(`PostgreSQL did not answer at DATABASE_URL: ${cause.message || cause.name}`, { cause });
   });

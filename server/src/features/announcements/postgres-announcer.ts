@@ -51,9 +51,9 @@ async function hearUntilLost(
 export function postgresAnnouncer(sequelize: Sequelize, url: string, log: Logger): Announcer {
   async function keepHearing(listener: AnnouncementListener, stopped: AbortSignal): Promise<void> {
     while (!stopped.aborted) {
-      await hearUntilLost(url, listener, stopped).catch(async (err: unknown) => {
+      await hearUntilLost(url, listener, stopped).catch(async (error: Error) => {
         if (stopped.aborted) return;
-        log.warn({ err }, 'Lost the connection that hears changes');
+        log.warn({ err: error.cause ?? error }, 'Lost the connection that hears changes');
         await sleep(RECONNECT_MS);
       });
     }
