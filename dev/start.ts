@@ -17,7 +17,12 @@ function startBundler(port: number, apiPort: number, onLan: boolean): void {
     process.execPath,
     [EXPO_CLI, 'start', 'dev', '--web', '--port', String(port), onLan ? '--lan' : '--localhost'],
     {
-      env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_PORT: String(apiPort) },
+      // Expo Go on an iPhone opens only a project whose tools are online and signed in.
+      env: {
+        ...EXPO_ENVIRONMENT,
+        ...(onLan && { EXPO_OFFLINE: process.env.EXPO_OFFLINE }),
+        EXPO_PUBLIC_API_PORT: String(apiPort),
+      },
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );

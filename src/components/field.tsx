@@ -8,6 +8,7 @@ import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 
 import { AppText } from './app-text';
+import { ErrorLine } from './error-line';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 
@@ -62,9 +63,7 @@ export function Field({ label, error, hint, limit = Infinity, icon, mono, ...inp
         )}
       </Row>
       {problem ? (
-        <AppText role="alert" kind="detail" ink="danger">
-          {problem}
-        </AppText>
+        <ErrorLine>{problem}</ErrorLine>
       ) : (
         hint && (
           <AppText kind="detail" ink="quiet">

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useSwitcherCover } from '@/hooks/use-switcher-cover';
+
 import { Page } from './page';
 
 interface Props {
@@ -14,9 +16,10 @@ interface Props {
 
 /** A page over the current one that is no route of its own, such as the camera. */
 export function FullScreen({ onClose, ...page }: Props): ReactNode {
+  const cover = useSwitcherCover();
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={page.title} onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.fill}>
+      <GestureHandlerRootView style={[styles.fill, cover]}>
         <Page exit="close" onExit={onClose} holdsList {...page} />
       </GestureHandlerRootView>
     </Modal>

@@ -5,6 +5,7 @@ import type { ProblemCode } from '@/api/problem';
 import type { Glyph } from '@/constants/icons';
 import { corners, gaps, tintOf, type Ink } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
+import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useTexts } from '@/i18n/use-texts';
 
 import { AppText } from './app-text';
@@ -22,6 +23,7 @@ interface Props {
 
 export function Notice({ text, title, icon = 'info', ink = 'accent', children }: Props): ReactNode {
   const backgroundColor = tintOf(usePalette()[ink]);
+  useReadAloud(ink === 'danger' && text);
   return (
     <Column
       role={ink === 'danger' ? 'alert' : undefined}

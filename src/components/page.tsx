@@ -26,6 +26,8 @@ export function Page({ children, head, footer, holdsList, refreshControl, ...tit
   const insets = useSafeAreaInsets();
   const { concealed, offlineNotice } = useAmbience();
   if (concealed) return null;
+  const isTab = titleBar.title !== undefined && !titleBar.exit;
+  const footInset = footer || isTab ? 0 : insets.bottom;
 
   return (
     <KeyboardAvoidingView
@@ -40,13 +42,13 @@ export function Page({ children, head, footer, holdsList, refreshControl, ...tit
       )}
       {head && <View style={styles.head}>{head}</View>}
       {holdsList ? (
-        children
+        <View style={[styles.page, { paddingBottom: footInset }]}>{children}</View>
       ) : (
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
-          contentContainerStyle={[styles.content, { paddingBottom: gaps.lg + (footer ? 0 : insets.bottom) }]}
+          contentContainerStyle={[styles.content, { paddingBottom: gaps.lg + footInset }]}
         >
           {children}
         </ScrollView>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corners, gaps } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
+import { useSwitcherCover } from '@/hooks/use-switcher-cover';
 import { useTexts } from '@/i18n/use-texts';
 
 import { AppText } from './app-text';
@@ -27,6 +28,7 @@ export function Sheet({ title, detail, dismissLabel, onDismiss, children }: Prop
   const t = useTexts();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const cover = useSwitcherCover();
   const drop = useSharedValue(RISE_FROM);
   const dropped = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   const rise = (): void => drop.set(withTiming(0, { duration: 180 }));
@@ -49,7 +51,12 @@ export function Sheet({ title, detail, dismissLabel, onDismiss, children }: Prop
       >
         <Pressable aria-hidden tabIndex={-1} style={styles.fill} onPress={onDismiss} />
         <Animated.View
-          style={[styles.sheet, { backgroundColor: palette.background, borderColor: palette.track }, dropped]}
+          style={[
+            styles.sheet,
+            { backgroundColor: palette.background, borderColor: palette.track },
+            cover,
+            dropped,
+          ]}
         >
           <GestureDetector gesture={drag}>
             <View collapsable={false} style={styles.head}>

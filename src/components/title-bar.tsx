@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { gaps, TOUCH_TARGET } from '@/constants/tokens';
 import { goBack } from '@/hooks/go-back';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useTexts } from '@/i18n/use-texts';
 
 import { AppText } from './app-text';
@@ -18,11 +19,12 @@ export interface TitleBarProps {
   action?: ReactNode;
 }
 
-export function TitleBar({ title, exit, onExit = goBack, mark, action }: TitleBarProps): ReactNode {
+export function TitleBar({ title, exit, onExit, mark, action }: TitleBarProps): ReactNode {
   const t = useTexts();
+  useHardwareBack(onExit);
   return (
     <Row gap="sm" style={[styles.bar, !exit && styles.tab]}>
-      {exit ? <IconButton icon={exit} label={t.common[exit]} onPress={onExit} /> : mark}
+      {exit ? <IconButton icon={exit} label={t.common[exit]} onPress={onExit ?? goBack} /> : mark}
       <AppText
         role="heading"
         kind={exit ? 'heading' : 'title'}

@@ -34,10 +34,11 @@ export const expoAlerts: PhoneAlerts = {
         importance: Notifications.AndroidImportance.DEFAULT,
       });
     const current = await Notifications.getPermissionsAsync();
-    const neverAsked = current.status === Notifications.PermissionStatus.UNDETERMINED;
-    const { granted } = neverAsked
-      ? await underSystemDialog(() => Notifications.requestPermissionsAsync())
-      : current;
+    // Not by status: Android reports `denied` before it has ever asked.
+    const { granted } =
+      !current.granted && current.canAskAgain
+        ? await underSystemDialog(() => Notifications.requestPermissionsAsync())
+        : current;
     return granted ? String((await Notifications.getDevicePushTokenAsync()).data) : null;
   },
 

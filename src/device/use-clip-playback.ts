@@ -18,7 +18,8 @@ interface ClipPlayback {
 
 /** `locate` gives the clip's local address, and is first called when it is played. */
 export function useClipPlayback(locate: () => Promise<string>): ClipPlayback {
-  const player = useAudioPlayer(null, { updateInterval: 100 });
+  // Otherwise iOS ends the audio session just after a pause, and with it a recording that has begun since.
+  const player = useAudioPlayer(null, { updateInterval: 100, keepAudioSessionActive: true });
   const { playing, currentTime, didJustFinish, duration } = useAudioPlayerStatus(player);
   const state = useRef({ loaded: false, mounted: false });
   const atEnd = didJustFinish || (duration > 0 && currentTime >= duration);

@@ -1,9 +1,10 @@
 import { PermissionStatus, type PermissionResponse } from 'expo';
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
-import { underSystemDialog } from './system-dialog';
+import { isUnderSystemDialog, underSystemDialog } from './system-dialog';
 import { usePhone } from './use-phone';
 
 type Sensor = 'camera' | 'microphone';
@@ -19,7 +20,12 @@ const PERMISSIONS: Record<Sensor, Record<'read' | 'request', () => Promise<Permi
   },
 };
 
-export interface SensorPermission {
+/** Android also reports `denied` once "Only this time" has lapsed, when it would gladly ask again. */
+function standingOf({ status, granted, canAskAgain }: PermissionResponse): PermissionStatus {
+  return Platform.OS === 'android' && !granted && canAskAgain ? PermissionStatus.UNDETERMINED : status;
+}
+
+interface SensorPermission {
   granted: boolean;
   refused: boolean;
   ask: () => Promise<boolean>;
@@ -27,19 +33,23 @@ export interface SensorPermission {
 
 export function useDevicePermission(sensor: Sensor): SensorPermission {
   const { signals } = usePhone();
+  const refusedHere = useRef(false);
   const [status, setStatus] = useState(PermissionStatus.UNDETERMINED);
 
   useEffect(() => {
     const read = (): void =>
-      void PERMISSIONS[sensor].read().then((permission) => setStatus(permission.status));
+      void PERMISSIONS[sensor].read().then((permission) => setStatus(standingOf(permission)));
     read();
     // It may have been changed in the phone's settings meanwhile.
-    return signals.onForeground((inFront) => inFront && read());
+    return signals.onForeground(
+      (inFront) => inFront && !isUnderSystemDialog() && !refusedHere.current && read(),
+    );
   }, [sensor, signals]);
 
   async function ask(): Promise<boolean> {
     const permission = await underSystemDialog(PERMISSIONS[sensor].request);
     setStatus(permission.status);
+    refusedHere.current = !permission.granted && permission.canAskAgain;
     return permission.granted;
   }
 

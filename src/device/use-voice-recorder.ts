@@ -40,7 +40,13 @@ export function useVoiceRecorder(onRecorded: (clip: RecordedClip) => void): Voic
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
     // With options iOS records to a new file. Without them it writes over the last one.
     await recorder.prepareToRecordAsync(VOICE);
-    recorder.record();
+    try {
+      recorder.record();
+    } catch (error) {
+      // Android refuses to prepare again until it is stopped.
+      await recorder.stop();
+      throw error;
+    }
     running.current = true;
     heard.current = false;
     setProgress({ seconds: 0, level: 0 });

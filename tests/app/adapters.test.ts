@@ -27,7 +27,7 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
+
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
@@ -66,6 +66,12 @@ test('the app is hidden in the switcher by the means that the platform has', asy
   await hideInAppSwitcher();
   expect(ScreenCapture.preventScreenCaptureAsync.mock.calls).toEqual(onAndroid ? [[]] : []);
   expect(ScreenCapture.enableAppSwitcherProtectionAsync.mock.calls).toEqual(onAndroid ? [] : [[1]]);
+});
+
+test('the permission without which expo-screen-capture crashes Android 14 is not blocked', () => {
+  expect(jest.requireActual('../../app.json').expo.android.blockedPermissions).not.toContain(
+    'android.permission.DETECT_SCREEN_CAPTURE',
+  );
 });
 
 test('reachability is asked of our own server, and being inactive is not leaving the app', () => {
@@ -116,8 +122,8 @@ test.each([
 });
 
 test.each([
-  [{ status: 'undetermined', granted: false }, 1, 'device-token'],
-  [{ status: 'denied', granted: false }, 0, null],
+  [{ status: 'denied', granted: false, canAskAgain: true }, 1, 'device-token'],
+  [{ status: 'denied', granted: false, canAskAgain: false }, 0, null],
 ])(
   'with notifications %j, permission is asked %i times and the token is %s',
   async (permission, asks, token) => {

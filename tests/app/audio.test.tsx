@@ -2,6 +2,8 @@ import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, renderHook } from '@testing-library/react-native';
 
 import { useClipPlayback } from '@/device/use-clip-playback';
+import { Platform } from 'react-native';
+import { useDevicePermission } from '@/device/use-device-permission';
 import { PhoneContext } from '@/device/use-phone';
 import { useVoiceRecorder } from '@/device/use-voice-recorder';
 
@@ -9,13 +11,13 @@ const audio = jest.requireMock('expo-audio');
 const recorder = audio.useAudioRecorder();
 const phone = { signals: { onForeground: () => () => undefined } };
 
+const wrapper = ({ children }) => <PhoneContext value={phone}>{children}</PhoneContext>;
+
 beforeEach(() => void jest.useFakeTimers().clearAllMocks());
 
 async function recordThrough(...statuses) {
   const onRecorded = jest.fn();
-  const { result } = renderHook(() => useVoiceRecorder(onRecorded), {
-    wrapper: ({ children }) => <PhoneContext value={phone}>{children}</PhoneContext>,
-  });
+  const { result } = renderHook(() => useVoiceRecorder(onRecorded), { wrapper });
   await act(() => result.current.start());
   for (const status of statuses) {
     recorder.getStatus.mockReturnValue(status);
@@ -51,6 +53,19 @@ test('a microphone that gives only silence is noticed', async () => {
   expect(await recordThrough({ isRecording: true, durationMillis: 60_000, metering: -160 })).toMatchObject([
     { heard: false },
   ]);
+});
+
+test('a microphone permission that may be asked for again still offers voice on Android, until it is refused', async () => {
+  const lapsed = { status: 'denied', granted: false, canAskAgain: true };
+  Object.assign(audio, {
+    getRecordingPermissionsAsync: async () => lapsed,
+    requestRecordingPermissionsAsync: async () => lapsed,
+  });
+  const { result } = renderHook(() => useDevicePermission('microphone'), { wrapper });
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  expect(result.current.refused).toBe(Platform.OS !== 'android');
+  await act(() => result.current.ask());
+  expect(result.current.refused).toBe(true);
 });
 
 test('playing one clip pauses the other, and plays aloud even in silent mode', async () => {

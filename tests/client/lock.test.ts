@@ -4,6 +4,7 @@ import { underSystemDialog } from '@/device/system-dialog';
 import { lockAfterAbsence } from '@/features/lock/auto-lock';
 import { choosePin, confirmationHash, judgePin } from '@/features/lock/pin.service';
 import { signIn } from '@/features/sign-in/sign-in.service';
+import { sessionChanged } from '@/store/session.slice';
 
 import { askForCode, newFamily } from '../support/api';
 import { launchApp } from '../support/node-phone';
@@ -53,6 +54,9 @@ test('a minute in the background locks the app, while less, or a system dialog, 
     await underSystemDialog(() => lockedAfter(120)),
     await lockedAfter(60),
   ]).toEqual([false, false, true]);
+
+  app.dispatch(sessionChanged({ locked: false }));
+  expect(await underSystemDialog(() => lockedAfter(300)), 'a dialog left open').toBe(true);
 });
 
 test.each([

@@ -4,15 +4,21 @@ import type { Thunk } from '@/store/phone-store';
 import { sessionChanged } from '@/store/session.slice';
 
 const GRACE_MS = 60_000;
+/** Long enough to read a dialog, but the screen can also go dark under one. */
+const DIALOG_GRACE_MS = 5 * GRACE_MS;
 
 export function lockAfterAbsence(): Thunk<StopWatching> {
   return (dispatch, _getState, { phone }) => {
-    let leftAt: number | null = null;
+    let grace: { from: number; until: number } | null = null;
     return phone.signals.onForeground((inFront) => {
-      const awayMs = inFront && leftAt !== null ? Date.now() - leftAt : 0;
-      leftAt = inFront || isUnderSystemDialog() ? null : (leftAt ?? Date.now());
-      // A clock that was set back is no way around the lock.
-      if (awayMs >= GRACE_MS || awayMs < 0) dispatch(sessionChanged({ locked: true }));
+      const now = Date.now();
+      if (!inFront) {
+        grace ??= { from: now, until: now + (isUnderSystemDialog() ? DIALOG_GRACE_MS : GRACE_MS) };
+        return;
+      }
+      // Before `from` means that the clock was set back.
+      if (grace && (now >= grace.until || now < grace.from)) dispatch(sessionChanged({ locked: true }));
+      grace = null;
     });
   };
 }

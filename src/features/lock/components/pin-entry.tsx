@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/app-text';
+import { ErrorLine } from '@/components/error-line';
 import { Keypad, type KeySpec } from '@/components/keypad';
 import { Column, Row } from '@/components/layout';
 import { corners } from '@/constants/tokens';
@@ -42,9 +42,9 @@ export function PinEntry({ digits, onComplete, message, disabled = false, extra 
           />
         ))}
       </Row>
-      <AppText role="alert" kind="small" ink="danger" centred style={styles.message}>
+      <ErrorLine centred style={styles.message}>
         {task.problem ? t.common.problems[task.problem] : message}
-      </AppText>
+      </ErrorLine>
       <Keypad
         disabled={disabled || task.busy}
         extra={extra}

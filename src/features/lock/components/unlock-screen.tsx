@@ -1,6 +1,6 @@
 import type { Role } from '@pataca/domain';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
@@ -10,6 +10,7 @@ import { Page } from '@/components/page';
 import { Sheet } from '@/components/sheet';
 import { signOut, wipePhone } from '@/features/session/session.service';
 import { AmbienceContext, OPEN_AMBIENCE } from '@/hooks/use-ambience';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
@@ -23,6 +24,7 @@ export function UnlockScreen({ owner }: { owner: Role }): ReactNode {
   const dispatch = usePhoneDispatch();
   const task = useTask();
   const [forgot, setForgot] = useState(false);
+  useHardwareBack(() => BackHandler.exitApp());
   const leave = (): void => task.run(() => dispatch(owner === 'guardian' ? signOut(false) : wipePhone()));
 
   return (

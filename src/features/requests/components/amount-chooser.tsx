@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Amount } from '@/components/amount';
 import { AppText } from '@/components/app-text';
+import { ErrorLine } from '@/components/error-line';
 import { IconButton } from '@/components/icon-button';
 import { Keypad } from '@/components/keypad';
 import { Column, Panel } from '@/components/layout';
@@ -46,11 +47,7 @@ export function AmountChooser({ value, error, onChangeText }: FieldBinding): Rea
           onPress={() => setKeypadOpen(!keypadOpen)}
         />
       </Column>
-      {error && (
-        <AppText role="alert" kind="small" ink="danger" centred>
-          {error}
-        </AppText>
-      )}
+      {error && <ErrorLine centred>{error}</ErrorLine>}
       <QuickAmounts
         options={QUICK_CENTS}
         chosenCents={cents}

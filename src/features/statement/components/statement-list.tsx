@@ -1,5 +1,5 @@
 import type { StatementFilter } from '@pataca/domain';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -36,7 +36,7 @@ export function StatementList({ childId }: { childId: string }): ReactNode {
   const now = useNow();
   const paging = useTask();
   const [filter, setFilter] = useState<StatementFilter>('all');
-  const [atHead, setAtHead] = useState(true);
+
   const entries = usePhoneState((state) => selectStatement(state, childId, filter));
   const wholeFrom = usePhoneState((state) => selectWholeFrom(state, childId, filter));
   const newestSequence = usePhoneState((state) => selectEntries(state, childId)[0]?.sequence ?? 0);
@@ -46,6 +46,13 @@ export function StatementList({ childId }: { childId: string }): ReactNode {
   useEffect(() => {
     if (wholeFrom !== undefined) shownUpTo.current = newestSequence;
   }, [newestSequence, wholeFrom]);
+
+  const list = useRef<FlashListRef<StatementLine>>(null);
+  const atHead = useRef(true);
+  const firstLineId = lines[0]?.id;
+  useEffect(() => {
+    if (atHead.current) list.current?.scrollToTop();
+  }, [firstLineId]);
 
   const loadOlder = (): void => paging.run(() => dispatch(loadOlderEntries(childId, filter)));
   // A list too short to scroll never reports its end.
@@ -92,8 +99,9 @@ export function StatementList({ childId }: { childId: string }): ReactNode {
       keyExtractor={({ id }) => id}
       getItemType={(line) => ('day' in line ? 'day' : 'entry')}
       stickyHeaderIndices={lines.flatMap((line, index) => ('day' in line ? index : []))}
-      maintainVisibleContentPosition={{ disabled: atHead }}
-      onScroll={({ nativeEvent }) => setAtHead(nativeEvent.contentOffset.y < HEAD_IN_VIEW)}
+      ref={list}
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: HEAD_IN_VIEW }}
+      onScroll={({ nativeEvent }) => (atHead.current = nativeEvent.contentOffset.y < HEAD_IN_VIEW)}
       onEndReached={loadOlder}
       onEndReachedThreshold={2}
       refreshControl={refresher}
