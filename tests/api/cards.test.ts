@@ -104,6 +104,12 @@ test('a lost card stays dead beside its active replacement, and its purchases ca
   expect((await child.state()).balanceCents).toBe(5000);
 });
 
+test('optional fields that are null or blank count as absent', async () => {
+  const { child } = await newFamily(server, { childCents: 100 });
+  await child.buy(100, { channel: null, originalAmount: null, originalCurrency: '' });
+  expect((await child.entries())[0].purchase).toMatchObject({ channel: 'in_store', originalCurrency: null });
+});
+
 test('a card check follows the rules and writes no entry', async () => {
   const { child } = await newFamily(server, { childCents: 100 });
   const check = await child.buy(0);

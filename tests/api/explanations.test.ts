@@ -93,6 +93,12 @@ test.each([
   ['a clip of 62 seconds', () => fixture('62-seconds.m4a'), 'audio_too_long'],
   ['a clip with no sound', () => fixture('empty.m4a'), 'unsupported_media'],
   ['a clip cut short', () => fixture('iphone.m4a').subarray(0, 2000), 'unsupported_media'],
+  [
+    'a clip padded with a million empty boxes',
+    () => Buffer.concat([fixture('iphone.m4a'), Buffer.alloc(8e6, '\0\0\0\x08free')]),
+    'unsupported_media',
+  ],
+  ['a photo 30,000 pixels wide', () => picture(30_000, 2).png().toBuffer(), 'too_large'],
   ['a film', () => fixture('film.mp4'), 'unsupported_media'],
   ['an empty file', () => Buffer.alloc(0), 'unsupported_media'],
   [

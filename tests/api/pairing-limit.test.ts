@@ -11,9 +11,6 @@ test('right codes are free, and after 20 wrong ones an address is refused even a
     caller(server.url, { headers: { 'x-forwarded-for': `127.0.1.${index}` } }).post('/pair/check', { code });
 
   expect(tally(await times(25, (index) => check(child.pairingCode, index)))).toEqual({ ok: 25 });
-  expect(tally(await times(25, (index) => check('22222222', index)))).toEqual({
-    code_invalid: 20,
-    rate_limited: 5,
-  });
-  expect((await check(child.pairingCode, 99)).outcome).toBe('rate_limited');
+  const burst = await times(100, (index) => check(index === 99 ? child.pairingCode : '22222222', index));
+  expect(tally(burst)).toEqual({ code_invalid: 20, rate_limited: 80 });
 });

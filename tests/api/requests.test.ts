@@ -30,6 +30,9 @@ test('a request with a clip and a photo is approved for less, by a linked transf
     approvedAmountCents: 2000,
   });
   expect(await child.entries()).toMatchObject([{ amountCents: 2000, transfer: { requestId: request.id } }]);
+  expect((await child.receive(2000, { id: (await child.entries())[0].transfer.id })).outcome).toBe(
+    'id_reused',
+  );
 });
 
 test('a decided request takes its own decision again and nothing else', async () => {

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+
 import { expect, test } from 'vitest';
 
 import {
@@ -70,6 +73,21 @@ test('a new password signs in exactly as typed and ends the other sign-ins', asy
     'invalid_credentials',
   );
   expect([(await guardian.get('/me')).http, (await otherPhone.get('/me')).http]).toEqual([200, 401]);
+});
+
+test('a call whose body arrives after its sign-in has ended is refused', async () => {
+  const guardian = await enrolGuardian(server);
+  const headers = {
+    authorization: `Bearer ${guardian.token}`,
+    'x-confirmation': guardian.pinHash,
+    expect: '100-continue',
+  };
+  const held = request(`${server.url}/auth/password`, { method: 'PUT', headers });
+  await once(held, 'continue');
+  await guardian.post('/auth/logout');
+
+  const [reply] = await once(held.end(JSON.stringify({ password: 'correct horse' })), 'response');
+  expect(reply.resume().statusCode).toBe(401);
 });
 
 test('a burst of wrong passwords gets ten answers, and codes still work', async () => {

@@ -1,8 +1,8 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, renderHook } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { useClipPlayback } from '@/device/use-clip-playback';
-import { Platform } from 'react-native';
 import { useDevicePermission } from '@/device/use-device-permission';
 import { PhoneContext } from '@/device/use-phone';
 import { useVoiceRecorder } from '@/device/use-voice-recorder';

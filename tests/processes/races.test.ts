@@ -84,6 +84,17 @@ test('a purchase and its reversal, each delivered ten times, have one effect eac
   ]);
 });
 
+test("purchases piled up behind one child's lock don't hold up another family's card", async () => {
+  const [stuck, other] = await times(2, () => family({ childCents: 5000 }));
+  const release = await cluster.holdChild(stuck.child.id);
+  const pile = times(15, () => stuck.child.buy(100));
+  await expect.poll(cluster.callsWaiting).toBeGreaterThan(1);
+
+  expect([(await other.child.buy(100)).status, await cluster.callsWaiting()]).toEqual(['approved', 2]);
+  await release();
+  expect(tally(await pile, 'status')).toEqual({ approved: 15 });
+});
+
 test('two card requests at once make one card', async () => {
   const { guardian, child } = await family();
   expect(

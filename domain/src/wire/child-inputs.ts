@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { TEXT_LIMITS } from '../limits';
-import { amountField, idField, optionalText, orNull, requiredText, uploadPathField } from './fields';
+import { amountField, idField, optionalText, orBlank, requiredText, uploadPathField } from './fields';
 
-const attachments = { audioPath: orNull(uploadPathField), photoPath: orNull(uploadPathField) };
+const attachments = { audioPath: orBlank(uploadPathField), photoPath: orBlank(uploadPathField) };
 
 export const moneyRequestInput = z.object({
   id: idField,

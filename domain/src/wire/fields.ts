@@ -40,8 +40,17 @@ export function orNull<Value>(
   return schema.nullable().default(null);
 }
 
-export function optionalText(maximum: number): ReturnType<typeof orNull<string | null>> {
-  return orNull<string | null>(bounded(z.string().trim(), 0, maximum).transform((text) => text || null));
+/** Blank text reads as null too. */
+export function orBlank(
+  schema: z.ZodType<string, string>,
+): z.ZodType<string | null, string | null | undefined> {
+  return orNull(z.string().trim())
+    .transform((text) => text || null)
+    .pipe(schema.nullable());
+}
+
+export function optionalText(maximum: number): ReturnType<typeof orBlank> {
+  return orBlank(requiredText(maximum));
 }
 
 export const idField = z.guid().toLowerCase();

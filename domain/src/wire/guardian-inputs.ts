@@ -21,7 +21,7 @@ export const transferOrderInput = z.object({
   childId: idField,
   amountCents: amountField,
   note: optionalText(TEXT_LIMITS.note),
-  direction: z.enum(TRANSFER_DIRECTIONS).default('to_child'),
+  direction: orNull(z.enum(TRANSFER_DIRECTIONS)).transform((direction) => direction ?? 'to_child'),
 });
 export type TransferOrder = z.infer<typeof transferOrderInput>;
 

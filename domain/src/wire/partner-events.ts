@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { CHANNELS } from '../categories';
 import { TEXT_LIMITS } from '../limits';
-import { emailField, idField, orNull, partnerIdField, requiredText } from './fields';
+import { emailField, idField, orBlank, orNull, partnerIdField, requiredText } from './fields';
 
 const fourDigits = z.string().regex(/^\d{4}$/, 'Expected 4 digits');
 
@@ -44,9 +44,9 @@ export const issuerEventInput = z.discriminatedUnion('type', [
     mcc: fourDigits,
     country: letterCode(2),
     amountCents: z.int().min(0),
-    channel: z.enum(CHANNELS).default('in_store'),
+    channel: orNull(z.enum(CHANNELS)).transform((channel) => channel ?? 'in_store'),
     originalAmount: orNull(z.int().min(0)),
-    originalCurrency: orNull(letterCode(3)),
+    originalCurrency: orBlank(letterCode(3)),
   }),
   z.object({
     type: z.literal('purchase.reversed'),

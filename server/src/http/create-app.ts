@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { parseInput } from '../parse-input';
 import { Refusal } from '../refusal';
 import { answerError } from './answer-error';
-import { readJson } from './read-body';
+import { awaitBody, jsonOf } from './read-body';
 import type { Call, Guards, Route } from './route';
 
 const pathParameters = z.object({ id: idField });
@@ -16,7 +16,7 @@ function callOf(request: Request, response: Response): Call {
   return {
     request,
     response,
-    body: async (schema) => parseInput(schema, await readJson(request, response)),
+    body: (schema) => parseInput(schema, jsonOf(request)),
     query: (schema) => parseInput(schema, request.query),
     pathId: () => parseInput(pathParameters, request.params).id,
   };
@@ -24,7 +24,7 @@ function callOf(request: Request, response: Response): Call {
 
 export function createApp(routes: Route[], guards: Guards, trustedProxies: number, log: Logger): Express {
   const app = express().set('trust proxy', trustedProxies).set('etag', false);
-  app.use(helmet(), (_request, response, next) => {
+  app.use(helmet(), awaitBody, (_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();
   });

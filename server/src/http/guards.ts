@@ -4,7 +4,8 @@ import { Webhook } from 'standardwebhooks';
 
 import type { SessionService } from '../features/sessions/session.service';
 import { Refusal } from '../refusal';
-import { readBytes } from './read-body';
+import { clientAddress } from './client-address';
+import { bytesOf } from './read-body';
 import type { Guards, SignedIn } from './route';
 
 export interface PartnerSecrets {
@@ -14,8 +15,8 @@ export interface PartnerSecrets {
 
 function signedWith(secret: string): Guards['bank' | 'issuer'] {
   const webhook = new Webhook(secret);
-  return async (request, response) => {
-    const bytes = await readBytes(request, response);
+  return async (request) => {
+    const bytes = bytesOf(request);
     try {
       webhook.verify(bytes, request.headers as Record<string, string>, { jsonParse: false });
     } catch {
@@ -43,7 +44,7 @@ export function createGuards(sessions: SessionService, secrets: PartnerSecrets):
     anyone: (request) =>
       Promise.resolve({
         visitor: {
-          address: request.ip ?? '',
+          address: clientAddress(request),
           language: languageOfTag(request.acceptsLanguages(...LANGUAGES) || null),
         },
       }),

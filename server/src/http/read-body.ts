@@ -1,28 +1,37 @@
-import { promisify } from 'node:util';
-
-import { raw, type Request, type Response } from 'express';
+import { raw, type Request, type RequestHandler } from 'express';
 
 import { invalidFields, Refusal } from '../refusal';
 
 export const MAX_BODY_BYTES = 16 * 1024;
 
 // Raw, because a partner's signature covers the exact bytes.
-const receive = promisify(raw({ type: () => true, limit: MAX_BODY_BYTES }));
+const receive = raw({
+  type: ({ headers }) => !/^multipart\//i.test(headers['content-type'] ?? ''),
+  limit: MAX_BODY_BYTES,
+});
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
-export async function readBytes(request: Request, response: Response): Promise<Buffer> {
-  if (request.body === undefined) {
-    await receive(request, response).catch((error: Error & { status?: number }) => {
-      throw error.status === 413
-        ? new Refusal('too_large', 'The body is larger than 16 KB')
-        : invalidFields({ body: error.message });
-    });
-  }
-  return Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
+/**
+ * Waits for the body before the caller is checked, so that holding it back cannot keep an ended sign-in alive.
+ * A fault in it takes the body's place, to be answered after those checks.
+ */
+export const awaitBody: RequestHandler = (request, response, next) =>
+  receive(request, response, (error?: Error & { status?: number }) => {
+    if (error)
+      request.body =
+        error.status === 413
+          ? new Refusal('too_large', 'The body is larger than 16 KB')
+          : invalidFields({ body: error.message });
+    next();
+  });
+
+export function bytesOf({ body }: Request): Buffer {
+  if (body instanceof Refusal) throw body;
+  return Buffer.isBuffer(body) ? body : Buffer.alloc(0);
 }
 
-export async function readJson(request: Request, response: Response): Promise<unknown> {
-  const bytes = await readBytes(request, response);
+export function jsonOf(request: Request): unknown {
+  const bytes = bytesOf(request);
   try {
     return bytes.length === 0 ? {} : JSON.parse(utf8.decode(bytes));
   } catch {

@@ -22,13 +22,13 @@ export interface Admitted {
   issuer: object;
 }
 export type Access = keyof Admitted;
-export type Guards = { [Who in Access]: (request: Request, response: Response) => Promise<Admitted[Who]> };
+export type Guards = { [Who in Access]: (request: Request) => Promise<Admitted[Who]> };
 
-/** Input is read only when the handler asks, which is after the caller was admitted. */
+/** Input is checked only when the handler asks, which is after the caller was admitted. */
 export interface Call {
   request: Request;
   response: Response;
-  body: <Input>(schema: z.ZodType<Input>) => Promise<Input>;
+  body: <Input>(schema: z.ZodType<Input>) => Input;
   query: <Input>(schema: z.ZodType<Input>) => Input;
   pathId: () => string;
 }
@@ -54,6 +54,6 @@ export function route<Who extends Access>(
     path,
     access,
     answer: (call, guards) =>
-      guards[access](call.request, call.response).then((admitted) => handle({ ...call, ...admitted })),
+      guards[access](call.request).then((admitted) => handle({ ...call, ...admitted })),
   };
 }

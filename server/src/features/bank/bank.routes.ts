@@ -6,7 +6,7 @@ import { route, type Route } from '../../http/route';
 export function bankRoutes(bank: BankService): Route[] {
   return [
     route('post', '/bank/events', 'bank', async ({ body }) => ({
-      guardian: await bank.receive(await body(bankEventInput)),
+      guardian: await bank.receive(body(bankEventInput)),
     })),
   ];
 }

@@ -27,7 +27,7 @@ export class BankService {
 
   async receive(event: BankEvent): Promise<Guardian> {
     const { ledger, guardians, accounts } = this.needs;
-    const guardianId = await ledger.book(async (booking) => {
+    const guardianId = await ledger.book(event.bankAccountId, async (booking) => {
       const known = await guardians.find({ bankAccountId: event.bankAccountId });
       const customer = known && (await booking.lockGuardian(known.id));
       return booking.once('bank', event, () => this.apply(event, customer));

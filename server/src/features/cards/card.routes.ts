@@ -6,11 +6,11 @@ import { route, type Route } from '../../http/route';
 export function cardRoutes(cards: CardService): Route[] {
   return [
     route('post', '/card/request', 'confirmedGuardian', async ({ caller, body }) => ({
-      card: await cards.request(caller, await body(cardRequestInput)),
+      card: await cards.request(caller, body(cardRequestInput)),
     })),
     ...GUARDIAN_CARD_ACTIONS.map((action) =>
       route('post', `/card/${action}`, 'confirmedGuardian', async ({ caller, body }) => ({
-        card: await cards.act(caller, (await body(cardActionInput)).cardId, action),
+        card: await cards.act(caller, body(cardActionInput).cardId, action),
       })),
     ),
   ];

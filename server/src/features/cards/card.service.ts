@@ -28,7 +28,7 @@ export class CardService {
   constructor(private readonly needs: Needs) {}
 
   request(caller: Caller, input: CardRequestInput): Promise<Card> {
-    return this.needs.ledger.book(async (booking) => {
+    return this.needs.ledger.book(caller.guardianId, async (booking) => {
       const account = await booking.lockChild(caller, input.childId);
       await booking.once('card', input, async () => {
         account.requireOpen();
@@ -50,7 +50,7 @@ export class CardService {
   }
 
   act(caller: Caller, cardId: string, action: GuardianCardAction): Promise<Card> {
-    return this.needs.ledger.book(async (booking) => {
+    return this.needs.ledger.book(caller.guardianId, async (booking) => {
       const account = await booking.lockCardHolder(cardId);
       visibleChild(caller, account.child);
       return cardView(await this.move(account, await this.card(cardId), action));
@@ -58,7 +58,7 @@ export class CardService {
   }
 
   markIssued(event: Extract<IssuerEvent, { type: 'card.issued' }>): Promise<Card> {
-    return this.needs.ledger.book(async (booking) => {
+    return this.needs.ledger.book(event.cardId, async (booking) => {
       const account = await booking.lockCardHolder(event.cardId);
       await booking.once('issuer', event, async () => {
         const card = await this.card(event.cardId);

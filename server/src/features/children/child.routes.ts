@@ -5,17 +5,15 @@ import { route, type Route } from '../../http/route';
 
 export function childRoutes(children: ChildService): Route[] {
   return [
-    route('post', '/children', 'guardian', async ({ caller, body }) =>
-      children.open(caller, await body(newChildInput)),
-    ),
+    route('post', '/children', 'guardian', ({ caller, body }) => children.open(caller, body(newChildInput))),
     route('patch', '/children/:id', 'guardian', async ({ caller, pathId, body }) => ({
-      child: await children.edit(caller, pathId(), await body(childEditInput)),
+      child: await children.edit(caller, pathId(), body(childEditInput)),
     })),
     route('post', '/children/:id/close', 'confirmedGuardian', async ({ caller, pathId }) => ({
       child: await children.close(caller, pathId()),
     })),
     route('put', '/restrictions', 'confirmedGuardian', async ({ caller, body }) => ({
-      child: await children.restrict(caller, await body(restrictionsInput)),
+      child: await children.restrict(caller, body(restrictionsInput)),
     })),
   ];
 }

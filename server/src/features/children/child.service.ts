@@ -51,7 +51,7 @@ export class ChildService {
   async open(caller: Caller, input: NewChildInput): Promise<{ child: Child; pairingCode: PairingCode }> {
     const { ledger, children, pairingService, accounts, clock } = this.needs;
     const { guardianId } = caller;
-    await ledger.book((booking) =>
+    await ledger.book(guardianId, (booking) =>
       booking.once('child', { ...input, guardianId }, async () => {
         const createdAt = clock.now();
         if (!qualifiesByAge(input.birthDate, createdAt)) throw new Refusal('age_out_of_range');
@@ -85,7 +85,7 @@ export class ChildService {
 
   async close({ guardianId }: Caller, childId: string): Promise<Child> {
     const { ledger, cardService, requestService, sessionService, accounts } = this.needs;
-    await ledger.book(async (booking) => {
+    await ledger.book(guardianId, async (booking) => {
       const sides = await lockBothSides(booking, guardianId, childId);
       if (sides.account.child.status === 'closed') return;
       returnWholeBalance(sides);
@@ -102,7 +102,7 @@ export class ChildService {
     childId: string,
     apply: (account: LockedChild) => void,
   ): Promise<Child> {
-    await this.needs.ledger.book(async (booking) => {
+    await this.needs.ledger.book(caller.guardianId, async (booking) => {
       const account = await booking.lockChild(caller, childId);
       account.requireOpen();
       apply(account);

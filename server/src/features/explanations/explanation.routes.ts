@@ -6,7 +6,7 @@ import { route, type Route } from '../../http/route';
 export function explanationRoutes(explanations: ExplanationService): Route[] {
   return [
     route('post', '/justifications', 'child', async ({ caller, body }) => ({
-      justification: await explanations.explain(caller, await body(justificationInput)),
+      justification: await explanations.explain(caller, body(justificationInput)),
     })),
   ];
 }

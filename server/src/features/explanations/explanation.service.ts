@@ -31,7 +31,7 @@ export class ExplanationService {
 
   explain(caller: ChildCaller, input: JustificationInput): Promise<Justification> {
     const { ledger, justificationWriter, justifications } = this.needs;
-    return ledger.book(async (booking) => {
+    return ledger.book(caller.guardianId, async (booking) => {
       const account = await booking.lockChild(caller, caller.childId);
       await booking.once('justification', { ...input, childId: caller.childId }, async () => {
         if (input.targetType === 'entry') await this.reviseEntry(account, input.targetId);

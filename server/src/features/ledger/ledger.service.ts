@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { LedgerBatch, LedgerRepository, OutcomeRecord } from './ledger.repository';
 import { LockedChild } from './locked-child';
 import { LockedGuardian } from './locked-guardian';
@@ -5,10 +7,14 @@ import type { Clock } from '../../clock';
 import type { Transactions } from '../../database/transactions';
 import { digestOf } from '../../digest';
 import { found, Refusal } from '../../refusal';
+import { Turns } from '../../turns';
 import type { ChildRepository } from '../accounts/child.repository';
 import type { Announcement } from '../announcements/announcer';
 import type { GuardianRepository } from '../guardians/guardian.repository';
 import { visibleChild, type Caller } from '../sessions/caller';
+
+const CONNECTIONS_PER_SUBJECT = 2;
+const LONGEST_WAIT_MS = 10_000;
 
 interface Needs {
   transactions: Transactions;
@@ -50,6 +56,13 @@ export class Booking {
       this.batch,
       this.needs.clock.now(),
     );
+  }
+
+  /** An id for something that the server makes, which no caller can then use. */
+  reserveId(scope: OutcomeRecord['scope']): string {
+    const id = randomUUID();
+    this.batch.outcomes.push({ scope, id, fingerprint: 'reserved', result: null });
+    return id;
   }
 
   /**
@@ -95,9 +108,17 @@ function announcementsOf({ guardian, child }: LedgerBatch): Announcement[] {
 }
 
 export class Ledger {
+  /** Calls that wait for one row wait here, where they hold no connection that another family needs. */
+  private readonly turns = new Turns(CONNECTIONS_PER_SUBJECT, LONGEST_WAIT_MS);
+
   constructor(private readonly needs: Needs) {}
 
-  book<Result>(work: (booking: Booking) => Promise<Result>): Promise<Result> {
+  /** `subject` is the id of the guardian, card or bank account that the work is about. */
+  book<Result>(subject: string, work: (booking: Booking) => Promise<Result>): Promise<Result> {
+    return this.turns.take(subject, () => this.transact(work));
+  }
+
+  private transact<Result>(work: (booking: Booking) => Promise<Result>): Promise<Result> {
     return this.needs.transactions.run(async () => {
       const booking = new Booking(this.needs);
       const result = await work(booking);

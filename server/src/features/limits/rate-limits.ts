@@ -15,6 +15,7 @@ const LIMITS = {
   codeMail: { points: 20, duration: HOUR },
   pairingCode: { points: 20, duration: QUARTER_HOUR },
   upload: { points: 100, duration: 24 * HOUR },
+  fileOpened: { points: 200, duration: 24 * HOUR },
   requestMail: { points: 1, duration: HOUR },
 } as const;
 type LimitName = keyof typeof LIMITS;

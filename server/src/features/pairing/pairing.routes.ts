@@ -9,11 +9,9 @@ export function pairingRoutes(pairing: PairingService): Route[] {
       pairingCode: await pairing.regenerate(caller, pathId()),
     })),
     route('post', '/pair/check', 'anyone', async ({ body, visitor }) => {
-      await pairing.check((await body(pairCheckInput)).code, visitor.address);
+      await pairing.check(body(pairCheckInput).code, visitor.address);
     }),
-    route('post', '/pair', 'anyone', async ({ body, visitor }) =>
-      pairing.pair(await body(pairInput), visitor.address),
-    ),
+    route('post', '/pair', 'anyone', ({ body, visitor }) => pairing.pair(body(pairInput), visitor.address)),
     route('get', '/devices', 'guardian', async ({ caller, query }) => ({
       devices: await pairing.devices(caller, query(childQuery).childId),
     })),

@@ -13,12 +13,13 @@ import type { PairingCodeRecord, PairingCodeRepository } from './pairing-code.re
 import type { Clock } from '../../clock';
 import { randomCode } from '../../digest';
 import { found, Refusal } from '../../refusal';
+import { Turns } from '../../turns';
 import type { FamilyAccounts } from '../accounts/account.service';
 import type { ChildRepository } from '../accounts/child.repository';
 import type { Ledger } from '../ledger/ledger.service';
 import type { LockedChild } from '../ledger/locked-child';
 import type { RateLimits } from '../limits/rate-limits';
-import type { Caller } from '../sessions/caller';
+import type { Caller, ChildCaller } from '../sessions/caller';
 import type { SessionRepository } from '../sessions/session.repository';
 import type { SessionService } from '../sessions/session.service';
 
@@ -34,6 +35,9 @@ interface Needs {
 }
 
 export class PairingService {
+  /** An address guesses one code at a time, so that a burst cannot outrun the count. */
+  private readonly guesses = new Turns(1);
+
   constructor(private readonly needs: Needs) {}
 
   async issueCode({ child, now }: LockedChild): Promise<void> {
@@ -52,7 +56,7 @@ export class PairingService {
   }
 
   regenerate(caller: Caller, childId: string): Promise<PairingCode> {
-    return this.needs.ledger.book(async (booking) => {
+    return this.needs.ledger.book(caller.guardianId, async (booking) => {
       const account = await booking.lockChild(caller, childId);
       account.requireOpen();
       await this.issueCode(account);
@@ -61,7 +65,11 @@ export class PairingService {
   }
 
   /** Gives whose code it is. */
-  async check(code: string, address: string): Promise<{ guardianId: string; childId: string }> {
+  check(code: string, address: string): Promise<ChildCaller> {
+    return this.guesses.take(address, () => this.countedCheck(code, address));
+  }
+
+  private async countedCheck(code: string, address: string): Promise<ChildCaller> {
     const { limits } = this.needs;
     await limits.refuseIfSpent('pairingCode', address);
     try {
@@ -76,7 +84,7 @@ export class PairingService {
   async pair({ code, ...device }: PairInput, address: string): Promise<{ token: string; child: Child }> {
     const { ledger, pairingCodes, sessionService, accounts } = this.needs;
     const owner = await this.check(code, address);
-    const token = await ledger.book(async (booking) => {
+    const token = await ledger.book(owner.guardianId, async (booking) => {
       const account = await booking.lockChild(owner, owner.childId);
       // Again under the lock, so that of two phones with one code only the first pairs.
       const { record } = await this.requireUsable(code);
@@ -98,7 +106,7 @@ export class PairingService {
   }
 
   unpair(caller: Caller, deviceId: string): Promise<void> {
-    return this.needs.ledger.book(async (booking) => {
+    return this.needs.ledger.book(caller.guardianId, async (booking) => {
       const device = found(await this.needs.sessions.find(deviceId));
       const account = await booking.lockChild(caller, found(device.childId));
       await this.needs.sessionService.end([device]);

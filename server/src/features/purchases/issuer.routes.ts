@@ -7,7 +7,7 @@ import type { CardService } from '../cards/card.service';
 export function issuerRoutes(cards: CardService, purchases: PurchaseService): Route[] {
   return [
     route('post', '/issuer/events', 'issuer', async ({ body }) => {
-      const event = await body(issuerEventInput);
+      const event = body(issuerEventInput);
       switch (event.type) {
         case 'card.issued':
           return { card: await cards.markIssued(event) };

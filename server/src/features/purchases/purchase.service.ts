@@ -60,7 +60,7 @@ export class PurchaseService {
   constructor(private readonly needs: Needs) {}
 
   decide(event: PurchaseEvent): Promise<CardDecision> {
-    return this.needs.ledger.book(async (booking) => {
+    return this.needs.ledger.book(event.cardId, async (booking) => {
       const account = await booking.lockCardHolder(event.cardId);
       return booking.once('issuer', event, async () => {
         const { id, allowedCategories, allowAbroad, balanceCents } = account.child;
@@ -84,7 +84,7 @@ export class PurchaseService {
     const { ledger, purchases, children } = this.needs;
     const { childId } = found(await purchases.findByEvent(event.purchaseId));
     const { guardianId } = found(await children.find(childId));
-    return ledger.book(async (booking) => {
+    return ledger.book(guardianId, async (booking) => {
       // The guardian too, since on a closed account the credit passes straight on.
       const sides = await lockBothSides(booking, guardianId, childId);
       return booking.once('issuer', event, () => this.credit(sides, event));

@@ -13,15 +13,15 @@ export function requestRoutes(requests: RequestService): Route[] {
       request: await requests.find(caller, pathId()),
     })),
     route('post', '/requests', 'child', async ({ caller, body }) => ({
-      request: await requests.ask(caller, await body(moneyRequestInput)),
+      request: await requests.ask(caller, body(moneyRequestInput)),
     })),
     route('post', '/requests/:id/cancel', 'child', async ({ caller, pathId }) => ({
       request: await requests.cancel(caller, pathId()),
     })),
     route('post', '/requests/:id/decision', 'guardian', async ({ caller, confirm, pathId, body }) => {
       // Confirmation is checked before the rest of the input, and only an approval needs it.
-      if ((await body(anyDecision)).decision === 'approve') await confirm();
-      const input = await body(decisionInput);
+      if (body(anyDecision).decision === 'approve') await confirm();
+      const input = body(decisionInput);
       const decided =
         input.decision === 'approve'
           ? requests.approve(caller, pathId(), input.amountCents)

@@ -44,7 +44,7 @@ export class RequestService {
   constructor(private readonly needs: Needs) {}
 
   async ask(caller: ChildCaller, input: MoneyRequestInput): Promise<MoneyRequest> {
-    const asker = await this.needs.ledger.book(async (booking) => {
+    const asker = await this.needs.ledger.book(caller.guardianId, async (booking) => {
       const account = await booking.lockChild(caller, caller.childId);
       await booking.once('request', { ...input, childId: caller.childId }, () => this.add(account, input));
       return booking.batch.child;
@@ -58,7 +58,7 @@ export class RequestService {
     const asked = await this.request(id);
     const amountCents = loweredCents ?? asked.amountCents;
     const verdict: Verdict = { status: 'approved', approvedAmountCents: amountCents, guardianReply: null };
-    const paid = await this.needs.ledger.book(async (booking) => {
+    const paid = await this.needs.ledger.book(guardianId, async (booking) => {
       const sides = await lockBothSides(booking, guardianId, asked.childId);
       if (!stillNeeds(await this.request(id), verdict)) return true;
       if (amountCents > asked.amountCents) throw new Refusal('amount_above_request');
@@ -132,7 +132,7 @@ export class RequestService {
 
   private async endUnpaid(caller: Caller, id: string, verdict: Verdict): Promise<MoneyRequest> {
     const { childId } = await this.request(id);
-    await this.needs.ledger.book(async (booking) => {
+    await this.needs.ledger.book(caller.guardianId, async (booking) => {
       const account = await booking.lockChild(caller, childId);
       if (stillNeeds(await this.request(id), verdict)) await this.settle(account, id, verdict);
     });

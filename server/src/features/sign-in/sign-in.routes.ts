@@ -6,18 +6,18 @@ import { route, type Route } from '../../http/route';
 export function signInRoutes(signIn: SignInService): Route[] {
   return [
     route('post', '/auth/login', 'anyone', async ({ body, visitor }) => {
-      const { email, password } = await body(loginInput);
+      const { email, password } = body(loginInput);
       return signIn.withPassword(email, password, visitor);
     }),
     route('post', '/auth/code', 'anyone', async ({ body, visitor }) => {
-      await signIn.mailCode((await body(codeRequestInput)).email, visitor);
+      await signIn.mailCode(body(codeRequestInput).email, visitor);
     }),
     route('post', '/auth/verify', 'anyone', async ({ body, visitor }) => {
-      const { email, code } = await body(codeVerifyInput);
+      const { email, code } = body(codeVerifyInput);
       return signIn.withCode(email, code, visitor);
     }),
     route('put', '/auth/password', 'confirmedGuardian', async ({ caller, body }) => {
-      await signIn.setPassword(caller, (await body(passwordInput)).password);
+      await signIn.setPassword(caller, body(passwordInput).password);
     }),
   ];
 }

@@ -64,7 +64,7 @@ export class SignInService {
   }
 
   async mailCode(email: string, { address, language }: Visitor): Promise<void> {
-    const { limits, guardians, signInCodes, background, mailer, clock } = this.needs;
+    const { limits, guardians, signInCodes, transactions, background, mailer, clock } = this.needs;
     await limits.spendForEmail('codeMail', email, address);
     const guardian = await guardians.find({ email });
     if (!guardian) return;
@@ -73,13 +73,18 @@ export class SignInService {
     const expiresAt = addMinutes(clock.now(), SIGN_IN_CODE_MINUTES);
     // After the reply, whose timing would otherwise tell a known address from an unknown one.
     background.run('sign-in code', async () => {
-      await signInCodes.save({
-        guardianId: guardian.id,
-        codeDigest: digestOf(guardian.id + code),
-        wrongTries: 0,
-        expiresAt,
+      await transactions.run(async () => {
+        // Under the lock, or counting a wrong try could write the old code back.
+        if ((await guardians.lock(guardian.id))?.email !== email)
+          throw new Error('The address changed meanwhile');
+        await signInCodes.save({
+          guardianId: guardian.id,
+          codeDigest: digestOf(guardian.id + code),
+          wrongTries: 0,
+          expiresAt,
+        });
+        await guardians.update(guardian.id, { language });
       });
-      await guardians.update(guardian.id, { language });
       await mailer.send(email, LETTERS[language].signInCode(code));
     });
   }

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { TransferRecord } from '../ledger/ledger.repository';
 import type { Booking } from '../ledger/ledger.service';
 import type { LockedChild } from '../ledger/locked-child';
@@ -26,7 +24,7 @@ export async function lockBothSides(
 
 /** Moves both balances. When the payer is short it moves nothing, and records the transfer as failed. */
 export function bookTransfer({ booking, bank, account }: BothSides, order: Order): TransferRecord {
-  const { id = randomUUID(), note = null, requestId = null, direction, amountCents } = order;
+  const { id = booking.reserveId('transfer'), note = null, requestId = null, direction, amountCents } = order;
   const toChild = direction === 'to_child';
   const covered = amountCents <= (toChild ? bank.guardian : account.child).balanceCents;
   if (covered) {

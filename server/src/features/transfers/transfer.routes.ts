@@ -6,7 +6,7 @@ import { route, type Route } from '../../http/route';
 export function transferRoutes(transfers: TransferService): Route[] {
   return [
     route('post', '/transfers', 'confirmedGuardian', async ({ caller, body }) => ({
-      transfer: await transfers.send(caller, await body(transferOrderInput)),
+      transfer: await transfers.send(caller, body(transferOrderInput)),
     })),
     route('get', '/transfers/:id', 'guardian', async ({ caller, pathId }) => ({
       transfer: await transfers.find(caller, pathId()),

@@ -18,7 +18,7 @@ export class TransferService {
   constructor(private readonly needs: Needs) {}
 
   async send({ guardianId }: Caller, order: TransferOrder): Promise<Transfer> {
-    const transfer = await this.needs.ledger.book(async (booking) => {
+    const transfer = await this.needs.ledger.book(guardianId, async (booking) => {
       const sides = await lockBothSides(booking, guardianId, order.childId);
       return booking.once('transfer', order, () => {
         sides.account.requireOpen();

@@ -1,11 +1,13 @@
 import { PHOTO_LONGEST_SIDE } from '@pataca/domain';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 
 import type { CleanMedia } from './media';
 import { Refusal } from '../../refusal';
 
 export const PHOTO_TYPES: readonly string[] = ['image/jpeg', 'image/png', 'image/webp'];
 const MAX_PIXELS = 50_000_000;
+const MAX_SIDE = 20_000;
+const MAX_DECODED_BYTES = 300_000_000;
 
 // One thread and no cache leave the cores and the memory to card decisions.
 sharp.concurrency(1);
@@ -15,11 +17,20 @@ function refuseDamaged(): never {
   throw new Refusal('unsupported_media', 'The photo is damaged and cannot be read');
 }
 
+function requireDecodable({ width, height, channels, format, depth, isProgressive }: Metadata): void {
+  if (width * height > MAX_PIXELS) throw new Refusal('too_large', 'The photo has more than 50 megapixels');
+  if (Math.max(width, height) > MAX_SIDE)
+    throw new Refusal('too_large', 'The photo has a side above 20,000 pixels');
+  // Such a file is held whole while it is decoded.
+  const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
+  if (isProgressive && width * height * channels * bytesPerSample > MAX_DECODED_BYTES)
+    throw new Refusal('too_large', 'The photo would take more than 300 MB to decode');
+}
+
 /** Encodes the photo afresh and upright, which leaves its location and all other metadata behind. */
 export async function readPhoto(original: Buffer): Promise<CleanMedia> {
   const photo = sharp(original, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
-  const { width, height } = await photo.metadata().catch(refuseDamaged);
-  if (width * height > MAX_PIXELS) throw new Refusal('too_large', 'The photo has more than 50 megapixels');
+  requireDecodable(await photo.metadata().catch(refuseDamaged));
 
   const content = await photo
     .resize(PHOTO_LONGEST_SIDE, PHOTO_LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })

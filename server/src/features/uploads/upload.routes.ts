@@ -1,8 +1,11 @@
+import { mkdtempSync, rmSync } from 'node:fs';
 import { readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 
 import { idField, uploadPath } from '@pataca/domain';
-import multer, { diskStorage, MulterError } from 'multer';
+import multer, { MulterError } from 'multer';
 import { z } from 'zod';
 
 import type { UploadService } from './upload.service';
@@ -14,10 +17,12 @@ import { invalidFields, Refusal } from '../../refusal';
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 const uploadFields = z.object({ id: idField });
 
-// On disk, so that files waiting their turn take no memory.
+// Files wait their turn on disk, where they take no memory, in a folder that only this user can read.
+const waitingRoom = mkdtempSync(join(tmpdir(), 'pataca-uploads-'));
+process.once('exit', () => rmSync(waitingRoom, { recursive: true, force: true }));
 const receiveFile = promisify(
   multer({
-    storage: diskStorage({}),
+    dest: waitingRoom,
     limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 4, fieldSize: 256 },
   }).single('file'),
 );

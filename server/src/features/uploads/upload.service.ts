@@ -10,6 +10,7 @@ import type { Clock } from '../../clock';
 import type { Transactions } from '../../database/transactions';
 import { digestOf } from '../../digest';
 import { found, Refusal } from '../../refusal';
+import { Turns } from '../../turns';
 import type { FamilyAccounts } from '../accounts/account.service';
 import type { RateLimits } from '../limits/rate-limits';
 import type { Caller } from '../sessions/caller';
@@ -30,23 +31,26 @@ interface Needs {
 export class UploadService {
   /** A decoded photo can take hundreds of megabytes, so files are opened one at a time. */
   private readonly inTurn = pLimit(1);
+  private readonly childsTurn = new Turns(1);
 
   constructor(private readonly needs: Needs) {}
 
   store(childId: string, id: string, load: () => Promise<Buffer>): Promise<void> {
-    const { uploads, limits, transactions, clock } = this.needs;
-    return this.inTurn(async () => {
-      const original = await load();
-      const identity = { id, childId, fingerprint: digestOf(original) };
-      if (await this.renewIfStored(identity)) return;
+    return this.childsTurn.take(childId, () => this.inTurn(async () => this.keep(childId, id, await load())));
+  }
 
-      await limits.refuseIfSpent('upload', childId);
-      const media = await this.clean(original);
-      await limits.spend('upload', childId);
-      await transactions.run(async () => {
-        if (!(await this.renewIfStored(identity)))
-          await uploads.add({ ...identity, ...media, uploadedAt: clock.now() });
-      });
+  private async keep(childId: string, id: string, original: Buffer): Promise<void> {
+    const { uploads, limits, transactions, clock } = this.needs;
+    const identity = { id, childId, fingerprint: digestOf(original) };
+    if (await this.renewIfStored(identity)) return;
+
+    await limits.refuseIfSpent('upload', childId);
+    await limits.spend('fileOpened', childId);
+    const media = await this.clean(original);
+    await limits.spend('upload', childId);
+    await transactions.run(async () => {
+      if (!(await this.renewIfStored(identity)))
+        await uploads.add({ ...identity, ...media, uploadedAt: clock.now() });
     });
   }
 
