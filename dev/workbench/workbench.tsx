@@ -1,4 +1,4 @@
-import { ROLES, type PairingCode, type Role } from '@pataca/domain';
+import { ROLES, type ErrorReply, type PairingCode, type Role } from '@pataca/domain';
 import { useEffect, useState, type ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 
@@ -45,8 +45,12 @@ function PushButtons({ phone, topic }: { phone: Role; topic: PushTopic }): React
 function Tools({ children, mails }: WorkbenchState): ReactNode {
   const [childId, setChildId] = useState<string>();
   const child = children.find(({ id }) => id === childId) ?? children[0];
+  const [bankRefusal, setBankRefusal] = useState<string>();
   const move = (amountCents: number): void =>
-    void postToDev('deposit', { bankAccountId: DEMO_GUARDIAN.bankAccountId, amountCents });
+    void postToDev<Partial<ErrorReply>>('deposit', {
+      bankAccountId: DEMO_GUARDIAN.bankAccountId,
+      amountCents,
+    }).then(({ error }) => setBankRefusal(error?.message));
 
   return (
     <aside>
@@ -70,6 +74,7 @@ function Tools({ children, mails }: WorkbenchState): ReactNode {
         <h2>Bank</h2>
         <button onClick={() => move(100_000)}>Deposit R$1,000</button>
         <button onClick={() => move(-100_000)}>Debit R$1,000</button>
+        <output>{bankRefusal}</output>
       </section>
       <section>
         <h2>Push</h2>

@@ -31,9 +31,13 @@ interface Props {
   disabled?: boolean;
 }
 
+export function useIsTallScreen(): boolean {
+  return useWindowDimensions().height >= TALL_SCREEN;
+}
+
 export function Keypad({ onDigit, onErase, extra, fill = 'card', disabled }: Props): ReactNode {
   const t = useTexts();
-  const minHeight = useWindowDimensions().height >= TALL_SCREEN ? ROOMY_KEY : TOUCH_TARGET;
+  const minHeight = useIsTallScreen() ? ROOMY_KEY : TOUCH_TARGET;
   const ink = disabled ? 'switchOff' : 'text';
   const digits = (row: string): KeySpec[] =>
     Array.from(row, (label) => ({ label, onPress: () => onDigit(label) }));

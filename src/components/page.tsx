@@ -7,6 +7,7 @@ import { useAmbience } from '@/hooks/use-ambience';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Pill } from './pill';
+import { TapShield } from './tap-shield';
 import { TitleBar, type TitleBarProps } from './title-bar';
 
 interface Props extends TitleBarProps {
@@ -58,6 +59,7 @@ export function Page({ children, head, footer, holdsList, refreshControl, ...tit
           style={[styles.footer, { backgroundColor: palette.card, paddingBottom: gaps.md + insets.bottom }]}
         >
           {footer}
+          <TapShield />
         </View>
       )}
     </KeyboardAvoidingView>

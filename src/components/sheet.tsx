@@ -11,6 +11,7 @@ import { useTexts } from '@/i18n/use-texts';
 
 import { AppText } from './app-text';
 import { Button } from './button';
+import { TapShield } from './tap-shield';
 
 const RISE_FROM = 160;
 const SHUTS_AFTER = 80;
@@ -76,6 +77,7 @@ export function Sheet({ title, detail, dismissLabel, onDismiss, children }: Prop
             <Button look="plain" label={dismissLabel ?? t.common.cancel} onPress={onDismiss} />
           </ScrollView>
         </Animated.View>
+        <TapShield />
       </GestureHandlerRootView>
     </Modal>
   );

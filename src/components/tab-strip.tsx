@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +10,7 @@ import { usePalette } from '@/hooks/use-palette';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
+import { TapShield } from './tap-shield';
 import { Touchable } from './touchable';
 
 export interface TabSpec {
@@ -53,6 +55,7 @@ function Tab({ label, icon, onPress, selected = false, count = 0, main }: TabSpe
 export function TabStrip({ tabs }: { tabs: TabSpec[] }): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
   if (useAmbience().concealed) return null;
   return (
     <View
@@ -62,6 +65,7 @@ export function TabStrip({ tabs }: { tabs: TabSpec[] }): ReactNode {
       {tabs.map((tab) => (
         <Tab key={tab.label} {...tab} />
       ))}
+      {focused && <TapShield />}
     </View>
   );
 }

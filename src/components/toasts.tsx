@@ -1,18 +1,17 @@
+import { useSegments } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import type { Glyph } from '@/constants/icons';
-import { corners, gaps } from '@/constants/tokens';
+import { corners, gaps, TOUCH_TARGET } from '@/constants/tokens';
 import { useAmbience } from '@/hooks/use-ambience';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Column } from './layout';
 import { Touchable } from './touchable';
-
-const ABOVE_TABS_AND_FOOTERS = 84;
 
 export interface ToastSpec {
   title: string;
@@ -35,16 +34,13 @@ export function showToast({ title, detail, icon = 'check', onPress }: ToastSpec)
   });
 }
 
-function renderToast({
-  isVisible,
-  text1,
-  text2,
-  onPress,
-  props,
-}: ToastConfigParams<{ icon: Glyph }>): ReactNode {
+type ToastProps = ToastConfigParams<{ icon: Glyph }>;
+
+function ToastBody({ isVisible, text1, text2, onPress, props }: ToastProps): ReactNode {
+  const onTab = useSegments()[0] === '(tabs)';
   if (!isVisible) return null;
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, !onTab && styles.clearOfExit]}>
       <Touchable fill="text" onPress={onPress} style={styles.toast}>
         <Icon name={props.icon} ink="background" />
         <Column grow>
@@ -68,9 +64,8 @@ export function ToastHost(): ReactNode {
     !useAmbience().concealed && (
       <Toast
         type="pataca"
-        config={{ pataca: renderToast }}
-        position="bottom"
-        bottomOffset={insets.bottom + ABOVE_TABS_AND_FOOTERS}
+        config={{ pataca: (toast: ToastProps) => <ToastBody {...toast} /> }}
+        topOffset={insets.top + gaps.xs}
       />
     )
   );
@@ -78,7 +73,9 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { alignSelf: 'stretch', marginHorizontal: gaps.lg },
+  clearOfExit: { marginHorizontal: TOUCH_TARGET + gaps.xs },
   toast: {
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: gaps.sm,

@@ -1,6 +1,8 @@
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus, type AudioPlayer } from 'expo-audio';
 import { useEffect, useRef } from 'react';
 
+import { useIsMounted } from '@/hooks/use-is-mounted';
+
 /** Holds the one player that may be heard. */
 const speaker = new Set<AudioPlayer>();
 
@@ -21,32 +23,26 @@ export function useClipPlayback(locate: () => Promise<string>): ClipPlayback {
   // Otherwise iOS ends the audio session just after a pause, and with it a recording that has begun since.
   const player = useAudioPlayer(null, { updateInterval: 100, keepAudioSessionActive: true });
   const { playing, currentTime, didJustFinish, duration } = useAudioPlayerStatus(player);
-  const state = useRef({ loaded: false, mounted: false });
+  const isMounted = useIsMounted();
+  const loaded = useRef(false);
   const atEnd = didJustFinish || (duration > 0 && currentTime >= duration);
 
-  useEffect(() => {
-    const own = state.current;
-    own.mounted = true;
-    return () => {
-      own.mounted = false;
-      speaker.delete(player);
-    };
-  }, [player]);
+  useEffect(() => () => void speaker.delete(player), [player]);
 
   async function play(): Promise<void> {
-    const uri = state.current.loaded ? null : await locate();
+    const uri = loaded.current ? null : await locate();
     await setAudioModeAsync({
       allowsRecording: false,
       playsInSilentMode: true,
       shouldRouteThroughEarpiece: false,
     });
     // The player is released with its screen, which may have closed during the download.
-    if (!state.current.mounted) return;
+    if (!isMounted()) return;
     silenceClips();
     speaker.add(player);
     if (uri) player.replace({ uri });
     else if (atEnd) await player.seekTo(0);
-    state.current.loaded = true;
+    loaded.current = true;
     player.play();
   }
 

@@ -1,7 +1,15 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 
 /** A screen opened by a link has nothing behind it, so it leads Home. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
+}
+
+/** For moving on after a reply, which may come when the user is already somewhere else. */
+export function useLeave(navigate: () => void = goBack): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (navigation.isFocused()) navigate();
+  };
 }

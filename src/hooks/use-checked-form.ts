@@ -23,6 +23,8 @@ interface CheckedForm<Values> {
 
   field: (name: keyof Values & string) => FieldBinding;
   submit: () => void;
+  /** For the button that submits it. */
+  button: { busy: boolean; problem: ProblemCode | null; onPress: () => void };
 }
 
 interface FormOptions<Values, Input> {
@@ -56,12 +58,15 @@ export function useCheckedForm<Values extends Record<string, string>, Input>({
       task.run(async () => setSubmitted((await onSubmit(schema.parse(values))) !== false)),
   });
 
+  const submit = (): void => void formik.submitForm();
+
   return {
     values: formik.values,
     busy: task.busy,
     problem: task.problem,
     unsaved: (formik.dirty || changedElsewhere) && !task.busy && !submitted,
-    submit: () => void formik.submitForm(),
+    submit,
+    button: { busy: task.busy, problem: task.problem, onPress: submit },
     field: (name) => ({
       value: formik.values[name] ?? '',
       error: formik.submitCount > 0 ? (formik.errors[name] as string | undefined) : undefined,

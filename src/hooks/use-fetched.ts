@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { problemOf, type ProblemCode } from '@/api/problem';
-import { selectReachable } from '@/store/connection.slice';
-import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import { usePhoneDispatch } from '@/store/hooks';
 import type { Thunk } from '@/store/phone-store';
+
+import { useOnReconnect } from './use-on-reconnect';
 
 export interface Fetched<Data> {
   data?: Data;
@@ -13,7 +14,7 @@ export interface Fetched<Data> {
 
 /**
  * Fetches the thing that `subject` names. It fetches again, keeping what it has on show,
- * when `version` changes and when the server comes back in reach.
+ * when `version` changes and after a failure when the server comes back in reach.
  */
 export function useFetched<Data>(
   fetch: Thunk<Promise<Data>>,
@@ -21,7 +22,6 @@ export function useFetched<Data>(
   version?: number,
 ): Fetched<Data> {
   const dispatch = usePhoneDispatch();
-  const reachable = usePhoneState(selectReachable);
   const [tries, setTries] = useState(0);
   const [result, setResult] = useState<{ subject: string; data?: Data; problem?: ProblemCode }>({ subject });
   const start = useEffectEvent(() => dispatch(fetch));
@@ -37,7 +37,9 @@ export function useFetched<Data>(
     return () => {
       wanted = false;
     };
-  }, [subject, version, reachable, tries]);
+  }, [subject, version, tries]);
 
-  return { ...(result.subject === subject && result), retry: () => setTries(tries + 1) };
+  const retry = (): void => setTries(tries + 1);
+  useOnReconnect(() => result.problem && retry());
+  return { ...(result.subject === subject && result), retry };
 }

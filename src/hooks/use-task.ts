@@ -1,7 +1,11 @@
 import { useRef, useState } from 'react';
 
 import { problemOf, type ProblemCode } from '@/api/problem';
+import { showToast } from '@/components/toasts';
 import { usePhone } from '@/device/use-phone';
+import { useTexts } from '@/i18n/use-texts';
+
+import { useIsMounted } from './use-is-mounted';
 
 export interface Task {
   busy: boolean;
@@ -13,6 +17,8 @@ export interface Task {
 
 export function useTask(): Task {
   const { reportCrash } = usePhone();
+  const { problems, notDone } = useTexts().common;
+  const isMounted = useIsMounted();
   const underWay = useRef(false);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<ProblemCode | null>(null);
@@ -24,8 +30,10 @@ export function useTask(): Task {
     setProblem(null);
     work()
       .catch((error: unknown) => {
-        if (problemOf(error) === 'on_phone') reportCrash(error);
-        setProblem(problemOf(error));
+        const code = problemOf(error);
+        if (code === 'on_phone') reportCrash(error);
+        if (isMounted()) setProblem(code);
+        else showToast({ icon: 'alert', title: notDone, detail: problems[code] });
       })
       .finally(() => {
         underWay.current = false;

@@ -6,7 +6,7 @@ import * as pt from './locales/pt';
 
 export type Texts = typeof en;
 
-const CATALOGUES: Record<Language, Texts> = { en, pt };
+export const CATALOGUES: Record<Language, Texts> = { en, pt };
 
 export const SpokenLanguage = createContext<Language>('pt');
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { TabStrip, type TabSpec } from '@/components/tab-strip';
 import { selectUnexplainedCount } from '@/features/explanations/explanation.selectors';
+import { selectUnseenAnswerCount } from '@/features/requests/request.service';
 import { useTexts } from '@/i18n/use-texts';
 import { selectOwnAccount, selectPendingCount } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
@@ -13,6 +14,7 @@ function RoleTabStrip({ current }: { current: string | undefined }): ReactNode {
   const labels = useTexts().common.tabs;
   const isGuardian = usePhoneState(selectIsGuardian);
   const pending = usePhoneState(selectPendingCount);
+  const unseenAnswers = usePhoneState(selectUnseenAnswerCount);
   const unexplained = usePhoneState((state) => selectUnexplainedCount(state, selectOwnAccount(state)));
   const tab = (
     label: keyof typeof labels,
@@ -37,7 +39,7 @@ function RoleTabStrip({ current }: { current: string | undefined }): ReactNode {
     : [
         tab('statement', 'statement', '/statement', { count: unexplained }),
         tab('ask', 'plus', '/ask', { main: true }),
-        tab('requests', 'hand', '/requests'),
+        tab('requests', 'hand', '/requests', { count: unseenAnswers }),
         tab('card', 'card', '/my-card'),
       ];
   return <TabStrip tabs={[tab('home', 'home', '/'), ...tabs]} />;

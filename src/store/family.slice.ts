@@ -20,6 +20,8 @@ import { sessionEnded } from './session.slice';
 const feedSchema = z.object({
   /** Every change up to this revision has been applied. */
   cursor: z.int(),
+  /** The child has seen the answers to requests up to this revision. */
+  answersSeen: z.int(),
   /** For each filter, the sequence from which no entry is missing. 0 once the first entry is held. */
   wholeFrom: z.record(z.enum(STATEMENT_FILTERS), z.int()),
 });
@@ -106,7 +108,11 @@ export const familySlice = createSlice({
       const { childId, page, requests } = payload;
       absorb(state, { entries: page.entries, requests });
       const oldest = page.nextBefore ?? 0;
-      state.feeds[childId] ??= { cursor: page.revision, wholeFrom: { all: oldest, in: oldest, out: oldest } };
+      state.feeds[childId] ??= {
+        cursor: page.revision,
+        answersSeen: page.revision,
+        wholeFrom: { all: oldest, in: oldest, out: oldest },
+      };
     },
 
     olderPageReceived(
@@ -121,6 +127,13 @@ export const familySlice = createSlice({
         wholeFrom[covered] = Math.min(wholeFrom[covered], page.nextBefore ?? 0);
     },
 
+    answersSeen(state) {
+      for (const { childId, revision } of state.requests) {
+        const feed = state.feeds[childId];
+        if (feed) feed.answersSeen = Math.max(feed.answersSeen, revision);
+      }
+    },
+
     changesReceived(state, { payload }: PayloadAction<Changes>) {
       const { childId, since, until, child, entries, requests } = payload;
       absorb(state, { children: [child], entries, requests });
@@ -131,4 +144,5 @@ export const familySlice = createSlice({
   extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
 });
 
-export const { received, familyListed, feedOpened, olderPageReceived, changesReceived } = familySlice.actions;
+export const { received, familyListed, feedOpened, olderPageReceived, answersSeen, changesReceived } =
+  familySlice.actions;

@@ -7,6 +7,8 @@ interface SignInState {
   hasPin: boolean;
   usesBiometrics: boolean;
   locked: boolean;
+  /** The child that the guardian's Statement tab shows, and that Send starts with. */
+  chosenChildId?: string;
 }
 
 const SIGNED_OUT: SignInState = { role: null, hasPin: false, usesBiometrics: false, locked: false };

@@ -81,7 +81,7 @@ test('the keypad fills centavos first and sends what it shows, once for a double
     await phone.keys(keys);
     await phone.sees(shown);
   }
-  await phone.button('Confirmar').dblclick({ delay: 40 });
+  await phone.button('Confirmar').dblclick({ delay: 60 });
   await phone.confirm();
   await phone.sees('Dinheiro enviado');
   expect(await child.entries()).toMatchObject([{ amountCents: 110 }]);

@@ -4,5 +4,5 @@ import { ChildRoute } from '@/features/children/components/child-route';
 import { MonthScreen } from '@/features/statement/components/month-screen';
 
 export default function Month(): ReactNode {
-  return <ChildRoute screen={MonthScreen} />;
+  return <ChildRoute screen={MonthScreen} evenIfClosed />;
 }

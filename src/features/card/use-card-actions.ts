@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 
 import { useConfirmation } from '@/features/lock/use-confirmation';
 import { catchUp } from '@/features/sync/catch-up';
+import { useLeave } from '@/hooks/go-back';
 import { useTask, type Task } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
@@ -38,6 +39,7 @@ export function useCardActions(child: Child): CardActions {
   const { confirm, sheet } = useConfirmation();
   const { run, busy, problem } = useTask();
   const { card } = child;
+  const showRestrictions = useLeave(() => router.navigate(`/child/${child.id}/restrictions`));
 
   async function perform(command: CardCommand): Promise<void> {
     const pinHash = await confirm({
@@ -46,8 +48,7 @@ export function useCardActions(child: Child): CardActions {
     });
     if (!pinHash) return;
     await dispatch(commandCard(child, command, pinHash));
-    if (command === 'activate' && allowedCategories(child.categories).length === 0)
-      router.navigate(`/child/${child.id}/restrictions`);
+    if (command === 'activate' && allowedCategories(child.categories).length === 0) showRestrictions();
   }
 
   return {

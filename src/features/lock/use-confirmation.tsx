@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Sheet } from '@/components/sheet';
+import { useAmbience } from '@/hooks/use-ambience';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
 
@@ -24,7 +25,12 @@ export function useConfirmation(): Confirmation {
   const dispatch = usePhoneDispatch();
   const [asking, setAsking] = useState<(Question & { answer: (proved: boolean) => void }) | null>(null);
 
-  useEffect(() => () => asking?.answer(false), [asking]);
+  const { concealed } = useAmbience();
+  useEffect(() => {
+    // Coming back straight after the lock's own keypad, it would invite typing the PIN again unread.
+    if (concealed) asking?.answer(false);
+    return () => asking?.answer(false);
+  }, [asking, concealed]);
 
   async function confirm(question: Question): Promise<string | null> {
     Keyboard.dismiss();

@@ -12,6 +12,7 @@ import { useTexts } from '@/i18n/use-texts';
 import { selectOwnAccount, selectPendingCount } from '@/store/family.selectors';
 import { changesReceived } from '@/store/family.slice';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import { itemMarked, selectQueue, type QueuedItem } from '@/store/outbox.slice';
 import type { Thunk } from '@/store/phone-store';
 import type { PhoneState } from '@/store/root-reducer';
 import { selectIsGuardian, selectSession } from '@/store/session.slice';
@@ -23,6 +24,17 @@ function watchChanges(listener: (changes: Changes, before: PhoneState) => void):
     listeners.startListening({
       actionCreator: changesReceived,
       effect: ({ payload }, store) => listener(payload, store.getOriginalState()),
+    });
+}
+
+function watchRefusals(listener: (item: QueuedItem) => void): Thunk<StopWatching> {
+  return (_dispatch, getState, { listeners }) =>
+    listeners.startListening({
+      actionCreator: itemMarked,
+      effect: ({ payload }) =>
+        selectQueue(getState())
+          .filter(({ id }) => payload.refusal && id === payload.id)
+          .forEach(listener),
     });
 }
 
@@ -62,7 +74,15 @@ export function useNews(): void {
     if (tapped) router.navigate(href);
     else tell({ icon: 'info', title: t.notifications.news[topic.about], href });
   });
+  const onRefusal = useEffectEvent(({ message }: QueuedItem) =>
+    tell({
+      icon: 'alert',
+      title: t.explanations.notSent,
+      href: message.kind === 'request' ? '/requests' : `/entry/${message.entryId}`,
+    }),
+  );
 
+  useEffect(() => dispatch(watchRefusals((item) => onRefusal(item))), [dispatch]);
   useEffect(() => dispatch(watchChanges((changes, before) => onChanges(changes, before))), [dispatch]);
   useEffect(
     () => dispatch(watchPushes(t.notifications.channel, (message) => onPush(message))),

@@ -23,9 +23,13 @@ function keepFile(kind: AttachmentKind, attachment: Attachment | null): Thunk<Pr
   };
 }
 
+function replaces(newer: QueuedMessage, older: QueuedMessage): boolean {
+  return newer.kind === 'explanation' && older.kind === 'explanation' && newer.entryId === older.entryId;
+}
+
 /** Resolves once the item and its files are stored on the phone. Sending follows by itself. */
 export function enqueue(childId: string, message: QueuedMessage, attachments: Attachments): Thunk {
-  return async (dispatch, _getState, { phone, save }) => {
+  return async (dispatch, getState, { phone, save }) => {
     const id = phone.crypto.newId();
     const audio = await dispatch(keepFile('audio', attachments.audio));
     const photo = await dispatch(keepFile('photo', attachments.photo));
@@ -46,6 +50,8 @@ export function enqueue(childId: string, message: QueuedMessage, attachments: At
       dispatch(itemRemoved(id));
       throw error;
     });
+    for (const older of selectQueue(getState()))
+      if (older.id !== id && replaces(message, older.message)) await dispatch(removeItem(older));
     void dispatch(sendQueue());
   };
 }

@@ -59,6 +59,16 @@ function deliver({ id, message, audio, photo }: QueuedItem): Thunk {
   };
 }
 
+function cancelIfItArrived({ id }: QueuedItem): Thunk {
+  return async (dispatch, _getState, { api }) => {
+    try {
+      dispatch(received({ requests: [(await api.cancelRequest(id)).request] }));
+    } catch (error) {
+      if (!isFinalRefusal(problemOf(error))) throw error;
+    }
+  };
+}
+
 function nextToSend(state: PhoneState): QueuedItem | undefined {
   const canSend = state.session.role === 'child' && selectReachable(state);
   return canSend ? selectQueue(state).find(({ refusal }) => refusal === null) : undefined;
@@ -71,12 +81,12 @@ export function sendQueue(): Thunk {
     dispatch(sendingChanged(true));
     for (let item = nextToSend(getState()); item; item = nextToSend(getState())) {
       try {
-        await dispatch(deliver(item));
+        await dispatch(item.cancelled ? cancelIfItArrived(item) : deliver(item));
         await dispatch(removeItem(item));
       } catch (error) {
         const refusal = problemOf(error);
         if (!isFinalRefusal(refusal)) break;
-        dispatch(item.cancelled ? itemRemoved(item.id) : itemMarked({ id: item.id, refusal }));
+        dispatch(itemMarked({ id: item.id, refusal }));
       }
     }
     dispatch(sendingChanged(false));

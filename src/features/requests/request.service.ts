@@ -43,11 +43,22 @@ export const decideRequest = (id: string, decision: DecisionInput, pinHash?: str
   settling((api) => api.decide(id, decision, pinHash));
 export const cancelRequest = (id: string): Thunk => settling((api) => api.cancelRequest(id));
 
-/** Gives where the next page starts, or null after the last. */
-export function loadRequestPage(before?: number): Thunk<Promise<number | null>> {
-  return async (dispatch, _getState, { api }) => {
+/** Reads on until a page brings something new. Gives where the next page starts, or null after the last. */
+export function loadOlderRequests(before?: number): Thunk<Promise<number | null>> {
+  return async (dispatch, getState, { api }) => {
     const { requests, nextBefore } = await api.requests({ before });
+    const held = selectRequests(getState()).length;
     dispatch(received({ requests }));
-    return nextBefore;
+    return nextBefore !== null && selectRequests(getState()).length === held
+      ? dispatch(loadOlderRequests(nextBefore))
+      : nextBefore;
   };
+}
+
+/** Answers that came since the child last looked at My requests. */
+export function selectUnseenAnswerCount({ family }: PhoneState): number {
+  const answers = family.requests.filter(({ status }) => status === 'approved' || status === 'declined');
+  return answers.filter(
+    ({ childId, revision }) => revision > (family.feeds[childId]?.answersSeen ?? Infinity),
+  ).length;
 }

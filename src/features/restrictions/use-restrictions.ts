@@ -3,9 +3,11 @@ import pLimit from 'p-limit';
 import { useRef, useState, type ReactNode } from 'react';
 
 import { problemOf, type ProblemCode } from '@/api/problem';
+import { showToast } from '@/components/toasts';
 import { restrictChild } from '@/features/children/child.service';
 import { useConfirmation } from '@/features/lock/use-confirmation';
-import { useTexts } from '@/i18n/use-texts';
+import { useIsMounted } from '@/hooks/use-is-mounted';
+import { useTexts, type Texts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
 
 export type Restriction = Category | 'abroad';
@@ -21,8 +23,12 @@ interface Restrictions {
   /** As the switch shows it, which runs ahead while a save is under way. */
   isOn: (restriction: Restriction) => boolean;
   flip: (restriction: Restriction, allowed: boolean) => void;
-  failure: { restriction: Restriction; problem: ProblemCode } | null;
+  failure: { title: string; problem: ProblemCode } | null;
   sheet: ReactNode;
+}
+
+export function restrictionName(restriction: Restriction, words: Texts['restrictions']): string {
+  return restriction === 'abroad' ? words.allowAbroad : words.categories[restriction].name;
 }
 
 /** A switch moves at once and saves alone. The first change of a visit asks for confirmation. */
@@ -30,6 +36,7 @@ export function useRestrictions(child: Child): Restrictions {
   const t = useTexts();
   const dispatch = usePhoneDispatch();
   const { confirm, sheet } = useConfirmation();
+  const isMounted = useIsMounted();
   const pinHash = useRef<string | null>(null);
   // Saves take turns, so that fast flipping ends in the last state chosen.
   const [inTurn] = useState(() => pLimit(1));
@@ -47,12 +54,18 @@ export function useRestrictions(child: Child): Restrictions {
     await dispatch(restrictChild({ childId: child.id, ...change }, pinHash.current));
   }
 
+  function report(restriction: Restriction, problem: ProblemCode): void {
+    const title = t.restrictions.notSaved(restrictionName(restriction, t.restrictions));
+    if (isMounted()) setFailure({ title, problem });
+    else showToast({ icon: 'alert', title });
+  }
+
   function flip(restriction: Restriction, allowed: boolean): void {
     const flipped = { restriction, allowed };
     setFailure(null);
     setUnsaved((earlier) => [flipped, ...earlier]);
     inTurn(save, flipped)
-      .catch((error: unknown) => setFailure({ restriction, problem: problemOf(error) }))
+      .catch((error: unknown) => report(restriction, problemOf(error)))
       .finally(() => setUnsaved((flips) => flips.filter((each) => each !== flipped)));
   }
 

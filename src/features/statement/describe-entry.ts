@@ -42,7 +42,7 @@ function describePurchase(
   if (purchase.status === 'reversed') return { ...shop, detail, status: statuses.reversed };
   const partly = purchase.reversedCents > 0 ? statuses.partlyReversed : null;
   if (awaitsExplanation(entry) && !explanationQueued)
-    return { ...shop, detail: partly ?? detail, status: statuses.unexplained, statusInk: 'waiting' };
+    return { ...shop, detail: partly, status: statuses.unexplained, statusInk: 'waiting' };
   return { ...shop, detail, status: partly ?? statuses.approved };
 }
 

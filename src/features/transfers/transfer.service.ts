@@ -1,7 +1,8 @@
 import type { Transfer, TransferOrder } from '@pataca/domain';
 
-import { isFinalRefusal, problemOf } from '@/api/problem';
+import { CallFailure, isFinalRefusal, problemOf } from '@/api/problem';
 import type { StopWatching } from '@/device/signals.adapter';
+import { catchUp } from '@/features/sync/catch-up';
 import { synced } from '@/store/connection.slice';
 import type { Thunk } from '@/store/phone-store';
 import {
@@ -38,6 +39,10 @@ export function recordTransfer(order: TransferOrder): Thunk {
       throw error;
     });
   };
+}
+
+export function refreshBalances(): Thunk<Promise<true>> {
+  return async (dispatch) => (await dispatch(catchUp())) || Promise.reject(new CallFailure('no_answer'));
 }
 
 /** Looks pending transfers up whenever the server is heard from. Not finding one proves nothing, so it stays. */

@@ -1,7 +1,8 @@
 import type { Child, TransferOrder } from '@pataca/domain';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useConfirmation } from '@/features/lock/use-confirmation';
+import { useIsMounted } from '@/hooks/use-is-mounted';
 import { useTask, type Task } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
@@ -24,11 +25,7 @@ export function useTransferSending(): TransferSending {
   const { confirm, sheet } = useConfirmation();
   const { run, ...task } = useTask();
   const [stage, setStage] = useState<TransferSending['stage']>('idle');
-  const onScreen = useRef(false);
-  useEffect(() => {
-    onScreen.current = true;
-    return () => void (onScreen.current = false);
-  }, []);
+  const isMounted = useIsMounted();
 
   async function settle(order: TransferOrder, { firstName }: Child): Promise<void> {
     const pinHash = await confirm({
@@ -37,7 +34,7 @@ export function useTransferSending(): TransferSending {
     if (!pinHash) return;
     setStage('sending');
     await dispatch(recordTransfer(order));
-    while (!(await dispatch(submitTransfer(order, pinHash))) && onScreen.current) {
+    while (!(await dispatch(submitTransfer(order, pinHash))) && isMounted()) {
       setStage('checking');
       await new Promise((resolve) => setTimeout(resolve, ASK_AGAIN_MS));
     }

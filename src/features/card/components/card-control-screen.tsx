@@ -28,8 +28,9 @@ const ACTION_LOOKS: Record<GuardianCardAction, Pick<Shortcut, 'icon' | 'look'>> 
 
 export function CardControlScreen({ child }: { child: Child }): ReactNode {
   const t = useTexts();
-  const unavailable = useOfflineReason();
+  const offline = useOfflineReason();
   const { canRequest, offered, perform, busy, problem, sheet } = useCardActions(child);
+  const unavailable = busy ? t.common.wait : offline;
   const places = allowedCategories(child.categories);
   const reach = child.allowAbroad ? t.card.alsoAbroad : t.card.onlyBrazil;
   const actions = offered.map((action): Shortcut => ({

@@ -7,6 +7,7 @@ import { Field } from '@/components/field';
 import { Page } from '@/components/page';
 import { usePhone } from '@/device/use-phone';
 import { OnlineButton } from '@/features/sync/components/online-button';
+import { useLeave } from '@/hooks/go-back';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useTexts } from '@/i18n/use-texts';
 import { selectChildren } from '@/store/family.selectors';
@@ -25,12 +26,13 @@ export function AddChildScreen(): ReactNode {
   const freeColour = AVATAR_COLORS.find((colour) =>
     siblings.every(({ avatarColor }) => avatarColor !== colour),
   );
+  const showPairingCode = useLeave(() => router.replace(`/child/${id}/pairing-code`));
   const form = useCheckedForm({
     initialValues: { firstName: '', birthDate: '', avatarColor: freeColour ?? AVATAR_COLORS[0] },
     schema: childProfileInput.extend({ birthDate: birthDateField(t) }),
     async onSubmit(input) {
       await dispatch(addChild({ id, ...input }));
-      router.replace(`/child/${id}/pairing-code`);
+      showPairingCode();
     },
   });
   const birthDate = form.field('birthDate');
@@ -39,9 +41,7 @@ export function AddChildScreen(): ReactNode {
     <Page
       title={t.children.add}
       exit="close"
-      footer={
-        <OnlineButton label={t.common.save} busy={form.busy} problem={form.problem} onPress={form.submit} />
-      }
+      footer={<OnlineButton label={t.common.save} {...form.button} />}
     >
       <Field
         label={t.children.firstName}

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 
 import { MissingScreen } from '@/components/missing-screen';
+import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { AwaitingSync } from '@/features/sync/components/awaiting-sync';
 import { useTexts } from '@/i18n/use-texts';
@@ -10,8 +11,14 @@ import { selectChild, selectOwnAccount } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 import { selectIsGuardian } from '@/store/session.slice';
 
+interface Props {
+  screen: ComponentType<{ child: Child }>;
+  /** For a screen that still makes sense once the account is closed. */
+  evenIfClosed?: boolean;
+}
+
 /** Hands a screen its child: the one that the route names, or on a child's phone that child. */
-export function ChildRoute({ screen: Screen }: { screen: ComponentType<{ child: Child }> }): ReactNode {
+export function ChildRoute({ screen: Screen, evenIfClosed }: Props): ReactNode {
   const t = useTexts();
   const { childId } = useLocalSearchParams<{ childId?: string }>();
   const child = usePhoneState((state) =>
@@ -19,6 +26,13 @@ export function ChildRoute({ screen: Screen }: { screen: ComponentType<{ child: 
   );
   const known = usePhoneState(({ family }) => family.known);
 
+  if (child?.status === 'closed' && !evenIfClosed) {
+    return (
+      <Page title={child.firstName} exit="back">
+        <Notice text={t.children.closedDetail} />
+      </Page>
+    );
+  }
   if (child) return <Screen key={child.id} child={child} />;
   if (known) return <MissingScreen />;
   return (

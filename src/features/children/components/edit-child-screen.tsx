@@ -7,7 +7,7 @@ import { Column } from '@/components/layout';
 import { Page } from '@/components/page';
 import { useConfirmation } from '@/features/lock/use-confirmation';
 import { OnlineButton } from '@/features/sync/components/online-button';
-import { goBack } from '@/hooks/go-back';
+import { useLeave } from '@/hooks/go-back';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
@@ -19,12 +19,13 @@ import { ColourPicker } from './colour-picker';
 export function EditChildScreen({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const dispatch = usePhoneDispatch();
+  const leave = useLeave();
   const { confirm, sheet } = useConfirmation();
   const closing = useTask();
   const form = useCheckedForm({
     initialValues: { firstName: child.firstName, avatarColor: child.avatarColor },
     schema: childProfileInput,
-    onSubmit: (edits) => dispatch(editChild(child.id, edits)).then(goBack),
+    onSubmit: (edits) => dispatch(editChild(child.id, edits)).then(leave),
   });
 
   async function close(): Promise<void> {
@@ -32,16 +33,14 @@ export function EditChildScreen({ child }: { child: Child }): ReactNode {
       title: t.children.closeQuestion(child.firstName),
       detail: t.children.closeDetail(t.format.money(child.balanceCents)),
     });
-    if (pinHash) await dispatch(closeChild(child.id, pinHash)).then(goBack);
+    if (pinHash) await dispatch(closeChild(child.id, pinHash)).then(leave);
   }
 
   return (
     <Page
       title={t.children.edit}
       exit="back"
-      footer={
-        <OnlineButton label={t.common.save} busy={form.busy} problem={form.problem} onPress={form.submit} />
-      }
+      footer={<OnlineButton label={t.common.save} {...form.button} />}
     >
       <Field
         label={t.children.firstName}
@@ -59,7 +58,7 @@ export function EditChildScreen({ child }: { child: Child }): ReactNode {
         problem={closing.problem}
         onPress={() => closing.run(close)}
       />
-      <DiscardGuard when={form.unsaved && child.status === 'active'} />
+      <DiscardGuard when={form.unsaved} />
       {sheet}
     </Page>
   );

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Page } from '@/components/page';
 import { Spotlight } from '@/components/spotlight';
 import { showToast } from '@/components/toasts';
-import { goBack } from '@/hooks/go-back';
+import { useLeave } from '@/hooks/go-back';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectIsGuardian } from '@/store/session.slice';
@@ -15,13 +15,14 @@ import { PinChooser } from './pin-chooser';
 export function PinChangeScreen(): ReactNode {
   const t = useTexts();
   const dispatch = usePhoneDispatch();
+  const leave = useLeave();
   const owner = usePhoneState(selectIsGuardian) ? 'guardian' : 'child';
   const [proved, setProved] = useState(false);
 
   async function change(pin: string): Promise<void> {
     await dispatch(choosePin(pin));
     showToast({ title: t.settings.pinChanged });
-    goBack();
+    leave();
   }
 
   return (

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { Row } from '@/components/layout';
+import { ListItem } from '@/components/list-item';
 import { ProblemNotice } from '@/components/notice';
-import { Pill } from '@/components/pill';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
@@ -17,11 +17,7 @@ export function QueueState({ item: { id, refusal } }: { item: QueuedItem }): Rea
   const dispatch = usePhoneDispatch();
   const task = useTask();
   if (!refusal)
-    return (
-      <Row>
-        <Pill icon="send" ink="quiet" label={t.requests.statuses.queued} />
-      </Row>
-    );
+    return <ListItem emblem={{ icon: 'send', ink: 'quiet' }} title={t.requests.statuses.queued} />;
 
   return (
     <>

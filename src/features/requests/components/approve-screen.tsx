@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { formatWithMask, Masks } from 'react-native-mask-input';
 import { z } from 'zod';
 
+import { Facts } from '@/components/facts';
 import { Field } from '@/components/field';
-import { Page } from '@/components/page';
 import { showToast } from '@/components/toasts';
 import { useConfirmation } from '@/features/lock/use-confirmation';
-import { OnlineButton } from '@/features/sync/components/online-button';
-import { goBack } from '@/hooks/go-back';
+import { useLeave } from '@/hooks/go-back';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { translated } from '@/i18n/describe-issue';
 import { useTexts } from '@/i18n/use-texts';
@@ -16,15 +15,16 @@ import { selectChild } from '@/store/family.selectors';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
 import { decideRequest } from '../request.service';
-import { RequestOutcome } from './request-outcome';
-import { RequestSummary } from './request-summary';
+import { AnswerPage } from './answer-page';
 
 const MOST_DIGITS = 9;
 
 export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode {
   const { requests, transfers, common, format } = useTexts();
   const dispatch = usePhoneDispatch();
+  const leave = useLeave();
   const name = usePhoneState((state) => selectChild(state, request.childId)?.firstName ?? '');
+  const guardian = usePhoneState(({ family }) => family.guardian);
   const { confirm, sheet } = useConfirmation();
   const form = useCheckedForm({
     initialValues: { cents: String(request.amountCents) },
@@ -42,28 +42,17 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
         title: transfers.completed.to_child,
         detail: transfers.summary.to_child(format.money(cents), name),
       });
-      goBack();
+      leave();
     },
   });
   const amount = form.field('cents');
-  const pending = request.status === 'pending';
 
   return (
-    <Page
+    <AnswerPage
       title={requests.approveTitle}
-      exit="close"
-      footer={
-        <OnlineButton
-          icon="biometrics"
-          label={transfers.confirm}
-          disabled={!pending}
-          busy={form.busy}
-          problem={form.problem}
-          onPress={form.submit}
-        />
-      }
+      request={request}
+      button={{ icon: 'biometrics', label: transfers.confirm, ...form.button }}
     >
-      <RequestSummary request={request}>{!pending && <RequestOutcome {...request} />}</RequestSummary>
       <Field
         label={requests.amountToSend}
         hint={requests.mayLower(format.money(request.amountCents))}
@@ -78,7 +67,8 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
           )
         }
       />
+      <Facts facts={[[transfers.yourBalance, guardian && format.money(guardian.balanceCents)]]} />
       {sheet}
-    </Page>
+    </AnswerPage>
   );
 }

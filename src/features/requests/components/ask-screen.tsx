@@ -20,6 +20,7 @@ import { AttachmentComposer } from '@/features/explanations/components/attachmen
 import { useAttachments } from '@/features/explanations/use-attachments';
 import { NO_ATTACHMENTS } from '@/features/outbox/attachment';
 import { enqueue } from '@/features/outbox/outbox.service';
+import { useLeave } from '@/hooks/go-back';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { translated } from '@/i18n/describe-issue';
 import { useTexts, type Texts } from '@/i18n/use-texts';
@@ -48,6 +49,7 @@ export function AskScreen({ child }: { child: Child }): ReactNode {
   const suggested = useLocalSearchParams<{ cents?: string; reason?: string }>();
   const tooMany = usePhoneState(selectWaitingCount) >= MAX_PENDING_REQUESTS;
   const draft = useAttachments(NO_ATTACHMENTS);
+  const showRequests = useLeave(() => router.dismissTo('/requests'));
   const form = useCheckedForm({
     initialValues: {
       amount: typedOfCents(amountField.safeParse(Number(suggested.cents)).data ?? 0),
@@ -59,18 +61,23 @@ export function AskScreen({ child }: { child: Child }): ReactNode {
       await dispatch(
         enqueue(child.id, { kind: 'request', amountCents: amount, reason }, await draft.finish()),
       );
-      router.dismissTo('/requests');
+      showRequests();
     },
   });
+
+  // Repeated by the button, since the field itself may be scrolled out of sight.
+  const amountError = form.field('amount').error;
+  const lacksReason = form.field('reason').error !== undefined && !form.values.reason.trim();
+  const missing = amountError
+    ? ({ icon: 'keypad', text: amountError } as const)
+    : lacksReason && ({ icon: 'shapes', text: t.requests.needsReason } as const);
 
   const footer = (
     <>
       {tooMany && !form.busy && (
         <Notice icon="clock" ink="waiting" text={t.common.problems.too_many_pending} />
       )}
-      {form.field('reason').error && !form.values.reason.trim() && (
-        <Notice icon="shapes" ink="danger" text={t.requests.needsReason} />
-      )}
+      {missing && <Notice ink="danger" {...missing} />}
       <ProblemNotice problem={form.problem} />
       <Button icon="send" label={t.requests.send} disabled={tooMany} busy={form.busy} onPress={form.submit} />
     </>
@@ -80,6 +87,7 @@ export function AskScreen({ child }: { child: Child }): ReactNode {
       <AmountChooser {...form.field('amount')} />
       <Section title={t.requests.whatFor}>
         <WishChips reason={form.values.reason} onChange={form.field('reason').onChangeText} />
+        <AttachmentComposer draft={draft} />
         <Field
           icon="note"
           label={t.requests.reason}
@@ -88,7 +96,6 @@ export function AskScreen({ child }: { child: Child }): ReactNode {
           {...form.field('reason')}
         />
       </Section>
-      <AttachmentComposer draft={draft} />
       <DiscardGuard when={form.unsaved} />
     </Page>
   );

@@ -3,44 +3,32 @@ import type { ReactNode } from 'react';
 
 import { DiscardGuard } from '@/components/discard-guard';
 import { Field } from '@/components/field';
-import { Page } from '@/components/page';
-import { OnlineButton } from '@/features/sync/components/online-button';
-import { goBack } from '@/hooks/go-back';
+import { useLeave } from '@/hooks/go-back';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
 
 import { decideRequest } from '../request.service';
-import { RequestOutcome } from './request-outcome';
-import { RequestSummary } from './request-summary';
+import { AnswerPage } from './answer-page';
 
 export function DeclineScreen({ request }: { request: MoneyRequest }): ReactNode {
   const words = useTexts().requests;
   const dispatch = usePhoneDispatch();
+  const leave = useLeave();
   const form = useCheckedForm({
     initialValues: { decision: 'decline', reply: '' },
     schema: decisionInput,
-    onSubmit: (decision) => dispatch(decideRequest(request.id, decision)).then(goBack),
+    onSubmit: (decision) => dispatch(decideRequest(request.id, decision)).then(leave),
   });
-  const pending = request.status === 'pending';
 
   return (
-    <Page
+    <AnswerPage
       title={words.declineTitle}
-      exit="close"
-      footer={
-        <OnlineButton
-          label={words.declineTitle}
-          disabled={!pending}
-          busy={form.busy}
-          problem={form.problem}
-          onPress={form.submit}
-        />
-      }
+      request={request}
+      button={{ label: words.declineTitle, ...form.button }}
     >
-      <RequestSummary request={request}>{!pending && <RequestOutcome {...request} />}</RequestSummary>
       <Field label={words.optionalReply} multiline limit={TEXT_LIMITS.reply} {...form.field('reply')} />
-      <DiscardGuard when={form.unsaved && pending} />
-    </Page>
+      <DiscardGuard when={form.unsaved} />
+    </AnswerPage>
   );
 }

@@ -1,13 +1,20 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { Page } from '@/components/page';
 import { Spotlight } from '@/components/spotlight';
+import { useAmbience } from '@/hooks/use-ambience';
 import { useTexts } from '@/i18n/use-texts';
-import { usePhoneState } from '@/store/hooks';
+import { answersSeen } from '@/store/family.slice';
+import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
-import { selectAnsweredRequests, selectPendingRequests, selectQueuedRequests } from '../request.service';
+import {
+  selectAnsweredRequests,
+  selectPendingRequests,
+  selectQueuedRequests,
+  selectUnseenAnswerCount,
+} from '../request.service';
 import { RequestList } from './request-list';
 
 export function MyRequestsScreen(): ReactNode {
@@ -17,6 +24,14 @@ export function MyRequestsScreen(): ReactNode {
     ...usePhoneState(selectPendingRequests),
     ...usePhoneState(selectAnsweredRequests),
   ];
+  const dispatch = usePhoneDispatch();
+  const unseen = usePhoneState(selectUnseenAnswerCount);
+  const { concealed } = useAmbience();
+  const inView = useIsFocused() && !concealed;
+  useEffect(() => {
+    if (inView && unseen > 0) dispatch(answersSeen());
+  }, [dispatch, inView, unseen]);
+
   const empty = (
     <Spotlight icon="hand" title={words.noneOfMine} detail={words.noneOfMineDetail}>
       <Button icon="hand" label={words.ask} onPress={() => router.navigate('/ask')} />

@@ -6,12 +6,13 @@ import { Awaiting } from '@/components/awaiting';
 import { gaps } from '@/constants/tokens';
 import { AwaitingSync } from '@/features/sync/components/awaiting-sync';
 import { useRefresher } from '@/features/sync/use-refresher';
+import { useOnReconnect } from '@/hooks/use-on-reconnect';
 import { useTask } from '@/hooks/use-task';
 import { selectReachable } from '@/store/connection.slice';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import type { QueuedItem } from '@/store/outbox.slice';
 
-import { loadRequestPage } from '../request.service';
+import { loadOlderRequests } from '../request.service';
 import { QueuedRequestCard } from './queued-request-card';
 import { RequestCard } from './request-card';
 
@@ -33,8 +34,9 @@ export function RequestList({ items, empty, withHistory }: Props): ReactNode {
 
   function loadOlder(): void {
     if (withHistory && nextBefore !== null)
-      task.run(() => dispatch(loadRequestPage(nextBefore)).then(setNextBefore));
+      task.run(() => dispatch(loadOlderRequests(nextBefore)).then(setNextBefore));
   }
+  useOnReconnect(() => task.problem && loadOlder());
 
   return (
     <FlatList

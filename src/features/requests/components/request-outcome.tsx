@@ -1,9 +1,8 @@
 import type { MoneyRequest, RequestStatus } from '@pataca/domain';
 import type { ReactNode } from 'react';
 
-import { Row } from '@/components/layout';
+import { ListItem } from '@/components/list-item';
 import { Notice } from '@/components/notice';
-import { Pill } from '@/components/pill';
 import type { Emblem } from '@/constants/icons';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -24,12 +23,10 @@ export function RequestOutcome({
   const lowered = approvedAmountCents && approvedAmountCents !== amountCents;
   return (
     <>
-      <Row>
-        <Pill
-          {...EMBLEMS[status]}
-          label={lowered ? requests.approvedAt(format.money(approvedAmountCents)) : requests.statuses[status]}
-        />
-      </Row>
+      <ListItem
+        emblem={EMBLEMS[status]}
+        title={lowered ? requests.approvedAt(format.money(approvedAmountCents)) : requests.statuses[status]}
+      />
       {guardianReply && <Notice icon="guardian" ink="quiet" text={guardianReply} />}
     </>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Amount } from '@/components/amount';
 import { AppText } from '@/components/app-text';
+import { IconTile } from '@/components/icon-tile';
 import { Panel, Row } from '@/components/layout';
 import { ChildLine } from '@/features/children/components/child-line';
 import { AttachedMedia } from '@/features/explanations/components/attached-media';
@@ -12,6 +13,8 @@ import { useTexts } from '@/i18n/use-texts';
 import { selectChild } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 import { selectIsGuardian } from '@/store/session.slice';
+
+import { splitReason, WISH_EMBLEMS } from '../wishes';
 
 interface Props {
   request: Pick<MoneyRequest, 'childId' | 'amountCents' | 'reason' | 'createdAt'>;
@@ -28,6 +31,7 @@ export function RequestSummary({
   const { format } = useTexts();
   const now = useNow();
   const asker = usePhoneState((state) => selectIsGuardian(state) && selectChild(state, childId));
+  const { wish } = splitReason(reason);
   const when = format.dayAndTime(createdAt, now);
 
   return (
@@ -42,7 +46,10 @@ export function RequestSummary({
           </AppText>
         </Row>
       )}
-      <AppText>{reason}</AppText>
+      <Row>
+        {wish && <IconTile {...WISH_EMBLEMS[wish]} />}
+        <AppText>{reason}</AppText>
+      </Row>
       <AttachedMedia {...attachments} />
       {children}
     </Panel>

@@ -5,18 +5,10 @@ import { AppText } from '@/components/app-text';
 import { Choice } from '@/components/choice';
 import { IconTile } from '@/components/icon-tile';
 import { Panel } from '@/components/layout';
-import { CATEGORY_EMBLEMS } from '@/constants/icons';
 import { corners, gaps } from '@/constants/tokens';
 import { useTexts } from '@/i18n/use-texts';
 
-const WISHES = [
-  ['snack', CATEGORY_EMBLEMS.snack_bars],
-  ['book', CATEGORY_EMBLEMS.stationery_books],
-  ['toy', CATEGORY_EMBLEMS.toys_games],
-  ['outing', CATEGORY_EMBLEMS.entertainment],
-  ['transport', CATEGORY_EMBLEMS.transport],
-  ['gift', { icon: 'gift', ink: 'red' }],
-] as const;
+import { splitReason, WISH_EMBLEMS, WISHES } from '../wishes';
 
 /** Pictures that fill in the reason. What the child wrote stays, after the picture's word. */
 export function WishChips({
@@ -28,20 +20,19 @@ export function WishChips({
 }): ReactNode {
   const { wishes, whatFor } = useTexts().requests;
   const flexBasis = useWindowDimensions().fontScale > 1.1 ? '45%' : '30%';
-  const chosenWord = Object.values(wishes).find((word) => word === reason.split(/[\s:]/)[0]);
-  const ownWords = reason.slice(chosenWord?.length).replace(/^:/, '').trim();
+  const { wish: chosen, ownWords } = splitReason(reason);
 
   return (
     <Panel role="radiogroup" aria-label={whatFor} gap="xs" style={styles.grid}>
-      {WISHES.map(([wish, emblem]) => (
+      {WISHES.map((wish) => (
         <Choice
           key={wish}
           label={wishes[wish]}
-          chosen={wishes[wish] === chosenWord}
+          chosen={wish === chosen}
           onPress={() => onChange(ownWords ? `${wishes[wish]}: ${ownWords}` : wishes[wish])}
           style={[styles.chip, { flexBasis }]}
         >
-          <IconTile {...emblem} size={46} />
+          <IconTile {...WISH_EMBLEMS[wish]} size={46} />
           <AppText kind="smallStrong" centred maxFontSizeMultiplier={1.6}>
             {wishes[wish]}
           </AppText>

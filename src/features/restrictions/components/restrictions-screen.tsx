@@ -10,31 +10,21 @@ import { ABROAD_EMBLEM, CATEGORY_EMBLEMS } from '@/constants/icons';
 import { useOfflineReason } from '@/features/sync/use-offline-reason';
 import { useTexts } from '@/i18n/use-texts';
 
-import { useRestrictions, type Restriction } from '../use-restrictions';
+import { restrictionName, useRestrictions, type Restriction } from '../use-restrictions';
 
 export function RestrictionsScreen({ child }: { child: Child }): ReactNode {
   const words = useTexts().restrictions;
   const offline = useOfflineReason();
   const { isOn, flip, failure, sheet } = useRestrictions(child);
-  const nameOf = (restriction: Restriction): string =>
-    restriction === 'abroad' ? words.allowAbroad : words.categories[restriction].name;
   const switchFor = (restriction: Restriction): ComponentProps<typeof ListSwitch> => ({
-    title: nameOf(restriction),
+    title: restrictionName(restriction, words),
     on: isOn(restriction),
     onFlip: (allowed) => flip(restriction, allowed),
     disabled: offline !== undefined,
   });
 
   return (
-    <Page
-      title={words.title}
-      exit="back"
-      footer={
-        failure && (
-          <ProblemNotice title={words.notSaved(nameOf(failure.restriction))} problem={failure.problem} />
-        )
-      }
-    >
+    <Page title={words.title} exit="back" footer={failure && <ProblemNotice {...failure} />}>
       <AppText kind="small" ink="quiet">
         {offline ?? words.intro(child.firstName)}
       </AppText>

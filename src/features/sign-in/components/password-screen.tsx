@@ -7,7 +7,7 @@ import { Page } from '@/components/page';
 import { showToast } from '@/components/toasts';
 import { useConfirmation } from '@/features/lock/use-confirmation';
 import { OnlineButton } from '@/features/sync/components/online-button';
-import { goBack } from '@/hooks/go-back';
+import { useLeave } from '@/hooks/go-back';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { translated } from '@/i18n/describe-issue';
 import { useTexts } from '@/i18n/use-texts';
@@ -20,6 +20,7 @@ const SECRET = { secureTextEntry: true, autoComplete: 'new-password', autoCapita
 export function PasswordScreen(): ReactNode {
   const t = useTexts();
   const dispatch = usePhoneDispatch();
+  const leave = useLeave();
   const { confirm, sheet } = useConfirmation();
   const form = useCheckedForm({
     initialValues: { password: '', repeated: '' },
@@ -34,7 +35,7 @@ export function PasswordScreen(): ReactNode {
       if (!pinHash) return;
       await dispatch(changePassword(password, pinHash));
       showToast({ title: t.settings.passwordSaved });
-      goBack();
+      leave();
     },
   });
 
@@ -42,9 +43,7 @@ export function PasswordScreen(): ReactNode {
     <Page
       title={t.settings.password}
       exit="back"
-      footer={
-        <OnlineButton label={t.common.save} busy={form.busy} problem={form.problem} onPress={form.submit} />
-      }
+      footer={<OnlineButton label={t.common.save} {...form.button} />}
     >
       <Field
         label={t.settings.newPassword}

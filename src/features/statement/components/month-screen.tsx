@@ -17,6 +17,8 @@ import { Spotlight } from '@/components/spotlight';
 import { CATEGORY_EMBLEMS, type Emblem } from '@/constants/icons';
 import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
+import { usePhoneState } from '@/store/hooks';
+import { selectIsGuardian } from '@/store/session.slice';
 
 import { useMonthSpending } from '../use-month-spending';
 
@@ -80,13 +82,14 @@ function InAndOut({ inCents, outCents }: StatementTotals): ReactNode {
 
 export function MonthScreen({ child }: { child: Child }): ReactNode {
   const t = useTexts();
+  const isGuardian = usePhoneState(selectIsGuardian);
   const words = t.statement.month;
   const [monthsAgo, setMonthsAgo] = useState(0);
   const monthStart = subMonths(startOfMonth(useNow()), monthsAgo);
   const { data, problem, retry, slices, spentCents } = useMonthSpending(child.id, monthStart);
 
   return (
-    <Page title={words.title} exit="back">
+    <Page title={isGuardian ? words.titleOf(child.firstName) : words.title} exit="back">
       <Row>
         <IconButton
           icon="previous"
@@ -122,6 +125,11 @@ export function MonthScreen({ child }: { child: Child }): ReactNode {
               />
             ))}
           </Panel>
+          {spentCents !== data?.outCents && (
+            <AppText kind="detail" ink="quiet">
+              {words.netOfRefunds}
+            </AppText>
+          )}
         </Section>
       )}
     </Page>

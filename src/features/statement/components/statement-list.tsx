@@ -1,6 +1,6 @@
 import type { StatementFilter } from '@pataca/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -13,6 +13,7 @@ import { gaps } from '@/constants/tokens';
 import { AwaitingSync } from '@/features/sync/components/awaiting-sync';
 import { useRefresher } from '@/features/sync/use-refresher';
 import { useNow } from '@/hooks/use-now';
+import { useOnReconnect } from '@/hooks/use-on-reconnect';
 import { usePalette } from '@/hooks/use-palette';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
@@ -28,14 +29,19 @@ const ROWS_PER_SCREEN = 15;
 /** While the head of the list is in view, a new row pushes the others down. Further on, what is being read stays put. */
 const HEAD_IN_VIEW = 150;
 
-export function StatementList({ childId }: { childId: string }): ReactNode {
+interface Props {
+  childId: string;
+  filter: StatementFilter;
+  onFilter: (filter: StatementFilter) => void;
+}
+
+export function StatementList({ childId, filter, onFilter }: Props): ReactNode {
   const t = useTexts();
   const dispatch = usePhoneDispatch();
   const backgroundColor = usePalette().background;
   const refresher = useRefresher();
   const now = useNow();
   const paging = useTask();
-  const [filter, setFilter] = useState<StatementFilter>('all');
 
   const entries = usePhoneState((state) => selectStatement(state, childId, filter));
   const wholeFrom = usePhoneState((state) => selectWholeFrom(state, childId, filter));
@@ -55,6 +61,7 @@ export function StatementList({ childId }: { childId: string }): ReactNode {
   }, [firstLineId]);
 
   const loadOlder = (): void => paging.run(() => dispatch(loadOlderEntries(childId, filter)));
+  useOnReconnect(() => paging.problem && loadOlder());
   // A list too short to scroll never reports its end.
   const fillScreen = useEffectEvent(loadOlder);
   const needsFilling =
@@ -85,7 +92,7 @@ export function StatementList({ childId }: { childId: string }): ReactNode {
     return (
       entries.length === 0 && (
         <Spotlight icon="switches" title={t.statement.empty[filter]}>
-          <Button look="tonal" label={t.statement.showAll} onPress={() => setFilter('all')} />
+          <Button look="tonal" label={t.statement.showAll} onPress={() => onFilter('all')} />
         </Spotlight>
       )
     );
@@ -108,7 +115,7 @@ export function StatementList({ childId }: { childId: string }): ReactNode {
       ListHeaderComponent={
         <Column gap="md" style={styles.line}>
           <MonthGlance childId={childId} now={now} />
-          <Segments labels={t.statement.filters} chosen={filter} onChoose={setFilter} />
+          <Segments labels={t.statement.filters} chosen={filter} onChoose={onFilter} />
         </Column>
       }
       ListFooterComponent={<View style={styles.line}>{renderEnd()}</View>}

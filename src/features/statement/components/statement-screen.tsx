@@ -1,4 +1,5 @@
-import type { Child } from '@pataca/domain';
+import type { Child, StatementFilter } from '@pataca/domain';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Page } from '@/components/page';
@@ -6,8 +7,8 @@ import { ChildSwitcher } from '@/features/children/components/child-switcher';
 import { NoChildren } from '@/features/children/components/no-children';
 import { useTexts } from '@/i18n/use-texts';
 import { selectChildren } from '@/store/family.selectors';
-import { usePhoneState } from '@/store/hooks';
-import { selectIsGuardian } from '@/store/session.slice';
+import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import { selectIsGuardian, selectSession, sessionChanged } from '@/store/session.slice';
 
 import { StatementList } from './statement-list';
 
@@ -16,18 +17,27 @@ export function StatementScreen({ child }: { child?: Child }): ReactNode {
   const t = useTexts();
   const children = usePhoneState(selectChildren);
   const isGuardian = usePhoneState(selectIsGuardian);
-  const [chosenId, setChosenId] = useState(child?.id);
+  const dispatch = usePhoneDispatch();
+  const [filter, setFilter] = useState<StatementFilter>('all');
+  const { chosenChildId } = usePhoneState(selectSession);
+  const chosenId = child?.id ?? chosenChildId;
+  const choose = (childId: string): unknown =>
+    child ? router.setParams({ childId }) : dispatch(sessionChanged({ chosenChildId: childId }));
   const chosen =
     children.find(({ id }) => id === chosenId) ??
     children.find(({ status }) => status === 'active') ??
     children[0];
   const switcher = isGuardian && chosen && (
-    <ChildSwitcher options={children} chosen={chosen} onChoose={setChosenId} />
+    <ChildSwitcher options={children} chosen={chosen} onChoose={choose} />
   );
 
   return (
     <Page title={t.statement.title} exit={child && 'back'} action={switcher} holdsList={chosen !== undefined}>
-      {chosen ? <StatementList key={chosen.id} childId={chosen.id} /> : <NoChildren />}
+      {chosen ? (
+        <StatementList key={chosen.id} childId={chosen.id} filter={filter} onFilter={setFilter} />
+      ) : (
+        <NoChildren />
+      )}
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { DiscardGuard } from '@/components/discard-guard';
 import { Field } from '@/components/field';
-import { Keypad } from '@/components/keypad';
+import { Keypad, useIsTallScreen } from '@/components/keypad';
 import { Column } from '@/components/layout';
 import { Page } from '@/components/page';
 import { QuickAmounts } from '@/components/quick-amounts';
@@ -31,6 +31,7 @@ export function TransferForm({
 }: ChildChoice & { direction: TransferDirection; initialCents: number }): ReactNode {
   const t = useTexts();
   const { newId } = usePhone().crypto;
+  const tall = useIsTallScreen();
   const sending = useTransferSending();
   const child = choice.chosen;
   const tracked = usePhoneState(selectTrackedTransfers).find(({ order }) => order.childId === child.id);
@@ -45,8 +46,17 @@ export function TransferForm({
   const addDigits = (digits: string): void => changeAmount((cents) => withDigits(cents, digits));
 
   if (tracked?.outcome) return <TransferResult transfer={tracked.outcome} child={child} />;
-  if (tracked) return <PendingTransfer order={tracked.order} child={child} sending={sending} />;
+  if (tracked) return <PendingTransfer order={tracked.order} {...choice} sending={sending} />;
 
+  const noteField = (
+    <Field
+      icon="note"
+      label={t.transfers.optionalNote}
+      limit={TEXT_LIMITS.note}
+      value={note}
+      onChangeText={setNote}
+    />
+  );
   return (
     <Page
       title={t.transfers.title[direction]}
@@ -68,19 +78,14 @@ export function TransferForm({
         chosenCents={amountCents}
         onChoose={(cents) => changeAmount(() => cents)}
       />
-      <Field
-        icon="note"
-        label={t.transfers.optionalNote}
-        limit={TEXT_LIMITS.note}
-        value={note}
-        onChangeText={setNote}
-      />
+      {tall && noteField}
       <Column grow />
       <Keypad
         onDigit={addDigits}
         onErase={() => changeAmount(withoutLastDigit)}
         extra={{ label: '00', onPress: () => addDigits('00') }}
       />
+      {!tall && noteField}
       <DiscardGuard when={note.trim() !== ''} />
       {sending.sheet}
     </Page>

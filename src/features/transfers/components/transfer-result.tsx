@@ -6,19 +6,20 @@ import { Button } from '@/components/button';
 import { Facts } from '@/components/facts';
 import { Page } from '@/components/page';
 import { Spotlight } from '@/components/spotlight';
-import { catchUp } from '@/features/sync/catch-up';
 import { goBack } from '@/hooks/go-back';
 import { useFetched } from '@/hooks/use-fetched';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { transferDismissed } from '@/store/transfers.slice';
 
+import { refreshBalances } from '../transfer.service';
+
 export function TransferResult({ transfer, child }: { transfer: Transfer; child: Child }): ReactNode {
   const { transfers, format, common } = useTexts();
   const dispatch = usePhoneDispatch();
   const guardian = usePhoneState(({ family }) => family.guardian);
   // Until then the phone may still hold the balances from before the transfer.
-  const balancesAreNew = useFetched(catchUp(), transfer.id).data;
+  const balancesAreNew = useFetched(refreshBalances(), transfer.id).data;
   const completed = transfer.status === 'completed';
 
   useEffect(() => () => void dispatch(transferDismissed(transfer.id)), [dispatch, transfer.id]);

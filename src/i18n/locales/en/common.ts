@@ -38,6 +38,8 @@ export const common = {
   done: 'Done',
   save: 'Save',
   retry: 'Retry',
+  wait: 'Please wait',
+  notDone: "Your last action wasn't confirmed",
   loading: 'Loading',
   erase: 'Erase',
   offline: "You're offline",
@@ -53,7 +55,7 @@ export const common = {
     card: 'Card',
   },
   discard: {
-    title: 'Leave without saving?',
+    title: 'Leave without finishing?',
     detail: 'What you put here will be lost.',
     leave: 'Leave',
     stay: 'Keep going',

@@ -14,7 +14,7 @@ export const lock = {
   wrong: "That's not the PIN. Try again.",
   wait: (left: string): string => `Too many tries. Wait ${left}.`,
   biometrics: 'Face or fingerprint',
-  biometricsDetail: 'Any that is saved on this phone works in place of the PIN',
+  biometricsDetail: 'Any face or finger saved on this phone works in place of the PIN',
   useBiometrics: 'Use biometrics',
   usePin: 'Use PIN',
   unlock: 'Unlock Pataca',

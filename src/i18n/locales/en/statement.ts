@@ -53,6 +53,8 @@ export const statement = {
   },
   month: {
     title: 'Where the money went',
+    titleOf: (name: string): string => `Where ${name}'s money went`,
+    netOfRefunds: 'Purchases only, with their refunds taken off.',
     spentIn: (month: string): string => `Spent in ${month}`,
     mostly: (category: string, amount: string): string => `Most on ${category.toLowerCase()}: ${amount}`,
     nothingSpent: 'Nothing spent this month',

@@ -24,7 +24,6 @@ export const transfers = {
   noFee: 'No fee',
   balanceOf: (name: string): string => `${name}'s balance`,
   yourBalance: 'Your bank balance',
-  wait: 'Please wait',
   sending: 'Sending…',
   checking: 'Checking your transfer…',
   checkingDetail:

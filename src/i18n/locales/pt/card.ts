@@ -39,7 +39,7 @@ export const card: typeof en.card = {
     activate: 'Ativar',
     block: 'Bloquear',
     unblock: 'Desbloquear',
-    lost: 'Perdi o cartão',
+    lost: 'Informar perda',
   },
   requestNew: 'Pedir um novo cartão',
   question: {

@@ -8,6 +8,8 @@ export const common: typeof en.common = {
   done: 'Pronto',
   save: 'Salvar',
   retry: 'Tentar de novo',
+  wait: 'Aguarde',
+  notDone: 'Sua última ação não foi confirmada',
   loading: 'Carregando',
   erase: 'Apagar',
   offline: 'Sem conexão',
@@ -23,7 +25,7 @@ export const common: typeof en.common = {
     card: 'Cartão',
   },
   discard: {
-    title: 'Sair sem salvar?',
+    title: 'Sair sem terminar?',
     detail: 'Você vai perder o que colocou aqui.',
     leave: 'Sair',
     stay: 'Continuar aqui',

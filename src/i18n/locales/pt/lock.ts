@@ -16,7 +16,7 @@ export const lock: typeof en.lock = {
   wrong: 'Esse não é o PIN. Tente de novo.',
   wait: (left) => `Muitas tentativas. Espere ${left}.`,
   biometrics: 'Rosto ou digital',
-  biometricsDetail: 'Qualquer um salvo neste celular vale no lugar do PIN',
+  biometricsDetail: 'Qualquer rosto ou digital cadastrado neste celular vale no lugar do PIN',
   useBiometrics: 'Usar biometria',
   usePin: 'Usar PIN',
   unlock: 'Desbloquear o Pataca',

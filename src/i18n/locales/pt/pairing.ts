@@ -4,7 +4,7 @@ export const pairing: typeof en.pairing = {
   codeTitle: 'Código de conexão',
   instructions: (name) => `No celular de ${name}, abra o Pataca, toque em “Sou criança” e leia este código.`,
   qrCode: 'QR code',
-  expiresIn: (left) => `Vale uma vez. Vence em ${left}`,
+  expiresIn: (left) => `Uso único. Restam ${left} min`,
   expired: 'Este código venceu',
   regenerate: 'Gerar outro código',
   later: 'Conectar depois',

@@ -28,7 +28,7 @@ export const restrictions: typeof en.restrictions = {
     online: {
       name: 'Compras on-line',
       short: 'Internet',
-      examples: 'Qualquer site ou app, venda o que vender',
+      examples: 'Qualquer site ou app, seja qual for o produto',
     },
     other: { name: 'Outros', short: 'Outros', examples: 'Roupas, pet shops e todo o resto' },
   },

@@ -55,8 +55,10 @@ export const statement: typeof en.statement = {
   },
   month: {
     title: 'Para onde foi o dinheiro',
+    titleOf: (name) => `O dinheiro de ${name}`,
+    netOfRefunds: 'Só as compras, já descontados os estornos.',
     spentIn: (month) => `Gastos de ${month}`,
-    mostly: (category, amount) => `Mais em ${category.toLowerCase()}: ${amount}`,
+    mostly: (category, amount) => `Maior gasto: ${category.toLowerCase()}, ${amount}`,
     nothingSpent: 'Nenhum gasto neste mês',
     unavailable: 'Aparece quando a conexão voltar',
     cameIn: 'Entrou',

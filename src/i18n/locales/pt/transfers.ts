@@ -26,7 +26,6 @@ export const transfers: typeof en.transfers = {
   noFee: 'Sem tarifa',
   balanceOf: (name) => `Saldo de ${name}`,
   yourBalance: 'Seu saldo no banco',
-  wait: 'Aguarde',
   sending: 'Enviando…',
   checking: 'Conferindo a transferência…',
   checkingDetail: 'A resposta está demorando. Ela pode já ter sido feita, e não será enviada duas vezes.',

@@ -4,5 +4,5 @@ import { ChildRoute } from '@/features/children/components/child-route';
 import { ChildDetailScreen } from '@/features/home/components/child-detail-screen';
 
 export default function ChildDetail(): ReactNode {
-  return <ChildRoute screen={ChildDetailScreen} />;
+  return <ChildRoute screen={ChildDetailScreen} evenIfClosed />;
 }

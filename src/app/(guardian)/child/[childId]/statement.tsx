@@ -4,5 +4,5 @@ import { ChildRoute } from '@/features/children/components/child-route';
 import { StatementScreen } from '@/features/statement/components/statement-screen';
 
 export default function Statement(): ReactNode {
-  return <ChildRoute screen={StatementScreen} />;
+  return <ChildRoute screen={StatementScreen} evenIfClosed />;
 }

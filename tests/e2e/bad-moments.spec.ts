@@ -1,0 +1,107 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { expect } from '@playwright/test';
+
+import { newFamily } from '../support/api';
+import { test } from '../support/phones';
+import { smallJpeg } from '../support/photos';
+
+/** Resolves with the first call to that address, which then waits for the test. */
+const holdCall = ({ page }, address) => new Promise((resolve) => page.route(address, resolve, { times: 1 }));
+
+test('a restriction or a block that fails after its screen was left still says so', async ({
+  server,
+  phones,
+}) => {
+  const { guardian, child } = await newFamily(server, { childCents: 5000 });
+  const phone = await phones.guardian(guardian);
+  for (const [page, call, act, words] of [
+    [
+      'restrictions',
+      '/restrictions',
+      () => phone.toggle('Online purchases').click(),
+      /“Online purchases” wasn't saved/,
+    ],
+    ['card', '/card/block', () => phone.tap('Block'), "Your last action wasn't confirmed"],
+  ]) {
+    await phone.launch(`/child/${child.id}/${page}`);
+    const held = holdCall(phone, server.url + call);
+    await act();
+    await phone.confirm();
+    await phone.tap('Back');
+    await phone.sees('Children');
+    await (await held).abort();
+    await phone.sees(words);
+  }
+});
+
+test('a late reply to an approval leaves alone the screen that is open by then', async ({
+  server,
+  phones,
+}) => {
+  const { guardian, child } = await newFamily(server);
+  await child.ask(3000);
+  const phone = await phones.guardian(guardian, { path: '/requests' });
+  const held = holdCall(phone, '**/decision');
+  await phone.tap('Approve');
+  await phone.tap('Confirm');
+  await phone.confirm();
+  await phone.tap('Close');
+  await phone.open('Send');
+  await phone.keys('700');
+  await (await held).continue();
+  await phone.sees('Money sent');
+  await phone.keys('0');
+  await phone.sees('Luna will have R$100.00 · no fee');
+});
+
+test('a request cancelled while the guardian is at the PIN shows as cancelled, and an answer badges the child', async ({
+  server,
+  phones,
+}) => {
+  const { guardian, child } = await newFamily(server);
+  const [{ request }, other] = [await child.ask(3000), await child.ask(100)];
+  const [phone, childs] = [
+    await phones.guardian(guardian, { path: `/request/${request.id}/approve` }),
+    await phones.child(child),
+  ];
+  await phone.tap('Confirm');
+  await child.post(`/requests/${request.id}/cancel`);
+  await phone.sees('Cancelled');
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
+
+  await childs.sees('No movements yet');
+  await guardian.post(`/requests/${other.request.id}/decision`, { decision: 'decline' });
+  await childs.open('Requests, 1');
+  await expect(childs.tab('Requests')).toHaveAccessibleName('Requests');
+});
+
+test('one route that keeps failing brings no storm of calls', async ({ server, phones }) => {
+  const { guardian, child } = await newFamily(server, { childCents: 5000 });
+  await child.ask(100, { photoPath: (await child.upload(await smallJpeg())).path });
+  let tries = 0;
+  const phone = await phones.guardian(guardian, {
+    path: '/statement',
+    before: (page) => page.route('**/uploads/*', (route) => route.abort().then(() => tries++)),
+  });
+  await phone.sees('Nothing spent this month');
+  await phone.open('Requests');
+  await expect(phone.button('Retry')).toBeVisible();
+  await sleep(2000);
+  expect(tries).toBeLessThan(4);
+});
+
+test('request history goes on past what the phone already holds', async ({ server, phones }) => {
+  const { child } = await newFamily(server);
+  for (let index = 0; index < 60; index++)
+    await child.post(`/requests/${(await child.ask(100, { reason: `Wish ${index}` })).request.id}/cancel`);
+  const phone = await phones.child(child);
+  for (const _launch of [1, 2]) {
+    await phone.launch('/requests');
+    await phone.text('Wish 59').hover();
+    await expect(async () => {
+      await phone.page.mouse.wheel(0, 3000);
+      await phone.sees('Wish 0', { timeout: 200 });
+    }).toPass({ intervals: [0], timeout: 30_000 });
+  }
+});
