@@ -1,9 +1,10 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Glyph } from '@/constants/icons';
 import { corners, TOUCH_TARGET, type Ink } from '@/constants/tokens';
+import { useIsTallScreen } from '@/hooks/use-is-tall-screen';
 import { useTexts } from '@/i18n/use-texts';
 
 import { AppText } from './app-text';
@@ -11,7 +12,6 @@ import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Touchable } from './touchable';
 
-const TALL_SCREEN = 760;
 const ROOMY_KEY = 62;
 
 export interface KeySpec {
@@ -29,10 +29,6 @@ interface Props {
   extra?: KeySpec;
   fill?: Ink;
   disabled?: boolean;
-}
-
-export function useIsTallScreen(): boolean {
-  return useWindowDimensions().height >= TALL_SCREEN;
 }
 
 export function Keypad({ onDigit, onErase, extra, fill = 'card', disabled }: Props): ReactNode {

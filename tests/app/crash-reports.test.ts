@@ -3,6 +3,11 @@ import * as Sentry from '@sentry/react-native';
 
 import { startCrashReports } from '@/device/sentry-crash.adapter';
 
+// The real library, on timers that run by themselves and end with the test.
+jest.mock('@sentry/react-native', () =>
+  jest.useFakeTimers({ advanceTimers: true }).requireActual('@sentry/react-native'),
+);
+
 const DSN = 'http://key@127.0.0.1/1';
 const PRIVATE = ['Luna', 'marina@example.com', 'R$86.50', 'secret-token'];
 const send = jest.fn();

@@ -109,6 +109,21 @@ test('cancelling a queued request cancels it on the server if it got there, and 
   expect(await requests()).toMatchObject([{ reason: 'Got there', status: 'cancelled' }]);
 });
 
+test('a new explanation takes the place of a refused one for the same purchase', async () => {
+  const { child, app } = await childsPhone();
+  await child.giveCard();
+  await child.buy(100);
+  const [{ id: entryId }] = await child.entries();
+  const explain = (text, audio) =>
+    app.dispatch(enqueue(child.id, { kind: 'explanation', entryId, text }, { audio, photo: null }));
+  await explain('First', { uri: 'cache/long', seconds: 62 });
+  await expect.poll(() => queueOf(app)).toMatchObject([{ refusal: 'audio_too_long' }]);
+
+  await explain('Second', null);
+  await expect.poll(() => queueOf(app)).toEqual([]);
+  expect((await child.entries())[0].justification.text).toBe('Second');
+});
+
 test('an item that could not be stored is not called queued', async () => {
   const { app, ask, requests } = await childsPhone();
   app.phone.storage.write = () => Promise.reject(new Error('Disk full'));

@@ -1,5 +1,6 @@
 import { MAX_AMOUNT_CENTS, type Child, type TransferDirection } from '@pataca/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Amount } from '@/components/amount';
 import { AppText } from '@/components/app-text';
@@ -38,7 +39,7 @@ export function AmountPreview({ child, direction, amountCents }: Props): ReactNo
   const [text, ink] = remark();
 
   return (
-    <Column accessible aria-live="polite" centred>
+    <Column accessible aria-live="polite" centred style={styles.preview}>
       <Amount size="giant" ink={amountCents === 0 ? 'quiet' : 'text'}>
         {format.money(amountCents)}
       </Amount>
@@ -48,3 +49,5 @@ export function AmountPreview({ child, direction, amountCents }: Props): ReactNo
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ preview: { flexGrow: 1, justifyContent: 'center' } });

@@ -3,13 +3,13 @@ import { useState, type ReactNode } from 'react';
 
 import { DiscardGuard } from '@/components/discard-guard';
 import { Field } from '@/components/field';
-import { Keypad, useIsTallScreen } from '@/components/keypad';
-import { Column } from '@/components/layout';
+import { Keypad } from '@/components/keypad';
 import { Page } from '@/components/page';
 import { QuickAmounts } from '@/components/quick-amounts';
 import { usePhone } from '@/device/use-phone';
 import { ChildChips, type ChildChoice } from '@/features/children/components/child-chips';
 import { OnlineButton } from '@/features/sync/components/online-button';
+import { useIsTallScreen } from '@/hooks/use-is-tall-screen';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 import { selectTrackedTransfers } from '@/store/transfers.slice';
@@ -48,6 +48,8 @@ export function TransferForm({
   if (tracked?.outcome) return <TransferResult transfer={tracked.outcome} child={child} />;
   if (tracked) return <PendingTransfer order={tracked.order} {...choice} sending={sending} />;
 
+  // A short screen pins the amount and moves the note down, so that amount and keypad show together.
+  const preview = <AmountPreview child={child} direction={direction} amountCents={amountCents} />;
   const noteField = (
     <Field
       icon="note"
@@ -61,7 +63,7 @@ export function TransferForm({
     <Page
       title={t.transfers.title[direction]}
       exit="close"
-      head={<AmountPreview child={child} direction={direction} amountCents={amountCents} />}
+      head={!tall && preview}
       footer={
         <OnlineButton
           icon="biometrics"
@@ -73,13 +75,13 @@ export function TransferForm({
       }
     >
       <ChildChips {...choice} />
+      {tall && preview}
       <QuickAmounts
         options={QUICK_CENTS}
         chosenCents={amountCents}
         onChoose={(cents) => changeAmount(() => cents)}
       />
       {tall && noteField}
-      <Column grow />
       <Keypad
         onDigit={addDigits}
         onErase={() => changeAmount(withoutLastDigit)}

@@ -1,0 +1,9 @@
+import { useState } from 'react';
+import { Dimensions } from 'react-native';
+
+const TALL_SCREEN = 760;
+
+/** Read once, so that a keyboard which shrinks the window rearranges nothing. */
+export function useIsTallScreen(): boolean {
+  return useState(() => Dimensions.get('window').height >= TALL_SCREEN)[0];
+}
