@@ -7,6 +7,7 @@ const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 await build({
   entryPoints: ['src/main.ts', 'src/migrate.ts', 'src/admin.ts'],
   outdir: 'dist',
+  tsconfig: 'tsconfig.json',
   bundle: true,
   platform: 'node',
   format: 'esm',

@@ -5,8 +5,9 @@ import type { ChildCaller } from '@pataca/server/features/sessions/caller';
 import type { Services } from '@pataca/server/services';
 import { set, subDays, subMonths } from 'date-fns';
 
-import { DEMO_GUARDIAN, DEMO_SHOPS, type DemoShop } from './demo-family';
 import type { DevServer } from '../server/dev-server';
+
+import { DEMO_GUARDIAN, DEMO_SHOPS, type DemoShop } from './demo-family';
 
 const HISTORY_DAYS = 92;
 
@@ -150,7 +151,7 @@ async function liveThreeMonths(
   clock.reset();
 }
 
-/** Gives the demo guardian's id. A guardian who has any history is left alone. */
+/** Gives the demo guardian's id. A guardian with a history is left alone. */
 export async function seedDemoFamily(server: DevServer): Promise<string> {
   const { bankService, sessionService, signInService } = server.services;
   const { password, ...customer } = DEMO_GUARDIAN;

@@ -1,8 +1,9 @@
 import { formatReais, type CardDecision, type ErrorReply } from '@pataca/domain';
 import { useState, type ReactNode } from 'react';
 
-import { postToDev } from './post-to-dev';
 import { DEMO_SHOPS, type DemoShop } from '../seed/demo-family';
+
+import { postToDev } from './post-to-dev';
 
 type TerminalReply = Partial<CardDecision & ErrorReply & { creditedCents: number }>;
 type Delivery = [path: string, event: object];

@@ -4,8 +4,9 @@ import type { Child } from '@pataca/domain';
 import { build } from 'esbuild';
 import { static as serveFiles } from 'express';
 
-import type { WorkbenchChild, WorkbenchState } from './workbench-state';
 import type { DevServer } from '../server/dev-server';
+
+import type { WorkbenchChild, WorkbenchState } from './workbench-state';
 
 const MAILS_SHOWN = 8;
 const besideThisFile = (name: string): string => fileURLToPath(new URL(name, import.meta.url));

@@ -4,10 +4,11 @@ import { createRoot } from 'react-dom/client';
 
 import type { PushMessage, PushTopic } from '@/device/push.adapter';
 
+import { DEMO_GUARDIAN } from '../seed/demo-family';
+
 import { CardTerminal } from './card-terminal';
 import { postToDev } from './post-to-dev';
 import type { WorkbenchChild, WorkbenchState } from './workbench-state';
-import { DEMO_GUARDIAN } from '../seed/demo-family';
 
 function PairingCodeButton({ child }: { child: WorkbenchChild }): ReactNode {
   const [code, setCode] = useState('');

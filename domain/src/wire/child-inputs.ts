@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { TEXT_LIMITS } from '../limits';
+
 import { amountField, idField, optionalText, orBlank, requiredText, uploadPathField } from './fields';
 
 const attachments = { audioPath: orBlank(uploadPathField), photoPath: orBlank(uploadPathField) };

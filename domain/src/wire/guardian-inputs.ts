@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { CATEGORIES } from '../categories';
 import { TEXT_LIMITS } from '../limits';
+
 import { amountField, idField, optionalText, orNull, requiredText } from './fields';
 import { AVATAR_COLORS, TRANSFER_DIRECTIONS } from './shapes';
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { CHANNELS } from '../categories';
 import { TEXT_LIMITS } from '../limits';
+
 import { emailField, idField, orBlank, orNull, partnerIdField, requiredText } from './fields';
 
 const fourDigits = z.string().regex(/^\d{4}$/, 'Expected 4 digits');

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { PAGE_LIMIT } from '../limits';
 import { STATEMENT_FILTERS } from '../statement';
+
 import { idField } from './fields';
 import { REQUEST_STATUSES } from './shapes';
 

@@ -1,5 +1,6 @@
 import type { DeclineReason } from '../authorisation';
 import type { Category } from '../categories';
+
 import type { Child, Entry, Guardian, MoneyRequest } from './shapes';
 
 export type Me = { role: 'guardian'; guardian: Guardian } | { role: 'child'; child: Child };

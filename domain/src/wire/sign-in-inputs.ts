@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { PASSWORD_LENGTH, TEXT_LIMITS } from '../limits';
+
 import {
   emailField,
   orNull,

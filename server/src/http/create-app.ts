@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { parseInput } from '../parse-input';
 import { Refusal } from '../refusal';
+
 import { answerError } from './answer-error';
 import { awaitBody, jsonOf } from './read-body';
 import type { Call, Guards, Route } from './route';

@@ -4,6 +4,7 @@ import { Webhook } from 'standardwebhooks';
 
 import type { SessionService } from '../features/sessions/session.service';
 import { Refusal } from '../refusal';
+
 import { clientAddress } from './client-address';
 import { bytesOf } from './read-body';
 import type { Guards, SignedIn } from './route';

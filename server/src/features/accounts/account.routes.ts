@@ -1,5 +1,6 @@
-import type { FamilyAccounts } from './account.service';
 import { route, type Route } from '../../http/route';
+
+import type { FamilyAccounts } from './account.service';
 
 export function accountRoutes(accounts: FamilyAccounts): Route[] {
   return [

@@ -1,11 +1,12 @@
 import type { Child, Guardian, Me } from '@pataca/domain';
 
-import type { ChildRecord, ChildRepository } from './child.repository';
-import { childView } from './child.view';
 import { found } from '../../refusal';
 import type { GuardianRepository } from '../guardians/guardian.repository';
 import { guardianView } from '../guardians/guardian.view';
 import { visibleChild, type Caller } from '../sessions/caller';
+
+import type { ChildRecord, ChildRepository } from './child.repository';
+import { childView } from './child.view';
 
 interface Needs {
   guardians: GuardianRepository;

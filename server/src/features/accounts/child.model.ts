@@ -1,7 +1,8 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { ChildRecord } from './child.repository';
 import type { ModelOf } from '../../database/select';
+
+import type { ChildRecord } from './child.repository';
 
 export function childModel(sequelize: Sequelize): ModelOf<ChildRecord> {
   return sequelize.define('children', {

@@ -1,8 +1,9 @@
 import type { Sequelize } from 'sequelize';
 
+import { rowOf, selectAll, selectOne } from '../../database/select';
+
 import { childModel } from './child.model';
 import type { ChildRepository } from './child.repository';
-import { rowOf, selectAll, selectOne } from '../../database/select';
 
 export const CHILD_OVERVIEWS = `
   SELECT children.*,

@@ -4,9 +4,10 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Sequelize } from 'sequelize';
 
-import type { Announcement, AnnouncementListener, Announcer } from './announcer';
 import { DATABASE_PATIENCE_MS } from '../../database/connect';
 import { selectAll } from '../../database/select';
+
+import type { Announcement, AnnouncementListener, Announcer } from './announcer';
 
 const CHANNEL = 'pataca';
 const RECONNECT_MS = 250;

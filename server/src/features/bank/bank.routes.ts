@@ -1,7 +1,8 @@
 import { bankEventInput } from '@pataca/domain';
 
-import type { BankService } from './bank.service';
 import { route, type Route } from '../../http/route';
+
+import type { BankService } from './bank.service';
 
 export function bankRoutes(bank: BankService): Route[] {
   return [

@@ -1,7 +1,8 @@
 import { cardActionInput, cardRequestInput, GUARDIAN_CARD_ACTIONS } from '@pataca/domain';
 
-import type { CardService } from './card.service';
 import { route, type Route } from '../../http/route';
+
+import type { CardService } from './card.service';
 
 export function cardRoutes(cards: CardService): Route[] {
   return [

@@ -9,13 +9,14 @@ import {
   type IssuerEvent,
 } from '@pataca/domain';
 
-import type { CardRepository } from './card.repository';
 import { found, Refusal } from '../../refusal';
 import type { CardRecord } from '../accounts/child.repository';
 import { cardView } from '../accounts/child.view';
 import type { Ledger } from '../ledger/ledger.service';
 import type { LockedChild } from '../ledger/locked-child';
 import { visibleChild, type Caller } from '../sessions/caller';
+
+import type { CardRepository } from './card.repository';
 
 const ORDERS_PER_CALL = 200;
 

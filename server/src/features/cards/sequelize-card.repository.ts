@@ -1,8 +1,9 @@
 import type { Sequelize } from 'sequelize';
 
+import { selectAll, selectOne } from '../../database/select';
+
 import { cardModel } from './card.model';
 import type { CardRepository } from './card.repository';
-import { selectAll, selectOne } from '../../database/select';
 
 const ORDERS = `
   SELECT cards.id AS "cardId", "nameOnCard", "bankAccountId"

@@ -1,7 +1,8 @@
 import { childEditInput, newChildInput, restrictionsInput } from '@pataca/domain';
 
-import type { ChildService } from './child.service';
 import { route, type Route } from '../../http/route';
+
+import type { ChildService } from './child.service';
 
 export function childRoutes(children: ChildService): Route[] {
   return [

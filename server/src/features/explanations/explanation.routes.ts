@@ -1,7 +1,8 @@
 import { justificationInput } from '@pataca/domain';
 
-import type { ExplanationService } from './explanation.service';
 import { route, type Route } from '../../http/route';
+
+import type { ExplanationService } from './explanation.service';
 
 export function explanationRoutes(explanations: ExplanationService): Route[] {
   return [

@@ -1,7 +1,8 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { GuardianRecord } from './guardian.repository';
 import type { ModelOf } from '../../database/select';
+
+import type { GuardianRecord } from './guardian.repository';
 
 export function guardianModel(sequelize: Sequelize): ModelOf<GuardianRecord> {
   return sequelize.define('guardians', {

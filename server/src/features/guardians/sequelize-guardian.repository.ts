@@ -1,8 +1,9 @@
 import type { Sequelize } from 'sequelize';
 
+import { rowOf, selectOne } from '../../database/select';
+
 import { guardianModel } from './guardian.model';
 import type { GuardianRepository } from './guardian.repository';
-import { rowOf, selectOne } from '../../database/select';
 
 export function sequelizeGuardians(sequelize: Sequelize): GuardianRepository {
   const guardians = guardianModel(sequelize);

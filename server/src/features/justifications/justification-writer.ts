@@ -1,9 +1,10 @@
 import { uploadIdOf, type JustificationInput } from '@pataca/domain';
 
-import type { JustificationRepository } from './justification.repository';
 import { invalidFields, Refusal } from '../../refusal';
 import type { LockedChild } from '../ledger/locked-child';
 import type { UploadFacts, UploadRepository } from '../uploads/upload.repository';
+
+import type { JustificationRepository } from './justification.repository';
 
 interface Needs {
   justifications: JustificationRepository;

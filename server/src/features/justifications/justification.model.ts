@@ -1,7 +1,8 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { JustificationRecord } from './justification.repository';
 import type { ModelOf } from '../../database/select';
+
+import type { JustificationRecord } from './justification.repository';
 
 export function justificationModel(sequelize: Sequelize): ModelOf<JustificationRecord> {
   return sequelize.define('justifications', {

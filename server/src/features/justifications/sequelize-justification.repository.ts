@@ -1,8 +1,9 @@
 import type { Sequelize } from 'sequelize';
 
+import { rowOf } from '../../database/select';
+
 import { justificationModel } from './justification.model';
 import type { JustificationRepository, JustificationTarget } from './justification.repository';
-import { rowOf } from '../../database/select';
 
 /** A column that holds the justification of each row of `table`. */
 export function justificationColumn(targetType: JustificationTarget['targetType'], table: string): string {

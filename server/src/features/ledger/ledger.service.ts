@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { LedgerBatch, LedgerRepository, OutcomeRecord } from './ledger.repository';
-import { LockedChild } from './locked-child';
-import { LockedGuardian } from './locked-guardian';
 import type { Clock } from '../../clock';
 import type { Transactions } from '../../database/transactions';
 import { digestOf } from '../../digest';
@@ -12,6 +9,10 @@ import type { ChildRepository } from '../accounts/child.repository';
 import type { Announcement } from '../announcements/announcer';
 import type { GuardianRepository } from '../guardians/guardian.repository';
 import { visibleChild, type Caller } from '../sessions/caller';
+
+import type { LedgerBatch, LedgerRepository, OutcomeRecord } from './ledger.repository';
+import { LockedChild } from './locked-child';
+import { LockedGuardian } from './locked-guardian';
 
 const CONNECTIONS_PER_SUBJECT = 2;
 const LONGEST_WAIT_MS = 10_000;

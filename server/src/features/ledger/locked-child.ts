@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { balanceAfter } from './balance';
-import type { EntryRecord, LedgerBatch } from './ledger.repository';
 import { Refusal } from '../../refusal';
 import type { ChildRecord } from '../accounts/child.repository';
+
+import { balanceAfter } from './balance';
+import type { EntryRecord, LedgerBatch } from './ledger.repository';
 
 type ChildFields = Omit<ChildRecord, 'id' | 'guardianId' | 'birthDate' | 'createdAt' | 'revision'>;
 

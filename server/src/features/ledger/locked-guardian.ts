@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import type { GuardianRecord } from '../guardians/guardian.repository';
+
 import { balanceAfter } from './balance';
 import type { BankMovementRecord, LedgerBatch } from './ledger.repository';
-import type { GuardianRecord } from '../guardians/guardian.repository';
 
 /** A guardian's bank account while its row is locked. Any change raises its revision by one. */
 export class LockedGuardian {

@@ -1,8 +1,9 @@
 import type { Sequelize } from 'sequelize';
 
-import type { LedgerBatch, LedgerRepository } from './ledger.repository';
 import { selectAll, selectOne } from '../../database/select';
 import { announceSql } from '../announcements/postgres-announcer';
+
+import type { LedgerBatch, LedgerRepository } from './ledger.repository';
 
 type WriteSql = (json: string) => string;
 

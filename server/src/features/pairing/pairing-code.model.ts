@@ -1,7 +1,8 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { PairingCodeRecord } from './pairing-code.repository';
 import type { ModelOf } from '../../database/select';
+
+import type { PairingCodeRecord } from './pairing-code.repository';
 
 export function pairingCodeModel(sequelize: Sequelize): ModelOf<PairingCodeRecord> {
   return sequelize.define('pairing_codes', {

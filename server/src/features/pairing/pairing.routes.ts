@@ -1,7 +1,8 @@
 import { childQuery, pairCheckInput, pairInput } from '@pataca/domain';
 
-import type { PairingService } from './pairing.service';
 import { route, type Route } from '../../http/route';
+
+import type { PairingService } from './pairing.service';
 
 export function pairingRoutes(pairing: PairingService): Route[] {
   return [

@@ -9,7 +9,6 @@ import {
 } from '@pataca/domain';
 import { addMinutes } from 'date-fns/addMinutes';
 
-import type { PairingCodeRecord, PairingCodeRepository } from './pairing-code.repository';
 import type { Clock } from '../../clock';
 import { randomCode } from '../../digest';
 import { found, Refusal } from '../../refusal';
@@ -22,6 +21,8 @@ import type { RateLimits } from '../limits/rate-limits';
 import type { Caller, ChildCaller } from '../sessions/caller';
 import type { SessionRepository } from '../sessions/session.repository';
 import type { SessionService } from '../sessions/session.service';
+
+import type { PairingCodeRecord, PairingCodeRepository } from './pairing-code.repository';
 
 interface Needs {
   ledger: Ledger;

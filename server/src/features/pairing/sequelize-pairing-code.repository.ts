@@ -1,8 +1,9 @@
 import type { Sequelize } from 'sequelize';
 
+import { rowOf } from '../../database/select';
+
 import { pairingCodeModel } from './pairing-code.model';
 import type { PairingCodeRepository } from './pairing-code.repository';
-import { rowOf } from '../../database/select';
 
 export function sequelizePairingCodes(sequelize: Sequelize): PairingCodeRepository {
   const codes = pairingCodeModel(sequelize);

@@ -1,8 +1,9 @@
 import { issuerEventInput } from '@pataca/domain';
 
-import type { PurchaseService } from './purchase.service';
 import { route, type Route } from '../../http/route';
 import type { CardService } from '../cards/card.service';
+
+import type { PurchaseService } from './purchase.service';
 
 export function issuerRoutes(cards: CardService, purchases: PurchaseService): Route[] {
   return [

@@ -8,7 +8,6 @@ import {
   type IssuerEvent,
 } from '@pataca/domain';
 
-import type { PurchaseRepository } from './purchase.repository';
 import { found, Refusal } from '../../refusal';
 import type { ChildRepository } from '../accounts/child.repository';
 import type { CardRepository } from '../cards/card.repository';
@@ -16,6 +15,8 @@ import type { LedgerRepository, PurchaseRecord } from '../ledger/ledger.reposito
 import type { Ledger } from '../ledger/ledger.service';
 import type { LockedChild } from '../ledger/locked-child';
 import { lockBothSides, returnWholeBalance, type BothSides } from '../transfers/book-transfer';
+
+import type { PurchaseRepository } from './purchase.repository';
 
 type PurchaseEvent = Extract<IssuerEvent, { type: 'purchase.requested' }>;
 type ReversalEvent = Extract<IssuerEvent, { type: 'purchase.reversed' }>;

@@ -1,8 +1,9 @@
 import type { Sequelize } from 'sequelize';
 
+import { rowOf, selectOne } from '../../database/select';
+
 import { purchaseModel } from './purchase.model';
 import type { PurchaseRepository } from './purchase.repository';
-import { rowOf, selectOne } from '../../database/select';
 
 const EXPLANATION = `SELECT id FROM entries JOIN justifications ON "targetType" = 'entry' AND "targetId" = id WHERE "refId" = $1`;
 

@@ -1,7 +1,8 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { NewRequestRecord } from './request.repository';
 import type { ModelOf } from '../../database/select';
+
+import type { NewRequestRecord } from './request.repository';
 
 export function requestModel(sequelize: Sequelize): ModelOf<NewRequestRecord> {
   return sequelize.define('requests', {

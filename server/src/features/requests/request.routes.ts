@@ -1,8 +1,9 @@
 import { decisionInput, moneyRequestInput, requestsQuery } from '@pataca/domain';
 import { z } from 'zod';
 
-import type { RequestService } from './request.service';
 import { route, type Route } from '../../http/route';
+
+import type { RequestService } from './request.service';
 
 const anyDecision = z.object({ decision: z.unknown().optional() });
 

@@ -6,9 +6,6 @@ import {
   type RequestsQuery,
 } from '@pataca/domain';
 
-import { mailAboutRequest, type RequestMailNeeds } from './request-mail';
-import type { FullRequest, RequestRecord, RequestRepository } from './request.repository';
-import { requestView } from './request.view';
 import { readPage } from '../../paging';
 import { found, Refusal } from '../../refusal';
 import type { FamilyAccounts } from '../accounts/account.service';
@@ -17,6 +14,10 @@ import type { Ledger } from '../ledger/ledger.service';
 import type { LockedChild } from '../ledger/locked-child';
 import type { Caller, ChildCaller } from '../sessions/caller';
 import { bookTransfer, lockBothSides } from '../transfers/book-transfer';
+
+import { mailAboutRequest, type RequestMailNeeds } from './request-mail';
+import type { FullRequest, RequestRecord, RequestRepository } from './request.repository';
+import { requestView } from './request.view';
 
 type Verdict = Pick<RequestRecord, 'status' | 'approvedAmountCents' | 'guardianReply'>;
 

@@ -1,7 +1,8 @@
 import type { MoneyRequest } from '@pataca/domain';
 
-import type { FullRequest } from './request.repository';
 import { justificationView } from '../justifications/justification.view';
+
+import type { FullRequest } from './request.repository';
 
 export function requestView({
   position,

@@ -1,9 +1,10 @@
 import type { Sequelize } from 'sequelize';
 
-import { requestModel } from './request.model';
-import type { RequestRepository } from './request.repository';
 import { pageLimit, selectAll, selectOne } from '../../database/select';
 import { justificationColumn } from '../justifications/sequelize-justification.repository';
+
+import { requestModel } from './request.model';
+import type { RequestRepository } from './request.repository';
 
 export const FULL_REQUESTS = `SELECT requests.*, ${justificationColumn('request', 'requests')} FROM requests`;
 

@@ -1,8 +1,9 @@
 import type { Sequelize } from 'sequelize';
 
+import { rowOf, selectOne } from '../../database/select';
+
 import { sessionModel } from './session.model';
 import type { SessionRecord, SessionRepository } from './session.repository';
-import { rowOf, selectOne } from '../../database/select';
 
 export function sequelizeSessions(sequelize: Sequelize): SessionRepository {
   const sessions = sessionModel(sequelize);

@@ -1,7 +1,8 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { SessionRecord } from './session.repository';
 import type { ModelOf } from '../../database/select';
+
+import type { SessionRecord } from './session.repository';
 
 export function sessionModel(sequelize: Sequelize): ModelOf<SessionRecord> {
   return sequelize.define('sessions', {

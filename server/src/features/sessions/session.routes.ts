@@ -1,7 +1,8 @@
 import { logoutInput, pinInput, pushTokenInput } from '@pataca/domain';
 
-import type { SessionService } from './session.service';
 import { route, type Route } from '../../http/route';
+
+import type { SessionService } from './session.service';
 
 export function sessionRoutes(sessions: SessionService): Route[] {
   return [

@@ -2,13 +2,14 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { milliseconds } from 'date-fns/milliseconds';
 
-import type { Caller } from './caller';
-import type { SessionRecord, SessionRepository } from './session.repository';
 import type { Clock } from '../../clock';
 import type { Transactions } from '../../database/transactions';
 import { digestOf } from '../../digest';
 import { Refusal } from '../../refusal';
 import type { Announcer } from '../announcements/announcer';
+
+import type { Caller } from './caller';
+import type { SessionRecord, SessionRepository } from './session.repository';
 
 const GUARDIAN_LAPSE_MS = milliseconds({ days: 30 });
 /** Noting every use would turn each read into a write. */

@@ -1,8 +1,9 @@
 import type { Sequelize } from 'sequelize';
 
+import { rowOf } from '../../database/select';
+
 import { signInCodeModel } from './sign-in-code.model';
 import type { SignInCodeRepository } from './sign-in-code.repository';
-import { rowOf } from '../../database/select';
 
 export function sequelizeSignInCodes(sequelize: Sequelize): SignInCodeRepository {
   const codes = signInCodeModel(sequelize);

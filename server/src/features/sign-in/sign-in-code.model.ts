@@ -1,7 +1,8 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { SignInCodeRecord } from './sign-in-code.repository';
 import type { ModelOf } from '../../database/select';
+
+import type { SignInCodeRecord } from './sign-in-code.repository';
 
 export function signInCodeModel(sequelize: Sequelize): ModelOf<SignInCodeRecord> {
   return sequelize.define('sign_in_codes', {

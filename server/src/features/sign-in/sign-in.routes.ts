@@ -1,7 +1,8 @@
 import { codeRequestInput, codeVerifyInput, loginInput, passwordInput } from '@pataca/domain';
 
-import type { SignInService } from './sign-in.service';
 import { route, type Route } from '../../http/route';
+
+import type { SignInService } from './sign-in.service';
 
 export function signInRoutes(signIn: SignInService): Route[] {
   return [

@@ -8,7 +8,6 @@ import {
 } from '@pataca/domain';
 import { addMinutes } from 'date-fns/addMinutes';
 
-import type { SignInCodeRepository } from './sign-in-code.repository';
 import type { Background } from '../../background';
 import type { Clock } from '../../clock';
 import type { Transactions } from '../../database/transactions';
@@ -21,6 +20,8 @@ import { LETTERS } from '../mail/letters';
 import type { Mailer } from '../mail/mailer';
 import type { SessionRecord } from '../sessions/session.repository';
 import type { SessionService } from '../sessions/session.service';
+
+import type { SignInCodeRepository } from './sign-in-code.repository';
 
 const TRIES_PER_CODE = 5;
 

@@ -1,9 +1,10 @@
 import type { Entry, Purchase } from '@pataca/domain';
 
-import type { FullEntry } from './statement.repository';
 import { justificationView } from '../justifications/justification.view';
 import type { PurchaseRecord } from '../ledger/ledger.repository';
 import { transferView } from '../transfers/transfer.view';
+
+import type { FullEntry } from './statement.repository';
 
 function purchaseView({ issuerEventId, childId, cardId, ...purchase }: PurchaseRecord): Purchase {
   return purchase;

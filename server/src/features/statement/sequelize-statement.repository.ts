@@ -1,10 +1,11 @@
 import type { Sequelize } from 'sequelize';
 
-import type { StatementRepository } from './statement.repository';
 import { pageLimit, selectAll, selectOne } from '../../database/select';
 import { CHILD_OVERVIEWS } from '../accounts/sequelize-child.repository';
 import { justificationColumn } from '../justifications/sequelize-justification.repository';
 import { FULL_REQUESTS } from '../requests/sequelize-request.repository';
+
+import type { StatementRepository } from './statement.repository';
 
 // Subqueries, not joins: they run only for the rows of the page and leave the planner nothing to get wrong.
 const FULL_ENTRIES = `

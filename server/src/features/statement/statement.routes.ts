@@ -1,7 +1,8 @@
 import { statementQuery, totalsQuery } from '@pataca/domain';
 
-import type { StatementService } from './statement.service';
 import { route, type Route } from '../../http/route';
+
+import type { StatementService } from './statement.service';
 
 export function statementRoutes(statement: StatementService): Route[] {
   return [

@@ -10,14 +10,15 @@ import {
   type TotalsQuery,
 } from '@pataca/domain';
 
-import { entryView } from './entry.view';
-import type { StatementRepository } from './statement.repository';
 import { readPage } from '../../paging';
 import { found } from '../../refusal';
 import type { FamilyAccounts } from '../accounts/account.service';
 import { childView } from '../accounts/child.view';
 import { requestView } from '../requests/request.view';
 import { visibleChild, type Caller } from '../sessions/caller';
+
+import { entryView } from './entry.view';
+import type { StatementRepository } from './statement.repository';
 
 const REVISIONS_PER_REPLY = 200;
 

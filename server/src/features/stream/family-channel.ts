@@ -1,12 +1,13 @@
 import { STREAM_CLOSE, type StreamMessage } from '@pataca/domain';
 import pLimit from 'p-limit';
 
-import type { StreamSocket } from './stream-socket';
 import type { FamilyAccounts } from '../accounts/account.service';
 import type { Announcement } from '../announcements/announcer';
 import { maySee } from '../sessions/caller';
 import type { SessionRecord } from '../sessions/session.repository';
 import type { StatementService } from '../statement/statement.service';
+
+import type { StreamSocket } from './stream-socket';
 
 export interface ChannelNeeds {
   accounts: FamilyAccounts;

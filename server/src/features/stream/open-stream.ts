@@ -3,10 +3,11 @@ import type { Server } from 'node:http';
 import { STREAM_CLOSE, STREAM_PING_MS } from '@pataca/domain';
 import { WebSocketServer } from 'ws';
 
-import type { StreamHub } from './stream-hub';
-import { StreamSocket } from './stream-socket';
 import { MAX_BODY_BYTES } from '../../http/read-body';
 import type { Announcer } from '../announcements/announcer';
+
+import type { StreamHub } from './stream-hub';
+import { StreamSocket } from './stream-socket';
 
 /** Serves `/stream`, and gives the function that closes it. */
 export async function openStream(

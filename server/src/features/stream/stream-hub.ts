@@ -1,12 +1,13 @@
 import { STREAM_CLOSE } from '@pataca/domain';
 import type { Logger } from 'pino';
 
-import { FamilyChannel, type ChannelNeeds } from './family-channel';
-import type { StreamSocket } from './stream-socket';
 import { Refusal } from '../../refusal';
 import type { Announcement, AnnouncementListener } from '../announcements/announcer';
 import type { SessionRecord } from '../sessions/session.repository';
 import type { SessionService } from '../sessions/session.service';
+
+import { FamilyChannel, type ChannelNeeds } from './family-channel';
+import type { StreamSocket } from './stream-socket';
 
 interface Needs extends ChannelNeeds {
   sessionService: SessionService;

@@ -1,8 +1,9 @@
 import type { Sequelize } from 'sequelize';
 
+import { rowOf } from '../../database/select';
+
 import { transferModel } from './transfer.model';
 import type { TransferRepository } from './transfer.repository';
-import { rowOf } from '../../database/select';
 
 export function sequelizeTransfers(sequelize: Sequelize): TransferRepository {
   const transfers = transferModel(sequelize);

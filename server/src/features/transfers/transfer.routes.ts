@@ -1,7 +1,8 @@
 import { transferOrderInput } from '@pataca/domain';
 
-import type { TransferService } from './transfer.service';
 import { route, type Route } from '../../http/route';
+
+import type { TransferService } from './transfer.service';
 
 export function transferRoutes(transfers: TransferService): Route[] {
   return [

@@ -1,12 +1,13 @@
 import type { Transfer, TransferOrder } from '@pataca/domain';
 
-import { bookTransfer, lockBothSides } from './book-transfer';
-import type { TransferRepository } from './transfer.repository';
-import { transferView } from './transfer.view';
 import { found, Refusal } from '../../refusal';
 import type { FamilyAccounts } from '../accounts/account.service';
 import type { Ledger } from '../ledger/ledger.service';
 import type { Caller } from '../sessions/caller';
+
+import { bookTransfer, lockBothSides } from './book-transfer';
+import type { TransferRepository } from './transfer.repository';
+import { transferView } from './transfer.view';
 
 interface Needs {
   ledger: Ledger;

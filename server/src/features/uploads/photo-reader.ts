@@ -1,8 +1,9 @@
 import { PHOTO_LONGEST_SIDE } from '@pataca/domain';
 import sharp, { type Metadata } from 'sharp';
 
-import type { CleanMedia } from './media';
 import { Refusal } from '../../refusal';
+
+import type { CleanMedia } from './media';
 
 export const PHOTO_TYPES: readonly string[] = ['image/jpeg', 'image/png', 'image/webp'];
 const MAX_PIXELS = 50_000_000;

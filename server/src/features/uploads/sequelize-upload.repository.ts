@@ -1,8 +1,9 @@
 import { literal, Op, type Sequelize } from 'sequelize';
 
+import { rowOf } from '../../database/select';
+
 import { uploadModel } from './upload.model';
 import type { UploadRepository } from './upload.repository';
-import { rowOf } from '../../database/select';
 
 const UNATTACHED = literal(`
   NOT EXISTS (SELECT FROM justifications WHERE "audioId" = uploads.id)

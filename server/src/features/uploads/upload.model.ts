@@ -1,7 +1,8 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { UploadRecord } from './upload.repository';
 import type { ModelOf } from '../../database/select';
+
+import type { UploadRecord } from './upload.repository';
 
 export function uploadModel(sequelize: Sequelize): ModelOf<UploadRecord> {
   return sequelize.define('uploads', {

@@ -8,11 +8,12 @@ import { idField, uploadPath } from '@pataca/domain';
 import multer, { MulterError } from 'multer';
 import { z } from 'zod';
 
-import type { UploadService } from './upload.service';
 import { route, type Route } from '../../http/route';
 import { sendRange } from '../../http/send-range';
 import { parseInput } from '../../parse-input';
 import { invalidFields, Refusal } from '../../refusal';
+
+import type { UploadService } from './upload.service';
 
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 const uploadFields = z.object({ id: idField });

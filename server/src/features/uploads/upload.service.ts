@@ -3,9 +3,6 @@ import { subWeeks } from 'date-fns/subWeeks';
 import { fileTypeFromBuffer } from 'file-type';
 import pLimit from 'p-limit';
 
-import type { CleanMedia, ClipReader } from './media';
-import { PHOTO_TYPES, readPhoto } from './photo-reader';
-import type { UploadFacts, UploadRepository } from './upload.repository';
 import type { Clock } from '../../clock';
 import type { Transactions } from '../../database/transactions';
 import { digestOf } from '../../digest';
@@ -14,6 +11,10 @@ import { Turns } from '../../turns';
 import type { FamilyAccounts } from '../accounts/account.service';
 import type { RateLimits } from '../limits/rate-limits';
 import type { Caller } from '../sessions/caller';
+
+import type { CleanMedia, ClipReader } from './media';
+import { PHOTO_TYPES, readPhoto } from './photo-reader';
+import type { UploadFacts, UploadRepository } from './upload.repository';
 
 const CLIP_GRACE_SECONDS = 1;
 

@@ -16,6 +16,7 @@ import { useOfflineReason } from '@/features/sync/use-offline-reason';
 import { useTexts } from '@/i18n/use-texts';
 
 import { useCardActions } from '../use-card-actions';
+
 import { CardFace } from './card-face';
 import { CardProgress } from './card-progress';
 

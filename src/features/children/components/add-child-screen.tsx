@@ -15,6 +15,7 @@ import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
 import { birthDateField, maskBirthDate } from '../birth-date';
 import { addChild } from '../child.service';
+
 import { ColourPicker } from './colour-picker';
 
 export function AddChildScreen(): ReactNode {

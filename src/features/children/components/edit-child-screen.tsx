@@ -14,6 +14,7 @@ import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
 
 import { closeChild, editChild } from '../child.service';
+
 import { ColourPicker } from './colour-picker';
 
 export function EditChildScreen({ child }: { child: Child }): ReactNode {

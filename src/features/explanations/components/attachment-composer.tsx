@@ -9,6 +9,7 @@ import { useDevicePermission } from '@/device/use-device-permission';
 import { useTexts } from '@/i18n/use-texts';
 
 import type { AttachmentDraft } from '../use-attachments';
+
 import { AttachedMedia } from './attached-media';
 import { PhotoCamera } from './photo-camera';
 import { SoundBar } from './sound-bar';

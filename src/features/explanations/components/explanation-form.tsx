@@ -17,6 +17,7 @@ import { selectQueue } from '@/store/outbox.slice';
 
 import { explanationOf } from '../explanation.selectors';
 import { useAttachments } from '../use-attachments';
+
 import { AttachmentComposer } from './attachment-composer';
 
 const schema = z.object({ text: optionalText(TEXT_LIMITS.explanation) });

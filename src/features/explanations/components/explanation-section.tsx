@@ -13,6 +13,7 @@ import { selectQueue } from '@/store/outbox.slice';
 import { selectIsGuardian } from '@/store/session.slice';
 
 import { explanationOf } from '../explanation.selectors';
+
 import { AttachedMedia } from './attached-media';
 
 export function ExplanationSection({ entry, childName }: { entry: Entry; childName: string }): ReactNode {

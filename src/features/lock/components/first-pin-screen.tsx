@@ -7,6 +7,7 @@ import { Page } from '@/components/page';
 import { useTexts } from '@/i18n/use-texts';
 
 import { useBiometrics } from '../use-biometrics';
+
 import { PinChooser } from './pin-chooser';
 
 interface Props {

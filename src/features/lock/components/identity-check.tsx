@@ -8,6 +8,7 @@ import { selectSession } from '@/store/session.slice';
 
 import { judgePin, readPinWait } from '../pin.service';
 import { useBiometrics } from '../use-biometrics';
+
 import { PinEntry } from './pin-entry';
 
 interface Props {

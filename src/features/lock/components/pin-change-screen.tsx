@@ -9,6 +9,7 @@ import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectIsGuardian } from '@/store/session.slice';
 
 import { choosePin } from '../pin.service';
+
 import { IdentityCheck } from './identity-check';
 import { PinChooser } from './pin-chooser';
 

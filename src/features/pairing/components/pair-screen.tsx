@@ -16,6 +16,7 @@ import { usePhoneDispatch } from '@/store/hooks';
 
 import { maskPairingCode } from '../code-mask';
 import { checkPairingCode, pairThisPhone } from '../pairing.service';
+
 import { CodeScanner } from './code-scanner';
 
 /** Checks the code, then asks for the PIN, then redeems the code. */

@@ -13,6 +13,7 @@ import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
 
 import { makePairingCode } from '../pairing.service';
+
 import { CodePanel, type ShownCode } from './code-panel';
 
 export function PairingCodeScreen({ child }: { child: Child }): ReactNode {

@@ -15,6 +15,7 @@ import { selectChild } from '@/store/family.selectors';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
 import { decideRequest } from '../request.service';
+
 import { AnswerPage } from './answer-page';
 
 const MOST_DIGITS = 9;

@@ -28,6 +28,7 @@ import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
 import { centsOfTyped, typedOfCents } from '../reais-keypad';
 import { selectWaitingCount } from '../request.service';
+
 import { AmountChooser } from './amount-chooser';
 import { WishChips } from './wish-chips';
 

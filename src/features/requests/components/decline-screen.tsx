@@ -9,6 +9,7 @@ import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
 
 import { decideRequest } from '../request.service';
+
 import { AnswerPage } from './answer-page';
 
 export function DeclineScreen({ request }: { request: MoneyRequest }): ReactNode {

@@ -7,6 +7,7 @@ import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
 import { selectAnsweredRequests, selectPendingRequests } from '../request.service';
+
 import { RequestList } from './request-list';
 
 export function GuardianRequestsScreen(): ReactNode {

@@ -15,6 +15,7 @@ import {
   selectQueuedRequests,
   selectUnseenAnswerCount,
 } from '../request.service';
+
 import { RequestList } from './request-list';
 
 export function MyRequestsScreen(): ReactNode {

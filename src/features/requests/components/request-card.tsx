@@ -14,6 +14,7 @@ import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectIsGuardian } from '@/store/session.slice';
 
 import { cancelRequest } from '../request.service';
+
 import { CancelButton } from './cancel-button';
 import { RequestOutcome } from './request-outcome';
 import { RequestSummary } from './request-summary';

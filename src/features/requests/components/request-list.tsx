@@ -13,6 +13,7 @@ import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import type { QueuedItem } from '@/store/outbox.slice';
 
 import { loadOlderRequests } from '../request.service';
+
 import { QueuedRequestCard } from './queued-request-card';
 import { RequestCard } from './request-card';
 

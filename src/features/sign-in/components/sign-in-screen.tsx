@@ -11,6 +11,7 @@ import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
 
 import { mailSignInCode, signIn } from '../sign-in.service';
+
 import { CodeStep } from './code-step';
 
 export function SignInScreen(): ReactNode {

@@ -16,6 +16,7 @@ import { usePhoneState } from '@/store/hooks';
 import { selectIsGuardian } from '@/store/session.slice';
 
 import { useEntryWords } from '../use-entry-words';
+
 import { DeclineRemedy } from './decline-remedy';
 
 export function EntryScreen({ entry, child }: { entry: Entry; child: Child }): ReactNode {

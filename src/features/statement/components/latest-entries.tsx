@@ -10,6 +10,7 @@ import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
 import { selectStatement, selectWholeFrom } from '../statement.service';
+
 import { EntryRow } from './entry-row';
 
 export function LatestEntries({ childId, count }: { childId: string; count: number }): ReactNode {

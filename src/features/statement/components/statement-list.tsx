@@ -22,6 +22,7 @@ import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
 import { withDayHeadings, type StatementLine } from '../day-lines';
 import { loadOlderEntries, selectStatement, selectWholeFrom } from '../statement.service';
+
 import { ArrivingRow } from './arriving-row';
 import { MonthGlance } from './month-glance';
 

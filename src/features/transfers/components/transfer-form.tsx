@@ -16,6 +16,7 @@ import { selectTrackedTransfers } from '@/store/transfers.slice';
 
 import { withDigits, withoutLastDigit } from '../centavo-keypad';
 import { useTransferSending } from '../use-transfer-sending';
+
 import { AmountPreview } from './amount-preview';
 import { PendingTransfer } from './pending-transfer';
 import { TransferResult } from './transfer-result';
