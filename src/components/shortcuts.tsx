@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Glyph } from '@/constants/icons';
 import { corners, gaps, type Ink } from '@/constants/tokens';
+import { useTileBasis } from '@/hooks/use-tile-basis';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
@@ -25,7 +26,7 @@ export interface Shortcut {
 }
 
 export function Shortcuts({ items }: { items: Shortcut[] }): ReactNode {
-  const flexBasis = useWindowDimensions().fontScale > 1.1 ? '45%' : '30%';
+  const flexBasis = useTileBasis();
   const reasons = [...new Set(items.flatMap(({ unavailable }) => unavailable ?? []))];
   return (
     <View style={styles.grid}>

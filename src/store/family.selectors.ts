@@ -12,6 +12,12 @@ export const selectOpenChildren = createSelector(selectChildren, (children) =>
 export const selectChild = (state: PhoneState, id: string | undefined): Child | undefined =>
   state.family.children.find((child) => child.id === id);
 
+/** The open account that the guardian last chose, or else the first. */
+export function selectUsualChild(state: PhoneState): Child | undefined {
+  const open = selectOpenChildren(state);
+  return open.find(({ id }) => id === state.session.chosenChildId) ?? open[0];
+}
+
 /** On a child's phone, which holds that child alone. */
 export const selectOwnAccount = (state: PhoneState): Child | undefined => state.family.children[0];
 

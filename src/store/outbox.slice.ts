@@ -61,8 +61,11 @@ export const outboxSlice = createSlice({
       state.sending = payload;
     },
   },
-  selectors: { selectQueue: ({ items }) => items },
+  selectors: {
+    selectQueue: ({ items }) => items,
+    selectQueuedItem: ({ items }, id: string) => items.find((item) => item.id === id),
+  },
 });
 
 export const { itemQueued, itemMarked, itemRemoved, sendingChanged } = outboxSlice.actions;
-export const { selectQueue } = outboxSlice.selectors;
+export const { selectQueue, selectQueuedItem } = outboxSlice.selectors;

@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import { test as base, expect } from '@playwright/test';
 
 import { newBrowserPhone, tapKeys, TEST_PINS, testPinHash } from '../../dev/browser-phone';
 import { startDevServer } from '../../dev/server/dev-server';
-import { prepareDatabase } from '../../dev/server/local-database';
 import { serveWebApp } from '../../dev/web-app';
+
+import { newDatabase } from './database';
 
 /** Chromium itself logs each refusal and lost connection that a test brings about. */
 const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
@@ -56,7 +55,7 @@ function handle(page, role) {
 export const test = base.extend({
   server: [
     async ({ browserName: _any }, provide) => {
-      const database = await prepareDatabase(`pataca_test_${randomUUID().slice(0, 8)}`);
+      const database = await newDatabase();
       const server = await startDevServer({ databaseUrl: database.url });
       await provide(server);
       await server.stop();

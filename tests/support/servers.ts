@@ -1,15 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
 import pg from 'pg';
 import { afterAll, afterEach, beforeAll } from 'vitest';
 
 import { startDevServer } from '../../dev/server/dev-server';
 import { startInbox } from '../../dev/server/inbox';
-import { prepareDatabase, runSql } from '../../dev/server/local-database';
+import { runSql } from '../../dev/server/local-database';
 import { newPartnerSecrets, simulatePartners } from '../../dev/server/partners';
 import { productionSettings, spawnServer } from '../../dev/server/server-process';
 
-const newDatabase = () => prepareDatabase(`pataca_test_${randomUUID().slice(0, 8)}`);
+import { newDatabase } from './database';
 
 /** One server in this process for the file, on PostgreSQL or in memory as the test project says. */
 export function serverForFile() {

@@ -3,6 +3,7 @@ import {
   itemQueued,
   itemRemoved,
   selectQueue,
+  selectQueuedItem,
   type QueuedFile,
   type QueuedMessage,
 } from '@/store/outbox.slice';
@@ -66,7 +67,7 @@ export function retryItem(id: string): Thunk {
 /** A request that the server may already have stays queued, to be cancelled there. */
 export function withdrawItem(id: string): Thunk {
   return async (dispatch, getState, { save }) => {
-    const item = selectQueue(getState()).find((queued) => queued.id === id);
+    const item = selectQueuedItem(getState(), id);
     if (!item) return;
     if (!item.posted || item.refusal) return dispatch(removeItem(item));
     dispatch(itemMarked({ id, cancelled: true }));

@@ -9,6 +9,7 @@ import {
   itemMarked,
   itemRemoved,
   selectQueue,
+  selectQueuedItem,
   sendingChanged,
   type QueuedFile,
   type QueuedItem,
@@ -40,9 +41,8 @@ function upload(file: QueuedFile | null): Thunk<Promise<string | null>> {
 
 function deliver({ id, message, audio, photo }: QueuedItem): Thunk {
   return async (dispatch, getState, { api, save }) => {
-    const asItStands = (): QueuedItem | undefined => selectQueue(getState()).find((item) => item.id === id);
     const paths = { audioPath: await dispatch(upload(audio)), photoPath: await dispatch(upload(photo)) };
-    if (!asItStands()) return;
+    if (!selectQueuedItem(getState(), id)) return;
     dispatch(itemMarked({ id, posted: true }));
     await save('queue');
 
@@ -52,9 +52,12 @@ function deliver({ id, message, audio, photo }: QueuedItem): Thunk {
       await dispatch(catchUp());
       return;
     }
-    const asked = await api.ask({ id, amountCents: message.amountCents, reason: message.reason, ...paths });
-    const { request } =
-      asItStands()?.cancelled && asked.request.status === 'pending' ? await api.cancelRequest(id) : asked;
+    const { request } = await api.ask({
+      id,
+      amountCents: message.amountCents,
+      reason: message.reason,
+      ...paths,
+    });
     dispatch(received({ requests: [request] }));
   };
 }
@@ -81,7 +84,9 @@ export function sendQueue(): Thunk {
     dispatch(sendingChanged(true));
     for (let item = nextToSend(getState()); item; item = nextToSend(getState())) {
       try {
-        await dispatch(item.cancelled ? cancelIfItArrived(item) : deliver(item));
+        if (!item.cancelled) await dispatch(deliver(item));
+        // Read again, since the child may have cancelled it while it was being sent.
+        if (selectQueuedItem(getState(), item.id)?.cancelled) await dispatch(cancelIfItArrived(item));
         await dispatch(removeItem(item));
       } catch (error) {
         const refusal = problemOf(error);

@@ -26,6 +26,7 @@ const CHANGES = `
     (SELECT coalesce(json_agg(r ORDER BY position), '[]') FROM (${FULL_REQUESTS} WHERE ${CHANGED}) r) AS requests
   FROM (${CHILD_OVERVIEWS} WHERE id = $1) child`;
 
+// The LIMIT keeps the planner from scanning every family's purchases for the join.
 const SUMS = `
   SELECT kind, category, sum(entries."amountCents")::bigint AS "amountCents",
     coalesce(sum("reversedCents"), 0)::bigint AS "reversedCents"

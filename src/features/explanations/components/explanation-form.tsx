@@ -9,7 +9,7 @@ import { Notice, ProblemNotice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { NO_ATTACHMENTS } from '@/features/outbox/attachment';
 import { enqueue } from '@/features/outbox/outbox.service';
-import { goBack } from '@/hooks/go-back';
+import { useLeave } from '@/hooks/go-back';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
@@ -26,6 +26,7 @@ const schema = z.object({ text: optionalText(TEXT_LIMITS.explanation) });
 export function ExplanationForm({ entry, children }: { entry: Entry; children: ReactNode }): ReactNode {
   const t = useTexts();
   const dispatch = usePhoneDispatch();
+  const leave = useLeave();
   const earlier = explanationOf(entry, usePhoneState(selectQueue));
   const draft = useAttachments(earlier ?? NO_ATTACHMENTS);
   const [triedEmpty, setTriedEmpty] = useState(false);
@@ -40,7 +41,7 @@ export function ExplanationForm({ entry, children }: { entry: Entry; children: R
         return false;
       }
       await dispatch(enqueue(entry.childId, { kind: 'explanation', entryId: entry.id, text }, attachments));
-      goBack();
+      leave();
     },
   });
   const stillEmpty =

@@ -22,6 +22,7 @@ import { NO_ATTACHMENTS } from '@/features/outbox/attachment';
 import { enqueue } from '@/features/outbox/outbox.service';
 import { useLeave } from '@/hooks/go-back';
 import { useCheckedForm } from '@/hooks/use-checked-form';
+import { useSuggestedCents } from '@/hooks/use-suggested-cents';
 import { translated } from '@/i18n/describe-issue';
 import { useTexts, type Texts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
@@ -47,13 +48,14 @@ function askSchema({ requests, format }: Texts): z.ZodType<{ amount: number; rea
 export function AskScreen({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const dispatch = usePhoneDispatch();
-  const suggested = useLocalSearchParams<{ cents?: string; reason?: string }>();
+  const suggested = useLocalSearchParams<{ reason?: string }>();
+  const suggestedCents = useSuggestedCents();
   const tooMany = usePhoneState(selectWaitingCount) >= MAX_PENDING_REQUESTS;
   const draft = useAttachments(NO_ATTACHMENTS);
   const showRequests = useLeave(() => router.dismissTo('/requests'));
   const form = useCheckedForm({
     initialValues: {
-      amount: typedOfCents(amountField.safeParse(Number(suggested.cents)).data ?? 0),
+      amount: typedOfCents(suggestedCents),
       reason: String(suggested.reason ?? ''),
     },
     schema: askSchema(t),

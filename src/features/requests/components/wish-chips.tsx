@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Choice } from '@/components/choice';
 import { IconTile } from '@/components/icon-tile';
 import { Panel } from '@/components/layout';
 import { corners, gaps } from '@/constants/tokens';
+import { useTileBasis } from '@/hooks/use-tile-basis';
 import { useTexts } from '@/i18n/use-texts';
 
 import { splitReason, WISH_EMBLEMS, WISHES } from '../wishes';
@@ -19,7 +20,7 @@ export function WishChips({
   onChange: (reason: string) => void;
 }): ReactNode {
   const { wishes, whatFor } = useTexts().requests;
-  const flexBasis = useWindowDimensions().fontScale > 1.1 ? '45%' : '30%';
+  const flexBasis = useTileBasis();
   const { wish: chosen, ownWords } = splitReason(reason);
 
   return (

@@ -6,7 +6,7 @@ import { Page } from '@/components/page';
 import { ChildSwitcher } from '@/features/children/components/child-switcher';
 import { NoChildren } from '@/features/children/components/no-children';
 import { useTexts } from '@/i18n/use-texts';
-import { selectChildren } from '@/store/family.selectors';
+import { selectChild, selectChildren, selectUsualChild } from '@/store/family.selectors';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectIsGuardian, selectSession, sessionChanged } from '@/store/session.slice';
 
@@ -24,9 +24,7 @@ export function StatementScreen({ child }: { child?: Child }): ReactNode {
   const choose = (childId: string): unknown =>
     child ? router.setParams({ childId }) : dispatch(sessionChanged({ chosenChildId: childId }));
   const chosen =
-    children.find(({ id }) => id === chosenId) ??
-    children.find(({ status }) => status === 'active') ??
-    children[0];
+    usePhoneState((state) => selectChild(state, chosenId) ?? selectUsualChild(state)) ?? children[0];
   const switcher = isGuardian && chosen && (
     <ChildSwitcher options={children} chosen={chosen} onChoose={choose} />
   );

@@ -4,9 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { Page } from '@/components/page';
 import { NoChildren } from '@/features/children/components/no-children';
 import { useTexts } from '@/i18n/use-texts';
-import { selectChild, selectOpenChildren } from '@/store/family.selectors';
+import { selectChild, selectOpenChildren, selectUsualChild } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
-import { selectSession } from '@/store/session.slice';
 import { selectTrackedTransfers } from '@/store/transfers.slice';
 
 import { TransferForm } from './transfer-form';
@@ -22,9 +21,7 @@ export function SendMoneyScreen({ childId, direction, initialCents }: Props): Re
   const options = usePhoneState(selectOpenChildren);
   const [unfinished] = usePhoneState(selectTrackedTransfers);
   const [chosenId, setChosenId] = useState(childId ?? unfinished?.order.childId);
-  const { chosenChildId } = usePhoneState(selectSession);
-  const usual = options.find(({ id }) => id === chosenChildId) ?? options[0];
-  const chosen = usePhoneState((state) => selectChild(state, chosenId)) ?? usual;
+  const chosen = usePhoneState((state) => selectChild(state, chosenId) ?? selectUsualChild(state));
   // Once shown, the recipient changes only by the guardian's own tap.
   if (chosen && chosen.id !== chosenId) setChosenId(chosen.id);
 
