@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { SMALLEST_TEXT_FOR_CHILD, textStyles, type Ink } from '@/constants/tokens';
-import { useAmbience } from '@/hooks/use-ambience';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
 
 interface Props extends TextProps {
@@ -13,7 +13,7 @@ interface Props extends TextProps {
 
 export function AppText({ kind = 'body', ink = 'text', centred, style, ...text }: Props): ReactNode {
   const color = usePalette()[ink];
-  const fontSize = Math.max(textStyles[kind].fontSize, useAmbience().forChild ? SMALLEST_TEXT_FOR_CHILD : 0);
+  const fontSize = Math.max(textStyles[kind].fontSize, useAppStatus().forChild ? SMALLEST_TEXT_FOR_CHILD : 0);
   return (
     <Text
       maxFontSizeMultiplier={2}

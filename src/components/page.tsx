@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProp
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { gaps } from '@/constants/tokens';
-import { useAmbience } from '@/hooks/use-ambience';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Pill } from './pill';
@@ -25,7 +25,7 @@ interface Props extends TitleBarProps {
 export function Page({ children, head, footer, holdsList, refreshControl, ...titleBar }: Props): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { concealed, offlineNotice } = useAmbience();
+  const { concealed, offlineNotice } = useAppStatus();
   if (concealed) return null;
   const isTab = titleBar.title !== undefined && !titleBar.exit;
   const footInset = footer || isTab ? 0 : insets.bottom;

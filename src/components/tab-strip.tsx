@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Glyph } from '@/constants/icons';
 import { corners, gaps, textStyles } from '@/constants/tokens';
-import { useAmbience } from '@/hooks/use-ambience';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
 
 import { AppText } from './app-text';
@@ -56,7 +56,7 @@ export function TabStrip({ tabs }: { tabs: TabSpec[] }): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
-  if (useAmbience().concealed) return null;
+  if (useAppStatus().concealed) return null;
   return (
     <View
       role="tablist"

@@ -6,7 +6,7 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import type { Glyph } from '@/constants/icons';
 import { corners, gaps, TOUCH_TARGET } from '@/constants/tokens';
-import { useAmbience } from '@/hooks/use-ambience';
+import { useAppStatus } from '@/hooks/use-app-status';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
@@ -61,7 +61,7 @@ function ToastBody({ isVisible, text1, text2, onPress, props }: ToastProps): Rea
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    !useAmbience().concealed && (
+    !useAppStatus().concealed && (
       <Toast
         type="pataca"
         config={{ pataca: (toast: ToastProps) => <ToastBody {...toast} /> }}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ToastHost } from '@/components/toasts';
 import { UnlockScreen } from '@/features/lock/components/unlock-screen';
-import { AmbienceContext } from '@/hooks/use-ambience';
+import { AppStatusContext } from '@/hooks/use-app-status';
 import { usePhoneState } from '@/store/hooks';
 import { selectSession } from '@/store/session.slice';
 
@@ -21,7 +21,7 @@ export function AppFrame(): ReactNode {
   const owner = hasPin ? role : null;
 
   return (
-    <AmbienceContext value={{ forChild: role !== 'guardian', concealed: locked, offlineNotice }}>
+    <AppStatusContext value={{ forChild: role !== 'guardian', concealed: locked, offlineNotice }}>
       <ScreenStack>
         <Stack.Protected guard={owner !== null}>
           <Stack.Screen name="(tabs)" />
@@ -45,6 +45,6 @@ export function AppFrame(): ReactNode {
       {owner && <SignedInWork />}
       {owner && locked && <UnlockScreen owner={owner} />}
       <ToastHost key={owner} />
-    </AmbienceContext>
+    </AppStatusContext>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Sheet } from '@/components/sheet';
-import { useAmbience } from '@/hooks/use-ambience';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
 
@@ -25,7 +25,7 @@ export function useConfirmation(): Confirmation {
   const dispatch = usePhoneDispatch();
   const [asking, setAsking] = useState<(Question & { answer: (proved: boolean) => void }) | null>(null);
 
-  const { concealed } = useAmbience();
+  const { concealed } = useAppStatus();
   useEffect(() => {
     // Coming back straight after the lock's own keypad, it would invite typing the PIN again unread.
     if (concealed) asking?.answer(false);

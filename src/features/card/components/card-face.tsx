@@ -10,7 +10,7 @@ import { Notice } from '@/components/notice';
 import { Pill } from '@/components/pill';
 import { Spotlight } from '@/components/spotlight';
 import { avatarPaints, corners, gaps, tintOf } from '@/constants/tokens';
-import { useAmbience } from '@/hooks/use-ambience';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -20,7 +20,7 @@ import { CARD_EMBLEMS } from '../card-emblems';
 export function CardFace({ child: { card, avatarColor } }: { child: Child }): ReactNode {
   const t = useTexts();
   const palette = usePalette();
-  const meanings = useAmbience().forChild ? t.card.forChild : t.card.forGuardian;
+  const meanings = useAppStatus().forChild ? t.card.forChild : t.card.forGuardian;
   if (!card) return <Spotlight icon="card" title={t.card.status.none} detail={meanings.none} />;
 
   const { state, last4, nameOnCard } = card;

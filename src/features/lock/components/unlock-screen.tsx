@@ -9,7 +9,7 @@ import { Column } from '@/components/layout';
 import { Page } from '@/components/page';
 import { Sheet } from '@/components/sheet';
 import { signOut, wipePhone } from '@/features/session/session.service';
-import { AmbienceContext, OPEN_AMBIENCE } from '@/hooks/use-ambience';
+import { AppStatusContext, UNLOCKED_STATUS } from '@/hooks/use-app-status';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
@@ -29,7 +29,7 @@ export function UnlockScreen({ owner }: { owner: Role }): ReactNode {
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <AmbienceContext value={OPEN_AMBIENCE}>
+      <AppStatusContext value={UNLOCKED_STATUS}>
         <Page>
           <Column centred gap="lg" style={styles.head}>
             <CoinMark size={72} />
@@ -59,7 +59,7 @@ export function UnlockScreen({ owner }: { owner: Role }): ReactNode {
             </Sheet>
           )}
         </Page>
-      </AmbienceContext>
+      </AppStatusContext>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Page } from '@/components/page';
 import { Spotlight } from '@/components/spotlight';
-import { useAmbience } from '@/hooks/use-ambience';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { useTexts } from '@/i18n/use-texts';
 import { answersSeen } from '@/store/family.slice';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
@@ -27,7 +27,7 @@ export function MyRequestsScreen(): ReactNode {
   ];
   const dispatch = usePhoneDispatch();
   const unseen = usePhoneState(selectUnseenAnswerCount);
-  const { concealed } = useAmbience();
+  const { concealed } = useAppStatus();
   const inView = useIsFocused() && !concealed;
   useEffect(() => {
     if (inView && unseen > 0) dispatch(answersSeen());

@@ -1,16 +1,16 @@
 import { createContext, use } from 'react';
 
 /** What shared components need to know of the app's state, without knowing any feature. */
-interface Ambience {
+interface AppStatus {
   forChild: boolean;
   /** The app is locked, so pages draw nothing. */
   concealed: boolean;
   offlineNotice: string | null;
 }
 
-export const OPEN_AMBIENCE: Ambience = { forChild: true, concealed: false, offlineNotice: null };
-export const AmbienceContext = createContext(OPEN_AMBIENCE);
+export const UNLOCKED_STATUS: AppStatus = { forChild: true, concealed: false, offlineNotice: null };
+export const AppStatusContext = createContext(UNLOCKED_STATUS);
 
-export function useAmbience(): Ambience {
-  return use(AmbienceContext);
+export function useAppStatus(): AppStatus {
+  return use(AppStatusContext);
 }
