@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import type { KeyValueStore } from '@/device/key-value.adapter';
+import type { Phone } from '@/device/phone';
 
 import { boundedCache } from './bounded-cache';
 import { familySchema } from './family.slice';
@@ -10,6 +11,7 @@ import { queueSchema } from './outbox.slice';
 import { rootReducer, type PhoneState } from './root-reducer';
 import { storedValue, type StoredValue } from './stored-value';
 import { trackedTransfersSchema } from './transfers.slice';
+import { OWN_PARTS, unreadableSchema } from './unreadable.slice';
 
 // Each has a key of its own, so that a damaged cache cannot take the queue with it.
 const KEPT = {
@@ -18,26 +20,42 @@ const KEPT = {
   cache: storedValue('cache', familySchema),
   syncedAt: storedValue('synced-at', z.number().nullable()),
   language: storedValue('language', z.enum(LANGUAGES).nullable()),
+  unreadable: storedValue('unreadable', unreadableSchema),
 };
 type KeptPart = keyof typeof KEPT;
 
-export async function loadState(storage: KeyValueStore): Promise<PhoneState> {
+export async function loadState({ storage, reportCrash }: Phone): Promise<PhoneState> {
+  const failed = new Set<unknown>();
+  const read = <Value>(stored: StoredValue<Value>): Promise<Value | null> =>
+    stored.read(storage, (error) => {
+      failed.add(stored);
+      reportCrash(error);
+    });
+
   const blank = rootReducer(undefined, { type: 'blank' });
-  const [queue, transfers, cache, syncedAt, chosen] = await Promise.all([
-    KEPT.queue.read(storage),
-    KEPT.transfers.read(storage),
-    KEPT.cache.read(storage).catch(() => null),
-    KEPT.syncedAt.read(storage),
-    KEPT.language.read(storage),
+  const [queue, transfers, cache, syncedAt, chosen, untold] = await Promise.all([
+    read(KEPT.queue),
+    read(KEPT.transfers),
+    read(KEPT.cache).catch(reportCrash),
+    read(KEPT.syncedAt),
+    read(KEPT.language),
+    read(KEPT.unreadable),
   ]);
   return {
     ...blank,
     family: cache ?? blank.family,
     transfers: transfers ?? [],
     outbox: { ...blank.outbox, items: queue ?? [] },
-    connection: { ...blank.connection, syncedAt: cache && syncedAt },
+    connection: { ...blank.connection, syncedAt: cache ? syncedAt : null },
     language: { ...blank.language, chosen },
+    unreadable: OWN_PARTS.filter((part) => failed.has(KEPT[part]) || untold?.includes(part)),
   };
+}
+
+/** A family's data leaves with its sign-in, readable or not. The queue waits to see who pairs next. */
+export async function removeAsides(storage: KeyValueStore): Promise<void> {
+  const leaving = Object.values(KEPT).filter((stored) => stored !== KEPT.queue);
+  await Promise.all(leaving.map((stored) => stored.removeAside(storage)));
 }
 
 /** Resolves once the part, or with no argument the whole state, is on the phone as it now stands. */
@@ -65,6 +83,7 @@ export function stateSaver(storage: KeyValueStore, getState: () => PhoneState): 
     cache: writerOf(KEPT.cache, ({ family }) => family, boundedCache),
     syncedAt: writerOf(KEPT.syncedAt, ({ connection }) => connection.syncedAt),
     language: writerOf(KEPT.language, ({ language }) => language.chosen),
+    unreadable: writerOf(KEPT.unreadable, ({ unreadable }) => unreadable),
   };
   return async (part) => {
     await Promise.all((part ? [writers[part]] : Object.values(writers)).map((write) => write()));

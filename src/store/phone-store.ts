@@ -10,8 +10,9 @@ import {
 import type { PatacaApi } from '@/api/pataca-api';
 import type { Phone } from '@/device/phone';
 
-import { loadState, stateSaver, type SaveState } from './persistence';
+import { loadState, removeAsides, stateSaver, type SaveState } from './persistence';
 import { rootReducer, type PhoneState } from './root-reducer';
+import { sessionEnded } from './session.slice';
 
 /** Gathers a burst of changes into one write, after the screen has shown them. */
 const SAVE_DELAY_MS = 200;
@@ -32,7 +33,7 @@ export async function createPhoneStore(phone: Phone, api: PatacaApi): Promise<Ph
   const save = stateSaver(phone.storage, () => store.getState());
   const store: PhoneStore = configureStore({
     reducer: rootReducer,
-    preloadedState: await loadState(phone.storage),
+    preloadedState: await loadState(phone),
     devTools: false,
     middleware: (defaults) =>
       // The two checks walk a whole statement on every action.
@@ -41,6 +42,11 @@ export async function createPhoneStore(phone: Phone, api: PatacaApi): Promise<Ph
         immutableCheck: false,
         serializableCheck: false,
       }).concat(listeners.middleware),
+  });
+
+  listeners.startListening({
+    actionCreator: sessionEnded,
+    effect: () => removeAsides(phone.storage).catch(phone.reportCrash),
   });
 
   let saveIsDue = false;

@@ -6,6 +6,7 @@ import { languageSlice } from './language.slice';
 import { outboxSlice } from './outbox.slice';
 import { sessionSlice } from './session.slice';
 import { transfersSlice } from './transfers.slice';
+import { unreadableSlice } from './unreadable.slice';
 
 export const rootReducer = combineSlices(
   sessionSlice,
@@ -14,5 +15,6 @@ export const rootReducer = combineSlices(
   familySlice,
   outboxSlice,
   transfersSlice,
+  unreadableSlice,
 );
 export type PhoneState = ReturnType<typeof rootReducer>;

@@ -60,12 +60,14 @@ test('the cache keeps the newest 100 entries, opens with no network and pages on
 });
 
 test.each(['{"version":1,"val', '{"version":1,"value":{"children":7}}'])(
-  'the damaged cache %s is dropped and fetched again',
+  'the damaged cache %s is reported and fetched again',
   async (damaged) => {
     const { child } = await newFamily(server, { childCents: 500 });
     const disk = structuredClone((await signedInApp('child', child)).disk);
     disk.storage.set('pataca.cache', damaged);
-    const app = await launchApp(server.url, disk);
+    const reportCrash = vi.fn();
+    const app = await launchApp(server.url, disk, { reportCrash });
+    expect(reportCrash).toHaveBeenCalledOnce();
     app.keep(stayLive());
     await expect.poll(() => phoneView(app, child.id)).toEqual(await serverView(child));
   },

@@ -1,0 +1,11 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+/** What the user made, and the server cannot give back. */
+export const OWN_PARTS = ['queue', 'transfers'] as const;
+export const unreadableSchema = z.array(z.enum(OWN_PARTS));
+
+const initialState: z.infer<typeof unreadableSchema> = [];
+
+/** The user's own stored parts that could not be read, until the user has been told. */
+export const unreadableSlice = createSlice({ name: 'unreadable', initialState, reducers: {} });
