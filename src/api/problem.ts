@@ -1,10 +1,20 @@
-import type { ErrorCode } from '@pataca/domain';
+import { errorCodeSchema } from '@pataca/domain';
+import { z } from 'zod';
 
-export type ProblemCode = ErrorCode | 'no_answer' | 'on_phone';
+/** `refused` stands for any code that this version of the app doesn't know. */
+export const refusalCodeSchema = z.enum([...errorCodeSchema.options, 'refused']).catch('refused');
+export type RefusalCode = z.infer<typeof refusalCodeSchema>;
+
+export type ProblemCode = RefusalCode | 'no_answer' | 'on_phone';
 
 /** The server's refusal, or its silence. */
 export class CallFailure extends Error {
-  constructor(readonly code: ErrorCode | 'no_answer') {
+  constructor(
+    readonly code: RefusalCode | 'no_answer',
+    /** What the server says is wrong with each field that it names. */
+    readonly fields: Record<string, string> = {},
+    readonly retryAfterSeconds?: number,
+  ) {
     super(code);
   }
 }
@@ -25,6 +35,6 @@ const UNDECIDED: readonly ProblemCode[] = [
 ];
 
 /** False when the thing asked for was never judged, so that an earlier or a later try may still succeed. */
-export function isFinalRefusal(code: ProblemCode): code is ErrorCode {
+export function isFinalRefusal(code: ProblemCode): code is RefusalCode {
   return !UNDECIDED.includes(code);
 }

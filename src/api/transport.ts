@@ -1,9 +1,11 @@
-import { errorReplySchema, type Language } from '@pataca/domain';
+import type { Language } from '@pataca/domain';
 import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
+import { failureIn } from './failure-in-reply';
 import { CallFailure } from './problem';
 
 export const PATIENCE_MS = 10_000;
+const HEALTH_PATIENCE_MS = 5_000;
 
 interface TransportHooks {
   language: () => Language;
@@ -14,21 +16,18 @@ interface TransportHooks {
 export interface Transport {
   call: <Reply = void>(request: AxiosRequestConfig) => Promise<Reply>;
   token: () => string | null;
-
   setToken: (token: string | null) => void;
 }
 
-/** A reply that is not ours came from something in between, such as a proxy or a Wi-Fi portal. */
-function failureIn({ status, headers, data, config }: AxiosResponse<unknown>): CallFailure['code'] | null {
-  if (String(headers['content-type']).startsWith('text/html')) return 'no_answer';
-  if (status < 300) return null;
-  if (status === 404 && config.responseType === 'arraybuffer') return 'not_found';
-  return errorReplySchema.safeParse(data).data?.error.code ?? 'no_answer';
-}
+type Outcome = AxiosResponse<unknown> | CallFailure;
+
+const showsServerWorks = (outcome: Outcome): boolean =>
+  !(outcome instanceof CallFailure && ['no_answer', 'internal', 'unavailable'].includes(outcome.code));
 
 export function createTransport(baseURL: string, hooks: TransportHooks): Transport {
   const http = create({ baseURL, timeout: PATIENCE_MS, validateStatus: null });
   let token: string | null = null;
+  let healthCheck: Promise<Outcome> | null = null;
 
   http.interceptors.request.use((request) => {
     if (token) request.headers.setAuthorization(`Bearer ${token}`);
@@ -36,18 +35,39 @@ export function createTransport(baseURL: string, hooks: TransportHooks): Transpo
     return request;
   });
 
+  const attempt = (request: AxiosRequestConfig): Promise<Outcome> =>
+    http.request<unknown>(request).then(
+      (response) => failureIn(response) ?? response,
+      () => new CallFailure('no_answer'),
+    );
+
+  function learnReachable(reachable: boolean): void {
+    healthCheck = null;
+    hooks.onReachable(reachable);
+  }
+
+  /** One call's failure may be that route's or that file's alone, so the server is asked about itself. */
+  async function checkHealth(): Promise<void> {
+    if (healthCheck) return;
+    const check = (healthCheck = attempt({ url: '/health', timeout: HEALTH_PATIENCE_MS }));
+    const outcome = await check;
+    // A call that was answered meanwhile is newer evidence.
+    if (healthCheck === check) learnReachable(showsServerWorks(outcome));
+  }
+
   return {
     async call<Reply>(request: AxiosRequestConfig): Promise<Reply> {
       const sentWith = token;
-      const response = await http.request<Reply>(request).catch(() => undefined);
+      const outcome = await attempt(request);
       // A reply that outlived its sign-in must not reach the next one.
       if (token !== sentWith) throw new CallFailure('no_answer');
 
-      const failure = response ? failureIn(response) : 'no_answer';
-      hooks.onReachable(failure !== 'no_answer' && failure !== 'unavailable');
-      if (failure === 'unauthenticated') hooks.onDeadToken();
-      if (failure || !response) throw new CallFailure(failure ?? 'no_answer');
-      return response.data;
+      if (showsServerWorks(outcome)) learnReachable(true);
+      else void checkHealth();
+
+      if (!(outcome instanceof CallFailure)) return outcome.data as Reply;
+      if (outcome.code === 'unauthenticated') hooks.onDeadToken();
+      throw outcome;
     },
     token: () => token,
     setToken(next) {

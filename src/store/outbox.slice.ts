@@ -1,6 +1,7 @@
-import { errorCodeSchema } from '@pataca/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+
+import { refusalCodeSchema } from '@/api/problem';
 
 const queuedFileSchema = z.object({
   uploadId: z.string(),
@@ -26,7 +27,7 @@ const queuedItemSchema = z.object({
   /** Set before the first try to post it. From then on the server may have it. */
   posted: z.boolean(),
   cancelled: z.boolean(),
-  refusal: errorCodeSchema.nullable(),
+  refusal: refusalCodeSchema.nullable(),
 });
 export type QueuedItem = z.infer<typeof queuedItemSchema>;
 export const queueSchema = z.array(queuedItemSchema);

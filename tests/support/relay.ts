@@ -20,17 +20,26 @@ export async function startRelay(target) {
       return {
         status: reply.status,
         type: reply.headers.get('content-type') ?? 'application/json',
+        headers: Object.fromEntries([...reply.headers].filter(([name]) => name === 'retry-after')),
         body: Buffer.from(await reply.arrayBuffer()),
       };
     };
     const reply = await relay.meddle(`${method} ${url.split('?')[0]}`, forward);
-    if (reply) response.writeHead(reply.status, { 'content-type': reply.type }).end(reply.body);
+    if (reply)
+      response.writeHead(reply.status, { 'content-type': reply.type, ...reply.headers }).end(reply.body);
     else response.destroy();
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => server.close().closeAllConnections());
   return Object.assign(relay, { url: `http://127.0.0.1:${server.address().port}` });
 }
+
+export const refusal = (status, code, { fields, headers } = {}) => ({
+  status,
+  type: 'application/json',
+  headers,
+  body: JSON.stringify({ error: { code, message: '', fields } }),
+});
 
 export const dropping = (lost) => (call, forward) => (call === lost ? null : forward());
 export const losingReplyTo = (lost) => (call, forward) =>

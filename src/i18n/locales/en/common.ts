@@ -25,6 +25,7 @@ const problems: Record<ProblemCode, string> = {
   amount_above_request: "You can't approve more than was asked for.",
   audio_too_long: 'The recording is longer than one minute.',
   over_reversed: 'That is more than remains of the purchase.',
+  refused: "Pataca couldn't accept that. If it happens again, update the app.",
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
   internal: 'Something went wrong on our side. Try again.',
   unavailable: "Pataca isn't available right now. Try again in a moment.",

@@ -64,6 +64,7 @@ export const common: typeof en.common = {
     amount_above_request: 'Não dá para aprovar mais do que foi pedido.',
     audio_too_long: 'O áudio passou de um minuto.',
     over_reversed: 'O valor é maior do que o que resta da compra.',
+    refused: 'O Pataca não pôde aceitar isso. Se acontecer de novo, atualize o app.',
     rate_limited: 'Muitas tentativas. Espere alguns minutos e tente de novo.',
     internal: 'Algo deu errado do nosso lado. Tente de novo.',
     unavailable: 'O Pataca está fora do ar. Tente de novo daqui a pouco.',
