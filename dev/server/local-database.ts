@@ -43,25 +43,29 @@ interface OwnDatabase {
   drop: () => Promise<void>;
 }
 
-/** Creates the database if it is missing, beside whichever one the address names, and migrates it. */
-export async function prepareDatabase(name: string): Promise<OwnDatabase> {
+/** Creates the database if it is missing, beside whichever one the address names. */
+export async function createDatabase(name: string, copyOf = 'template0'): Promise<OwnDatabase> {
   const serverUrl = await findPostgres();
   const existing = await runSql(serverUrl, 'SELECT FROM pg_database WHERE datname = $1', [name]);
   if (existing.length === 0)
     await runSql(
       serverUrl,
-      `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE template0`,
+      `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE ${pg.escapeIdentifier(copyOf)}`,
     );
-
-  const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
-  const sequelize = await connectToDatabase(url);
-  await migrateDatabase(sequelize);
-  await sequelize.close();
   return {
     name,
     serverUrl,
-    url,
+    url: Object.assign(new URL(serverUrl), { pathname: name }).href,
     drop: async () =>
       void (await runSql(serverUrl, `DROP DATABASE ${pg.escapeIdentifier(name)} WITH (FORCE)`)),
   };
+}
+
+/** Creates the database if it is missing, and migrates it. */
+export async function prepareDatabase(name: string): Promise<OwnDatabase> {
+  const database = await createDatabase(name);
+  const sequelize = await connectToDatabase(database.url);
+  await migrateDatabase(sequelize);
+  await sequelize.close();
+  return database;
 }
