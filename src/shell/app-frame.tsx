@@ -2,7 +2,9 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ToastHost } from '@/components/toasts';
+import { lockAfterAbsence } from '@/features/lock/auto-lock';
 import { UnlockScreen } from '@/features/lock/components/unlock-screen';
+import { keepEndingRetired } from '@/features/session/retired-tokens';
 import { AppStatusContext } from '@/hooks/use-app-status';
 import { usePhoneState } from '@/store/hooks';
 import { selectSession } from '@/store/session.slice';
@@ -10,6 +12,9 @@ import { selectSession } from '@/store/session.slice';
 import { ScreenStack } from './screen-stack';
 import { SignedInWork } from './signed-in-work';
 import { useOfflineNotice } from './use-offline-notice';
+import { useWork } from './use-work';
+
+const WORK_AT_ALL_TIMES = [lockAfterAbsence, keepEndingRetired];
 
 // A native modal would lie above the lock screen and the toasts.
 const MODAL = { animation: 'slide_from_bottom' } as const;
@@ -19,6 +24,7 @@ export function AppFrame(): ReactNode {
   const { role, hasPin, locked } = usePhoneState(selectSession);
   const offlineNotice = useOfflineNotice();
   const owner = hasPin ? role : null;
+  useWork(WORK_AT_ALL_TIMES);
 
   return (
     <AppStatusContext value={{ forChild: role !== 'guardian', concealed: locked, offlineNotice }}>

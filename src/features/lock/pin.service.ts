@@ -1,25 +1,8 @@
 import { problemOf } from '@/api/problem';
 import type { PhoneCrypto } from '@/device/crypto.adapter';
-import type { KeyValueStore } from '@/device/key-value.adapter';
-import { storedPin, type PinRecord } from '@/features/session/credentials';
+import { amendPin, readPin, storedPin, type PinRecord } from '@/features/session/credentials';
 import type { Thunk } from '@/store/phone-store';
 import { sessionChanged } from '@/store/session.slice';
-
-const FREE_TRIES = 4;
-const FIRST_WAIT_MS = 30_000;
-const LONGEST_WAIT_MS = 60 * 60_000;
-
-export type PinVerdict = { right: true } | { right: false; waitUntil: number };
-
-async function readPin(secrets: KeyValueStore): Promise<PinRecord> {
-  const record = await storedPin.read(secrets);
-  if (!record) throw new Error('No PIN is set on this phone');
-  return record;
-}
-
-async function amendPin(secrets: KeyValueStore, changes: Partial<PinRecord>): Promise<void> {
-  await storedPin.write(secrets, { ...(await readPin(secrets)), ...changes });
-}
 
 export async function newPinRecord(crypto: PhoneCrypto, pin: string): Promise<PinRecord> {
   const salt = crypto.newSalt();
@@ -30,28 +13,6 @@ export async function newPinRecord(crypto: PhoneCrypto, pin: string): Promise<Pi
     usesBiometrics: false,
     wrongTries: 0,
     waitUntil: 0,
-  };
-}
-
-export function readPinWait(): Thunk<Promise<number>> {
-  return async (_dispatch, _getState, { phone }) => (await storedPin.read(phone.secrets))?.waitUntil ?? 0;
-}
-
-/** Works offline. Each wrong try past the fourth doubles the wait, which survives a restart. */
-export function judgePin(pin: string): Thunk<Promise<PinVerdict>> {
-  return async (_dispatch, _getState, { phone }) => {
-    const record = await readPin(phone.secrets);
-    if (Date.now() < record.waitUntil) return { right: false, waitUntil: record.waitUntil };
-    if ((await phone.crypto.sha256(pin + record.salt)) === record.hash) {
-      if (record.wrongTries > 0) await amendPin(phone.secrets, { wrongTries: 0 });
-      return { right: true };
-    }
-    const waitUntil =
-      record.wrongTries < FREE_TRIES
-        ? 0
-        : Date.now() + Math.min(FIRST_WAIT_MS * 2 ** (record.wrongTries - FREE_TRIES), LONGEST_WAIT_MS);
-    await amendPin(phone.secrets, { wrongTries: record.wrongTries + 1, waitUntil });
-    return { right: false, waitUntil };
   };
 }
 

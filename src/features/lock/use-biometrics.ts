@@ -5,6 +5,7 @@ import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectSession } from '@/store/session.slice';
 
+import { forgiveWrongPins } from './pin-tries';
 import { chooseBiometrics } from './pin.service';
 
 interface BiometricsControl {
@@ -28,7 +29,11 @@ export function useBiometrics(): BiometricsControl {
   return {
     available,
     enabled: available && usesBiometrics,
-    recognise: (prompt) => biometrics.recognise(prompt, t.lock.usePin),
+    async recognise(prompt) {
+      const recognised = await biometrics.recognise(prompt, t.lock.usePin);
+      if (recognised) await dispatch(forgiveWrongPins()).catch(reportCrash);
+      return recognised;
+    },
     choose: (enabled) => void dispatch(chooseBiometrics(enabled)).catch(reportCrash),
   };
 }

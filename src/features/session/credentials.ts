@@ -1,6 +1,8 @@
 import { ROLES } from '@pataca/domain';
 import { z } from 'zod';
 
+import type { KeyValueStore } from '@/device/key-value.adapter';
+import { farewellSchema } from '@/store/session.slice';
 import { storedValue } from '@/store/stored-value';
 
 export const storedSignIn = storedValue('sign-in', z.object({ token: z.string(), role: z.enum(ROLES) }));
@@ -18,6 +20,25 @@ const pinRecordSchema = z.object({
 export type PinRecord = z.infer<typeof pinRecordSchema>;
 
 export const storedPin = storedValue('pin', pinRecordSchema);
+
+export async function readPin(secrets: KeyValueStore): Promise<PinRecord> {
+  const record = await storedPin.read(secrets);
+  if (!record) throw new Error('No PIN is set on this phone');
+  return record;
+}
+
+export async function amendPin(secrets: KeyValueStore, changes: Partial<PinRecord>): Promise<void> {
+  await storedPin.write(secrets, { ...(await readPin(secrets)), ...changes });
+}
+
+/** Tokens that this phone has given up, until the server has ended them too. */
+export const storedRetiredTokens = storedValue('retired', z.array(z.string()));
+
+export async function forgetSecrets(secrets: KeyValueStore): Promise<void> {
+  await Promise.all([storedSignIn, storedPin, storedRetiredTokens].map((stored) => stored.remove(secrets)));
+}
+
+export const storedFarewell = storedValue('farewell', farewellSchema);
 
 /** Kept in plain storage, which an uninstall clears, unlike the iOS keychain. */
 export const storedInstallMark = storedValue('installed', z.literal(true));

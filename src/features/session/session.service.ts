@@ -1,13 +1,22 @@
 import type { Role } from '@pataca/domain';
 
 import type { Thunk } from '@/store/phone-store';
-import { sessionChanged, sessionEnded } from '@/store/session.slice';
+import { sessionChanged, sessionEnded, type Farewell } from '@/store/session.slice';
 
-import { storedInstallMark, storedPin, storedSignIn, type PinRecord } from './credentials';
+import { storedFarewell, storedInstallMark, storedPin, storedSignIn, type PinRecord } from './credentials';
+import { retireToken } from './retired-tokens';
+
+export function setFarewell(farewell: Farewell | null): Thunk {
+  return (dispatch, _getState, { phone }) => {
+    dispatch(sessionChanged({ farewell }));
+    return farewell ? storedFarewell.write(phone.storage, farewell) : storedFarewell.remove(phone.storage);
+  };
+}
 
 /** Wipes all but the queue, which waits to see who pairs next, and the choice of language. */
-export function wipePhone(): Thunk {
-  return async (dispatch, _getState, { api, phone, save }) => {
+function wipe(cause?: Farewell['cause']): Thunk {
+  return async (dispatch, getState, { api, phone, save }) => {
+    const { role } = getState().session;
     api.transport.setToken(null);
     dispatch(sessionEnded());
     await Promise.all([
@@ -15,20 +24,50 @@ export function wipePhone(): Thunk {
       storedPin.remove(phone.secrets),
       phone.files.clearCache(),
       save(),
+      role && cause && dispatch(setFarewell({ role, cause })),
     ]);
+  };
+}
+
+/** For when the server says that the sign-in is over. */
+export function wipePhone(): Thunk {
+  return async (dispatch, getState) => {
+    const { role, leavingEverywhere } = getState().session;
+    if (role) await dispatch(wipe(leavingEverywhere ? 'everywhere' : 'elsewhere'));
+  };
+}
+
+/** Needs no connection, and waits for none. */
+export function signOut(cause?: Farewell['cause']): Thunk {
+  return async (dispatch, _getState, { api }) => {
+    const token = api.transport.token();
+    await Promise.all([token && dispatch(retireToken(token)), dispatch(wipe(cause))]);
+  };
+}
+
+export function signOutEverywhere(): Thunk {
+  return async (dispatch, getState, { api }) => {
+    dispatch(sessionChanged({ leavingEverywhere: true }));
+    await api.logout(true).catch((error: unknown) => {
+      if (getState().session.role) throw error;
+    });
+    await dispatch(wipePhone());
   };
 }
 
 export function resumeSession(): Thunk {
   return async (dispatch, _getState, { api, phone }) => {
-    const [installed, signIn, pin] = await Promise.all([
+    const [installed, farewell, signIn, pin] = await Promise.all([
       storedInstallMark.read(phone.storage),
-      storedSignIn.read(phone.secrets),
-      storedPin.read(phone.secrets),
+      storedFarewell.read(phone.storage),
+      storedSignIn.read(phone.secrets, phone.reportCrash),
+      storedPin.read(phone.secrets, phone.reportCrash),
     ]);
     // A sign-in with no PIN is dropped too, or whoever opens the app next could choose one.
     if (!installed || !signIn || !pin) {
-      await dispatch(wipePhone());
+      if (signIn) await dispatch(retireToken(signIn.token));
+      await dispatch(wipe());
+      await dispatch(setFarewell(installed && signIn ? { role: signIn.role, cause: 'noPin' } : farewell));
       return storedInstallMark.write(phone.storage, true);
     }
     api.transport.setToken(signIn.token);
@@ -42,17 +81,8 @@ export function beginSession(role: Role, token: string, pin?: PinRecord): Thunk 
   return async (dispatch, _getState, { api, phone }) => {
     if (pin) await storedPin.write(phone.secrets, pin);
     await storedSignIn.write(phone.secrets, { token, role });
+    await dispatch(setFarewell(null));
     api.transport.setToken(token);
     dispatch(sessionChanged({ role, hasPin: pin !== undefined }));
-  };
-}
-
-/** This phone signs out even offline. Signing out everywhere needs the server's word. */
-export function signOut(everywhere: boolean): Thunk {
-  return async (dispatch, _getState, { api }) => {
-    await api.logout(everywhere).catch((error: unknown) => {
-      if (everywhere) throw error;
-    });
-    await dispatch(wipePhone());
   };
 }

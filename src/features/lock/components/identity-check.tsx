@@ -6,7 +6,7 @@ import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectSession } from '@/store/session.slice';
 
-import { judgePin, readPinWait } from '../pin.service';
+import { fullWaitMs, judgePin, NO_WRONG_TRIES, readPinTries, triesLeft } from '../pin-tries';
 import { useBiometrics } from '../use-biometrics';
 
 import { PinEntry } from './pin-entry';
@@ -25,8 +25,10 @@ export function IdentityCheck({ prompt, promptAtOnce = false, onProved }: Props)
   const role = usePhoneState(selectSession).role ?? 'guardian';
   const biometrics = useBiometrics();
   const [wrong, setWrong] = useState(false);
-  const [waitUntil, setWaitUntil] = useState(0);
-  const waitSeconds = (waitUntil - useNow(500).getTime()) / 1000;
+  const [tries, setTries] = useState(NO_WRONG_TRIES);
+  const now = useNow(500).getTime();
+  const waitMs = Math.min(tries.waitUntil - now, fullWaitMs(tries.wrongTries));
+  const clockSetBackTo = now + waitMs < tries.waitUntil ? now : null;
   const takesBiometrics = biometrics.enabled && prompt !== undefined;
 
   const recognise = (): void =>
@@ -35,22 +37,26 @@ export function IdentityCheck({ prompt, promptAtOnce = false, onProved }: Props)
   useEffect(() => {
     if (promptAtOnce && takesBiometrics) recogniseAtOnce();
   }, [promptAtOnce, takesBiometrics]);
-  useEffect(() => void dispatch(readPinWait()).then(setWaitUntil), [dispatch]);
+  useEffect(() => void dispatch(readPinTries()).then(setTries), [dispatch, clockSetBackTo]);
 
   async function check(pin: string): Promise<void> {
     const verdict = await dispatch(judgePin(pin));
     if (verdict.right) return onProved();
     setWrong(true);
-    setWaitUntil(verdict.waitUntil);
+    setTries(verdict);
   }
 
-  const wrongMessage = wrong ? t.lock.wrong : null;
+  const left = triesLeft(tries);
+  const sentences = [
+    waitMs > 0 ? t.lock.wait(t.format.minutesAndSeconds(Math.ceil(waitMs / 1000))) : wrong && t.lock.wrong,
+    left && t.lock.triesLeft[role](left),
+  ];
   return (
     <PinEntry
       digits={PIN_DIGITS[role]}
       onComplete={check}
-      disabled={waitSeconds > 0}
-      message={waitSeconds > 0 ? t.lock.wait(t.format.minutesAndSeconds(waitSeconds)) : wrongMessage}
+      disabled={waitMs > 0}
+      message={sentences.filter(Boolean).join('\n')}
       extra={
         takesBiometrics ? { label: t.lock.useBiometrics, icon: 'biometrics', onPress: recognise } : undefined
       }

@@ -4,6 +4,7 @@ import { Page } from '@/components/page';
 import { Spotlight } from '@/components/spotlight';
 import { showToast } from '@/components/toasts';
 import { useLeave } from '@/hooks/go-back';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectIsGuardian } from '@/store/session.slice';
@@ -19,6 +20,8 @@ export function PinChangeScreen(): ReactNode {
   const leave = useLeave();
   const owner = usePhoneState(selectIsGuardian) ? 'guardian' : 'child';
   const [proved, setProved] = useState(false);
+  // Biometrics open the lock too, and must not lead to a keypad that replaces the PIN.
+  if (useAppStatus().concealed && proved) setProved(false);
 
   async function change(pin: string): Promise<void> {
     await dispatch(choosePin(pin));
@@ -29,10 +32,10 @@ export function PinChangeScreen(): ReactNode {
   return (
     <Page title={t.settings.changePin} exit="back">
       {proved ? (
-        <PinChooser owner={owner} onChosen={change} />
+        <PinChooser owner={owner} detail={t.lock.thisPhoneOnly} onChosen={change} />
       ) : (
         <>
-          <Spotlight icon="lock" title={t.lock.enterCurrent} />
+          <Spotlight icon="lock" title={t.lock.enterCurrent} detail={t.lock.thisPhoneOnly} />
           <IdentityCheck onProved={() => setProved(true)} />
         </>
       )}

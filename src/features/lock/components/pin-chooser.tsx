@@ -4,22 +4,28 @@ import { useState, type ReactNode } from 'react';
 import { Spotlight } from '@/components/spotlight';
 import { useTexts } from '@/i18n/use-texts';
 
+import { isGuessablePin } from '../guessable-pin';
+
 import { PinEntry } from './pin-entry';
 
 interface Props {
   owner: Role;
+  /** In place of what a PIN is for. */
+  detail?: string;
   onChosen: (pin: string) => Promise<void>;
 }
 
-export function PinChooser({ owner, onChosen }: Props): ReactNode {
+export function PinChooser({ owner, detail, onChosen }: Props): ReactNode {
   const t = useTexts();
   const [first, setFirst] = useState<string | null>(null);
-  const [mismatch, setMismatch] = useState(false);
+  const [fault, setFault] = useState<'mismatch' | 'guessable' | null>(null);
 
   async function take(pin: string): Promise<void> {
     if (pin === first) return onChosen(pin);
-    setMismatch(first !== null);
-    setFirst(first === null ? pin : null);
+    const guessable = owner === 'guardian' && isGuessablePin(pin) ? 'guessable' : null;
+    const found = first === null ? guessable : 'mismatch';
+    setFault(found);
+    setFirst(found ? null : pin);
   }
 
   return (
@@ -27,9 +33,9 @@ export function PinChooser({ owner, onChosen }: Props): ReactNode {
       <Spotlight
         icon={first === null ? 'key' : 'retry'}
         title={first === null ? t.lock.choose(PIN_DIGITS[owner]) : t.lock.repeat}
-        detail={t.lock.chooseDetail[owner]}
+        detail={detail ?? t.lock.chooseDetail[owner]}
       />
-      <PinEntry digits={PIN_DIGITS[owner]} onComplete={take} message={mismatch ? t.lock.mismatch : null} />
+      <PinEntry digits={PIN_DIGITS[owner]} onComplete={take} message={fault && t.lock[fault]} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { CoinMark } from '@/components/coin-mark';
 import { Column } from '@/components/layout';
 import { Page } from '@/components/page';
 import { Sheet } from '@/components/sheet';
-import { signOut, wipePhone } from '@/features/session/session.service';
+import { signOut } from '@/features/session/session.service';
 import { AppStatusContext, UNLOCKED_STATUS } from '@/hooks/use-app-status';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useTask } from '@/hooks/use-task';
@@ -25,7 +25,7 @@ export function UnlockScreen({ owner }: { owner: Role }): ReactNode {
   const task = useTask();
   const [forgot, setForgot] = useState(false);
   useHardwareBack(() => BackHandler.exitApp());
-  const leave = (): void => task.run(() => dispatch(owner === 'guardian' ? signOut(false) : wipePhone()));
+  const leave = (): void => task.run(() => dispatch(signOut()));
 
   return (
     <View style={StyleSheet.absoluteFill}>

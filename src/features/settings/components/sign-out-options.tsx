@@ -5,7 +5,7 @@ import { Panel } from '@/components/layout';
 import { ListAction } from '@/components/list-item';
 import { ProblemNotice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
-import { signOut } from '@/features/session/session.service';
+import { signOut, signOutEverywhere } from '@/features/session/session.service';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
@@ -35,7 +35,7 @@ export function SignOutOptions(): ReactNode {
             look="danger"
             label={words[asking]}
             busy={task.busy}
-            onPress={() => task.run(() => dispatch(signOut(asking === 'signOutEverywhere')))}
+            onPress={() => task.run(() => dispatch(asking === 'signOut' ? signOut() : signOutEverywhere()))}
           />
         </Sheet>
       )}

@@ -11,7 +11,7 @@ export function GuardianPinScreen(): ReactNode {
     <FirstPinScreen
       owner="guardian"
       onChosen={(pin) => dispatch(choosePin(pin)).then(() => true)}
-      onBack={() => void dispatch(signOut(false))}
+      onBack={() => void dispatch(signOut())}
     />
   );
 }

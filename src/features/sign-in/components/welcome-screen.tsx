@@ -10,6 +10,7 @@ import { ListAction } from '@/components/list-item';
 import { Page } from '@/components/page';
 import { CATEGORY_EMBLEMS } from '@/constants/icons';
 import { corners, gaps } from '@/constants/tokens';
+import { FarewellNotice } from '@/features/session/components/farewell-notice';
 import { useTexts } from '@/i18n/use-texts';
 
 const PICTURED = ['snack_bars', 'stationery_books', 'toys_games', 'transport'] as const;
@@ -33,6 +34,7 @@ export function WelcomeScreen(): ReactNode {
           ))}
         </Row>
       </Panel>
+      <FarewellNotice />
       <Panel>
         <ListAction
           emblem={{ icon: 'guardian', ink: 'accent' }}

@@ -4,6 +4,19 @@ export const signIn = {
   guardianDetail: 'Sign in with the e-mail your bank has',
   child: "I'm a child",
   childDetail: "Scan the code on your guardian's phone",
+  farewells: {
+    everywhere: 'You are signed out on all your phones.',
+    elsewhere: {
+      guardian: 'Your sign-in was ended from elsewhere, or it lapsed',
+      child: 'Your guardian unpaired you from this device',
+    },
+    wrongPins: { guardian: 'Signed out after too many wrong PINs', child: 'Too many wrong PINs' },
+    noPin: { guardian: 'Signed out because no PIN was chosen', child: 'This device lost your PIN' },
+    wayBack: {
+      guardian: 'The money is safe. Sign in again to go on.',
+      child: 'Your money is safe. Ask for a new code to come back.',
+    },
+  },
   title: 'Sign in',
   email: 'E-mail',
   password: 'Password',

@@ -1,5 +1,8 @@
 import type * as en from '../en';
 
+const triesLeft = (count: number): string =>
+  count === 1 ? 'Resta 1 tentativa' : `Restam ${count} tentativas`;
+
 export const lock: typeof en.lock = {
   title: 'Seu PIN',
   choose: (digits) => `Crie um PIN de ${digits} números`,
@@ -9,12 +12,18 @@ export const lock: typeof en.lock = {
   },
   repeat: 'Digite mais uma vez',
   mismatch: 'Os dois PINs ficaram diferentes. Comece de novo.',
+  guessable: 'Esse PIN é fácil de adivinhar. Evite sequências e repetições.',
+  thisPhoneOnly: 'O PIN muda só neste aparelho.',
   enter: 'Digite seu PIN',
   enterToConfirm: 'Digite seu PIN para confirmar.',
   enterCurrent: 'Digite seu PIN atual',
   typed: (count, digits) => `${count} de ${digits} números digitados`,
   wrong: 'Esse não é o PIN. Tente de novo.',
   wait: (left) => `Muitas tentativas. Espere ${left}.`,
+  triesLeft: {
+    guardian: (count) => `${triesLeft(count)} antes de você sair da conta.`,
+    child: (count) => `${triesLeft(count)}. Depois, só com um código novo.`,
+  },
   biometrics: 'Rosto ou digital',
   biometricsDetail: 'Qualquer rosto ou digital cadastrado neste celular vale no lugar do PIN',
   useBiometrics: 'Usar biometria',
