@@ -76,7 +76,13 @@ export async function newBrowserPhone(
   return context.newPage();
 }
 
-/** Taps digits on the keypad that is in front. */
-export async function tapKeys(page: Page, digits: string): Promise<void> {
-  for (const name of digits) await page.getByRole('button', { name, exact: true }).last().click();
+const MARK_KEYS: Record<string, string> = { '.': 'Decimal point', ',': 'Vírgula' };
+
+/** Taps keys on the keypad that is in front. */
+export async function tapKeys(page: Page, keys: string): Promise<void> {
+  for (const key of keys)
+    await page
+      .getByRole('button', { name: MARK_KEYS[key] ?? key, exact: true })
+      .last()
+      .click();
 }

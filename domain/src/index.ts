@@ -6,6 +6,7 @@ export * from './language';
 export * from './limits';
 export * from './money';
 export * from './statement';
+export * from './typed-amount';
 export * from './wire/child-inputs';
 export * from './wire/errors';
 export * from './wire/fields';

@@ -21,26 +21,24 @@ interface Props {
   style?: StyleProp<TextStyle>;
 }
 
-/** Formatted money. It shrinks to fit, and is never cut off. */
-export function Amount({ children, size = 'row', ink = 'text', struck, style }: Props): ReactNode {
+/** Type in which `text` fits its room. */
+export function useAmountStyle(text: string, size: keyof typeof SIZES, ink: Ink): StyleProp<TextStyle> {
   const color = usePalette()[ink];
   const { width, fontScale } = useWindowDimensions();
   const { points, room } = SIZES[size];
   const fontSize = Math.floor(
-    Math.min(points * fontScale, (width * room) / (children.length * MONO_CHARACTER_WIDTH)),
+    Math.min(points * fontScale, (width * room) / (text.length * MONO_CHARACTER_WIDTH)),
   );
+  return [styles.amount, { color, fontSize, lineHeight: Math.ceil(fontSize * 1.35) }];
+}
+
+/** Formatted money. It shrinks to fit, and is never cut off. */
+export function Amount({ children, size = 'row', ink = 'text', struck, style }: Props): ReactNode {
+  const fitted = useAmountStyle(children, size, ink);
   // A mono space is as wide as a digit, which sets the symbol too far from its number.
   const [symbol, space, digits] = children.split(/(\s)/);
   return (
-    <Text
-      allowFontScaling={false}
-      style={[
-        styles.amount,
-        { color, fontSize, lineHeight: Math.ceil(fontSize * 1.35) },
-        struck && styles.struck,
-        style,
-      ]}
-    >
+    <Text allowFontScaling={false} style={[fitted, struck && styles.struck, style]}>
       {symbol}
       {space && <Text style={styles.space}>{space}</Text>}
       {digits}

@@ -5,26 +5,27 @@ import { gaps, type Ink } from '@/constants/tokens';
 import { useTexts } from '@/i18n/use-texts';
 
 import { Amount } from './amount';
+import { useAmountText, type TypedAmount } from './amount-input';
 import { Choice } from './choice';
 import { Row } from './layout';
 
-interface Props {
+interface Props extends TypedAmount {
   options: number[];
-  chosenCents: number;
-  onChoose: (cents: number) => void;
   fill?: Ink;
 }
 
-export function QuickAmounts({ options, chosenCents, onChoose, fill }: Props): ReactNode {
+export function QuickAmounts({ options, value, onChangeText, fill }: Props): ReactNode {
   const t = useTexts();
+  const textOf = useAmountText();
+  const chosenCents = t.format.centsOf(value);
   return (
-    <Row role="radiogroup" aria-label={t.transfers.quickAmounts} gap="sm" wrap>
+    <Row role="radiogroup" aria-label={t.amounts.quick} gap="sm" wrap>
       {options.map((cents) => (
         <Choice
           key={cents}
           label={t.format.roundMoney(cents)}
           chosen={cents === chosenCents}
-          onPress={() => onChoose(cents)}
+          onPress={() => onChangeText(textOf(cents))}
           fill={fill}
           style={styles.option}
         >

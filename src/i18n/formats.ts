@@ -4,6 +4,8 @@ import {
   formatReais,
   formatRoundReais,
   formatSignedReais,
+  readAmount,
+  type AmountReading,
   type Language,
 } from '@pataca/domain';
 import type { Locale } from 'date-fns';
@@ -23,6 +25,9 @@ interface Conventions {
 
 export interface Formats {
   decimalKey: string;
+  readAmount: (text: string) => AmountReading;
+  /** Zero for text that is no amount. */
+  centsOf: (text: string) => number;
   money: (cents: number) => string;
   signedMoney: (cents: number) => string;
   roundMoney: (cents: number) => string;
@@ -62,6 +67,8 @@ export function createFormats({
 
   return {
     decimalKey: decimalSeparator(language),
+    readAmount: (text) => readAmount(text, language),
+    centsOf: (text) => readAmount(text, language).cents ?? 0,
     money: (cents) => formatReais(cents, language),
     signedMoney: (cents) => formatSignedReais(cents, language),
     roundMoney: (cents) => formatRoundReais(cents, language),

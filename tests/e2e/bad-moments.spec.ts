@@ -48,7 +48,7 @@ test('a late reply to an approval leaves alone the screen that is open by then',
   await phone.confirm();
   await phone.tap('Close');
   await phone.open('Send');
-  await phone.keys('700');
+  await phone.keys('7');
   await (await held).continue();
   await phone.sees('Money sent');
   await phone.keys('0');

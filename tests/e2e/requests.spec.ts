@@ -37,11 +37,13 @@ test('check 9: R$30.00 asked for with a photo is approved at R$20.00', async ({ 
   await guardians.tap('Close');
 
   await guardians.tap('Approve');
-  await guardians.field('Amount to send').fill('3001');
+  await guardians.field('Amount to send').fill('R$ 30,1');
   await guardians.tap('Confirm');
   await guardians.sees("You can't approve more than was asked for.");
+  await guardians.field('Amount to send').fill('2.000');
+  await guardians.sees(/^This can be read in two ways/);
   await guardians.field('Amount to send').clear();
-  await guardians.field('Amount to send').pressSequentially('2000');
+  await guardians.field('Amount to send').pressSequentially('20');
   await guardians.tap('Confirm');
   await guardians.confirm();
   await expect(requestCard(childs, 'Book')).toContainText(/R\$30\.00.*Approved at R\$20\.00/);

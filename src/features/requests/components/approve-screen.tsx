@@ -1,15 +1,16 @@
 import type { MoneyRequest } from '@pataca/domain';
 import type { ReactNode } from 'react';
-import { formatWithMask, Masks } from 'react-native-mask-input';
 import { z } from 'zod';
 
+import { AmountInput } from '@/components/amount-input';
+import { AppText } from '@/components/app-text';
 import { Facts } from '@/components/facts';
-import { Field } from '@/components/field';
+import { Panel } from '@/components/layout';
 import { showToast } from '@/components/toasts';
 import { useConfirmation } from '@/features/lock/use-confirmation';
 import { useLeave } from '@/hooks/go-back';
+import { useAmountRule } from '@/hooks/use-amount-rule';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { translated } from '@/i18n/describe-issue';
 import { useTexts } from '@/i18n/use-texts';
 import { selectChild } from '@/store/family.selectors';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
@@ -17,8 +18,6 @@ import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { decideRequest } from '../request.service';
 
 import { AnswerPage } from './answer-page';
-
-const MOST_DIGITS = 9;
 
 export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode {
   const { requests, transfers, common, format } = useTexts();
@@ -28,12 +27,9 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
   const guardian = usePhoneState(({ family }) => family.guardian);
   const { confirm, sheet } = useConfirmation();
   const form = useCheckedForm({
-    initialValues: { cents: String(request.amountCents) },
+    initialValues: { cents: format.money(request.amountCents) },
     schema: z.object({
-      cents: z.coerce
-        .number()
-        .refine((cents) => cents > 0, translated(requests.needsApprovedAmount))
-        .refine((cents) => cents <= request.amountCents, translated(common.problems.amount_above_request)),
+      cents: useAmountRule({ mostCents: request.amountCents, tooMuch: common.problems.amount_above_request }),
     }),
     async onSubmit({ cents }) {
       const pinHash = await confirm({ title: transfers.question.to_child(format.money(cents), name) });
@@ -46,7 +42,6 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
       leave();
     },
   });
-  const amount = form.field('cents');
 
   return (
     <AnswerPage
@@ -54,20 +49,16 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
       request={request}
       button={{ icon: 'biometrics', label: transfers.confirm, ...form.button }}
     >
-      <Field
-        label={requests.amountToSend}
-        hint={requests.mayLower(format.money(request.amountCents))}
-        mono
-        inputMode="numeric"
-        selectTextOnFocus
-        error={amount.error}
-        value={format.money(Number(amount.value))}
-        onChangeText={(text) =>
-          amount.onChangeText(
-            formatWithMask({ text, mask: Masks.BRL_CURRENCY }).unmasked.slice(0, MOST_DIGITS),
-          )
-        }
-      />
+      <Panel gap="xs">
+        <AppText kind="eyebrow" ink="quiet" centred>
+          {requests.amountToSend}
+        </AppText>
+        <AmountInput label={requests.amountToSend} {...form.field('cents')}>
+          <AppText kind="detail" ink="quiet" centred>
+            {requests.mayLower(format.money(request.amountCents))}
+          </AppText>
+        </AmountInput>
+      </Panel>
       <Facts facts={[[transfers.yourBalance, guardian && format.money(guardian.balanceCents)]]} />
       {sheet}
     </AnswerPage>

@@ -1,5 +1,4 @@
 import {
-  amountField,
   MAX_AMOUNT_CENTS,
   MAX_PENDING_REQUESTS,
   moneyRequestInput,
@@ -10,6 +9,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
+import { useAmountText } from '@/components/amount-input';
 import { Button } from '@/components/button';
 import { DiscardGuard } from '@/components/discard-guard';
 import { Field } from '@/components/field';
@@ -21,29 +21,16 @@ import { useAttachments } from '@/features/explanations/use-attachments';
 import { NO_ATTACHMENTS } from '@/features/outbox/attachment';
 import { enqueue } from '@/features/outbox/outbox.service';
 import { useLeave } from '@/hooks/go-back';
+import { useAmountRule } from '@/hooks/use-amount-rule';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useSuggestedCents } from '@/hooks/use-suggested-cents';
-import { translated } from '@/i18n/describe-issue';
-import { useTexts, type Texts } from '@/i18n/use-texts';
+import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
-import { centsOfTyped, typedOfCents } from '../reais-keypad';
 import { selectWaitingCount } from '../request.service';
 
 import { AmountChooser } from './amount-chooser';
 import { WishChips } from './wish-chips';
-
-function askSchema({ requests, format }: Texts): z.ZodType<{ amount: number; reason: string }> {
-  const amount = z
-    .string()
-    .transform(centsOfTyped)
-    .refine((cents) => cents > 0, translated(requests.needsAmount))
-    .refine(
-      (cents) => amountField.safeParse(cents).success,
-      translated(requests.aboveCeiling(format.money(MAX_AMOUNT_CENTS))),
-    );
-  return z.object({ amount, reason: moneyRequestInput.shape.reason });
-}
 
 export function AskScreen({ child }: { child: Child }): ReactNode {
   const t = useTexts();
@@ -55,10 +42,16 @@ export function AskScreen({ child }: { child: Child }): ReactNode {
   const showRequests = useLeave(() => router.dismissTo('/requests'));
   const form = useCheckedForm({
     initialValues: {
-      amount: typedOfCents(suggestedCents),
+      amount: useAmountText()(suggestedCents),
       reason: String(suggested.reason ?? ''),
     },
-    schema: askSchema(t),
+    schema: z.object({
+      amount: useAmountRule({
+        missing: t.requests.needsAmount,
+        tooMuch: t.requests.aboveCeiling(t.format.money(MAX_AMOUNT_CENTS)),
+      }),
+      reason: moneyRequestInput.shape.reason,
+    }),
     changedElsewhere: draft.changed,
     async onSubmit({ amount, reason }) {
       await dispatch(

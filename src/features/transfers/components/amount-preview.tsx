@@ -2,23 +2,23 @@ import { MAX_AMOUNT_CENTS, type Child, type TransferDirection } from '@pataca/do
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Amount } from '@/components/amount';
+import { AmountInput, type TypedAmount } from '@/components/amount-input';
 import { AppText } from '@/components/app-text';
 import { Column } from '@/components/layout';
 import type { Ink } from '@/constants/tokens';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
-interface Props {
+interface Props extends TypedAmount {
   child: Child;
   direction: TransferDirection;
-  amountCents: number;
 }
 
 /** The amount being typed, over what it would do or why it can't be sent. */
-export function AmountPreview({ child, direction, amountCents }: Props): ReactNode {
+export function AmountPreview({ child, direction, ...amount }: Props): ReactNode {
   const { transfers, format } = useTexts();
   const bankCents = usePhoneState(({ family }) => family.guardian?.balanceCents ?? 0);
+  const amountCents = format.centsOf(amount.value);
   const toChild = direction === 'to_child';
   const availableCents = toChild ? bankCents : child.balanceCents;
 
@@ -39,13 +39,12 @@ export function AmountPreview({ child, direction, amountCents }: Props): ReactNo
   const [text, ink] = remark();
 
   return (
-    <Column accessible aria-live="polite" centred style={styles.preview}>
-      <Amount size="giant" ink={amountCents === 0 ? 'quiet' : 'text'}>
-        {format.money(amountCents)}
-      </Amount>
-      <AppText kind="detail" ink={ink} centred>
-        {text}
-      </AppText>
+    <Column style={styles.preview}>
+      <AmountInput ownKeypad {...amount}>
+        <AppText aria-live="polite" kind="detail" ink={ink} centred>
+          {text}
+        </AppText>
+      </AmountInput>
     </Column>
   );
 }

@@ -1,9 +1,10 @@
 import { TEXT_LIMITS, transferOrderInput, type TransferDirection } from '@pataca/domain';
 import { useState, type ReactNode } from 'react';
 
+import { useAmountText } from '@/components/amount-input';
+import { AmountKeypad } from '@/components/amount-keypad';
 import { DiscardGuard } from '@/components/discard-guard';
 import { Field } from '@/components/field';
-import { Keypad } from '@/components/keypad';
 import { Page } from '@/components/page';
 import { QuickAmounts } from '@/components/quick-amounts';
 import { usePhone } from '@/device/use-phone';
@@ -14,7 +15,6 @@ import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 import { selectTrackedTransfers } from '@/store/transfers.slice';
 
-import { withDigits, withoutLastDigit } from '../centavo-keypad';
 import { useTransferSending } from '../use-transfer-sending';
 
 import { AmountPreview } from './amount-preview';
@@ -36,21 +36,24 @@ export function TransferForm({
   const sending = useTransferSending();
   const child = choice.chosen;
   const tracked = usePhoneState(selectTrackedTransfers).find(({ order }) => order.childId === child.id);
-  const [amountCents, setAmountCents] = useState(initialCents);
+  const [typed, setTyped] = useState(useAmountText()(initialCents));
+  const amountCents = t.format.centsOf(typed);
   const [note, setNote] = useState('');
   const draft = draftSchema.safeParse({ childId: child.id, amountCents, note, direction }).data;
 
-  function changeAmount(change: (cents: number) => number): void {
-    sending.clearProblem();
-    setAmountCents(change);
-  }
-  const addDigits = (digits: string): void => changeAmount((cents) => withDigits(cents, digits));
+  const amount = {
+    value: typed,
+    onChangeText(text: string): void {
+      sending.clearProblem();
+      setTyped(text);
+    },
+  };
 
   if (tracked?.outcome) return <TransferResult transfer={tracked.outcome} child={child} />;
   if (tracked) return <PendingTransfer order={tracked.order} {...choice} sending={sending} />;
 
   // A short screen pins the amount and moves the note down, so that amount and keypad show together.
-  const preview = <AmountPreview child={child} direction={direction} amountCents={amountCents} />;
+  const preview = <AmountPreview child={child} direction={direction} {...amount} />;
   const noteField = (
     <Field
       icon="note"
@@ -77,17 +80,9 @@ export function TransferForm({
     >
       <ChildChips {...choice} />
       {tall && preview}
-      <QuickAmounts
-        options={QUICK_CENTS}
-        chosenCents={amountCents}
-        onChoose={(cents) => changeAmount(() => cents)}
-      />
+      <QuickAmounts options={QUICK_CENTS} {...amount} />
       {tall && noteField}
-      <Keypad
-        onDigit={addDigits}
-        onErase={() => changeAmount(withoutLastDigit)}
-        extra={{ label: '00', onPress: () => addDigits('00') }}
-      />
+      <AmountKeypad {...amount} />
       {!tall && noteField}
       <DiscardGuard when={note.trim() !== ''} />
       {sending.sheet}

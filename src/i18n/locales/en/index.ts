@@ -1,3 +1,4 @@
+export { amounts } from './amounts';
 export { card } from './card';
 export { children } from './children';
 export { common } from './common';

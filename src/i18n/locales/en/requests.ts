@@ -4,7 +4,6 @@ export const requests = {
   ask: 'Ask for money',
   howMuch: 'How much?',
   otherAmount: 'Another amount',
-  decimalKey: 'Decimal point',
   needsAmount: 'Choose how much.',
   aboveCeiling: (ceiling: string): string => `You can ask for up to ${ceiling}.`,
   whatFor: 'What for?',
@@ -44,5 +43,4 @@ export const requests = {
   declineTitle: 'Decline request',
   amountToSend: 'Amount to send',
   mayLower: (amount: string): string => `You can send ${amount} or less.`,
-  needsApprovedAmount: 'Enter an amount above zero.',
 };

@@ -11,7 +11,6 @@ export const transfers = {
   completed: { to_child: 'Money sent', to_guardian: 'Money taken back' },
   party: { to_child: 'To', to_guardian: 'From' },
   takeBack: 'Take back',
-  quickAmounts: 'Quick amounts',
   note: 'Note',
   optionalNote: 'Note (optional)',
   confirm: 'Confirm',

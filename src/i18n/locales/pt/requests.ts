@@ -6,7 +6,6 @@ export const requests: typeof en.requests = {
   ask: 'Pedir dinheiro',
   howMuch: 'Quanto?',
   otherAmount: 'Outro valor',
-  decimalKey: 'Vírgula',
   needsAmount: 'Escolha quanto você quer.',
   aboveCeiling: (ceiling) => `Você pode pedir até ${ceiling}.`,
   whatFor: 'Para quê?',
@@ -46,5 +45,4 @@ export const requests: typeof en.requests = {
   declineTitle: 'Recusar pedido',
   amountToSend: 'Valor a enviar',
   mayLower: (amount) => `Você pode enviar ${amount} ou menos.`,
-  needsApprovedAmount: 'Digite um valor maior que zero.',
 };

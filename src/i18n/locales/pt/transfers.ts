@@ -13,7 +13,6 @@ export const transfers: typeof en.transfers = {
   completed: { to_child: 'Dinheiro enviado', to_guardian: 'O dinheiro voltou para você' },
   party: { to_child: 'Para', to_guardian: 'De' },
   takeBack: 'Pegar de volta',
-  quickAmounts: 'Valores rápidos',
   note: 'Recado',
   optionalNote: 'Recado (opcional)',
   confirm: 'Confirmar',
