@@ -79,7 +79,7 @@ async function openAccount(
   });
   await cardService.request(caller, { id: cardId, childId });
   await cardService.markIssued({ type: 'card.issued', id: randomUUID(), cardId, last4 });
-  await cardService.act(caller, cardId, 'activate');
+  await cardService.act(caller, { cardId }, 'activate');
   return { ...caller, cardId };
 }
 

@@ -28,3 +28,8 @@ export function canRequestCard(state: CardState | null): boolean {
 export function offeredCardActions(state: CardState): GuardianCardAction[] {
   return GUARDIAN_CARD_ACTIONS.filter((action) => CARD_MOVES[action].from.includes(state));
 }
+
+/** Stopping a card is always safe, so it is obeyed however late it arrives. */
+export function stopsTheCard(action: CardAction): boolean {
+  return action === 'block' || action === 'lost';
+}

@@ -13,6 +13,7 @@ const USUAL_MESSAGES: Record<ErrorCode, string> = {
   card_state: "The card's state does not allow this",
   request_decided: 'The request is no longer pending',
   account_closed: 'The account is closed',
+  stale: 'The rules have changed since that rulesRevision',
   too_large: 'The body is too large',
   unsupported_media: 'Expected a JPEG, PNG or WebP photo, or AAC audio in MP4',
   insufficient_balance: 'Insufficient balance',

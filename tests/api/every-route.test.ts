@@ -29,7 +29,7 @@ async function validCalls() {
   const [device] = (await guardian.get(`/devices?childId=${childId}`)).devices;
   const stranger = await enrolGuardian(server);
   await stranger.put('/auth/pin', { pinHash: guardian.pinHash });
-  const cardAction = { who: 'confirmed', owned: true, body: { cardId } };
+  const cardAction = { who: 'confirmed', owned: true, body: { cardId, rulesRevision: null } };
   const calls = {
     'get /health': { who: 'anyone' },
     'post /auth/login': { who: 'anyone', body: { email, password: 'correct horse' } },
@@ -96,7 +96,7 @@ async function validCalls() {
     'put /restrictions': {
       who: 'confirmed',
       owned: true,
-      body: { childId, categories: { online: true }, allowAbroad: true },
+      body: { childId, categories: { online: true }, allowAbroad: true, rulesRevision: null },
     },
     'post /card/request': { who: 'confirmed', owned: true, body: { id: newId(), childId } },
     'post /card/activate': cardAction,

@@ -13,6 +13,7 @@ export const STATUS_BY_ERROR_CODE = {
   card_state: 409,
   request_decided: 409,
   account_closed: 409,
+  stale: 409,
   too_large: 413,
   unsupported_media: 415,
   insufficient_balance: 422,

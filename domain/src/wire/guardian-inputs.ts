@@ -32,14 +32,19 @@ export const decisionInput = z.discriminatedUnion('decision', [
 ]);
 export type DecisionInput = z.infer<typeof decisionInput>;
 
-export const restrictionsInput = z.object({
+/** With the revision that the caller saw, a call that arrives after a later one is refused. */
+const rulesChange = z.object({ rulesRevision: z.int().min(0).nullish() });
+export type RulesChange = z.infer<typeof rulesChange>;
+
+export const restrictionsInput = rulesChange.extend({
   childId: idField,
   categories: z.partialRecord(z.enum(CATEGORIES), z.boolean()).optional(),
   allowAbroad: z.boolean().optional(),
 });
 export type RestrictionsInput = z.infer<typeof restrictionsInput>;
 
-export const cardRequestInput = z.object({ id: idField, childId: idField });
+export const cardRequestInput = rulesChange.extend({ id: idField, childId: idField });
 export type CardRequestInput = z.infer<typeof cardRequestInput>;
 
-export const cardActionInput = z.object({ cardId: idField });
+export const cardActionInput = rulesChange.extend({ cardId: idField });
+export type CardActionInput = z.infer<typeof cardActionInput>;

@@ -1,7 +1,7 @@
 import type { DeclineReason } from '../authorisation';
 import type { Category } from '../categories';
 
-import type { Child, Entry, Guardian, MoneyRequest } from './shapes';
+import type { Card, Child, Entry, Guardian, MoneyRequest } from './shapes';
 
 export type Me = { role: 'guardian'; guardian: Guardian } | { role: 'child'; child: Child };
 
@@ -41,6 +41,12 @@ export interface StatementTotals {
   inCents: number;
   outCents: number;
   spentByCategory: Record<Category, number>;
+}
+
+export interface CardReply {
+  card: Card;
+  rulesRevision: number;
+  child: Child;
 }
 
 export interface CardDecision {

@@ -45,6 +45,8 @@ export const childSchema = z.object({
   currency: z.literal('BRL'),
   status: z.enum(['active', 'closed']),
   revision: z.int(),
+  /** Rises with each accepted call on where or whether the card works. */
+  rulesRevision: z.int().default(0),
   allowAbroad: z.boolean(),
   categories: z.record(z.enum(CATEGORIES), z.boolean()),
   /** The newest, cancelled or not. */

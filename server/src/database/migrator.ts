@@ -3,11 +3,13 @@ import { SequelizeStorage, Umzug } from 'umzug';
 
 import { familiesAndLedger } from './migrations/001-families-and-ledger';
 import { signIn } from './migrations/002-sign-in';
+import { safeRetries } from './migrations/003-safe-retries';
 
 /** A released migration never changes. Add the next one at the end. */
 const MIGRATIONS: Record<string, string> = {
   '001-families-and-ledger': familiesAndLedger,
   '002-sign-in': signIn,
+  '003-safe-retries': safeRetries,
 };
 
 function migrator(sequelize: Sequelize): Umzug {

@@ -18,6 +18,7 @@ export function childModel(sequelize: Sequelize): ModelOf<ChildRecord> {
     newestCardId: DataTypes.UUID,
     unexplainedCount: DataTypes.INTEGER,
     lastSequence: DataTypes.BIGINT,
+    rulesRevision: DataTypes.BIGINT,
     revision: DataTypes.BIGINT,
     createdAt: DataTypes.DATE,
   });

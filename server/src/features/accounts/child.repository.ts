@@ -16,6 +16,7 @@ export interface ChildRecord {
   /** Kept as a count so that reading it costs the same however long the history. */
   unexplainedCount: number;
   lastSequence: number;
+  rulesRevision: number;
   revision: number;
   createdAt: Date;
 }

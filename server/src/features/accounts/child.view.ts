@@ -16,6 +16,7 @@ export function childView(child: ChildOverview): Child {
     currency: 'BRL',
     status: child.status,
     revision: child.revision,
+    rulesRevision: child.rulesRevision,
     allowAbroad: child.allowAbroad,
     categories: switchesAllowing(child.allowedCategories),
     card: child.card && cardView(child.card),

@@ -6,13 +6,13 @@ import type { CardService } from './card.service';
 
 export function cardRoutes(cards: CardService): Route[] {
   return [
-    route('post', '/card/request', 'confirmedGuardian', async ({ caller, body }) => ({
-      card: await cards.request(caller, body(cardRequestInput)),
-    })),
+    route('post', '/card/request', 'confirmedGuardian', ({ caller, body }) =>
+      cards.request(caller, body(cardRequestInput)),
+    ),
     ...GUARDIAN_CARD_ACTIONS.map((action) =>
-      route('post', `/card/${action}`, 'confirmedGuardian', async ({ caller, body }) => ({
-        card: await cards.act(caller, body(cardActionInput).cardId, action),
-      })),
+      route('post', `/card/${action}`, 'confirmedGuardian', ({ caller, body }) =>
+        cards.act(caller, body(cardActionInput), action),
+      ),
     ),
   ];
 }

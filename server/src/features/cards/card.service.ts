@@ -1,15 +1,19 @@
 import {
   canRequestCard,
   cardStateAfter,
+  stopsTheCard,
   type Card,
   type CardAction,
+  type CardActionInput,
   type CardOrder,
+  type CardReply,
   type CardRequestInput,
   type GuardianCardAction,
   type IssuerEvent,
 } from '@pataca/domain';
 
 import { found, Refusal } from '../../refusal';
+import type { FamilyAccounts } from '../accounts/account.service';
 import type { CardRecord } from '../accounts/child.repository';
 import { cardView } from '../accounts/child.view';
 import type { Ledger } from '../ledger/ledger.service';
@@ -22,17 +26,19 @@ const ORDERS_PER_CALL = 200;
 
 interface Needs {
   ledger: Ledger;
+  accounts: FamilyAccounts;
   cards: CardRepository;
 }
 
 export class CardService {
   constructor(private readonly needs: Needs) {}
 
-  request(caller: Caller, input: CardRequestInput): Promise<Card> {
-    return this.needs.ledger.book(caller.guardianId, async (booking) => {
+  async request(caller: Caller, { rulesRevision, ...input }: CardRequestInput): Promise<CardReply> {
+    const card = await this.needs.ledger.book(caller.guardianId, async (booking) => {
       const account = await booking.lockChild(caller, input.childId);
       await booking.once('card', input, async () => {
         account.requireOpen();
+        account.reviseRules({ rulesRevision });
         const newest = await this.newestCard(account);
         if (!canRequestCard(newest?.state ?? null)) throw new Refusal('card_exists');
         const { child, now } = account;
@@ -46,16 +52,23 @@ export class CardService {
         });
         account.revise({ newestCardId: input.id });
       });
-      return cardView(await this.card(input.id));
+      return this.card(input.id);
     });
+    return this.reply(caller, card);
   }
 
-  act(caller: Caller, cardId: string, action: GuardianCardAction): Promise<Card> {
-    return this.needs.ledger.book(caller.guardianId, async (booking) => {
+  async act(
+    caller: Caller,
+    { cardId, ...seen }: CardActionInput,
+    action: GuardianCardAction,
+  ): Promise<CardReply> {
+    const card = await this.needs.ledger.book(caller.guardianId, async (booking) => {
       const account = await booking.lockCardHolder(cardId);
       visibleChild(caller, account.child);
-      return cardView(await this.move(account, await this.card(cardId), action));
+      account.reviseRules(stopsTheCard(action) ? {} : seen);
+      return this.move(account, await this.card(cardId), action);
     });
+    return this.reply(caller, card);
   }
 
   markIssued(event: Extract<IssuerEvent, { type: 'card.issued' }>): Promise<Card> {
@@ -90,6 +103,15 @@ export class CardService {
     await this.needs.cards.replace(moved);
     account.revise();
     return moved;
+  }
+
+  private async reply({ guardianId }: Caller, card: CardRecord): Promise<CardReply> {
+    const child = await this.needs.accounts.child(guardianId, card.childId);
+    return {
+      card: child.card?.id === card.id ? child.card : cardView(card),
+      rulesRevision: child.rulesRevision,
+      child,
+    };
   }
 
   private async card(id: string): Promise<CardRecord> {

@@ -31,6 +31,7 @@ const NEW_ACCOUNT: Omit<ChildRecord, keyof NewChildInput | 'guardianId' | 'creat
   newestCardId: null,
   unexplainedCount: 0,
   lastSequence: 0,
+  rulesRevision: 0,
   revision: 0,
 };
 
@@ -71,16 +72,20 @@ export class ChildService {
     return this.change(caller, childId, (account) => account.revise(edits));
   }
 
-  restrict(caller: Caller, { childId, categories, allowAbroad }: RestrictionsInput): Promise<Child> {
-    return this.change(caller, childId, (account) =>
+  restrict(
+    caller: Caller,
+    { childId, categories, allowAbroad, rulesRevision }: RestrictionsInput,
+  ): Promise<Child> {
+    return this.change(caller, childId, (account) => {
+      account.reviseRules({ rulesRevision });
       account.revise({
         allowAbroad: allowAbroad ?? account.child.allowAbroad,
         allowedCategories: allowedCategories({
           ...switchesAllowing(account.child.allowedCategories),
           ...categories,
         }),
-      }),
-    );
+      });
+    });
   }
 
   async close({ guardianId }: Caller, childId: string): Promise<Child> {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { RulesChange } from '@pataca/domain';
+
 import { Refusal } from '../../refusal';
 import type { ChildRecord } from '../accounts/child.repository';
 
@@ -32,6 +34,12 @@ export class LockedChild {
   /** With no fields, it tells the phones that something else of the child's changed. */
   revise(fields: Partial<Omit<ChildFields, 'balanceCents' | 'lastSequence'>> = {}): void {
     this.change(fields);
+  }
+
+  reviseRules({ rulesRevision: seen }: RulesChange): void {
+    const { rulesRevision } = this.child;
+    if ((seen ?? rulesRevision) !== rulesRevision) throw new Refusal('stale');
+    this.change({ rulesRevision: rulesRevision + 1 });
   }
 
   countUnexplained(step: 1 | -1): void {

@@ -29,6 +29,7 @@ const WRITES: Record<keyof LedgerBatch, WriteSql> = {
     'newestCardId',
     'unexplainedCount',
     'lastSequence',
+    'rulesRevision',
     'revision',
   ]),
   entries: inserting('entries'),

@@ -1,0 +1,3 @@
+export const safeRetries = `
+ALTER TABLE children ADD "rulesRevision" bigint NOT NULL DEFAULT 0;
+`;

@@ -1,0 +1,44 @@
+import { expect, test } from 'vitest';
+
+import { newFamily, newId } from '../support/api';
+import { serverForFile } from '../support/servers';
+
+const server = serverForFile();
+
+test('a switch that arrives after a later one is stale, even if the later one changed nothing', async () => {
+  const { guardian, child } = await newFamily(server);
+  const { rulesRevision } = await child.state();
+  const switchToys = (toys_games) =>
+    guardian.put('/restrictions', { childId: child.id, categories: { toys_games }, rulesRevision });
+
+  expect((await switchToys(false)).child.rulesRevision).toBe(rulesRevision + 1);
+  expect(await switchToys(true)).toMatchObject({ http: 409, outcome: 'stale' });
+  expect(await child.state()).toMatchObject({
+    categories: { toys_games: false },
+    rulesRevision: rulesRevision + 1,
+  });
+});
+
+test('a late unblock does not undo a block, while a late block or loss is obeyed', async () => {
+  const { guardian, child } = await newFamily(server, { childCents: 100 });
+  const { rulesRevision } = await guardian.post('/card/block', { cardId: child.cardId });
+  const late = (action) => guardian.post(`/card/${action}`, { cardId: child.cardId, rulesRevision });
+
+  expect(await late('block')).toMatchObject({ card: { state: 'blocked' }, rulesRevision: rulesRevision + 1 });
+  expect((await late('unblock')).outcome).toBe('stale');
+  expect((await late('block')).child.card.state).toBe('blocked');
+  expect((await late('lost')).card.state).toBe('cancelled');
+});
+
+test('a card request repeats under its id, whatever revision the repeat names', async () => {
+  const { guardian, child } = await newFamily(server);
+  const order = { id: newId(), childId: child.id };
+  const request = async (rulesRevision) =>
+    (await guardian.post('/card/request', { ...order, rulesRevision })).outcome;
+  expect([await request(7), await request(0), await request(0), await request(1)]).toEqual([
+    'stale',
+    'ok',
+    'ok',
+    'ok',
+  ]);
+});
