@@ -81,6 +81,7 @@ async function validCalls() {
     'post /children/:id/pairing-code': { who: 'guardian', owned: true, id: childId },
     'get /devices': { who: 'guardian', owned: true, query: { childId } },
     'get /transfers/:id': { who: 'guardian', owned: true, id: transfer.id },
+    'post /transfers/:id/cancel': { who: 'guardian', id: transfer.id },
     'post /transfers': {
       who: 'confirmed',
       owned: true,

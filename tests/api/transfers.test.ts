@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { newFamily, newId } from '../support/api';
+import { enrolGuardian, newFamily, newId } from '../support/api';
 import { serverForFile } from '../support/servers';
 
 const server = serverForFile();
@@ -76,4 +76,36 @@ test("money is taken back up to the child's balance", async () => {
     balanceAfterCents: 5000,
   });
   expect(await guardian.balance()).toBe(95_000);
+});
+
+test('a transfer that was cancelled before it arrived never moves money', async () => {
+  const { guardian, child } = await newFamily(server);
+  const id = newId();
+  expect((await guardian.post(`/transfers/${id}/cancel`)).transfer).toBeNull();
+  expect((await child.receive(500, { id })).outcome).toBe('id_reused');
+  expect((await guardian.post(`/transfers/${id}/cancel`)).transfer).toBeNull();
+  expect((await child.state()).balanceCents).toBe(0);
+});
+
+test('cancelling a transfer that arrived shows it to its family alone, and leaves it standing', async () => {
+  const { guardian, child } = await newFamily(server);
+  const { transfer } = await child.receive(500);
+  const cancel = async (who) => (await who.post(`/transfers/${transfer.id}/cancel`)).transfer;
+  expect([await cancel(guardian), await cancel(await enrolGuardian(server))]).toEqual([transfer, null]);
+  expect((await child.receive(500, { id: transfer.id })).transfer).toEqual(transfer);
+});
+
+test('a transfer and its cancellation at the same moment agree on what happened', async () => {
+  const { guardian, child } = await newFamily(server);
+  let arrived = 0;
+  for (let round = 0; round < 20; round++) {
+    const id = newId();
+    const [sent, cancelled] = await Promise.all([
+      child.receive(1, { id }),
+      guardian.post(`/transfers/${id}/cancel`),
+    ]);
+    expect(sent.outcome).toBe(cancelled.transfer ? 'ok' : 'id_reused');
+    if (cancelled.transfer) arrived += 1;
+  }
+  expect((await child.state()).balanceCents).toBe(arrived);
 });

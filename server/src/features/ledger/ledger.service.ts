@@ -66,6 +66,12 @@ export class Booking {
     return id;
   }
 
+  /** Makes sure that an id which has not come yet never takes effect. */
+  async retireId(scope: OutcomeRecord['scope'], id: string): Promise<void> {
+    if (!(await this.needs.ledgerRows.findOutcome(scope, id)))
+      this.batch.outcomes.push({ scope, id, fingerprint: 'retired', result: null });
+  }
+
   /**
    * Does the work the first time that an id comes, and gives its result to every retry.
    * Call it with the locks held. `call` is all that a retry must repeat, and the result must be plain JSON.

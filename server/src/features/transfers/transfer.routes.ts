@@ -9,6 +9,9 @@ export function transferRoutes(transfers: TransferService): Route[] {
     route('post', '/transfers', 'confirmedGuardian', async ({ caller, body }) => ({
       transfer: await transfers.send(caller, body(transferOrderInput)),
     })),
+    route('post', '/transfers/:id/cancel', 'guardian', async ({ caller, pathId }) => ({
+      transfer: await transfers.cancelUnlessArrived(caller, pathId()),
+    })),
     route('get', '/transfers/:id', 'guardian', async ({ caller, pathId }) => ({
       transfer: await transfers.find(caller, pathId()),
     })),

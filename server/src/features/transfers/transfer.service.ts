@@ -31,6 +31,18 @@ export class TransferService {
     return transfer;
   }
 
+  async cancelUnlessArrived(caller: Caller, id: string): Promise<Transfer | null> {
+    const { ledger, transfers, accounts } = this.needs;
+    await ledger.book(caller.guardianId, async (booking) => {
+      await booking.lockGuardian(caller.guardianId);
+      await booking.retireId('transfer', id);
+    });
+    const [transfer, children] = await Promise.all([transfers.find(id), accounts.children(caller)]);
+    return transfer && children.some((child) => child.id === transfer.childId)
+      ? transferView(transfer)
+      : null;
+  }
+
   async find(caller: Caller, id: string): Promise<Transfer> {
     const transfer = found(await this.needs.transfers.find(id));
     await this.needs.accounts.requireVisible(caller, transfer.childId);
