@@ -26,7 +26,7 @@ export function allRoutes(services: Services, transactions: Transactions): Route
     ...uploadRoutes(services.uploadService),
     ...childRoutes(services.childService),
     ...cardRoutes(services.cardService),
-    ...pairingRoutes(services.pairingService),
+    ...pairingRoutes(services.pairingService, services.sessionService),
     ...signInRoutes(services.signInService),
     ...sessionRoutes(services.sessionService),
     ...bankRoutes(services.bankService),

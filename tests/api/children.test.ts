@@ -76,7 +76,12 @@ test('a code typed in lower case with a hyphen pairs one phone only', async () =
   expect((await check(typed)).http).toBe(204);
   expect(tally(await times(3, () => pair(typed)))).toEqual({ ok: 1, code_invalid: 2 });
   expect((await guardian.get(`/devices?childId=${child.id}`)).devices).toEqual([
-    { id: expect.any(String), deviceLabel: 'Galaxy A15', pairedAt: expect.any(String) },
+    {
+      id: expect.any(String),
+      deviceLabel: 'Galaxy A15',
+      pairedAt: expect.any(String),
+      lastUsedAt: expect.any(String),
+    },
   ]);
 });
 

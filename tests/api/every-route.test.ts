@@ -127,7 +127,7 @@ async function validCalls() {
       })),
     },
     'delete /devices/:id': { who: 'guardian', owned: true, id: device.id },
-    'post /auth/logout': { who: 'guardian', body: { everywhere: false } },
+    'post /auth/logout': { who: 'both', body: { everywhere: false } },
   };
   return { guardian, child, calls, stranger: stranger.with({ pinHash: guardian.pinHash }) };
 }

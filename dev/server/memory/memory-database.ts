@@ -79,7 +79,7 @@ export class MemoryDatabase implements Transactions, Announcer {
   readonly requests = new Table<RequestRecord>(byId);
   readonly uploads = new Table<UploadRecord>(byId);
   readonly signInCodes = new Table<SignInCodeRecord>(({ guardianId }) => guardianId);
-  readonly pairingCodes = new Table<PairingCodeRecord>(({ childId }) => childId);
+  readonly pairingCodes = new Table<PairingCodeRecord>(({ code }) => code);
   readonly outcomes = new Table<OutcomeRecord>(({ scope, id }) => `${scope} ${id}`);
   readonly justifications = new Table<JustificationRecord>(
     ({ targetType, targetId }) => `${targetType} ${targetId}`,

@@ -23,7 +23,10 @@ export function memoryPeople(
     sessions: {
       add: async (session) => db.sessions.put(session),
       find: async (id) => db.sessions.get(id),
-      findByToken: async (tokenDigest) => db.sessions.where({ tokenDigest })[0] ?? null,
+      findByToken: async (tokenDigest) =>
+        db.sessions.where({ tokenDigest })[0] ??
+        db.sessions.where({ nextTokenDigest: tokenDigest })[0] ??
+        null,
       listOf: async ({ guardianId, childId }) => db.sessions.where({ guardianId, childId }),
       update: async (id, fields) => db.sessions.patch(id, fields),
       remove: async (ids) => ids.forEach((id) => db.sessions.delete(id)),

@@ -14,6 +14,7 @@ export interface PairedDevice {
   id: string;
   deviceLabel: string;
   pairedAt: string;
+  lastUsedAt: string;
 }
 
 /** What changed after revision `since`, up to `until`. More remain while `until < child.revision`. */

@@ -1,3 +1,12 @@
 export const safeRetries = `
 ALTER TABLE children ADD "rulesRevision" bigint NOT NULL DEFAULT 0;
+
+ALTER TABLE pairing_codes
+  DROP CONSTRAINT pairing_codes_pkey,
+  DROP CONSTRAINT pairing_codes_code_key,
+  ADD PRIMARY KEY (code),
+  ADD replaced boolean NOT NULL DEFAULT false,
+  ADD "deviceId" uuid;
+CREATE INDEX ON pairing_codes ("childId");
+ALTER TABLE sessions ADD "nextTokenDigest" text UNIQUE;
 `;

@@ -29,7 +29,7 @@ export interface BankMovementRecord {
 
 /** What a call came to, kept so that a retry gets the same. */
 export interface OutcomeRecord {
-  scope: 'bank' | 'issuer' | 'child' | 'transfer' | 'card' | 'request' | 'justification';
+  scope: 'bank' | 'issuer' | 'child' | 'transfer' | 'card' | 'request' | 'justification' | 'unpairing';
   id: string;
   fingerprint: string;
   result: unknown;

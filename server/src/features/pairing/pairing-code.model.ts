@@ -6,9 +6,11 @@ import type { PairingCodeRecord } from './pairing-code.repository';
 
 export function pairingCodeModel(sequelize: Sequelize): ModelOf<PairingCodeRecord> {
   return sequelize.define('pairing_codes', {
-    childId: { type: DataTypes.UUID, primaryKey: true },
-    code: DataTypes.TEXT,
+    code: { type: DataTypes.TEXT, primaryKey: true },
+    childId: DataTypes.UUID,
     expiresAt: DataTypes.DATE,
+    replaced: DataTypes.BOOLEAN,
     usedAt: DataTypes.DATE,
+    deviceId: DataTypes.UUID,
   });
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   PAIRING_ALPHABET,
   PAIRING_CODE_LENGTH,
@@ -10,7 +12,7 @@ import {
 import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Clock } from '../../clock';
-import { randomCode } from '../../digest';
+import { digestOf, randomCode } from '../../digest';
 import { found, Refusal } from '../../refusal';
 import { Turns } from '../../turns';
 import type { FamilyAccounts } from '../accounts/account.service';
@@ -35,6 +37,20 @@ interface Needs {
   clock: Clock;
 }
 
+interface CodeOffer {
+  code: string;
+  pinHash?: string;
+}
+
+interface AcceptedCode {
+  record: PairingCodeRecord;
+  owner: ChildCaller;
+}
+
+function invalidCode(why: 'used' | 'replaced' | 'unknown'): Refusal {
+  return new Refusal('code_invalid', `The code is ${why}`, { code: why });
+}
+
 export class PairingService {
   /** An address guesses one code at a time, so that a burst cannot outrun the count. */
   private readonly guesses = new Turns(1);
@@ -42,17 +58,21 @@ export class PairingService {
   constructor(private readonly needs: Needs) {}
 
   async issueCode({ child, now }: LockedChild): Promise<void> {
-    const code = randomCode(PAIRING_ALPHABET, PAIRING_CODE_LENGTH);
-    await this.needs.pairingCodes.save({
+    const { pairingCodes } = this.needs;
+    const earlier = await pairingCodes.find({ childId: child.id, replaced: false });
+    if (earlier) await pairingCodes.save({ ...earlier, replaced: true });
+    await pairingCodes.save({
+      code: randomCode(PAIRING_ALPHABET, PAIRING_CODE_LENGTH),
       childId: child.id,
-      code,
       expiresAt: addMinutes(now, PAIRING_CODE_MINUTES),
+      replaced: false,
       usedAt: null,
+      deviceId: null,
     });
   }
 
   async newestCode(childId: string): Promise<PairingCode> {
-    const { code, expiresAt } = found(await this.needs.pairingCodes.find({ childId }));
+    const { code, expiresAt } = found(await this.needs.pairingCodes.find({ childId, replaced: false }));
     return { code, expiresAt: expiresAt.toISOString() };
   }
 
@@ -65,33 +85,31 @@ export class PairingService {
     });
   }
 
-  /** Gives whose code it is. */
-  check(code: string, address: string): Promise<ChildCaller> {
-    return this.guesses.take(address, () => this.countedCheck(code, address));
+  check(offer: CodeOffer, address: string): Promise<AcceptedCode> {
+    return this.guesses.take(address, () => this.countedCheck(offer, address));
   }
 
-  private async countedCheck(code: string, address: string): Promise<ChildCaller> {
+  private async countedCheck(offer: CodeOffer, address: string): Promise<AcceptedCode> {
     const { limits } = this.needs;
     await limits.refuseIfSpent('pairingCode', address);
-    try {
-      const { guardianId, record } = await this.requireUsable(code);
-      return { guardianId, childId: record.childId };
-    } catch (error) {
+    return this.accept(offer).catch(async (error: unknown) => {
       if (error instanceof Refusal) await limits.spend('pairingCode', address);
       throw error;
-    }
+    });
   }
 
-  async pair({ code, ...device }: PairInput, address: string): Promise<{ token: string; child: Child }> {
+  async pair(input: PairInput, address: string): Promise<{ token: string; child: Child }> {
     const { ledger, pairingCodes, sessionService, accounts } = this.needs;
-    const owner = await this.check(code, address);
+    const { owner } = await this.check(input, address);
     const token = await ledger.book(owner.guardianId, async (booking) => {
       const account = await booking.lockChild(owner, owner.childId);
       // Again under the lock, so that of two phones with one code only the first pairs.
-      const { record } = await this.requireUsable(code);
-      await pairingCodes.save({ ...record, usedAt: account.now });
+      const { record } = await this.accept(input);
+      if (record.deviceId) return sessionService.offerNewToken(record.deviceId);
+      const deviceId = randomUUID();
+      await pairingCodes.save({ ...record, usedAt: account.now, deviceId });
       account.revise();
-      return sessionService.open(owner, device);
+      return sessionService.open(owner, { ...input, id: deviceId });
     });
     return { token, child: await accounts.child(owner.guardianId, owner.childId) };
   }
@@ -99,28 +117,40 @@ export class PairingService {
   async devices(caller: Caller, childId: string): Promise<PairedDevice[]> {
     await this.needs.accounts.requireVisible(caller, childId);
     const sessions = await this.needs.sessions.listOf({ guardianId: caller.guardianId, childId });
-    return sessions.map(({ id, deviceLabel, createdAt }) => ({
+    return sessions.map(({ id, deviceLabel, createdAt, lastUsedAt }) => ({
       id,
       deviceLabel: deviceLabel ?? '',
       pairedAt: createdAt.toISOString(),
+      lastUsedAt: lastUsedAt.toISOString(),
     }));
   }
 
-  unpair(caller: Caller, deviceId: string): Promise<void> {
-    return this.needs.ledger.book(caller.guardianId, async (booking) => {
-      const device = found(await this.needs.sessions.find(deviceId));
-      const account = await booking.lockChild(caller, found(device.childId));
-      await this.needs.sessionService.end([device]);
-      account.revise();
+  async unpair(caller: Caller, deviceId: string): Promise<void> {
+    const { ledger, sessions, sessionService, accounts } = this.needs;
+    const childId = await ledger.book(caller.guardianId, async (booking) => {
+      const device = await sessions.find(deviceId);
+      const account = device && (await booking.lockChild(caller, found(device.childId)));
+      return booking.once('unpairing', { id: deviceId }, async () => {
+        await sessionService.end([found(device)]);
+        found(account).revise();
+        return found(account).child.id;
+      });
     });
+    await accounts.requireVisible(caller, childId);
   }
 
-  private async requireUsable(code: string): Promise<{ record: PairingCodeRecord; guardianId: string }> {
-    const { pairingCodes, children, clock } = this.needs;
+  /** A used code is accepted only from the device that it paired, whose reply may have been lost. */
+  private async accept({ code, pinHash }: CodeOffer): Promise<AcceptedCode> {
+    const { pairingCodes, children, sessions, clock } = this.needs;
     const record = await pairingCodes.find({ code });
     const child = record && (await children.find(record.childId));
-    if (!record || record.usedAt || child?.status !== 'active') throw new Refusal('code_invalid');
-    if (record.expiresAt <= clock.now()) throw new Refusal('code_expired');
-    return { record, guardianId: child.guardianId };
+    if (!record || child?.status !== 'active') throw invalidCode('unknown');
+    const expired = record.expiresAt <= clock.now();
+    if (record.usedAt) {
+      const device = record.deviceId ? await sessions.find(record.deviceId) : null;
+      if (expired || !pinHash || device?.pinDigest !== digestOf(pinHash)) throw invalidCode('used');
+    } else if (record.replaced) throw invalidCode('replaced');
+    if (expired) throw new Refusal('code_expired');
+    return { record, owner: { guardianId: child.guardianId, childId: child.id } };
   }
 }

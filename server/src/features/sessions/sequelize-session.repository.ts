@@ -13,7 +13,9 @@ export function sequelizeSessions(sequelize: Sequelize): SessionRepository {
     },
     find: (id) => sessions.findByPk(id).then(rowOf),
     findByToken: (tokenDigest) =>
-      selectOne(sequelize, 'SELECT * FROM sessions WHERE "tokenDigest" = $1', [tokenDigest]),
+      selectOne(sequelize, 'SELECT * FROM sessions WHERE "tokenDigest" = $1 OR "nextTokenDigest" = $1', [
+        tokenDigest,
+      ]),
     async listOf({ guardianId, childId }) {
       const rows = await sessions.findAll({ where: { guardianId, childId }, order: ['createdAt'] });
       return rows.map((row) => row.get());

@@ -8,6 +8,7 @@ export function sessionModel(sequelize: Sequelize): ModelOf<SessionRecord> {
   return sequelize.define('sessions', {
     id: { type: DataTypes.UUID, primaryKey: true },
     tokenDigest: DataTypes.TEXT,
+    nextTokenDigest: DataTypes.TEXT,
     guardianId: DataTypes.UUID,
     childId: DataTypes.UUID,
     deviceLabel: DataTypes.TEXT,

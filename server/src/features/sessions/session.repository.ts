@@ -4,6 +4,8 @@ import type { Caller } from './caller';
 export interface SessionRecord extends Caller {
   id: string;
   tokenDigest: string;
+  /** A further token that was handed out. Its first use ends the other. */
+  nextTokenDigest: string | null;
   deviceLabel: string | null;
   pinDigest: string | null;
   wrongPins: number;

@@ -1,4 +1,4 @@
-import { logoutInput, pinInput, pushTokenInput } from '@pataca/domain';
+import { pinInput, pushTokenInput } from '@pataca/domain';
 
 import { route, type Route } from '../../http/route';
 
@@ -9,9 +9,6 @@ export function sessionRoutes(sessions: SessionService): Route[] {
     route('put', '/auth/pin', 'family', async ({ caller, confirm, body }) => {
       if (caller.pinDigest !== null) await confirm();
       await sessions.setPin(caller, body(pinInput).pinHash);
-    }),
-    route('post', '/auth/logout', 'guardian', async ({ caller, body }) => {
-      await sessions.signOut(caller, body(logoutInput).everywhere === true);
     }),
     route('put', '/push-token', 'family', async ({ caller, body }) => {
       await sessions.setPushToken(caller, body(pushTokenInput).token);

@@ -13,7 +13,7 @@ import type { SessionRecord, SessionRepository } from './session.repository';
 
 const GUARDIAN_LAPSE_MS = milliseconds({ days: 30 });
 /** Noting every use would turn each read into a write. */
-const NOTE_USE_EVERY_MS = milliseconds({ hours: 1 });
+const NOTE_USE_EVERY_MS = milliseconds({ minutes: 5 });
 const MAX_WRONG_PINS = 5;
 
 interface Needs {
@@ -23,17 +23,20 @@ interface Needs {
   clock: Clock;
 }
 
+const newToken = (): string => randomBytes(32).toString('base64url');
+
 export class SessionService {
   constructor(private readonly needs: Needs) {}
 
   /** Gives the bearer token, which is stored only as a digest. */
-  async open(owner: Caller, device?: { deviceLabel: string; pinHash: string }): Promise<string> {
-    const token = randomBytes(32).toString('base64url');
+  async open(owner: Caller, device?: { id: string; deviceLabel: string; pinHash: string }): Promise<string> {
+    const token = newToken();
     const now = this.needs.clock.now();
     await this.needs.sessions.add({
       ...owner,
-      id: randomUUID(),
+      id: device?.id ?? randomUUID(),
       tokenDigest: digestOf(token),
+      nextTokenDigest: null,
       deviceLabel: device?.deviceLabel ?? null,
       pinDigest: device ? digestOf(device.pinHash) : null,
       wrongPins: 0,
@@ -44,10 +47,20 @@ export class SessionService {
     return token;
   }
 
+  /** The old token lasts until this one is used, or a stray late repeat would sign its own phone out. */
+  async offerNewToken(sessionId: string): Promise<string> {
+    const token = newToken();
+    await this.needs.sessions.update(sessionId, { nextTokenDigest: digestOf(token) });
+    return token;
+  }
+
   async authenticate(token: string | undefined): Promise<SessionRecord> {
     const { sessions, clock } = this.needs;
-    const session = token ? await sessions.findByToken(digestOf(token)) : null;
+    const tokenDigest = token && digestOf(token);
+    const session = tokenDigest ? await sessions.findByToken(tokenDigest) : null;
     if (!session) throw new Refusal('unauthenticated');
+    if (tokenDigest === session.nextTokenDigest)
+      await sessions.update(session.id, { tokenDigest, nextTokenDigest: null });
 
     const now = clock.now();
     const unusedMs = now.getTime() - session.lastUsedAt.getTime();
