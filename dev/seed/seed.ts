@@ -93,7 +93,7 @@ async function liveThreeMonths(
   clock.set(subDays(today, HISTORY_DAYS + 1));
   const { cardId, ...caller } = await openAccount(services, guardianId, child);
   const { childId } = caller;
-  const noFiles = { audioPath: null, photoPath: null };
+  const noFiles = { picture: null, audioPath: null, photoPath: null };
 
   for (let day = 1; day <= HISTORY_DAYS; day++) {
     const daysAgo = HISTORY_DAYS - day;
@@ -144,7 +144,7 @@ async function liveThreeMonths(
       (wish) => wish.daysAgo === daysAgo && hasComeTo(20),
     )) {
       const { id } = await requestService.ask(caller, { id: randomUUID(), amountCents, reason, ...noFiles });
-      if (approvedCents) await requestService.approve(caller, id, approvedCents);
+      if (approvedCents) await requestService.approve(caller, id, approvedCents, null);
       if (reply) await requestService.decline(caller, id, reply);
     }
   }

@@ -5,6 +5,7 @@ export * from './categories';
 export * from './language';
 export * from './limits';
 export * from './money';
+export * from './pictures';
 export * from './statement';
 export * from './typed-amount';
 export * from './wire/child-inputs';

@@ -60,12 +60,17 @@ async function validCalls() {
     'post /requests': {
       who: 'child',
       owned: true,
-      body: { id: newId(), amountCents: 1, reason: 'Livro', photoPath, audioPath: null },
+      body: { id: newId(), amountCents: 1, reason: 'Livro', picture: 'book', photoPath, audioPath: null },
     },
     'post /justifications': {
       who: 'child',
       owned: true,
       body: { id: newId(), targetType: 'entry', targetId: entry.id, text: 'Pão', photoPath, audioPath: null },
+    },
+    'post /justifications/remove': {
+      who: 'child',
+      owned: true,
+      body: { id: newId(), targetType: 'entry', targetId: entry.id },
     },
     'post /requests/:id/cancel': { who: 'child', owned: true, id: request.id },
     'post /children': {

@@ -138,3 +138,33 @@ test('a child gets 100 uploads a day, and a retry is not one of them', async () 
   expect(tally(await times(100, () => child.upload(photo)))).toEqual({ ok: 99, rate_limited: 1 });
   expect((await child.upload(photo, id)).outcome).toBe('ok');
 });
+
+test('a picture alone explains a purchase', async () => {
+  const { child } = await familyWithPurchase();
+  const [{ id }] = await child.entries();
+  expect((await child.explain(id, { picture: 'snack' })).justification).toMatchObject({
+    picture: 'snack',
+    text: null,
+  });
+  expect((await child.state()).unexplainedCount).toBe(0);
+});
+
+test('removing an explanation erases its photo and asks again, and late retries change nothing', async () => {
+  const { child } = await familyWithPurchase();
+  const [{ id: targetId }] = await child.entries();
+  const mistaken = { id: newId(), photoPath: (await child.upload(await smallJpeg())).path };
+  const remove = async (id) =>
+    (await child.post('/justifications/remove', { id, targetType: 'entry', targetId })).http;
+  const removalId = newId();
+  await child.explain(targetId, mistaken);
+
+  expect([await remove(removalId), await remove(newId())]).toEqual([204, 204]);
+  expect((await child.explain(targetId, mistaken)).justification).toBeNull();
+  expect([(await child.state()).unexplainedCount, (await child.get(mistaken.photoPath)).http]).toEqual([
+    1, 404,
+  ]);
+
+  await child.explain(targetId, { text: 'Pão' });
+  await remove(removalId);
+  expect((await child.entries())[0].justification.text).toBe('Pão');
+});

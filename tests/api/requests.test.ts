@@ -105,3 +105,16 @@ test('the guardian gets one mail an hour about each child, with no name in its s
     '<b>Téo</b> pediu R$\u00a030,00.',
   ]);
 });
+
+test('a request keeps its picture apart from its words, and an approval can carry a reply', async () => {
+  const { guardian, child } = await newFamily(server);
+  const { request } = await child.ask(900, { reason: 'Presente para a vovó', picture: 'book' });
+  await decide(guardian, request, 'approve', { reply: ' Ela vai adorar ' });
+  expect((await child.get(`/requests/${request.id}`)).request).toMatchObject({
+    reason: 'Presente para a vovó',
+    picture: 'book',
+    status: 'approved',
+    guardianReply: 'Ela vai adorar',
+  });
+  expect(Object.keys((await child.ask(900, { picture: 'plaid' })).error.fields)).toEqual(['picture']);
+});

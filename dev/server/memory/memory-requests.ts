@@ -26,6 +26,7 @@ export function memoryRequests(db: MemoryDatabase): Pick<Storage, 'requests' | '
     },
     justifications: {
       find: async ({ targetType, targetId }) => db.justifications.get(`${targetType} ${targetId}`),
+      remove: async ({ targetType, targetId }) => db.justifications.delete(`${targetType} ${targetId}`),
       save: async (justification) => db.justifications.put(justification),
     },
     uploads: {

@@ -2,9 +2,21 @@ import { z } from 'zod';
 
 import { TEXT_LIMITS } from '../limits';
 
-import { amountField, idField, optionalText, orBlank, requiredText, uploadPathField } from './fields';
+import {
+  amountField,
+  idField,
+  optionalText,
+  orBlank,
+  pictureField,
+  requiredText,
+  uploadPathField,
+} from './fields';
 
-const attachments = { audioPath: orBlank(uploadPathField), photoPath: orBlank(uploadPathField) };
+const attachments = {
+  picture: pictureField,
+  audioPath: orBlank(uploadPathField),
+  photoPath: orBlank(uploadPathField),
+};
 
 export const moneyRequestInput = z.object({
   id: idField,
@@ -14,16 +26,17 @@ export const moneyRequestInput = z.object({
 });
 export type MoneyRequestInput = z.infer<typeof moneyRequestInput>;
 
-export const justificationInput = z
-  .object({
-    id: idField,
-    targetType: z.enum(['request', 'entry']),
-    targetId: idField,
-    text: optionalText(TEXT_LIMITS.explanation),
-    ...attachments,
-  })
-  .refine(({ text, audioPath, photoPath }) => text ?? audioPath ?? photoPath, {
+export const justificationRemovalInput = z.object({
+  id: idField,
+  targetType: z.enum(['request', 'entry']),
+  targetId: idField,
+});
+export type JustificationRemovalInput = z.infer<typeof justificationRemovalInput>;
+
+export const justificationInput = justificationRemovalInput
+  .extend({ text: optionalText(TEXT_LIMITS.explanation), ...attachments })
+  .refine(({ text, picture, audioPath, photoPath }) => text ?? picture ?? audioPath ?? photoPath, {
     path: ['text'],
-    message: 'Expected at least one of text, audioPath and photoPath',
+    message: 'Expected at least one of text, picture, audioPath and photoPath',
   });
 export type JustificationInput = z.infer<typeof justificationInput>;

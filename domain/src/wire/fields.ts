@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { PAIRING_CODE_LENGTH, SIGN_IN_CODE_DIGITS, TEXT_LIMITS } from '../limits';
 import { MAX_AMOUNT_CENTS } from '../money';
+import { PICTURES } from '../pictures';
 
 // With the u flag a surrogate matches only when it stands alone.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
@@ -62,6 +63,7 @@ export const emailField = z
   .max(254)
   .pipe(z.email({ pattern: z.regexes.html5Email }));
 export const amountField = z.int().min(1).max(MAX_AMOUNT_CENTS);
+export const pictureField = orNull(z.enum(PICTURES));
 export const pinHashField = z
   .string()
   .regex(/^[0-9a-f]{64}$/i, 'Expected 64 hex digits')

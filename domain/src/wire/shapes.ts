@@ -4,6 +4,8 @@ import { DECLINE_REASONS } from '../authorisation';
 import { CARD_STATES } from '../card-states';
 import { CATEGORIES, CHANNELS } from '../categories';
 
+import { pictureField } from './fields';
+
 export const ROLES = ['guardian', 'child'] as const;
 export type Role = (typeof ROLES)[number];
 
@@ -88,6 +90,7 @@ export type Purchase = z.infer<typeof purchaseSchema>;
 
 const justificationSchema = z.object({
   text: z.string().nullable(),
+  picture: pictureField,
   audioPath: z.string().nullable(),
   audioSeconds: z.number().nullable(),
   photoPath: z.string().nullable(),
@@ -117,6 +120,7 @@ export const moneyRequestSchema = z.object({
   revision: z.int(),
   amountCents: z.int(),
   reason: z.string(),
+  picture: pictureField,
   status: z.enum(REQUEST_STATUSES),
   approvedAmountCents: z.int().nullable(),
   guardianReply: z.string().nullable(),

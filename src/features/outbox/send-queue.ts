@@ -41,7 +41,11 @@ function upload(file: QueuedFile | null): Thunk<Promise<string | null>> {
 
 function deliver({ id, message, audio, photo }: QueuedItem): Thunk {
   return async (dispatch, getState, { api, save }) => {
-    const paths = { audioPath: await dispatch(upload(audio)), photoPath: await dispatch(upload(photo)) };
+    const paths = {
+      picture: null,
+      audioPath: await dispatch(upload(audio)),
+      photoPath: await dispatch(upload(photo)),
+    };
     if (!selectQueuedItem(getState(), id)) return;
     dispatch(itemMarked({ id, posted: true }));
     await save('queue');

@@ -9,4 +9,10 @@ ALTER TABLE pairing_codes
   ADD "deviceId" uuid;
 CREATE INDEX ON pairing_codes ("childId");
 ALTER TABLE sessions ADD "nextTokenDigest" text UNIQUE;
+
+ALTER TABLE requests ADD picture text;
+ALTER TABLE justifications
+  ADD picture text,
+  DROP CONSTRAINT justifications_check,
+  ADD CONSTRAINT says_something CHECK (num_nonnulls(text, picture, "audioId", "photoId") > 0);
 `;

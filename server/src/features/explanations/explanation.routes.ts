@@ -1,4 +1,4 @@
-import { justificationInput } from '@pataca/domain';
+import { justificationInput, justificationRemovalInput } from '@pataca/domain';
 
 import { route, type Route } from '../../http/route';
 
@@ -9,5 +9,8 @@ export function explanationRoutes(explanations: ExplanationService): Route[] {
     route('post', '/justifications', 'child', async ({ caller, body }) => ({
       justification: await explanations.explain(caller, body(justificationInput)),
     })),
+    route('post', '/justifications/remove', 'child', ({ caller, body }) =>
+      explanations.remove(caller, body(justificationRemovalInput)),
+    ),
   ];
 }

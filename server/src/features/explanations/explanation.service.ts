@@ -3,11 +3,15 @@ import {
   canBeExplained,
   type Justification,
   type JustificationInput,
+  type JustificationRemovalInput,
 } from '@pataca/domain';
 
-import { found, invalidFields, Refusal } from '../../refusal';
+import { invalidFields, Refusal } from '../../refusal';
 import type { JustificationWriter } from '../justifications/justification-writer';
-import type { JustificationRepository } from '../justifications/justification.repository';
+import type {
+  JustificationRepository,
+  JustificationTarget,
+} from '../justifications/justification.repository';
 import { justificationView } from '../justifications/justification.view';
 import type { LedgerRepository } from '../ledger/ledger.repository';
 import type { Ledger } from '../ledger/ledger.service';
@@ -29,26 +33,47 @@ interface Needs {
 export class ExplanationService {
   constructor(private readonly needs: Needs) {}
 
-  explain(caller: ChildCaller, input: JustificationInput): Promise<Justification> {
+  /** Gives the target's explanation as it now stands, which for a late retry may be none. */
+  explain(caller: ChildCaller, input: JustificationInput): Promise<Justification | null> {
     const { ledger, justificationWriter, justifications } = this.needs;
     return ledger.book(caller.guardianId, async (booking) => {
       const account = await booking.lockChild(caller, caller.childId);
       await booking.once('justification', { ...input, childId: caller.childId }, async () => {
-        if (input.targetType === 'entry') await this.reviseEntry(account, input.targetId);
-        else await this.reviseRequest(account, input.targetId);
+        await this.reviseTarget(account, input, true);
         await justificationWriter.replace(account, input);
-        account.revise();
       });
-      return justificationView(found(await justifications.find(input)));
+      const standing = await justifications.find(input);
+      return standing && justificationView(standing);
     });
   }
 
-  private async reviseEntry(account: LockedChild, id: string): Promise<void> {
+  async remove(caller: ChildCaller, input: JustificationRemovalInput): Promise<void> {
+    await this.needs.ledger.book(caller.guardianId, async (booking) => {
+      const account = await booking.lockChild(caller, caller.childId);
+      await booking.once('justification', { ...input, childId: caller.childId }, async () => {
+        await this.reviseTarget(account, input, false);
+        await this.needs.justificationWriter.remove(input);
+      });
+    });
+  }
+
+  private async reviseTarget(
+    account: LockedChild,
+    target: JustificationTarget,
+    explained: boolean,
+  ): Promise<void> {
+    if (target.targetType === 'entry') await this.reviseEntry(account, target.targetId, explained);
+    else await this.reviseRequest(account, target.targetId);
+    account.revise();
+  }
+
+  private async reviseEntry(account: LockedChild, id: string, explained: boolean): Promise<void> {
     const entry = await this.needs.statement.findEntry(id);
     if (entry?.childId !== account.child.id) throw new Refusal('not_found');
     if (!canBeExplained(entry.kind))
       throw invalidFields({ targetId: 'Only a purchase or a declined attempt can be explained' });
-    if (awaitsExplanation(entryView(entry))) account.countUnexplained(-1);
+    const counts = awaitsExplanation({ ...entryView(entry), justification: null });
+    if (counts && explained !== Boolean(entry.justification)) account.countUnexplained(explained ? -1 : 1);
     await this.needs.ledgerRows.reviseEntries(account.child.id, entry.refId, account.revision);
   }
 

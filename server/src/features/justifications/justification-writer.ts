@@ -4,7 +4,11 @@ import { invalidFields, Refusal } from '../../refusal';
 import type { LockedChild } from '../ledger/locked-child';
 import type { UploadFacts, UploadRepository } from '../uploads/upload.repository';
 
-import type { JustificationRepository } from './justification.repository';
+import type {
+  JustificationRecord,
+  JustificationRepository,
+  JustificationTarget,
+} from './justification.repository';
 
 interface Needs {
   justifications: JustificationRepository;
@@ -17,9 +21,9 @@ export class JustificationWriter {
 
   async replace(
     { child, now }: LockedChild,
-    { targetType, targetId, text, audioPath, photoPath }: Omit<JustificationInput, 'id'>,
+    { targetType, targetId, text, picture, audioPath, photoPath }: Omit<JustificationInput, 'id'>,
   ): Promise<void> {
-    const { justifications, uploads } = this.needs;
+    const { justifications } = this.needs;
     const audio = await this.ownUpload(child.id, 'audio', audioPath);
     const photo = await this.ownUpload(child.id, 'photo', photoPath);
     const replaced = await justifications.find({ targetType, targetId });
@@ -27,14 +31,25 @@ export class JustificationWriter {
       targetType,
       targetId,
       text,
+      picture,
       audioId: audio?.id ?? null,
       audioSeconds: audio?.seconds ?? null,
       photoId: photo?.id ?? null,
       updatedAt: now,
     });
-    if (replaced)
-      await uploads.removeUnattached({
-        ids: [replaced.audioId, replaced.photoId].filter((id) => id !== null),
+    await this.dropFilesOf(replaced);
+  }
+
+  async remove(target: JustificationTarget): Promise<void> {
+    const removed = await this.needs.justifications.find(target);
+    await this.needs.justifications.remove(target);
+    await this.dropFilesOf(removed);
+  }
+
+  private async dropFilesOf(gone: JustificationRecord | null): Promise<void> {
+    if (gone)
+      await this.needs.uploads.removeUnattached({
+        ids: [gone.audioId, gone.photoId].filter((id) => id !== null),
       });
   }
 

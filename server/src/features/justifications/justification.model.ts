@@ -9,6 +9,7 @@ export function justificationModel(sequelize: Sequelize): ModelOf<JustificationR
     targetType: { type: DataTypes.TEXT, primaryKey: true },
     targetId: { type: DataTypes.UUID, primaryKey: true },
     text: DataTypes.TEXT,
+    picture: DataTypes.TEXT,
     audioId: DataTypes.UUID,
     audioSeconds: DataTypes.DOUBLE,
     photoId: DataTypes.UUID,

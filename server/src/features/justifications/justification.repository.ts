@@ -1,3 +1,5 @@
+import type { Picture } from '@pataca/domain';
+
 export interface JustificationTarget {
   targetType: 'request' | 'entry';
   targetId: string;
@@ -5,6 +7,7 @@ export interface JustificationTarget {
 
 export interface JustificationRecord extends JustificationTarget {
   text: string | null;
+  picture: Picture | null;
   audioId: string | null;
   audioSeconds: number | null;
   photoId: string | null;
@@ -15,4 +18,5 @@ export interface JustificationRepository {
   find(target: JustificationTarget): Promise<JustificationRecord | null>;
   /** Replaces the target's. */
   save(justification: JustificationRecord): Promise<void>;
+  remove(target: JustificationTarget): Promise<void>;
 }

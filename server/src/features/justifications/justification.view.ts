@@ -4,6 +4,7 @@ import type { JustificationRecord } from './justification.repository';
 
 export function justificationView({
   text,
+  picture,
   audioId,
   audioSeconds,
   photoId,
@@ -11,6 +12,7 @@ export function justificationView({
 }: JustificationRecord): Justification {
   return {
     text,
+    picture,
     audioPath: audioId && uploadPath(audioId),
     audioSeconds,
     photoPath: photoId && uploadPath(photoId),

@@ -15,6 +15,9 @@ export function sequelizeJustifications(sequelize: Sequelize): JustificationRepo
   return {
     find: ({ targetType, targetId }) =>
       justifications.findOne({ where: { targetType, targetId } }).then(rowOf),
+    async remove({ targetType, targetId }) {
+      await justifications.destroy({ where: { targetType, targetId } });
+    },
     async save(justification) {
       await justifications.upsert(justification);
     },

@@ -11,6 +11,7 @@ export function requestModel(sequelize: Sequelize): ModelOf<NewRequestRecord> {
     revision: DataTypes.BIGINT,
     amountCents: DataTypes.BIGINT,
     reason: DataTypes.TEXT,
+    picture: DataTypes.TEXT,
     status: DataTypes.TEXT,
     approvedAmountCents: DataTypes.BIGINT,
     guardianReply: DataTypes.TEXT,

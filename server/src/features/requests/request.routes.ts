@@ -25,7 +25,7 @@ export function requestRoutes(requests: RequestService): Route[] {
       const input = body(decisionInput);
       const decided =
         input.decision === 'approve'
-          ? requests.approve(caller, pathId(), input.amountCents)
+          ? requests.approve(caller, pathId(), input.amountCents, input.reply)
           : requests.decline(caller, pathId(), input.reply);
       return { request: await decided };
     }),

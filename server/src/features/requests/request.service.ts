@@ -55,10 +55,15 @@ export class RequestService {
     return requestView(await this.request(input.id));
   }
 
-  async approve({ guardianId }: Caller, id: string, loweredCents: number | null): Promise<MoneyRequest> {
+  async approve(
+    { guardianId }: Caller,
+    id: string,
+    loweredCents: number | null,
+    guardianReply: string | null,
+  ): Promise<MoneyRequest> {
     const asked = await this.request(id);
     const amountCents = loweredCents ?? asked.amountCents;
-    const verdict: Verdict = { status: 'approved', approvedAmountCents: amountCents, guardianReply: null };
+    const verdict: Verdict = { status: 'approved', approvedAmountCents: amountCents, guardianReply };
     const paid = await this.needs.ledger.book(guardianId, async (booking) => {
       const sides = await lockBothSides(booking, guardianId, asked.childId);
       if (!stillNeeds(await this.request(id), verdict)) return true;
@@ -103,7 +108,7 @@ export class RequestService {
 
   private async add(
     account: LockedChild,
-    { id, amountCents, reason, audioPath, photoPath }: MoneyRequestInput,
+    { id, amountCents, reason, picture, audioPath, photoPath }: MoneyRequestInput,
   ): Promise<void> {
     account.requireOpen();
     if (audioPath ?? photoPath) {
@@ -111,6 +116,7 @@ export class RequestService {
         targetType: 'request',
         targetId: id,
         text: null,
+        picture: null,
         audioPath,
         photoPath,
       });
@@ -122,6 +128,7 @@ export class RequestService {
       revision: account.revision,
       amountCents,
       reason,
+      picture,
       status: 'pending',
       approvedAmountCents: null,
       guardianReply: null,

@@ -34,7 +34,9 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
     async onSubmit({ cents }) {
       const pinHash = await confirm({ title: transfers.question.to_child(format.money(cents), name) });
       if (!pinHash) return;
-      await dispatch(decideRequest(request.id, { decision: 'approve', amountCents: cents }, pinHash));
+      await dispatch(
+        decideRequest(request.id, { decision: 'approve', amountCents: cents, reply: null }, pinHash),
+      );
       showToast({
         title: transfers.completed.to_child,
         detail: transfers.summary.to_child(format.money(cents), name),
