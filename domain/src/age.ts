@@ -20,3 +20,8 @@ export function qualifiesByAge(birthDate: string, now: Date): boolean {
   const age = ageAt(birthDate, now);
   return age >= YOUNGEST_AGE && age <= OLDEST_AGE;
 }
+
+/** A child who has since turned 13 can still have a mistyped date put right. */
+export function canCorrectBirthDate(birthDate: string, openedAt: Date, now: Date): boolean {
+  return qualifiesByAge(birthDate, now) || qualifiesByAge(birthDate, openedAt);
+}

@@ -9,6 +9,7 @@ import {
   newFamily,
   newId,
   newPinHash,
+  signIn,
   tally,
   times,
 } from '../support/api';
@@ -110,6 +111,18 @@ test('an edit changes only the fields named, and a child sees only itself', asyn
   expect((await child.get('/children')).children).toMatchObject([
     { firstName: 'Luna', avatarColor: 'sky', balanceCents: 0 },
   ]);
+});
+
+test('a birth date can be corrected to one that qualifies today, or did when the account was opened', async () => {
+  const { guardian, child } = await newFamily(server);
+  server.clock.advanceMinutes(2 * 366 * 24 * 60);
+  const twoYearsOn = await signIn(server, guardian.email);
+  const correct = async (ageThen) => {
+    const reply = await twoYearsOn.patch(`/children/${child.id}`, { birthDate: bornYearsAgo(ageThen) });
+    return reply.child?.birthDate ?? reply.outcome;
+  };
+  expect([await correct(12), await correct(4)]).toEqual([bornYearsAgo(12), bornYearsAgo(4)]);
+  expect([await correct(13), await correct(3)]).toEqual(['age_out_of_range', 'age_out_of_range']);
 });
 
 test('closing returns a balance above the ceiling and ends the card, the requests and the devices', async () => {

@@ -81,7 +81,7 @@ async function validCalls() {
       who: 'guardian',
       owned: true,
       id: childId,
-      body: { firstName: 'Lu', avatarColor: 'sun' },
+      body: { firstName: 'Lu', birthDate: bornYearsAgo(8), avatarColor: 'sun' },
     },
     'post /children/:id/pairing-code': { who: 'guardian', owned: true, id: childId },
     'get /devices': { who: 'guardian', owned: true, query: { childId } },

@@ -14,7 +14,7 @@ export const childProfileInput = z.object({
 export const newChildInput = childProfileInput.extend({ id: idField, birthDate: z.iso.date() });
 export type NewChildInput = z.infer<typeof newChildInput>;
 
-export const childEditInput = childProfileInput.partial();
+export const childEditInput = newChildInput.omit({ id: true }).partial();
 export type ChildEditInput = z.infer<typeof childEditInput>;
 
 export const transferOrderInput = z.object({

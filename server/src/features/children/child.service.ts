@@ -1,5 +1,6 @@
 import {
   allowedCategories,
+  canCorrectBirthDate,
   qualifiesByAge,
   switchesAllowing,
   type Child,
@@ -69,7 +70,11 @@ export class ChildService {
   }
 
   edit(caller: Caller, childId: string, edits: ChildEditInput): Promise<Child> {
-    return this.change(caller, childId, (account) => account.revise(edits));
+    return this.change(caller, childId, (account) => {
+      if (edits.birthDate && !canCorrectBirthDate(edits.birthDate, account.child.createdAt, account.now))
+        throw new Refusal('age_out_of_range');
+      account.revise(edits);
+    });
   }
 
   restrict(

@@ -8,7 +8,7 @@ import type { ChildRecord } from '../accounts/child.repository';
 import { balanceAfter } from './balance';
 import type { EntryRecord, LedgerBatch } from './ledger.repository';
 
-type ChildFields = Omit<ChildRecord, 'id' | 'guardianId' | 'birthDate' | 'createdAt' | 'revision'>;
+type ChildFields = Omit<ChildRecord, 'id' | 'guardianId' | 'createdAt' | 'revision'>;
 
 /** A child's account while its row is locked. Any change raises its revision by one. */
 export class LockedChild {

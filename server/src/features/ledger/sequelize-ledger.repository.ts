@@ -21,6 +21,7 @@ const WRITES: Record<keyof LedgerBatch, WriteSql> = {
   guardian: updating('guardians', ['balanceCents', 'revision']),
   child: updating('children', [
     'firstName',
+    'birthDate',
     'avatarColor',
     'status',
     'balanceCents',
