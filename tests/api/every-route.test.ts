@@ -38,6 +38,7 @@ async function validCalls() {
     'post /pair/check': { who: 'anyone', body: { code: '22222222' } },
     'post /pair': { who: 'anyone', body: { code: '22222222', deviceLabel: 'Moto', pinHash: newPinHash() } },
     'get /me': { who: 'both' },
+    'put /me/language': { who: 'guardian', body: { language: 'en' } },
     'get /children': { who: 'both' },
     'put /auth/pin': { who: 'both, confirmed', body: { pinHash: guardian.pinHash } },
     'put /push-token': { who: 'both', body: { token: 'abc' } },

@@ -118,3 +118,12 @@ test('a request keeps its picture apart from its words, and an approval can carr
   });
   expect(Object.keys((await child.ask(900, { picture: 'plaid' })).error.fields)).toEqual(['picture']);
 });
+
+test('mail follows the language that the guardian chose', async () => {
+  const { guardian, child } = await newFamily(server);
+  await guardian.put('/me/language', { language: 'en' });
+  await child.ask(900);
+  await expect
+    .poll(() => mailsTo(server, guardian.email).map(({ subject }) => subject))
+    .toContain('A new request in Pataca');
+});

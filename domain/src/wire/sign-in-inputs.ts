@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { LANGUAGES } from '../language';
 import { PASSWORD_LENGTH, TEXT_LIMITS } from '../limits';
 
 import {
@@ -18,6 +19,7 @@ export const codeVerifyInput = z.object({ email: emailField, code: signInCodeFie
 export const pinInput = z.object({ pinHash: pinHashField });
 export const passwordInput = z.object({ password: verbatimText(PASSWORD_LENGTH.min, PASSWORD_LENGTH.max) });
 export const logoutInput = z.object({ everywhere: orNull(z.boolean()) });
+export const languageInput = z.object({ language: z.enum(LANGUAGES) });
 export const pushTokenInput = z.object({ token: requiredText(TEXT_LIMITS.pushToken) });
 
 export const pairCheckInput = z.object({ code: pairingCodeField });

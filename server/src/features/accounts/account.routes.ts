@@ -1,3 +1,5 @@
+import { languageInput } from '@pataca/domain';
+
 import { route, type Route } from '../../http/route';
 
 import type { FamilyAccounts } from './account.service';
@@ -5,6 +7,9 @@ import type { FamilyAccounts } from './account.service';
 export function accountRoutes(accounts: FamilyAccounts): Route[] {
   return [
     route('get', '/me', 'family', ({ caller }) => accounts.me(caller)),
+    route('put', '/me/language', 'guardian', ({ caller, body }) =>
+      accounts.setMailLanguage(caller, body(languageInput).language),
+    ),
     route('get', '/children', 'family', async ({ caller }) => ({
       children: await accounts.children(caller),
     })),

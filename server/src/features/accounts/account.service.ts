@@ -1,4 +1,4 @@
-import type { Child, Guardian, Me } from '@pataca/domain';
+import type { Child, Guardian, Language, Me } from '@pataca/domain';
 
 import { found } from '../../refusal';
 import type { GuardianRepository } from '../guardians/guardian.repository';
@@ -34,6 +34,10 @@ export class FamilyAccounts {
     return childId === null
       ? { role: 'guardian', guardian: await this.guardian(guardianId) }
       : { role: 'child', child: await this.child(guardianId, childId) };
+  }
+
+  setMailLanguage({ guardianId }: Caller, language: Language): Promise<void> {
+    return this.needs.guardians.update(guardianId, { language });
   }
 
   async requireVisible(caller: Caller, childId: string): Promise<ChildRecord> {
