@@ -7,6 +7,7 @@ export * from './limits';
 export * from './money';
 export * from './pictures';
 export * from './statement';
+export * from './text';
 export * from './typed-amount';
 export * from './wire/child-inputs';
 export * from './wire/errors';

@@ -3,12 +3,14 @@ import { z } from 'zod';
 import { PAIRING_CODE_LENGTH, SIGN_IN_CODE_DIGITS, TEXT_LIMITS } from '../limits';
 import { MAX_AMOUNT_CENTS } from '../money';
 import { PICTURES } from '../pictures';
+import { visibleLine } from '../text';
 
 // With the u flag a surrogate matches only when it stands alone.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
+/** An accent counts with its letter, however the keyboard wrote it. */
 export function countCodePoints(text: string): number {
-  return Array.from(text).length;
+  return Array.from(text.normalize()).length;
 }
 
 /** Letter case, spaces and hyphens don't matter in a typed code. */
@@ -30,8 +32,15 @@ export function verbatimText(minimum: number, maximum: number): z.ZodString {
   return bounded(z.string(), minimum, maximum);
 }
 
+/** Text with nothing to see is blank. */
+const trimmedText = z.string().overwrite((text) => (visibleLine(text) ? text.trim() : ''));
+
 export function requiredText(maximum: number): z.ZodString {
-  return bounded(z.string().trim(), 1, maximum);
+  return bounded(trimmedText, 1, maximum);
+}
+
+export function nameText(maximum: number): z.ZodString {
+  return bounded(z.string().overwrite(visibleLine), 1, maximum);
 }
 
 /** Absent and null both read as null. */
@@ -45,7 +54,7 @@ export function orNull<Value>(
 export function orBlank(
   schema: z.ZodType<string, string>,
 ): z.ZodType<string | null, string | null | undefined> {
-  return orNull(z.string().trim())
+  return orNull(trimmedText)
     .transform((text) => text || null)
     .pipe(schema.nullable());
 }

@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { CATEGORIES } from '../categories';
 import { TEXT_LIMITS } from '../limits';
 
-import { amountField, idField, optionalText, orNull, requiredText } from './fields';
+import { amountField, idField, nameText, optionalText, orNull } from './fields';
 import { AVATAR_COLORS, TRANSFER_DIRECTIONS } from './shapes';
 
 export const childProfileInput = z.object({
-  firstName: requiredText(TEXT_LIMITS.firstName),
+  firstName: nameText(TEXT_LIMITS.firstName),
   avatarColor: z.enum(AVATAR_COLORS),
 });
 

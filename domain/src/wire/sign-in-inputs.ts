@@ -5,6 +5,7 @@ import { PASSWORD_LENGTH, TEXT_LIMITS } from '../limits';
 
 import {
   emailField,
+  nameText,
   orNull,
   pairingCodeField,
   pinHashField,
@@ -24,7 +25,7 @@ export const pushTokenInput = z.object({ token: requiredText(TEXT_LIMITS.pushTok
 
 export const pairCheckInput = z.object({ code: pairingCodeField });
 export const pairInput = pairCheckInput.extend({
-  deviceLabel: requiredText(TEXT_LIMITS.deviceLabel),
+  deviceLabel: nameText(TEXT_LIMITS.deviceLabel),
   pinHash: pinHashField,
 });
 export type PairInput = z.infer<typeof pairInput>;

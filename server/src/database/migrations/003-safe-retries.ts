@@ -1,4 +1,4 @@
-export const safeRetries = `
+export const safeRetries = String.raw`
 ALTER TABLE children ADD "rulesRevision" bigint NOT NULL DEFAULT 0;
 
 ALTER TABLE pairing_codes
@@ -15,4 +15,13 @@ ALTER TABLE justifications
   ADD picture text,
   DROP CONSTRAINT justifications_check,
   ADD CONSTRAINT says_something CHECK (num_nonnulls(text, picture, "audioId", "photoId") > 0);
+
+CREATE FUNCTION pg_temp.visible_line(text) RETURNS text LANGUAGE sql AS $body$
+  SELECT coalesce(nullif(trim(regexp_replace(
+    regexp_replace($1, '[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u206f]', '', 'g'),
+    '[\u0001-\u0020\u0085\u2028\u2029]+', ' ', 'g')), ''), '?')
+$body$;
+UPDATE children SET "firstName" = pg_temp.visible_line("firstName"), revision = revision + 1
+  WHERE "firstName" <> pg_temp.visible_line("firstName");
+UPDATE cards SET "nameOnCard" = pg_temp.visible_line("nameOnCard") WHERE state = 'requested';
 `;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { BankEvent, Guardian } from '@pataca/domain';
+import { visibleLine, type BankEvent, type Guardian } from '@pataca/domain';
 
 import type { Clock } from '../../clock';
 import { found, Refusal } from '../../refusal';
@@ -53,7 +53,7 @@ export class BankService {
     await this.needs.guardians.add({
       id,
       bankAccountId,
-      fullName,
+      fullName: visibleLine(fullName),
       email,
       passwordHash: null,
       language: 'pt',
@@ -72,7 +72,7 @@ export class BankService {
       await sessionService.endAllOf({ guardianId: id, childId: null });
       await signInCodes.remove(id);
     }
-    await guardians.update(id, { fullName: event.fullName, email: event.email });
+    await guardians.update(id, { fullName: visibleLine(event.fullName), email: event.email });
     bank.revise();
   }
 

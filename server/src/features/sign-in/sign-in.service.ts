@@ -1,4 +1,3 @@
-import { hash, verify } from '@node-rs/argon2';
 import {
   SIGN_IN_CODE_DIGITS,
   SIGN_IN_CODE_MINUTES,
@@ -21,6 +20,7 @@ import type { Mailer } from '../mail/mailer';
 import type { SessionRecord } from '../sessions/session.repository';
 import type { SessionService } from '../sessions/session.service';
 
+import { hashPassword, passwordMatches } from './passwords';
 import type { SignInCodeRepository } from './sign-in-code.repository';
 
 const TRIES_PER_CODE = 5;
@@ -53,10 +53,7 @@ export class SignInService {
     return this.needs.limits.guess('password', email, visitor.address, async () => {
       const guardian = await this.needs.guardians.find({ email });
       const checkedHash = guardian?.passwordHash;
-      // Hashing anyway makes an unknown address take as long as a known one.
-      const matches = checkedHash
-        ? await verify(checkedHash, password)
-        : await hash(password).then(() => false);
+      const matches = await passwordMatches(password, checkedHash ?? null);
       if (!guardian || !matches) throw new Refusal('invalid_credentials');
       return this.admit(guardian.id, visitor, (current) =>
         current.passwordHash === checkedHash && current.email === email ? null : 'invalid_credentials',
@@ -100,7 +97,7 @@ export class SignInService {
 
   async setPassword(session: SessionRecord, password: string): Promise<void> {
     const { transactions, guardians, sessionService } = this.needs;
-    const passwordHash = await hash(password);
+    const passwordHash = await hashPassword(password);
     await transactions.run(async () => {
       await guardians.update(session.guardianId, { passwordHash });
       await sessionService.endAllOf(session, session.id);
