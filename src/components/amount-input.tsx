@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/tokens';
-import { useAmbience } from '@/hooks/use-ambience';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -32,7 +32,7 @@ interface Props extends TypedAmount {
 /** How a finished amount is written into the input. A child's has no zero centavos. */
 export function useAmountText(): (cents: number) => string {
   const { format } = useTexts();
-  const write = useAmbience().forChild ? format.roundMoney : format.money;
+  const write = useAppStatus().forChild ? format.roundMoney : format.money;
   return (cents) => (cents > 0 ? write(cents) : '');
 }
 
