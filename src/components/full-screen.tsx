@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { ScrollToError } from '@/hooks/use-error-in-view';
 import { useSwitcherCover } from '@/hooks/use-switcher-cover';
 
 import { Page } from './page';
@@ -20,7 +21,9 @@ export function FullScreen({ onClose, ...page }: Props): ReactNode {
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={page.title} onRequestClose={onClose}>
       <GestureHandlerRootView style={[styles.fill, cover]}>
-        <Page exit="close" onExit={onClose} holdsList {...page} />
+        <ScrollToError value={null}>
+          <Page exit="close" onExit={onClose} holdsList {...page} />
+        </ScrollToError>
       </GestureHandlerRootView>
     </Modal>
   );

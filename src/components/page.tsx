@@ -1,11 +1,12 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { gaps } from '@/constants/tokens';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
 
+import { PageScroll } from './page-scroll';
 import { Pill } from './pill';
 import { TapShield } from './tap-shield';
 import { TitleBar, type TitleBarProps } from './title-bar';
@@ -26,6 +27,7 @@ export function Page({ children, head, footer, holdsList, refreshControl, ...tit
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { concealed, offlineNotice } = useAppStatus();
+  const offset = useRef(0);
   if (concealed) return null;
   const isTab = titleBar.title !== undefined && !titleBar.exit;
   const footInset = footer || isTab ? 0 : insets.bottom;
@@ -45,14 +47,9 @@ export function Page({ children, head, footer, holdsList, refreshControl, ...tit
       {holdsList ? (
         <View style={[styles.page, { paddingBottom: footInset }]}>{children}</View>
       ) : (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-          contentContainerStyle={[styles.content, { paddingBottom: gaps.lg + footInset }]}
-        >
+        <PageScroll offsetRef={offset} footInset={footInset} refreshControl={refreshControl}>
           {children}
-        </ScrollView>
+        </PageScroll>
       )}
       {footer && (
         <View
@@ -70,6 +67,5 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   offline: { alignItems: 'center', paddingHorizontal: gaps.lg, paddingBottom: gaps.sm },
   head: { gap: gaps.sm, paddingHorizontal: gaps.lg, paddingBottom: gaps.md },
-  content: { flexGrow: 1, gap: gaps.md, paddingHorizontal: gaps.lg },
   footer: { gap: gaps.sm, paddingHorizontal: gaps.lg, paddingTop: gaps.md },
 });

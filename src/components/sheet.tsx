@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corners, gaps } from '@/constants/tokens';
+import { ScrollToError } from '@/hooks/use-error-in-view';
 import { usePalette } from '@/hooks/use-palette';
 import { useSwitcherCover } from '@/hooks/use-switcher-cover';
 import { useTexts } from '@/i18n/use-texts';
@@ -73,7 +74,7 @@ export function Sheet({ title, detail, dismissLabel, onDismiss, children }: Prop
                 {detail}
               </AppText>
             )}
-            {children}
+            <ScrollToError value={null}>{children}</ScrollToError>
             <Button look="plain" label={dismissLabel ?? t.common.cancel} onPress={onDismiss} />
           </ScrollView>
         </Animated.View>
