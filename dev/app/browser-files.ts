@@ -14,6 +14,8 @@ export function browserFiles(phoneName: string): MediaFiles {
 
   return {
     keep: async (name, uri) => write(kept, name, await (await fetch(uri)).blob()),
+    keptNames: async () =>
+      (await (await caches.open(kept)).keys()).map(({ url }) => new URL(url).pathname.slice(1)),
     keptUri: (name) => read(kept, name).then(uriOf),
     keptAsFormPart: (name) => read(kept, name),
     removeKept: async (name) => void (await (await caches.open(kept)).delete(`/${name}`)),

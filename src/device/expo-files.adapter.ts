@@ -6,14 +6,15 @@ const DOWNLOADS = 'downloads';
 /** Ours, then those of expo-camera, expo-image-manipulator and expo-audio on Android and on iOS. */
 const CACHE_FOLDERS = [DOWNLOADS, 'Camera', 'ImageManipulator', 'Audio', 'ExpoAudio'];
 
-function fileIn(parent: Directory, folderName: string, name: string): File {
-  const folder = new Directory(parent, folderName);
+function folderIn(parent: Directory, name: string): Directory {
+  const folder = new Directory(parent, name);
   folder.create({ idempotent: true });
-  return new File(folder, name);
+  return folder;
 }
 
-const keptFile = (name: string): File => fileIn(Paths.document, 'outbox', name);
-const downloadedFile = (name: string): File => fileIn(Paths.cache, DOWNLOADS, name);
+const keptFolder = (): Directory => folderIn(Paths.document, 'outbox');
+const keptFile = (name: string): File => new File(keptFolder(), name);
+const downloadedFile = (name: string): File => new File(folderIn(Paths.cache, DOWNLOADS), name);
 const uriIfPresent = (file: File): string | null => (file.exists ? file.uri : null);
 
 function deleteIfPresent(item: File | Directory): void {
@@ -22,6 +23,10 @@ function deleteIfPresent(item: File | Directory): void {
 
 export const expoFiles: MediaFiles = {
   keep: (name, uri) => new File(uri).copy(keptFile(name)),
+  keptNames: async () =>
+    keptFolder()
+      .list()
+      .map(({ name }) => name),
   keptUri: async (name) => uriIfPresent(keptFile(name)),
   async keptAsFormPart(name) {
     const uri = uriIfPresent(keptFile(name));

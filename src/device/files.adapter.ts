@@ -2,6 +2,7 @@
 export interface MediaFiles {
   /** Copies a file out of the cache, where the system may delete it, to wait for sending. */
   keep(name: string, uri: string): Promise<void>;
+  keptNames(): Promise<string[]>;
   keptUri(name: string): Promise<string | null>;
   /** A kept file as a value for `FormData`. */
   keptAsFormPart(name: string): Promise<Blob | null>;

@@ -23,6 +23,7 @@ function mediaFiles(files) {
   const uriOf = (uri) => (files.has(uri) ? uri : null);
   return {
     keep: async (name, uri) => void files.set(`kept/${name}`, files.get(uri)),
+    keptNames: async () => [...files.keys()].flatMap((uri) => uri.match(/^kept\/(.+)/)?.[1] ?? []),
     keptUri: async (name) => uriOf(`kept/${name}`),
     keptAsFormPart: async (name) => uriOf(`kept/${name}`) && new Blob([files.get(`kept/${name}`)]),
     removeKept: async (name) => void files.delete(`kept/${name}`),
