@@ -7,7 +7,7 @@ import { configs as typescript } from 'typescript-eslint';
 /** A feature may import only those before it. One that is not listed may import none, and none may import it. */
 const FEATURE_ORDER = {
   'src/features':
-    'session sync lock outbox sign-in children pairing transfers restrictions card explanations requests statement notifications settings home',
+    'session sync lock commands outbox sign-in children pairing transfers restrictions card explanations requests statement notifications settings home',
   'server/src/features':
     'announcements limits mail sessions guardians accounts ledger sign-in bank pairing transfers cards purchases uploads justifications requests statement explanations children stream',
 };

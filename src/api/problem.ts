@@ -5,7 +5,10 @@ import { z } from 'zod';
 export const refusalCodeSchema = z.enum([...errorCodeSchema.options, 'refused']).catch('refused');
 export type RefusalCode = z.infer<typeof refusalCodeSchema>;
 
-export type ProblemCode = RefusalCode | 'no_answer' | 'on_phone';
+/** How a command stands that got no verdict. */
+type Doubt = 'checking' | 'unconfirmed' | 'never_arrived';
+
+export type ProblemCode = RefusalCode | Doubt | 'no_answer' | 'on_phone';
 
 /** The server's refusal, or its silence. */
 export class CallFailure extends Error {

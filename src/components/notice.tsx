@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ProblemCode } from '@/api/problem';
-import type { Glyph } from '@/constants/icons';
+import type { Emblem, Glyph } from '@/constants/icons';
 import { corners, gaps, tintOf, type Ink } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 import { useReadAloud } from '@/hooks/use-read-aloud';
@@ -10,18 +10,30 @@ import { useTexts } from '@/i18n/use-texts';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
+import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 
 interface Props {
   text: string;
   title?: string;
+  detail?: string;
+  onDismiss?: () => void;
   icon?: Glyph;
   ink?: Ink;
   /** Actions, under the text. */
   children?: ReactNode;
 }
 
-export function Notice({ text, title, icon = 'info', ink = 'accent', children }: Props): ReactNode {
+export function Notice({
+  text,
+  title,
+  detail,
+  icon = 'info',
+  ink = 'accent',
+  onDismiss,
+  children,
+}: Props): ReactNode {
+  const t = useTexts();
   const backgroundColor = tintOf(usePalette()[ink]);
   useReadAloud(ink === 'danger' && text);
   return (
@@ -39,7 +51,9 @@ export function Notice({ text, title, icon = 'info', ink = 'accent', children }:
             </AppText>
           )}
           <AppText kind="small">{text}</AppText>
+          {detail && <AppText kind="detail">{detail}</AppText>}
         </Column>
+        {onDismiss && <IconButton icon="close" label={t.commands.dismiss} onPress={onDismiss} />}
       </Row>
       {children}
     </Column>
@@ -51,7 +65,9 @@ export function ProblemNotice({
   ...notice
 }: Pick<Props, 'title' | 'children'> & { problem?: ProblemCode | null }): ReactNode {
   const t = useTexts();
-  return problem && <Notice icon="alert" ink="danger" text={t.common.problems[problem]} {...notice} />;
+  const undecided = problem === 'checking' || problem === 'unconfirmed';
+  const look: Emblem = undecided ? { icon: 'clock', ink: 'waiting' } : { icon: 'alert', ink: 'danger' };
+  return problem && <Notice {...look} text={t.common.problems[problem]} {...notice} />;
 }
 
 const styles = StyleSheet.create({ notice: { padding: gaps.md, borderRadius: corners.row } });

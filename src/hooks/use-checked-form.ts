@@ -6,6 +6,7 @@ import type { ProblemCode } from '@/api/problem';
 import { describeIssue } from '@/i18n/describe-issue';
 import { useTexts } from '@/i18n/use-texts';
 
+import type { ShownProblem } from './use-problem';
 import { useTask } from './use-task';
 
 export interface FieldBinding {
@@ -33,7 +34,9 @@ interface FormOptions<Values, Input> {
   schema: z.ZodType<Input>;
   /** Something outside the fields, such as a recording, would be lost too. */
   changedElsewhere?: boolean;
-  /** Resolving with false means that the user backed out, and the form stays open. */
+  /** The sender that `onSubmit` uses, whose problem the form then shows and clears as its own. */
+  command?: ShownProblem;
+  /** Resolving with false means that nothing was saved, and the form stays open. */
   onSubmit: (input: Input) => Promise<unknown>;
 }
 
@@ -41,6 +44,7 @@ export function useCheckedForm<Values extends Record<string, string>, Input>({
   initialValues,
   schema,
   changedElsewhere = false,
+  command,
   onSubmit,
 }: FormOptions<Values, Input>): CheckedForm<Values> {
   const t = useTexts();
@@ -59,19 +63,21 @@ export function useCheckedForm<Values extends Record<string, string>, Input>({
   });
 
   const submit = (): void => void formik.submitForm();
+  const problem = task.problem ?? command?.problem ?? null;
 
   return {
     values: formik.values,
     busy: task.busy,
-    problem: task.problem,
+    problem,
     unsaved: (formik.dirty || changedElsewhere) && !task.busy && !submitted,
     submit,
-    button: { busy: task.busy, problem: task.problem, onPress: submit },
+    button: { busy: task.busy, problem, onPress: submit },
     field: (name) => ({
       value: formik.values[name] ?? '',
       error: formik.submitCount > 0 ? (formik.errors[name] as string | undefined) : undefined,
       onChangeText(text) {
         task.clearProblem();
+        command?.clearProblem();
         void formik.setFieldValue(name, text);
       },
     }),

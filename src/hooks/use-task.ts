@@ -1,45 +1,31 @@
 import { useRef, useState } from 'react';
 
-import { problemOf, type ProblemCode } from '@/api/problem';
-import { showToast } from '@/components/toasts';
-import { usePhone } from '@/device/use-phone';
-import { useTexts } from '@/i18n/use-texts';
+import { useProblem, type ShownProblem } from './use-problem';
 
-import { useIsMounted } from './use-is-mounted';
-
-export interface Task {
+export interface Task extends ShownProblem {
   busy: boolean;
-  problem: ProblemCode | null;
   /** Does nothing while an earlier run is under way, so a double tap acts once. */
   run: (work: () => Promise<unknown>) => void;
-  clearProblem: () => void;
 }
 
+/** For reads and for work on the phone, whose failure matters only while their screen is open. */
 export function useTask(): Task {
-  const { reportCrash } = usePhone();
-  const { problems, notDone } = useTexts().common;
-  const isMounted = useIsMounted();
+  const { problem, clearProblem, report } = useProblem();
   const underWay = useRef(false);
   const [busy, setBusy] = useState(false);
-  const [problem, setProblem] = useState<ProblemCode | null>(null);
 
   function run(work: () => Promise<unknown>): void {
     if (underWay.current) return;
     underWay.current = true;
     setBusy(true);
-    setProblem(null);
+    clearProblem();
     work()
-      .catch((error: unknown) => {
-        const code = problemOf(error);
-        if (code === 'on_phone') reportCrash(error);
-        if (isMounted()) setProblem(code);
-        else showToast({ icon: 'alert', title: notDone, detail: problems[code] });
-      })
+      .catch(report)
       .finally(() => {
         underWay.current = false;
         setBusy(false);
       });
   }
 
-  return { busy, problem, run, clearProblem: () => setProblem(null) };
+  return { busy, problem, run, clearProblem };
 }

@@ -1,21 +1,16 @@
-import { useEffect } from 'react';
-
-import { lockAfterAbsence } from '@/features/lock/auto-lock';
+import { keepCommandsTrue } from '@/features/commands/keep-commands-true';
 import { useNews } from '@/features/notifications/use-news';
 import { keepSending } from '@/features/outbox/send-queue';
 import { stayLive } from '@/features/sync/stay-live';
 import { keepSettlingTransfers } from '@/features/transfers/transfer.service';
-import { usePhoneDispatch } from '@/store/hooks';
+
+import { useWork } from './use-work';
+
+const JOBS = [stayLive, keepSending, keepCommandsTrue, keepSettlingTransfers];
 
 /** Everything that runs for as long as someone is signed in, locked or not. */
 export function SignedInWork(): null {
-  const dispatch = usePhoneDispatch();
   useNews();
-  useEffect(() => {
-    const running = [stayLive, keepSending, keepSettlingTransfers, lockAfterAbsence].map((work) =>
-      dispatch(work()),
-    );
-    return () => running.forEach((stop) => stop());
-  }, [dispatch]);
+  useWork(JOBS);
   return null;
 }

@@ -6,6 +6,7 @@ import type { KeyValueStore } from '@/device/key-value.adapter';
 import type { Phone } from '@/device/phone';
 
 import { boundedCache } from './bounded-cache';
+import { afterRestart, keptCommandsSchema } from './commands.slice';
 import { familySchema } from './family.slice';
 import { queueSchema } from './outbox.slice';
 import { rootReducer, type PhoneState } from './root-reducer';
@@ -17,6 +18,7 @@ import { OWN_PARTS, unreadableSchema } from './unreadable.slice';
 const KEPT = {
   queue: storedValue('queue', queueSchema),
   transfers: storedValue('transfers', trackedTransfersSchema),
+  commands: storedValue('commands', keptCommandsSchema),
   cache: storedValue('cache', familySchema),
   syncedAt: storedValue('synced-at', z.number().nullable()),
   language: storedValue('language', z.enum(LANGUAGES).nullable()),
@@ -33,9 +35,10 @@ export async function loadState({ storage, reportCrash }: Phone): Promise<PhoneS
     });
 
   const blank = rootReducer(undefined, { type: 'blank' });
-  const [queue, transfers, cache, syncedAt, chosen, untold] = await Promise.all([
+  const [queue, transfers, commands, cache, syncedAt, chosen, untold] = await Promise.all([
     read(KEPT.queue),
     read(KEPT.transfers),
+    read(KEPT.commands),
     read(KEPT.cache).catch(reportCrash),
     read(KEPT.syncedAt),
     read(KEPT.language),
@@ -45,6 +48,7 @@ export async function loadState({ storage, reportCrash }: Phone): Promise<PhoneS
     ...blank,
     family: cache ?? blank.family,
     transfers: transfers ?? [],
+    commands: commands?.map(afterRestart) ?? [],
     outbox: { ...blank.outbox, items: queue ?? [] },
     connection: { ...blank.connection, syncedAt: cache ? syncedAt : null },
     language: { ...blank.language, chosen },
@@ -80,6 +84,7 @@ export function stateSaver(storage: KeyValueStore, getState: () => PhoneState): 
   const writers: Record<KeptPart, () => Promise<void>> = {
     queue: writerOf(KEPT.queue, ({ outbox }) => outbox.items),
     transfers: writerOf(KEPT.transfers, ({ transfers }) => transfers),
+    commands: writerOf(KEPT.commands, ({ commands }) => commands),
     cache: writerOf(KEPT.cache, ({ family }) => family, boundedCache),
     syncedAt: writerOf(KEPT.syncedAt, ({ connection }) => connection.syncedAt),
     language: writerOf(KEPT.language, ({ language }) => language.chosen),

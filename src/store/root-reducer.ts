@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
+import { commandsSlice } from './commands.slice';
 import { connectionSlice } from './connection.slice';
 import { familySlice } from './family.slice';
 import { languageSlice } from './language.slice';
@@ -15,6 +16,7 @@ export const rootReducer = combineSlices(
   familySlice,
   outboxSlice,
   transfersSlice,
+  commandsSlice,
   unreadableSlice,
 );
 export type PhoneState = ReturnType<typeof rootReducer>;

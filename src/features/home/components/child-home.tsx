@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/icon-button';
 import { Page } from '@/components/page';
 import { Shortcuts } from '@/components/shortcuts';
+import { CommandNotices } from '@/features/commands/components/command-notices';
 import { PlaceGrid } from '@/features/restrictions/components/place-grid';
 import { LatestEntries } from '@/features/statement/components/latest-entries';
 import { useRefresher } from '@/features/sync/use-refresher';
@@ -30,6 +31,7 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
       }
       refreshControl={refresher}
     >
+      <CommandNotices />
       <ChildHero child={child} label={t.home.youHave} />
       <Shortcuts
         items={[

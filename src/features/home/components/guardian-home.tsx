@@ -6,6 +6,7 @@ import { IconButton } from '@/components/icon-button';
 import { Page } from '@/components/page';
 import { Section } from '@/components/section';
 import { NoChildren } from '@/features/children/components/no-children';
+import { CommandNotices } from '@/features/commands/components/command-notices';
 import { useRefresher } from '@/features/sync/use-refresher';
 import { TransferNotices } from '@/features/transfers/components/transfer-notices';
 import { useTexts } from '@/i18n/use-texts';
@@ -30,6 +31,7 @@ export function GuardianHome(): ReactNode {
   return (
     <Page title={t.common.appName} mark={<CoinMark />} action={add} refreshControl={refresher}>
       <TransferNotices />
+      <CommandNotices />
       {guardian && <BankHero guardian={guardian} accounts={children} />}
       {children.length === 0 ? (
         <NoChildren />

@@ -2,6 +2,9 @@ import type { ProblemCode } from '@/api/problem';
 
 const problems: Record<ProblemCode, string> = {
   no_answer: "We couldn't reach Pataca. Check your connection and try again.",
+  checking: "The answer is taking a while. We're checking whether it went through.",
+  unconfirmed: "We couldn't confirm whether it went through.",
+  never_arrived: "It didn't reach Pataca. Try again.",
   on_phone: "This phone couldn't finish that. Check that it has free space and try again.",
   invalid_input: "Something here isn't right. Check it and try again.",
   invalid_credentials: "The e-mail or the password isn't right. You can also get a code by e-mail.",
@@ -41,7 +44,6 @@ export const common = {
   save: 'Save',
   retry: 'Retry',
   wait: 'Please wait',
-  notDone: "Your last action wasn't confirmed",
   loading: 'Loading',
   erase: 'Erase',
   offline: "You're offline",

@@ -1,6 +1,8 @@
 export { amounts } from './amounts';
+export { answers } from './answers';
 export { card } from './card';
 export { children } from './children';
+export { commands } from './commands';
 export { common } from './common';
 export { explanations } from './explanations';
 export { format } from './format';

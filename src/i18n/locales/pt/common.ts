@@ -9,7 +9,6 @@ export const common: typeof en.common = {
   save: 'Salvar',
   retry: 'Tentar de novo',
   wait: 'Aguarde',
-  notDone: 'Sua última ação não foi confirmada',
   loading: 'Carregando',
   erase: 'Apagar',
   offline: 'Sem conexão',
@@ -41,6 +40,9 @@ export const common: typeof en.common = {
   },
   problems: {
     no_answer: 'Não conseguimos falar com o Pataca. Confira a conexão e tente de novo.',
+    checking: 'A resposta está demorando. Estamos conferindo se deu certo.',
+    unconfirmed: 'Não conseguimos confirmar se deu certo.',
+    never_arrived: 'Isso não chegou ao Pataca. Tente de novo.',
     on_phone: 'O celular não conseguiu concluir. Veja se há espaço livre e tente de novo.',
     invalid_input: 'Algo aqui não está certo. Confira e tente de novo.',
     invalid_credentials: 'E-mail ou senha incorretos. Você também pode receber um código por e-mail.',

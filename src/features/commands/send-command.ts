@@ -1,0 +1,81 @@
+import type { Child, Entry, Guardian, MoneyRequest } from '@pataca/domain';
+
+import type { ProblemCode } from '@/api/problem';
+import { CATALOGUES } from '@/i18n/use-texts';
+import { commandsTracked, selectCommands, type TrackedCommand } from '@/store/commands.slice';
+import { selectChild } from '@/store/family.selectors';
+import { received } from '@/store/family.slice';
+import { selectLanguage } from '@/store/language.slice';
+import type { Thunk } from '@/store/phone-store';
+
+import type { Command, Outcome } from './command';
+import { readState, settleCall } from './settle-call';
+import { showsResult } from './shows-result';
+
+interface ReplyContent {
+  guardian?: Guardian;
+  child?: Child;
+  request?: MoneyRequest;
+  entry?: Entry;
+}
+
+const LAST_STAGES = { done: 'done', refused: 'failed', unknown: 'unconfirmed' } as const;
+
+function track<Reply>(
+  { subject, childId, label, leaves, removes, carries = [] }: Command<Reply>,
+  callId: string,
+): Thunk<void> {
+  return (dispatch, getState) => {
+    const state = getState();
+    const words = label(CATALOGUES[selectLanguage(state)], selectChild(state, childId)?.firstName ?? '');
+    const commands = [
+      ...selectCommands(state).filter((earlier) => carries.includes(earlier.subject)),
+      { subject, childId, label: words, leaves, removes },
+    ];
+    dispatch(commandsTracked(commands.map((command) => ({ ...command, callId, stage: 'sending' }))));
+  };
+}
+
+function applyReply<Reply>({ apply }: Command<Reply>, reply: Reply): Thunk {
+  return async (dispatch) => {
+    const { guardian, child, request, entry }: ReplyContent = reply ?? {};
+    const lists = { children: child && [child], requests: request && [request], entries: entry && [entry] };
+    dispatch(received({ guardian, ...lists }));
+    if (apply) await dispatch(apply(reply));
+  };
+}
+
+/** The one way to change anything on the server. The store tracks the command until someone dismisses it. */
+export function sendCommand<Reply>(command: Command<Reply>, pinHash = ''): Thunk<Promise<Outcome<Reply>>> {
+  return async (dispatch, getState, { phone, save }) => {
+    const callId = phone.crypto.newId();
+    const carried = (): TrackedCommand[] =>
+      selectCommands(getState()).filter((each) => each.callId === callId);
+    const mark = (stage: TrackedCommand['stage'], problem?: ProblemCode): unknown =>
+      dispatch(commandsTracked(carried().map((each) => ({ ...each, stage, problem }))));
+
+    let outcome: Outcome<Reply>;
+    try {
+      dispatch(track(command, callId));
+      // A phone with no room left must still be able to block a card.
+      await save('commands').catch(phone.reportCrash);
+      outcome = await dispatch(
+        settleCall(command, {
+          pinHash,
+          isWanted: () => carried().length > 0,
+          isShown: () => carried().length > 0 && carried().every((each) => showsResult(getState(), each)),
+          onDoubt: () => mark('checking'),
+        }),
+      );
+      if (outcome.status === 'done' && outcome.reply !== undefined)
+        await dispatch(applyReply(command, outcome.reply));
+    } catch (error) {
+      phone.reportCrash(error);
+      outcome = { status: 'refused', problem: 'on_phone' };
+    }
+    mark(LAST_STAGES[outcome.status], outcome.status === 'refused' ? outcome.problem : undefined);
+    // With the socket down, this is how the phone learns what else changed, or what stood in the way.
+    if (command.childId) void dispatch(readState());
+    return outcome;
+  };
+}

@@ -1,0 +1,11 @@
+export const commands = {
+  stage: {
+    sending: 'Saving…',
+    checking: 'Checking',
+    unconfirmed: 'Not confirmed',
+    done: 'Done',
+    failed: 'Not done',
+  },
+  titled: (stage: string, action: string): string => `${stage}: ${action}`,
+  dismiss: 'Dismiss',
+};
