@@ -1,5 +1,7 @@
 import {
   uploadPath,
+  type CardActionInput,
+  type CardReply,
   type CardRequestInput,
   type Changes,
   type Child,
@@ -71,13 +73,15 @@ export class PatacaApi {
   sendTransfer = (order: TransferOrder, pinHash: string): Promise<{ transfer: Transfer }> =>
     this.send('post', '/transfers', order, pinHash);
   transfer = (id: string): Promise<{ transfer: Transfer }> => this.get(`/transfers/${id}`);
+  cancelTransfer = (id: string): Promise<{ transfer: Transfer | null }> =>
+    this.send('post', `/transfers/${id}/cancel`, {});
 
   restrict = (input: RestrictionsInput, pinHash: string): Promise<{ child: Child }> =>
     this.send('put', '/restrictions', input, pinHash);
-  requestCard = (input: CardRequestInput, pinHash: string): Promise<unknown> =>
+  requestCard = (input: CardRequestInput, pinHash: string): Promise<CardReply> =>
     this.send('post', '/card/request', input, pinHash);
-  actOnCard = (action: GuardianCardAction, cardId: string, pinHash: string): Promise<unknown> =>
-    this.send('post', `/card/${action}`, { cardId }, pinHash);
+  actOnCard = (action: GuardianCardAction, input: CardActionInput, pinHash: string): Promise<CardReply> =>
+    this.send('post', `/card/${action}`, input, pinHash);
 
   statementPage = (query: Partial<StatementQuery>): Promise<StatementPage> => this.get('/statement', query);
   changes = (childId: string, since: number): Promise<Changes> => this.get('/statement', { childId, since });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type PressableProps } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type PressableProps } from 'react-native';
 
 import type { Emblem } from '@/constants/icons';
 import { corners, gaps } from '@/constants/tokens';
@@ -54,8 +54,9 @@ export function ListSwitch({
   on,
   onFlip,
   disabled,
+  busy,
   ...item
-}: Props & { on: boolean; onFlip: (on: boolean) => void; disabled?: boolean }): ReactNode {
+}: Props & { on: boolean; onFlip: (on: boolean) => void; disabled?: boolean; busy?: boolean }): ReactNode {
   const palette = usePalette();
   const track = (
     <View
@@ -66,13 +67,16 @@ export function ListSwitch({
         { backgroundColor: on ? palette.accent : palette.switchOff },
       ]}
     >
-      <View style={[styles.thumb, { backgroundColor: palette.card }]} />
+      <View style={[styles.thumb, { backgroundColor: palette.card }]}>
+        {busy && <ActivityIndicator aria-hidden color={palette.text} style={styles.spinner} />}
+      </View>
     </View>
   );
   return (
     <ListAction
       role="switch"
       aria-checked={on}
+      aria-busy={busy}
       disabled={disabled}
       onPress={() => onFlip(!on)}
       {...item}
@@ -85,5 +89,6 @@ const styles = StyleSheet.create({
   track: { width: 50, padding: gaps.xs, borderRadius: corners.round },
   on: { alignItems: 'flex-end' },
   disabled: { opacity: 0.45 },
-  thumb: { width: 22, height: 22, borderRadius: corners.round },
+  thumb: { width: 22, height: 22, justifyContent: 'center', borderRadius: corners.round },
+  spinner: { transform: [{ scale: 0.75 }] },
 });

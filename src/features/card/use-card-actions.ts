@@ -6,57 +6,44 @@ import {
   type GuardianCardAction,
 } from '@pataca/domain';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
 
-import { useConfirmation } from '@/features/lock/use-confirmation';
-import { catchUp } from '@/features/sync/catch-up';
+import { usePhone } from '@/device/use-phone';
+import { useCommand, type CommandSender } from '@/features/commands/use-command';
 import { useLeave } from '@/hooks/go-back';
-import { useTask, type Task } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
-import { usePhoneDispatch } from '@/store/hooks';
-import type { Thunk } from '@/store/phone-store';
 
-type CardCommand = GuardianCardAction | 'request';
+import { actOnCard, requestCard } from './card-commands';
 
-interface CardActions extends Pick<Task, 'busy' | 'problem'> {
+type CardChoice = GuardianCardAction | 'request';
+
+interface CardActions extends Omit<CommandSender, 'send'> {
   canRequest: boolean;
   offered: GuardianCardAction[];
-  perform: (command: CardCommand) => void;
-  sheet: ReactNode;
+  perform: (choice: CardChoice) => void;
 }
 
-function commandCard({ id: childId, card }: Child, command: CardCommand, pinHash: string): Thunk {
-  return async (dispatch, _getState, { api, phone }) => {
-    if (command === 'request') await api.requestCard({ id: phone.crypto.newId(), childId }, pinHash);
-    else if (card) await api.actOnCard(command, card.id, pinHash);
-    await dispatch(catchUp());
-  };
-}
-
-export function useCardActions(child: Child): CardActions {
+export function useCardActions({ id, firstName, card, categories }: Child): CardActions {
   const words = useTexts().card;
-  const dispatch = usePhoneDispatch();
-  const { confirm, sheet } = useConfirmation();
-  const { run, busy, problem } = useTask();
-  const { card } = child;
-  const showRestrictions = useLeave(() => router.navigate(`/child/${child.id}/restrictions`));
+  const { newId } = usePhone().crypto;
+  const { send, ...sender } = useCommand();
+  const showRestrictions = useLeave(() => router.navigate(`/child/${id}/restrictions`));
 
-  async function perform(command: CardCommand): Promise<void> {
-    const pinHash = await confirm({
-      title: words.question[command](child.firstName, card?.last4 ?? ''),
-      detail: words.consequence[command],
+  function perform(choice: CardChoice): void {
+    void send(choice === 'request' || !card ? requestCard(id, newId()) : actOnCard(id, card.id, choice), {
+      confirm: {
+        title: words.question[choice](firstName, card?.last4 ?? ''),
+        detail: words.consequence[choice],
+      },
+      onDone() {
+        if (choice === 'activate' && allowedCategories(categories).length === 0) showRestrictions();
+      },
     });
-    if (!pinHash) return;
-    await dispatch(commandCard(child, command, pinHash));
-    if (command === 'activate' && allowedCategories(child.categories).length === 0) showRestrictions();
   }
 
   return {
+    ...sender,
     canRequest: canRequestCard(card?.state ?? null),
     offered: card ? offeredCardActions(card.state) : [],
-    perform: (command) => run(() => perform(command)),
-    busy,
-    problem,
-    sheet,
+    perform,
   };
 }

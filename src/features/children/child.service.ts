@@ -1,4 +1,4 @@
-import type { Child, ChildEditInput, NewChildInput, RestrictionsInput } from '@pataca/domain';
+import type { Child, ChildEditInput, NewChildInput } from '@pataca/domain';
 
 import type { PatacaApi } from '@/api/pataca-api';
 import { received } from '@/store/family.slice';
@@ -15,5 +15,3 @@ export const editChild = (id: string, edits: ChildEditInput): Thunk =>
   changingChild((api) => api.editChild(id, edits));
 export const closeChild = (id: string, pinHash: string): Thunk =>
   changingChild((api) => api.closeChild(id, pinHash));
-export const restrictChild = (input: RestrictionsInput, pinHash: string): Thunk =>
-  changingChild((api) => api.restrict(input, pinHash));

@@ -1,78 +1,62 @@
-import type { Category, Child } from '@pataca/domain';
-import pLimit from 'p-limit';
-import { useRef, useState, type ReactNode } from 'react';
+import type { Child } from '@pataca/domain';
+import { useRef, type ReactNode } from 'react';
+import { shallowEqual, useStore } from 'react-redux';
 
-import { problemOf, type ProblemCode } from '@/api/problem';
-import { showToast } from '@/components/toasts';
-import { restrictChild } from '@/features/children/child.service';
+import type { ProblemCode } from '@/api/problem';
+import { sendCommand } from '@/features/commands/send-command';
+import { useAnnouncer } from '@/features/commands/use-announcer';
 import { useConfirmation } from '@/features/lock/use-confirmation';
 import { useIsMounted } from '@/hooks/use-is-mounted';
-import { useTexts, type Texts } from '@/i18n/use-texts';
-import { usePhoneDispatch } from '@/store/hooks';
+import { useTask } from '@/hooks/use-task';
+import { useTexts } from '@/i18n/use-texts';
+import { successSeen } from '@/store/commands.slice';
+import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import type { PhoneState } from '@/store/root-reducer';
 
-export type Restriction = Category | 'abroad';
-
-interface Flip {
-  restriction: Restriction;
-  allowed: boolean;
-}
+import { isAllowed, restrict, selectUnsaved, type Restriction } from './restriction-commands';
 
 interface Restrictions {
-  /** As the server has it. */
-  isAllowed: (restriction: Restriction) => boolean;
-  /** As the switch shows it, which runs ahead while a save is under way. */
+  /** As the switch shows it, which runs ahead of the server while it is saving. */
   isOn: (restriction: Restriction) => boolean;
+  isSaving: (restriction: Restriction) => boolean;
   flip: (restriction: Restriction, allowed: boolean) => void;
-  failure: { title: string; problem: ProblemCode } | null;
+  /** Why the confirmation failed. */
+  problem: ProblemCode | null;
   sheet: ReactNode;
 }
 
-export function restrictionName(restriction: Restriction, words: Texts['restrictions']): string {
-  return restriction === 'abroad' ? words.allowAbroad : words.categories[restriction].name;
-}
-
-/** A switch moves at once and saves alone. The first change of a visit asks for confirmation. */
+/** The first change of a visit asks for confirmation. After that a switch moves at once. */
 export function useRestrictions(child: Child): Restrictions {
   const t = useTexts();
+  const store = useStore<PhoneState>();
   const dispatch = usePhoneDispatch();
+  const announce = useAnnouncer();
   const { confirm, sheet } = useConfirmation();
+  const confirming = useTask();
   const isMounted = useIsMounted();
-  const pinHash = useRef<string | null>(null);
-  // Saves take turns, so that fast flipping ends in the last state chosen.
-  const [inTurn] = useState(() => pLimit(1));
-  const [unsaved, setUnsaved] = useState<Flip[]>([]);
-  const [failure, setFailure] = useState<Restrictions['failure']>(null);
+  const visitsHash = useRef<string | null>(null);
+  const unsaved = usePhoneState((state) => selectUnsaved(state, child.id), shallowEqual);
 
-  async function save({ restriction, allowed }: Flip): Promise<void> {
-    pinHash.current = pinHash.current ?? (await confirm({ title: t.restrictions.question(child.firstName) }));
-    if (pinHash.current === null) {
-      inTurn.clearQueue();
-      return setUnsaved([]);
-    }
-    const change =
-      restriction === 'abroad' ? { allowAbroad: allowed } : { categories: { [restriction]: allowed } };
-    await dispatch(restrictChild({ childId: child.id, ...change }, pinHash.current));
-  }
-
-  function report(restriction: Restriction, problem: ProblemCode): void {
-    const title = t.restrictions.notSaved(restrictionName(restriction, t.restrictions));
-    if (isMounted()) setFailure({ title, problem });
-    else showToast({ icon: 'alert', title });
+  async function save(restriction: Restriction, allowed: boolean, pinHash: string): Promise<void> {
+    const command = restrict(store.getState(), child.id, restriction, allowed);
+    const { status } = await dispatch(sendCommand(command, pinHash));
+    if (!isMounted()) announce(command.subject);
+    else if (status === 'done') dispatch(successSeen(command.subject));
   }
 
   function flip(restriction: Restriction, allowed: boolean): void {
-    const flipped = { restriction, allowed };
-    setFailure(null);
-    setUnsaved((earlier) => [flipped, ...earlier]);
-    inTurn(save, flipped)
-      .catch((error: unknown) => report(restriction, problemOf(error)))
-      .finally(() => setUnsaved((flips) => flips.filter((each) => each !== flipped)));
+    if (visitsHash.current) return void save(restriction, allowed, visitsHash.current);
+    confirming.run(async () => {
+      visitsHash.current = await confirm({ title: t.restrictions.question(child.firstName) });
+      if (visitsHash.current) flip(restriction, allowed);
+    });
   }
 
-  const isAllowed = (restriction: Restriction): boolean =>
-    restriction === 'abroad' ? child.allowAbroad : child.categories[restriction];
-  const isOn = (restriction: Restriction): boolean =>
-    unsaved.find((each) => each.restriction === restriction)?.allowed ?? isAllowed(restriction);
-
-  return { isAllowed, isOn, flip, failure, sheet };
+  return {
+    isOn: (restriction) => unsaved[restriction] ?? isAllowed(child, restriction),
+    isSaving: (restriction) => restriction in unsaved,
+    flip,
+    problem: confirming.problem,
+    sheet,
+  };
 }

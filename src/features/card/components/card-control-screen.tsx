@@ -1,23 +1,20 @@
-import { allowedCategories, type Child, type GuardianCardAction } from '@pataca/domain';
+import type { Child, GuardianCardAction } from '@pataca/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/app-text';
-import { Icon } from '@/components/icon';
-import { Panel } from '@/components/layout';
-import { ListItem } from '@/components/list-item';
 import { ProblemNotice } from '@/components/notice';
 import { Page } from '@/components/page';
-import { Section } from '@/components/section';
 import { Shortcuts, type Shortcut } from '@/components/shortcuts';
-import { CATEGORY_EMBLEMS } from '@/constants/icons';
+import { CommandNotices, useUnseenCommands } from '@/features/commands/components/command-notices';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useOfflineReason } from '@/features/sync/use-offline-reason';
 import { useTexts } from '@/i18n/use-texts';
 
+import { cardSubject } from '../card-commands';
 import { useCardActions } from '../use-card-actions';
 
 import { CardFace } from './card-face';
+import { CardPlaces } from './card-places';
 import { CardProgress } from './card-progress';
 
 const ACTION_LOOKS: Record<GuardianCardAction, Pick<Shortcut, 'icon' | 'look'>> = {
@@ -31,9 +28,9 @@ export function CardControlScreen({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const offline = useOfflineReason();
   const { canRequest, offered, perform, busy, problem, sheet } = useCardActions(child);
+  const subjects = [cardSubject(child.id)];
+  const hasNews = useUnseenCommands(subjects).length > 0;
   const unavailable = busy ? t.common.wait : offline;
-  const places = allowedCategories(child.categories);
-  const reach = child.allowAbroad ? t.card.alsoAbroad : t.card.onlyBrazil;
   const actions = offered.map((action): Shortcut => ({
     ...ACTION_LOOKS[action],
     label: t.card.action[action],
@@ -63,23 +60,9 @@ export function CardControlScreen({ child }: { child: Child }): ReactNode {
     >
       <CardFace child={child} />
       {child.card && <CardProgress state={child.card.state} />}
-      <ProblemNotice problem={problem} />
+      {hasNews ? <CommandNotices subjects={subjects} /> : <ProblemNotice problem={problem} />}
       <Shortcuts items={[...actions.slice(0, -1), restrictions, ...actions.slice(-1)]} />
-      <Section title={t.card.whereItWorks}>
-        <Panel>
-          {places.map((category) => (
-            <ListItem
-              key={category}
-              emblem={CATEGORY_EMBLEMS[category]}
-              title={t.restrictions.categories[category].name}
-              trailing={<Icon name="check" ink="accent" />}
-            />
-          ))}
-          <AppText kind="detail" ink="quiet">
-            {places.length > 0 ? reach : t.card.nowhere}
-          </AppText>
-        </Panel>
-      </Section>
+      <CardPlaces child={child} />
       {sheet}
     </Page>
   );

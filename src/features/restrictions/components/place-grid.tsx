@@ -14,7 +14,7 @@ import { useTexts } from '@/i18n/use-texts';
 
 const PLACE_WIDTH = 96;
 
-/** In pictures, for the child: where the card works, or with `allowed` false where it doesn't. */
+/** In pictures, for the child: where an active card works, or with `allowed` false where it doesn't. */
 export function PlaceGrid({ child, allowed }: { child: Child; allowed: boolean }): ReactNode {
   const t = useTexts();
   const backgroundColor = usePalette().card;
@@ -25,7 +25,7 @@ export function PlaceGrid({ child, allowed }: { child: Child; allowed: boolean }
     label: t.restrictions.categories[category].short,
   }));
   if (child.allowAbroad === allowed) places.push({ ...ABROAD_EMBLEM, label: t.card.otherCountries });
-  if (places.length === 0 && !allowed) return null;
+  if (child.card?.state !== 'active' || (places.length === 0 && !allowed)) return null;
 
   return (
     <Section title={allowed ? t.card.whereICanUse : t.card.whereICannot}>

@@ -5,7 +5,13 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { useCardActions } from '@/features/card/use-card-actions';
-import { useRestrictions, type Restriction } from '@/features/restrictions/use-restrictions';
+import { CommandNotices } from '@/features/commands/components/command-notices';
+import {
+  isAllowed,
+  restrictionSubject,
+  type Restriction,
+} from '@/features/restrictions/restriction-commands';
+import { useRestrictions } from '@/features/restrictions/use-restrictions';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
@@ -21,15 +27,16 @@ function Allow({
   label: string;
 }): ReactNode {
   const t = useTexts();
-  const { isAllowed, isOn, flip, failure, sheet } = useRestrictions(child);
-  if (isAllowed(restriction)) return <Notice icon="check" text={t.statement.allowedNow} />;
+  const { isSaving, flip, problem, sheet } = useRestrictions(child);
+  if (isAllowed(child, restriction)) return <Notice icon="check" text={t.statement.allowedNow} />;
   return (
     <>
+      <CommandNotices subjects={[restrictionSubject(child.id, restriction)]} />
       <OnlineButton
         icon="check"
         label={label}
-        busy={isOn(restriction)}
-        problem={failure?.problem}
+        busy={isSaving(restriction)}
+        problem={problem}
         onPress={() => flip(restriction, true)}
       />
       {sheet}

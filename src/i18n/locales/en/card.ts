@@ -47,6 +47,13 @@ export const card = {
     unblock: (name: string): string => `Unblock ${name}'s card?`,
     lost: (name: string): string => `Report ${name}'s card lost?`,
   },
+  command: {
+    request: (name: string): string => `Request a card for ${name}`,
+    activate: (name: string): string => `Activate ${name}'s card`,
+    block: (name: string): string => `Block ${name}'s card`,
+    unblock: (name: string): string => `Unblock ${name}'s card`,
+    lost: (name: string): string => `Report ${name}'s card lost`,
+  },
   consequence: {
     request: 'It works only after you activate it.',
     activate: 'Activate it only once you have it in hand.',
@@ -55,6 +62,7 @@ export const card = {
     lost: "This is final: the card is cancelled and won't work even if it turns up.",
   },
   whereItWorks: 'Where it works',
+  whereItWillWork: 'Where it will work',
   whereICanUse: 'Where I can use it',
   whereICannot: "Where it doesn't work",
   nowhere: 'Nowhere yet. Choose places in Restrictions.',

@@ -5,7 +5,9 @@ export const restrictions = {
   allowAbroad: 'Allow purchases abroad',
   abroadDetail: 'Foreign websites count as abroad',
   adultOnly: 'Betting, bars, tobacconists and cash withdrawals are always declined.',
-  notSaved: (what: string): string => `“${what}” wasn't saved, so it went back.`,
+  abroad: 'Purchases abroad',
+  switchOn: (what: string, name: string): string => `Switch on “${what}” for ${name}`,
+  switchOff: (what: string, name: string): string => `Switch off “${what}” for ${name}`,
   categories: {
     restaurants: { name: 'Restaurants', short: 'Meals', examples: 'Restaurants, pizzerias, buffets' },
     snack_bars: { name: 'Snack bars', short: 'Snacks', examples: 'School canteens, bakeries, ice cream' },

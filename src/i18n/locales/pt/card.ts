@@ -49,6 +49,13 @@ export const card: typeof en.card = {
     unblock: (name) => `Desbloquear o cartão de ${name}?`,
     lost: (name) => `Informar a perda do cartão de ${name}?`,
   },
+  command: {
+    request: (name) => `Pedir um cartão para ${name}`,
+    activate: (name) => `Ativar o cartão de ${name}`,
+    block: (name) => `Bloquear o cartão de ${name}`,
+    unblock: (name) => `Desbloquear o cartão de ${name}`,
+    lost: (name) => `Informar a perda do cartão de ${name}`,
+  },
   consequence: {
     request: 'Ele só funciona depois que você ativar.',
     activate: 'Ative só quando estiver com ele em mãos.',
@@ -57,6 +64,7 @@ export const card: typeof en.card = {
     lost: 'É definitivo: o cartão é cancelado e não volta a funcionar, mesmo que apareça.',
   },
   whereItWorks: 'Onde funciona',
+  whereItWillWork: 'Onde vai funcionar',
   whereICanUse: 'Onde posso usar',
   whereICannot: 'Onde não funciona',
   nowhere: 'Em nenhum lugar ainda. Escolha em Restrições.',

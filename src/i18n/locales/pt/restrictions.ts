@@ -7,7 +7,9 @@ export const restrictions: typeof en.restrictions = {
   allowAbroad: 'Permitir compras no exterior',
   abroadDetail: 'Inclui sites de outros países',
   adultOnly: 'Casas de apostas, bares, tabacarias e saques são sempre recusados.',
-  notSaved: (what) => `A mudança em “${what}” não foi salva e foi desfeita.`,
+  abroad: 'Compras no exterior',
+  switchOn: (what, name) => `Ligar “${what}” para ${name}`,
+  switchOff: (what, name) => `Desligar “${what}” para ${name}`,
   categories: {
     restaurants: { name: 'Restaurantes', short: 'Refeições', examples: 'Restaurantes, pizzarias, bufês' },
     snack_bars: { name: 'Lanchonetes', short: 'Lanches', examples: 'Cantinas, padarias, sorveterias' },
