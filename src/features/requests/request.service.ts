@@ -1,4 +1,4 @@
-import type { DecisionInput, MoneyRequest } from '@pataca/domain';
+import type { MoneyRequest } from '@pataca/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { PatacaApi } from '@/api/pataca-api';
@@ -39,8 +39,6 @@ function settling(call: (api: PatacaApi) => Promise<{ request: MoneyRequest }>):
   };
 }
 
-export const decideRequest = (id: string, decision: DecisionInput, pinHash?: string): Thunk =>
-  settling((api) => api.decide(id, decision, pinHash));
 export const cancelRequest = (id: string): Thunk => settling((api) => api.cancelRequest(id));
 
 /** Reads on until a page brings something new. Gives where the next page starts, or null after the last. */

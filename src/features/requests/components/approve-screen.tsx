@@ -7,42 +7,41 @@ import { AppText } from '@/components/app-text';
 import { Facts } from '@/components/facts';
 import { Panel } from '@/components/layout';
 import { showToast } from '@/components/toasts';
-import { useConfirmation } from '@/features/lock/use-confirmation';
+import { useCommand } from '@/features/commands/use-command';
 import { useLeave } from '@/hooks/go-back';
 import { useAmountRule } from '@/hooks/use-amount-rule';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useTexts } from '@/i18n/use-texts';
 import { selectChild } from '@/store/family.selectors';
-import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import { usePhoneState } from '@/store/hooks';
 
-import { decideRequest } from '../request.service';
+import { approveRequest } from '../answer-commands';
 
 import { AnswerPage } from './answer-page';
 
 export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode {
   const { requests, transfers, common, format } = useTexts();
-  const dispatch = usePhoneDispatch();
   const leave = useLeave();
   const name = usePhoneState((state) => selectChild(state, request.childId)?.firstName ?? '');
   const guardian = usePhoneState(({ family }) => family.guardian);
-  const { confirm, sheet } = useConfirmation();
+  const command = useCommand();
   const form = useCheckedForm({
     initialValues: { cents: format.money(request.amountCents) },
     schema: z.object({
       cents: useAmountRule({ mostCents: request.amountCents, tooMuch: common.problems.amount_above_request }),
     }),
-    async onSubmit({ cents }) {
-      const pinHash = await confirm({ title: transfers.question.to_child(format.money(cents), name) });
-      if (!pinHash) return;
-      await dispatch(
-        decideRequest(request.id, { decision: 'approve', amountCents: cents, reply: null }, pinHash),
-      );
-      showToast({
-        title: transfers.completed.to_child,
-        detail: transfers.summary.to_child(format.money(cents), name),
-      });
-      leave();
-    },
+    command,
+    onSubmit: ({ cents }) =>
+      command.send(approveRequest(request, cents), {
+        confirm: { title: transfers.question.to_child(format.money(cents), name) },
+        onDone() {
+          showToast({
+            title: transfers.completed.to_child,
+            detail: transfers.summary.to_child(format.money(cents), name),
+          });
+          leave();
+        },
+      }),
   });
 
   return (
@@ -62,7 +61,7 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
         </AmountInput>
       </Panel>
       <Facts facts={[[transfers.yourBalance, guardian && format.money(guardian.balanceCents)]]} />
-      {sheet}
+      {command.sheet}
     </AnswerPage>
   );
 }

@@ -3,23 +3,24 @@ import type { ReactNode } from 'react';
 
 import { DiscardGuard } from '@/components/discard-guard';
 import { Field } from '@/components/field';
+import { useCommand } from '@/features/commands/use-command';
 import { useLeave } from '@/hooks/go-back';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useTexts } from '@/i18n/use-texts';
-import { usePhoneDispatch } from '@/store/hooks';
 
-import { decideRequest } from '../request.service';
+import { declineRequest } from '../answer-commands';
 
 import { AnswerPage } from './answer-page';
 
 export function DeclineScreen({ request }: { request: MoneyRequest }): ReactNode {
   const words = useTexts().requests;
-  const dispatch = usePhoneDispatch();
+  const command = useCommand();
   const leave = useLeave();
   const form = useCheckedForm({
     initialValues: { decision: 'decline', reply: '' },
     schema: decisionInput,
-    onSubmit: (decision) => dispatch(decideRequest(request.id, decision)).then(leave),
+    command,
+    onSubmit: ({ reply }) => command.send(declineRequest(request, reply), { onDone: leave }),
   });
 
   return (
