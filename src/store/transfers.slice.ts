@@ -1,13 +1,30 @@
-import { transferOrderInput, transferSchema, type Transfer, type TransferOrder } from '@pataca/domain';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { transferOrderInput, transferSchema, type TransferOrder } from '@pataca/domain';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+
+import { refusalCodeSchema } from '@/api/problem';
 
 import { sessionEnded } from './session.slice';
 
-/** A transfer from Confirm until the guardian has seen how it ended. `outcome` is null while it is pending. */
-const trackedTransferSchema = z.object({ order: transferOrderInput, outcome: transferSchema.nullable() });
-type TrackedTransfer = z.infer<typeof trackedTransferSchema>;
-export const trackedTransfersSchema = z.array(trackedTransferSchema);
+const keptTransferSchema = z.object({
+  order: transferOrderInput,
+  /** The server's record of it, once that has come. */
+  outcome: transferSchema.nullable(),
+  refusal: refusalCodeSchema.nullable().default(null),
+  /** Its end has been on screen. */
+  seen: z.boolean().default(false),
+});
+export const trackedTransfersSchema = z
+  .array(keptTransferSchema)
+  .transform((transfers) => transfers.filter(({ seen }) => !seen));
+
+/** A transfer from Confirm until the guardian has seen how it ended. */
+export interface TrackedTransfer extends z.infer<typeof keptTransferSchema> {
+  /** What the app is doing about it. Nothing after a restart. */
+  work?: 'sending' | 'checking' | 'discarding';
+}
+
+export const isUnsettled = ({ outcome, refusal }: TrackedTransfer): boolean => !outcome && !refusal;
 
 const initialState: TrackedTransfer[] = [];
 
@@ -16,16 +33,28 @@ export const transfersSlice = createSlice({
   initialState,
   reducers: {
     transferOrdered(state, { payload }: PayloadAction<TransferOrder>) {
-      if (!state.some(({ order }) => order.id === payload.id)) state.push({ order: payload, outcome: null });
+      state.push({ order: payload, outcome: null, refusal: null, seen: false, work: 'sending' });
     },
-    transferSettled: (state, { payload }: PayloadAction<Transfer>) =>
-      state.map((tracked) => (tracked.order.id === payload.id ? { ...tracked, outcome: payload } : tracked)),
+    transferMarked(
+      state,
+      { payload: { id, ...marks } }: PayloadAction<{ id: string } & Partial<TrackedTransfer>>,
+    ) {
+      return state.map((tracked) => (tracked.order.id === id ? { ...tracked, ...marks } : tracked));
+    },
     transferDismissed: (state, { payload }: PayloadAction<string>) =>
       state.filter(({ order }) => order.id !== payload),
   },
   extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
-  selectors: { selectTrackedTransfers: (state) => state },
+  selectors: {
+    selectTrackedTransfers: (state) => state,
+    selectTrackedTransfer: (state, id: string) => state.find(({ order }) => order.id === id),
+  },
 });
 
-export const { transferOrdered, transferSettled, transferDismissed } = transfersSlice.actions;
-export const { selectTrackedTransfers } = transfersSlice.selectors;
+export const { transferOrdered, transferMarked, transferDismissed } = transfersSlice.actions;
+export const { selectTrackedTransfers, selectTrackedTransfer } = transfersSlice.selectors;
+
+/** Those that may or may not have moved money. */
+export const selectUnsettledTransfers = createSelector(selectTrackedTransfers, (transfers) =>
+  transfers.filter(isUnsettled),
+);

@@ -1,42 +1,55 @@
-import type { TransferOrder } from '@pataca/domain';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Page } from '@/components/page';
 import { Spotlight } from '@/components/spotlight';
-import { ChildChips, type ChildChoice } from '@/features/children/components/child-chips';
+import type { ChildChoice } from '@/features/children/components/child-chips';
 import { OnlineButton } from '@/features/sync/components/online-button';
+import { useOfflineReason } from '@/features/sync/use-offline-reason';
 import { useTexts } from '@/i18n/use-texts';
+import type { TrackedTransfer } from '@/store/transfers.slice';
 
+import { describeTransfer } from '../describe-transfer';
 import type { TransferSending } from '../use-transfer-sending';
 
-export function PendingTransfer({
-  order,
-  sending,
-  ...choice
-}: ChildChoice & { order: TransferOrder; sending: TransferSending }): ReactNode {
-  const child = choice.chosen;
-  const { transfers, common, format } = useTexts();
-  const words = {
-    idle: { title: transfers.unconfirmed, detail: transfers.unconfirmedDetail },
-    sending: { title: transfers.sending },
-    checking: { title: transfers.checking, detail: transfers.checkingDetail },
-  }[sending.stage];
-  const tryAgain = (): void => sending.send(order, child);
-  const footer =
-    sending.stage === 'idle' ? (
-      <OnlineButton icon="retry" label={transfers.tryAgain} problem={sending.problem} onPress={tryAgain} />
-    ) : (
-      <Button busy label={common.wait} onPress={tryAgain} />
-    );
+import { Recipient } from './recipient';
+
+interface Props extends ChildChoice {
+  tracked: TrackedTransfer;
+  sending: TransferSending;
+}
+
+export function PendingTransfer({ tracked, sending, ...choice }: Props): ReactNode {
+  const t = useTexts();
+  const offline = useOfflineReason() !== undefined;
+  const { order, work } = tracked;
+  const footer = (
+    <>
+      <OnlineButton
+        icon="retry"
+        label={work ? t.common.wait : t.transfers.tryAgain}
+        busy={work !== undefined}
+        problem={sending.problem}
+        onPress={() => sending.resend(order)}
+      />
+      {work !== 'sending' && (
+        <Button
+          look="plain"
+          label={t.transfers.discard}
+          disabled={offline || work === 'discarding'}
+          onPress={() => sending.discard(order)}
+        />
+      )}
+    </>
+  );
 
   return (
-    <Page title={transfers.title[order.direction]} exit="close" footer={footer}>
-      {sending.stage === 'idle' && <ChildChips {...choice} />}
-      <Spotlight icon="clock" ink="waiting" {...words}>
+    <Page title={t.transfers.title[order.direction]} exit="close" footer={footer}>
+      {!work && <Recipient {...choice} />}
+      <Spotlight {...describeTransfer(tracked, t)}>
         <AppText kind="strong" centred>
-          {transfers.summary[order.direction](format.money(order.amountCents), child.firstName)}
+          {t.transfers.summary[order.direction](t.format.money(order.amountCents), choice.chosen.firstName)}
         </AppText>
       </Spotlight>
       {sending.sheet}

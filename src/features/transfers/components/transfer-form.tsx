@@ -8,7 +8,7 @@ import { Field } from '@/components/field';
 import { Page } from '@/components/page';
 import { QuickAmounts } from '@/components/quick-amounts';
 import { usePhone } from '@/device/use-phone';
-import { ChildChips, type ChildChoice } from '@/features/children/components/child-chips';
+import type { ChildChoice } from '@/features/children/components/child-chips';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useIsTallScreen } from '@/hooks/use-is-tall-screen';
 import { useTexts } from '@/i18n/use-texts';
@@ -19,6 +19,7 @@ import { useTransferSending } from '../use-transfer-sending';
 
 import { AmountPreview } from './amount-preview';
 import { PendingTransfer } from './pending-transfer';
+import { Recipient } from './recipient';
 import { TransferResult } from './transfer-result';
 
 const QUICK_CENTS = [1000, 2000, 5000, 10_000];
@@ -33,7 +34,7 @@ export function TransferForm({
   const t = useTexts();
   const { newId } = usePhone().crypto;
   const tall = useIsTallScreen();
-  const sending = useTransferSending();
+  const sending = useTransferSending(choice.chosen);
   const child = choice.chosen;
   const tracked = usePhoneState(selectTrackedTransfers).find(({ order }) => order.childId === child.id);
   const [typed, setTyped] = useState(useAmountText()(initialCents));
@@ -49,8 +50,9 @@ export function TransferForm({
     },
   };
 
-  if (tracked?.outcome) return <TransferResult transfer={tracked.outcome} child={child} />;
-  if (tracked) return <PendingTransfer order={tracked.order} {...choice} sending={sending} />;
+  if (tracked?.outcome || (tracked?.refusal && !sending.busy))
+    return <TransferResult tracked={tracked} child={child} />;
+  if (tracked) return <PendingTransfer tracked={tracked} {...choice} sending={sending} />;
 
   // A short screen pins the amount and moves the note down, so that amount and keypad show together.
   const preview = <AmountPreview child={child} direction={direction} {...amount} />;
@@ -74,11 +76,11 @@ export function TransferForm({
           label={t.transfers.confirm}
           disabled={!draft}
           problem={sending.problem}
-          onPress={() => draft && sending.send({ ...draft, id: newId() }, child)}
+          onPress={() => draft && sending.send({ ...draft, id: newId() })}
         />
       }
     >
-      <ChildChips {...choice} />
+      <Recipient {...choice} />
       {tall && preview}
       <QuickAmounts options={QUICK_CENTS} {...amount} />
       {tall && noteField}

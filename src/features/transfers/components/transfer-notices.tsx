@@ -8,32 +8,30 @@ import { selectChildren } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 import { selectTrackedTransfers } from '@/store/transfers.slice';
 
+import { describeTransfer } from '../describe-transfer';
+
 /** Transfers whose end the guardian has not seen, as after the app was killed in mid-send. */
 export function TransferNotices(): ReactNode {
-  const { transfers, format } = useTexts();
+  const t = useTexts();
   const children = usePhoneState(selectChildren);
-  const tracked = usePhoneState(selectTrackedTransfers);
+  const transfers = usePhoneState(selectTrackedTransfers);
   if (!useIsFocused()) return null;
 
-  return tracked.map(({ order: { id, childId, direction, amountCents }, outcome }) => {
+  return transfers.map((tracked) => {
+    const { id, childId, direction, amountCents } = tracked.order;
     const name = children.find((child) => child.id === childId)?.firstName ?? '';
-    const titles = {
-      pending: transfers.unconfirmed,
-      completed: transfers.completed[direction],
-      failed: transfers.refused,
-    };
-    const completed = outcome?.status === 'completed';
+    const { icon, ink, title } = describeTransfer(tracked, t);
     return (
       <Notice
         key={id}
-        icon={completed ? 'check' : 'clock'}
-        ink={completed ? 'accent' : 'waiting'}
-        title={titles[outcome?.status ?? 'pending']}
-        text={transfers.summary[direction](format.money(amountCents), name)}
+        icon={icon}
+        ink={ink}
+        title={title}
+        text={t.transfers.summary[direction](t.format.money(amountCents), name)}
       >
         <Button
-          label={completed ? transfers.seeReceipt : transfers.seeTransfer}
-          onPress={() => router.navigate({ pathname: '/send', params: { childId } })}
+          label={tracked.outcome?.status === 'completed' ? t.transfers.seeReceipt : t.transfers.seeTransfer}
+          onPress={() => router.navigate({ pathname: '/send', params: { childId, direction } })}
         />
       </Notice>
     );

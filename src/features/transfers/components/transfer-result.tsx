@@ -1,4 +1,4 @@
-import type { Child, Transfer } from '@pataca/domain';
+import type { Child } from '@pataca/domain';
 import { useEffect, type ReactNode } from 'react';
 
 import { Amount } from '@/components/amount';
@@ -7,49 +7,48 @@ import { Facts } from '@/components/facts';
 import { Page } from '@/components/page';
 import { Spotlight } from '@/components/spotlight';
 import { goBack } from '@/hooks/go-back';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { useFetched } from '@/hooks/use-fetched';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
-import { transferDismissed } from '@/store/transfers.slice';
+import { transferDismissed, type TrackedTransfer } from '@/store/transfers.slice';
 
-import { refreshBalances } from '../transfer.service';
+import { describeTransfer } from '../describe-transfer';
+import { acknowledgeTransfer, refreshBalances } from '../transfer.service';
 
-export function TransferResult({ transfer, child }: { transfer: Transfer; child: Child }): ReactNode {
-  const { transfers, format, common } = useTexts();
+export function TransferResult({ tracked, child }: { tracked: TrackedTransfer; child: Child }): ReactNode {
+  const t = useTexts();
+  const { transfers, format } = t;
+  const { order, outcome } = tracked;
   const dispatch = usePhoneDispatch();
+  const { concealed } = useAppStatus();
   const guardian = usePhoneState(({ family }) => family.guardian);
   // Until then the phone may still hold the balances from before the transfer.
-  const balancesAreNew = useFetched(refreshBalances(), transfer.id).data;
-  const completed = transfer.status === 'completed';
+  const balancesAreNew = useFetched(refreshBalances(), order.id).data;
+  const completed = outcome?.status === 'completed';
 
-  useEffect(() => () => void dispatch(transferDismissed(transfer.id)), [dispatch, transfer.id]);
+  useEffect(() => {
+    if (!concealed) void dispatch(acknowledgeTransfer(order.id));
+  }, [dispatch, order.id, concealed]);
+  useEffect(() => () => void dispatch(transferDismissed(order.id)), [dispatch, order.id]);
 
   return (
     <Page
-      title={transfers.title[transfer.direction]}
+      title={transfers.title[order.direction]}
       exit="close"
-      footer={<Button label={common.done} onPress={goBack} />}
+      footer={<Button label={t.common.done} onPress={goBack} />}
     >
-      <Spotlight
-        {...(completed
-          ? { icon: 'check', title: transfers.completed[transfer.direction] }
-          : {
-              icon: 'alert',
-              ink: 'danger',
-              title: transfers.refused,
-              detail: common.problems.insufficient_balance,
-            })}
-      >
+      <Spotlight {...describeTransfer(tracked, t)}>
         <Amount size="giant" struck={!completed}>
-          {format.money(transfer.amountCents)}
+          {format.money(order.amountCents)}
         </Amount>
       </Spotlight>
       <Facts
         facts={[
-          [transfers.party[transfer.direction], child.firstName],
-          [transfers.note, transfer.note],
-          [transfers.when, format.dateAndTime(transfer.createdAt)],
-          [transfers.fee, transfers.noFee],
+          [transfers.party[order.direction], child.firstName],
+          [transfers.note, order.note],
+          [transfers.when, outcome && format.dateAndTime(outcome.createdAt)],
+          [transfers.fee, completed ? transfers.noFee : null],
         ]}
       />
       {balancesAreNew && guardian && (

@@ -23,12 +23,24 @@ export const transfers = {
   noFee: 'No fee',
   balanceOf: (name: string): string => `${name}'s balance`,
   yourBalance: 'Your bank balance',
-  sending: 'Sending…',
-  checking: 'Checking your transfer…',
-  checkingDetail:
-    "The answer is taking a while. It may already have gone through, and it won't be sent twice.",
-  unconfirmed: 'Transfer not confirmed yet',
-  unconfirmedDetail: "We never heard how this ended. Trying again is safe: it can't be sent twice.",
+  pending: {
+    sending: { title: 'Sending…' },
+    checking: {
+      title: 'Checking your transfer…',
+      detail: "The answer is taking a while. It may already have gone through, and it won't be sent twice.",
+    },
+    unconfirmed: {
+      title: 'Transfer not confirmed yet',
+      detail: "We never heard how this ended. Try again or discard it: either way it can't be sent twice.",
+    },
+    discarding: {
+      title: 'Discarding…',
+      detail: "We're making sure that it didn't go through, and never will.",
+    },
+  },
+  discard: 'Discard transfer',
+  discarded: { title: 'Transfer discarded', detail: 'No money moved.' },
+  notDiscarded: { title: 'Too late to discard', detail: 'This transfer had already gone through.' },
   tryAgain: 'Try again',
   refused: 'Transfer not made',
   seeReceipt: 'See receipt',
