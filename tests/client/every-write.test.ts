@@ -1,0 +1,26 @@
+import { describe, expect, test } from 'vitest';
+
+import { selectCommands } from '@/store/commands.slice';
+
+import { serverForFile } from '../support/servers';
+import { FAULTS, sceneFor } from '../support/write-faults';
+
+/** docs/app.md describes a row. */
+const ROWS = Object.values(import.meta.glob('./writes/*.ts', { eager: true, import: 'default' })).flat();
+
+const server = serverForFile();
+
+describe.each(ROWS)('$says', (row) => {
+  test.each(Object.keys(FAULTS))('after %s, the user is told what the server holds', async (fault) => {
+    const scene = await sceneFor(server, row);
+    const everTold = new Set();
+    scene.app.subscribe(() => scene.acting && everTold.add(scene.told()));
+    await FAULTS[fault](scene);
+    everTold.add(scene.told());
+
+    const times = await scene.timesOnServer();
+    expect(times).toBeLessThanOrEqual(1);
+    expect([...everTold]).not.toContain(times === 1 ? 'not done' : 'done');
+    if (row.command) expect(selectCommands(scene.app.getState()).at(-1).label).toBe(row.says);
+  });
+});
