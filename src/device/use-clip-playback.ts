@@ -1,7 +1,7 @@
-import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus, type AudioPlayer } from 'expo-audio';
-import { useEffect, useRef } from 'react';
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
+import { useEffect, useRef, useState } from 'react';
 
-import { useIsMounted } from '@/hooks/use-is-mounted';
+import { usePhone } from './use-phone';
 
 /** Holds the one player that may be heard. */
 const speaker = new Set<AudioPlayer>();
@@ -11,6 +11,27 @@ export function silenceClips(): void {
   speaker.clear();
 }
 
+interface OpenClip {
+  player: AudioPlayer;
+  close: () => void;
+}
+
+function openClip(uri: string, onStatus: (status: AudioStatus) => void): OpenClip {
+  // Otherwise iOS ends the audio session just after a pause, and with it a recording that has begun since.
+  const player = createAudioPlayer({ uri }, { updateInterval: 100, keepAudioSessionActive: true });
+  const updates = player.addListener('playbackStatusUpdate', onStatus);
+  return {
+    player,
+    close() {
+      speaker.delete(player);
+      updates.remove();
+      player.pause();
+      player.remove();
+      player.release();
+    },
+  };
+}
+
 interface ClipPlayback {
   playing: boolean;
   elapsedSeconds: number;
@@ -18,38 +39,52 @@ interface ClipPlayback {
   pause: () => void;
 }
 
+const UNPLAYED = { playing: false, currentTime: 0, duration: 0, didJustFinish: false };
+
 /** `locate` gives the clip's local address, and is first called when it is played. */
 export function useClipPlayback(locate: () => Promise<string>): ClipPlayback {
-  // Otherwise iOS ends the audio session just after a pause, and with it a recording that has begun since.
-  const player = useAudioPlayer(null, { updateInterval: 100, keepAudioSessionActive: true });
-  const { playing, currentTime, didJustFinish, duration } = useAudioPlayerStatus(player);
-  const isMounted = useIsMounted();
-  const loaded = useRef(false);
+  const { signals } = usePhone();
+  const [{ playing, currentTime, didJustFinish, duration }, setStatus] = useState(UNPLAYED);
+  const clip = useRef<OpenClip | null>(null);
+  const wanted = useRef(false);
   const atEnd = didJustFinish || (duration > 0 && currentTime >= duration);
 
-  useEffect(() => () => void speaker.delete(player), [player]);
+  useEffect(() => {
+    function close(): void {
+      wanted.current = false;
+      clip.current?.close();
+      clip.current = null;
+      setStatus(UNPLAYED);
+    }
+    // Pausing would not do: when the app returns, expo-audio plays on before the lock is drawn.
+    const stopWatching = signals.onForeground((inFront) => !inFront && close());
+    return () => {
+      stopWatching();
+      close();
+    };
+  }, [signals]);
 
   async function play(): Promise<void> {
-    const uri = loaded.current ? null : await locate();
+    wanted.current = true;
+    const uri = await locate();
     await setAudioModeAsync({
       allowsRecording: false,
       playsInSilentMode: true,
       shouldRouteThroughEarpiece: false,
     });
-    // The player is released with its screen, which may have closed during the download.
-    if (!isMounted()) return;
+    if (atEnd) await clip.current?.player.seekTo(0);
+    // The screen or the app may have been left during the download.
+    if (!wanted.current) return;
     silenceClips();
-    speaker.add(player);
-    if (uri) player.replace({ uri });
-    else if (atEnd) await player.seekTo(0);
-    loaded.current = true;
-    player.play();
+    clip.current = clip.current ?? openClip(uri, setStatus);
+    speaker.add(clip.current.player);
+    clip.current.player.play();
   }
 
   return {
     playing: playing && !atEnd,
     elapsedSeconds: atEnd ? 0 : currentTime,
     play,
-    pause: () => player.pause(),
+    pause: () => clip.current?.player.pause(),
   };
 }

@@ -9,9 +9,14 @@ import { useVoiceRecorder } from '@/device/use-voice-recorder';
 
 const audio = jest.requireMock('expo-audio');
 const recorder = audio.useAudioRecorder();
-const phone = { signals: { onForeground: () => () => undefined } };
+const watchers = new Set([audio.onForeground]);
+const phone = {
+  signals: { onForeground: (watcher) => watchers.add(watcher) && (() => watchers.delete(watcher)) },
+};
+const setInFront = (inFront) => act(() => watchers.forEach((watcher) => watcher(inFront)));
 
 const wrapper = ({ children }) => <PhoneContext value={phone}>{children}</PhoneContext>;
+const playerOf = (locate) => renderHook(() => useClipPlayback(locate), { wrapper });
 
 beforeEach(() => void jest.useFakeTimers().clearAllMocks());
 
@@ -69,20 +74,38 @@ test('a microphone permission that may be asked for again still offers voice on 
 });
 
 test('playing one clip pauses the other, and plays aloud even in silent mode', async () => {
-  const [first, second] = ['first', 'second'].map(
-    (name) => renderHook(() => useClipPlayback(async () => `file:///${name}.m4a`)).result,
-  );
-  await act(() => first.current.play());
-  await act(() => second.current.play());
+  const [first, second] = ['first', 'second'].map((name) => playerOf(async () => `file:///${name}.m4a`));
+  await act(() => first.result.current.play());
+  await act(() => second.result.current.play());
 
-  expect(audio.players.map(({ play, pause }) => [play.mock.calls.length, pause.mock.calls.length])).toEqual([
-    [1, 1],
-    [1, 0],
-  ]);
-  expect(audio.players[1].replace).toHaveBeenCalledWith({ uri: 'file:///second.m4a' });
+  expect(audio.heard()).toEqual(['file:///second.m4a']);
   expect(audio.setAudioModeAsync).toHaveBeenLastCalledWith({
     allowsRecording: false,
     playsInSilentMode: true,
     shouldRouteThroughEarpiece: false,
   });
+});
+
+test('a clip stays silent when the app returns, until it is played again', async () => {
+  const { result } = playerOf(async () => 'file:///clip.m4a');
+  await act(() => result.current.play());
+  setInFront(false);
+  setInFront(true);
+  expect(audio.heard()).toEqual([]);
+
+  await act(() => result.current.play());
+  expect(audio.heard()).toEqual(['file:///clip.m4a']);
+});
+
+test.each([
+  ['the app', () => setInFront(false)],
+  ['its screen', ({ unmount }) => unmount()],
+])('a clip that arrives after %s was left is not played', async (_what, leave) => {
+  let arrive;
+  const player = playerOf(() => new Promise((resolve) => (arrive = resolve)));
+  const playing = player.result.current.play();
+  leave(player);
+  arrive('file:///clip.m4a');
+  await act(() => playing);
+  expect(audio.heard()).toEqual([]);
 });

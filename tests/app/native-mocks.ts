@@ -19,16 +19,29 @@ jest.mock('expo-audio', () => {
     stop: jest.fn(async () => undefined),
     getStatus: jest.fn(),
   };
-  const { useState } = jest.requireActual('react');
-  const players = [];
-  const newPlayer = () =>
-    players[players.push({ play: jest.fn(), pause: jest.fn(), replace: jest.fn(), seekTo: jest.fn() }) - 1];
+  const players = new Set();
+  function createAudioPlayer({ uri }) {
+    const player = {
+      uri,
+      play: () => (player.playing = true),
+      pause: () => (player.playing = false),
+      remove: () => players.delete(player),
+      release: () => player.pause(),
+      addListener: () => ({ remove: jest.fn() }),
+    };
+    return players.add(player) && player;
+  }
   return {
     ...jest.requireActual('expo-audio/build/RecordingConstants'),
-    players,
+    heard: () => [...players].filter(({ playing }) => playing).map(({ uri }) => uri),
+    // As the native module does on both platforms, before JavaScript hears of it.
+    onForeground: (inFront) =>
+      players.forEach((player) => {
+        if (inFront) player.playing ||= player.interrupted;
+        else Object.assign(player, { interrupted: player.playing, playing: false });
+      }),
+    createAudioPlayer,
     useAudioRecorder: () => recorder,
-    useAudioPlayer: () => useState(newPlayer)[0],
-    useAudioPlayerStatus: () => ({ playing: false, currentTime: 0, duration: 0 }),
     setAudioModeAsync: jest.fn(),
     getRecordingPermissionsAsync: async () => ({ status: 'undetermined' }),
   };
