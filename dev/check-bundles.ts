@@ -1,11 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { EXPO_CLI, EXPO_ENVIRONMENT } from './web-app';
 
 const MOST_BYTES = 6_500_000;
-const NOT_FOR_PHONES = /^\/?(dev|tests|bench|server)\//;
+const NOT_FOR_PHONES = /^\/?(dev|tests|bench|server)\/|@sentry-internal\/replay/;
 
 // Exports the production entry for both phones, and fails if a bundle is too large or holds what must not ship.
 execFileSync(
@@ -19,13 +19,19 @@ execFileSync(
 for (const platform of ['android', 'ios']) {
   const folder = join('dist/_expo/static/js', platform);
   const bundle = join(folder, readdirSync(folder).find((name) => name.endsWith('.hbc')) ?? '');
-  const { size } = statSync(bundle);
-  const { sources } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as { sources: string[] };
+  const bytecode = readFileSync(bundle);
+  const size = bytecode.length;
+  const { sources, debugId } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as {
+    sources: string[];
+    debugId: string;
+  };
   const strays = sources.filter((source) => NOT_FOR_PHONES.test(source));
 
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of Hermes bytecode from ${sources.length} files`);
   if (!sources.some((source) => /^\/?src\/register-app/.test(source)))
     throw new Error("The source map doesn't name files as expected");
+  if (!bytecode.includes(`sentry-dbid-${debugId}`))
+    throw new Error(`The ${platform} bundle doesn't name its source map`);
   if (strays.length > 0) throw new Error(`The ${platform} bundle holds ${strays.join(', ')}`);
   if (size > MOST_BYTES) throw new Error(`The ${platform} bundle is above ${MOST_BYTES / 1e6} MB`);
 }

@@ -10,6 +10,7 @@ function anonymousEvent({
   level,
   release,
   exception,
+  debug_meta,
 }: ErrorEvent): ErrorEvent {
   const values = exception?.values?.map(({ type = '', stacktrace }) => ({
     type: /^\w*Error$/.test(type) ? type : 'Error',
@@ -22,7 +23,18 @@ function anonymousEvent({
       })),
     },
   }));
-  return { type: undefined, event_id, timestamp, platform, level, release, exception: { values } };
+  // The bundle's id, by which Sentry finds the source map.
+  const images = debug_meta?.images?.filter(({ type }) => type === 'sourcemap');
+  return {
+    type: undefined,
+    event_id,
+    timestamp,
+    platform,
+    level,
+    release,
+    exception: { values },
+    debug_meta: { images },
+  };
 }
 
 export function startCrashReports(dsn: string | undefined, release: string): Phone['reportCrash'] {

@@ -41,6 +41,16 @@ test("a report carries the error's type and place, and no name, e-mail address, 
   for (const secret of PRIVATE) expect(sent).not.toContain(secret);
 });
 
+test("a report names the bundle's source map", async () => {
+  // As Sentry's Metro plugin marks a bundle.
+  globalThis._sentryDebugIds = { [new Error().stack]: 'c072def6-0b7c-4b3d-bef6-a53a0e2ebe57' };
+  const event = JSON.parse((await crashWith(DSN)).split('\n').at(-1));
+  const { filename } = event.exception.values.at(-1).stacktrace.frames.at(-1);
+  expect(event.debug_meta.images).toEqual([
+    { type: 'sourcemap', code_file: filename, debug_id: 'c072def6-0b7c-4b3d-bef6-a53a0e2ebe57' },
+  ]);
+});
+
 test('an unreachable Sentry is passed over in silence', async () => {
   const complain = jest.spyOn(console, 'error');
   send.mockRejectedValue(new TypeError('Network request failed'));
