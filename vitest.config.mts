@@ -20,6 +20,7 @@ export default defineConfig({
       project('api on PostgreSQL', 'api', { STORAGE: 'postgres', TZ: 'America/Sao_Paulo' }),
       project('api in memory', 'api', { STORAGE: 'memory' }),
       project('processes', 'processes'),
+      project('native', 'native'),
       project('client', 'client', { STORAGE: 'memory', TZ: 'America/Sao_Paulo' }),
     ],
   },

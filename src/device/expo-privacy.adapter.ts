@@ -1,9 +1,9 @@
-import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { enableAppSwitcherProtectionAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 const FULL_BLUR = 1;
 
-/** Android blanks an app in its switcher only together with blocking screenshots. */
-export function hideInAppSwitcher(): Promise<void> {
-  return Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync(FULL_BLUR) : preventScreenCaptureAsync();
+/** On Android, modules/app-setup covers each window as it is made. */
+export async function hideInAppSwitcher(): Promise<void> {
+  if (Platform.OS === 'ios') await enableAppSwitcherProtectionAsync(FULL_BLUR);
 }
