@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ProblemCode } from '@/api/problem';
 import type { Emblem, Glyph } from '@/constants/icons';
 import { corners, gaps, tintOf, type Ink } from '@/constants/tokens';
+import { useErrorInView } from '@/hooks/use-error-in-view';
 import { usePalette } from '@/hooks/use-palette';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useTexts } from '@/i18n/use-texts';
@@ -37,9 +38,9 @@ export function Notice({
   const backgroundColor = tintOf(usePalette()[ink]);
   useReadAloud(ink === 'danger' && text);
   return (
-    <Column
+    <View
+      ref={useErrorInView(ink === 'danger' && text)}
       role={ink === 'danger' ? 'alert' : undefined}
-      gap="md"
       style={[styles.notice, { backgroundColor }]}
     >
       <Row>
@@ -56,7 +57,7 @@ export function Notice({
         {onDismiss && <IconButton icon="close" label={t.commands.dismiss} onPress={onDismiss} />}
       </Row>
       {children}
-    </Column>
+    </View>
   );
 }
 
@@ -70,4 +71,4 @@ export function ProblemNotice({
   return problem && <Notice {...look} text={t.common.problems[problem]} {...notice} />;
 }
 
-const styles = StyleSheet.create({ notice: { padding: gaps.md, borderRadius: corners.row } });
+const styles = StyleSheet.create({ notice: { gap: gaps.md, padding: gaps.md, borderRadius: corners.row } });

@@ -6,6 +6,7 @@ import type { ProblemCode } from '@/api/problem';
 import { describeIssue } from '@/i18n/describe-issue';
 import { useTexts } from '@/i18n/use-texts';
 
+import { bringErrorsIntoView } from './use-error-in-view';
 import type { ShownProblem } from './use-problem';
 import { useTask } from './use-task';
 
@@ -62,7 +63,7 @@ export function useCheckedForm<Values extends Record<string, string>, Input>({
       task.run(async () => setSubmitted((await onSubmit(schema.parse(values))) !== false)),
   });
 
-  const submit = (): void => void formik.submitForm();
+  const submit = (): void => void formik.submitForm().then(bringErrorsIntoView);
   const problem = task.problem ?? command?.problem ?? null;
 
   return {
