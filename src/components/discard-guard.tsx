@@ -8,7 +8,7 @@ import { Button } from './button';
 import { Sheet } from './sheet';
 
 /** Asks before any way of leaving the screen loses what was put into it. */
-export function DiscardGuard({ when }: { when: boolean }): ReactNode {
+export function DiscardGuard({ when, onDiscard }: { when: boolean; onDiscard?: () => void }): ReactNode {
   const { discard } = useTexts().common;
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -26,7 +26,10 @@ export function DiscardGuard({ when }: { when: boolean }): ReactNode {
           look="danger"
           icon="trash"
           label={discard.leave}
-          onPress={() => navigation.dispatch(leaving)}
+          onPress={() => {
+            onDiscard?.();
+            navigation.dispatch(leaving);
+          }}
         />
       </Sheet>
     )

@@ -62,6 +62,9 @@ export async function removeAsides(storage: KeyValueStore): Promise<void> {
   await Promise.all(leaving.map((stored) => stored.removeAside(storage)));
 }
 
+export const readUnreadableQueue = (storage: KeyValueStore): Promise<string | null> =>
+  KEPT.queue.readAside(storage);
+
 /** Resolves once the part, or with no argument the whole state, is on the phone as it now stands. */
 export type SaveState = (part?: KeptPart) => Promise<void>;
 

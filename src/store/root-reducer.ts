@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { commandsSlice } from './commands.slice';
 import { connectionSlice } from './connection.slice';
+import { draftsSlice } from './drafts.slice';
 import { familySlice } from './family.slice';
 import { languageSlice } from './language.slice';
 import { outboxSlice } from './outbox.slice';
@@ -15,6 +16,7 @@ export const rootReducer = combineSlices(
   connectionSlice,
   familySlice,
   outboxSlice,
+  draftsSlice,
   transfersSlice,
   commandsSlice,
   unreadableSlice,
