@@ -8,8 +8,6 @@ import { configs as typescript } from 'typescript-eslint';
 const FEATURE_ORDER = {
   'src/features':
     'session sync lock commands outbox sign-in children pairing transfers restrictions card explanations requests statement notifications settings home',
-  'server/src/features':
-    'announcements limits mail sessions guardians accounts ledger sign-in bank pairing transfers cards purchases uploads justifications requests statement explanations children stream',
 };
 
 const featureZones = Object.entries(FEATURE_ORDER).flatMap(([folder, order]) =>
@@ -24,6 +22,9 @@ const layerZones = [
   { target: 'domain', from: ['src', 'server'] },
   { target: 'src', from: 'server' },
   { target: 'server', from: 'src' },
+  { target: 'server/src/platform', from: 'server/src', except: ['platform'] },
+  { target: 'server/src/core', from: 'server/src', except: ['platform', 'core'] },
+  { target: 'server/src/features', from: 'server/src', except: ['platform', 'core', 'features'] },
   { target: ['index.ts', 'src', 'server', 'domain'], from: ['dev', 'tests', 'bench'] },
   { target: inSrc('api components constants device hooks i18n store'), from: inSrc('features shell app') },
   { target: 'src/features', from: inSrc('shell app') },

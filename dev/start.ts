@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
-import { runCommand } from '@pataca/server/run-command';
+import { runCommand } from '@pataca/server/platform/run-command';
 import getPort, { portNumbers } from 'get-port';
 
 import { seedDemoFamily } from './seed/seed';

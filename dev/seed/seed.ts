@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { saoPauloDate, switchesAllowing, type AvatarColor } from '@pataca/domain';
-import type { ChildCaller } from '@pataca/server/features/sessions/caller';
+import type { ChildCaller } from '@pataca/server/core/sessions/caller';
 import type { Services } from '@pataca/server/services';
 import { set, subDays, subMonths } from 'date-fns';
 

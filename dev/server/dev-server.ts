@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { smtpMailer } from '@pataca/server/features/mail/smtp-mailer';
-import type { PartnerSecrets } from '@pataca/server/http/guards';
-import { createLog } from '@pataca/server/log';
+import type { PartnerSecrets } from '@pataca/server/core/callers/guards';
+import { createLog } from '@pataca/server/platform/log';
+import { smtpMailer } from '@pataca/server/platform/mail/smtp-mailer';
 import { openPostgresStorage } from '@pataca/server/postgres-storage';
 import { startServer, type RunningServer } from '@pataca/server/start-server';
 import cors from 'cors';

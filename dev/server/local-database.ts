@@ -1,7 +1,7 @@
 import { userInfo } from 'node:os';
 
-import { connectToDatabase } from '@pataca/server/database/connect';
-import { migrateDatabase } from '@pataca/server/database/migrator';
+import { migrateDatabase } from '@pataca/server/migrations/migrator';
+import { connectToDatabase } from '@pataca/server/platform/database/connect';
 import pg from 'pg';
 
 const user = encodeURIComponent(userInfo().username);

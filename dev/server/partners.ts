@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import type { PartnerSecrets } from '@pataca/server/http/guards';
+import type { PartnerSecrets } from '@pataca/server/core/callers/guards';
 import { Webhook } from 'standardwebhooks';
 
 export function newPartnerSecrets(): PartnerSecrets {

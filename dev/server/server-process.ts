@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 
-import type { PartnerSecrets } from '@pataca/server/http/guards';
+import type { PartnerSecrets } from '@pataca/server/core/callers/guards';
 
 const { scripts } = JSON.parse(readFileSync('package.json', 'utf8')) as {
   scripts: Record<'server:start', string>;

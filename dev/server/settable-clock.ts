@@ -1,4 +1,4 @@
-import type { Clock } from '@pataca/server/clock';
+import type { Clock } from '@pataca/server/platform/clock';
 
 /** Keeps running from wherever it was set. */
 export class SettableClock implements Clock {

@@ -3,14 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { bankEventInput, formatReais } from '@pataca/domain';
 import { Command, InvalidArgumentError } from 'commander';
 
-import { systemClock } from './clock';
-import { connectToDatabase } from './database/connect';
-import { requireMigrated } from './database/migrator';
-import { findBalanceDifferences } from './features/ledger/reconcile';
-import { createLog } from './log';
-import { parseInput } from './parse-input';
+import { findBalanceDifferences } from './core/ledger/reconcile';
+import { requireMigrated } from './migrations/migrator';
+import { systemClock } from './platform/clock';
+import { connectToDatabase } from './platform/database/connect';
+import { createLog } from './platform/log';
+import { parseInput } from './platform/parse-input';
+import { runCommand } from './platform/run-command';
 import { openPostgresStorage } from './postgres-storage';
-import { runCommand } from './run-command';
 import { createBankingServices } from './services';
 import { databaseSettings, readSettings } from './settings';
 

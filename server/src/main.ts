@@ -1,9 +1,9 @@
-import { systemClock } from './clock';
-import { smtpMailer } from './features/mail/smtp-mailer';
 import { readAacClip } from './features/uploads/aac-clip-reader';
-import { createLog } from './log';
+import { systemClock } from './platform/clock';
+import { createLog } from './platform/log';
+import { smtpMailer } from './platform/mail/smtp-mailer';
+import { runCommand } from './platform/run-command';
 import { openPostgresStorage } from './postgres-storage';
-import { runCommand } from './run-command';
 import { readSettings, serverSettings } from './settings';
 import { startServer } from './start-server';
 

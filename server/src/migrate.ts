@@ -1,6 +1,6 @@
-import { connectToDatabase } from './database/connect';
-import { migrateDatabase } from './database/migrator';
-import { runCommand } from './run-command';
+import { migrateDatabase } from './migrations/migrator';
+import { connectToDatabase } from './platform/database/connect';
+import { runCommand } from './platform/run-command';
 import { databaseSettings, readSettings } from './settings';
 
 runCommand(async () => {

@@ -1,23 +1,23 @@
 import type { Logger } from 'pino';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
-import { connectToDatabase, DATABASE_PATIENCE_MS } from './database/connect';
-import { requireMigrated } from './database/migrator';
-import { sequelizeTransactions } from './database/sequelize-transactions';
-import { sequelizeChildren } from './features/accounts/sequelize-child.repository';
-import { postgresAnnouncer } from './features/announcements/postgres-announcer';
+import { sequelizeChildren } from './core/families/sequelize-child.repository';
+import { sequelizeGuardians } from './core/families/sequelize-guardian.repository';
+import { sequelizeLedger } from './core/ledger/sequelize-ledger.repository';
+import { sequelizeSessions } from './core/sessions/sequelize-session.repository';
 import { sequelizeCards } from './features/cards/sequelize-card.repository';
-import { sequelizeGuardians } from './features/guardians/sequelize-guardian.repository';
 import { sequelizeJustifications } from './features/justifications/sequelize-justification.repository';
-import { sequelizeLedger } from './features/ledger/sequelize-ledger.repository';
 import { sequelizePairingCodes } from './features/pairing/sequelize-pairing-code.repository';
 import { sequelizePurchases } from './features/purchases/sequelize-purchase.repository';
 import { sequelizeRequests } from './features/requests/sequelize-request.repository';
-import { sequelizeSessions } from './features/sessions/sequelize-session.repository';
 import { sequelizeSignInCodes } from './features/sign-in/sequelize-sign-in-code.repository';
 import { sequelizeStatement } from './features/statement/sequelize-statement.repository';
 import { sequelizeTransfers } from './features/transfers/sequelize-transfer.repository';
 import { sequelizeUploads } from './features/uploads/sequelize-upload.repository';
+import { requireMigrated } from './migrations/migrator';
+import { postgresAnnouncer } from './platform/announcements/postgres-announcer';
+import { connectToDatabase, DATABASE_PATIENCE_MS } from './platform/database/connect';
+import { sequelizeTransactions } from './platform/database/sequelize-transactions';
 import type { Storage } from './storage';
 
 export async function openPostgresStorage(url: string, log: Logger): Promise<Storage> {

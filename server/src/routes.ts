@@ -1,5 +1,6 @@
-import type { Transactions } from './database/transactions';
-import { accountRoutes } from './features/accounts/account.routes';
+import { route, type Route } from './core/callers/route';
+import { accountRoutes } from './core/families/account.routes';
+import { sessionRoutes } from './core/sessions/session.routes';
 import { bankRoutes } from './features/bank/bank.routes';
 import { cardRoutes } from './features/cards/card.routes';
 import { childRoutes } from './features/children/child.routes';
@@ -7,12 +8,11 @@ import { explanationRoutes } from './features/explanations/explanation.routes';
 import { pairingRoutes } from './features/pairing/pairing.routes';
 import { issuerRoutes } from './features/purchases/issuer.routes';
 import { requestRoutes } from './features/requests/request.routes';
-import { sessionRoutes } from './features/sessions/session.routes';
 import { signInRoutes } from './features/sign-in/sign-in.routes';
 import { statementRoutes } from './features/statement/statement.routes';
 import { transferRoutes } from './features/transfers/transfer.routes';
 import { uploadRoutes } from './features/uploads/upload.routes';
-import { route, type Route } from './http/route';
+import type { Transactions } from './platform/database/transactions';
 import type { Services } from './services';
 
 export function allRoutes(services: Services, transactions: Transactions): Route[] {

@@ -1,25 +1,25 @@
 import type { Logger } from 'pino';
 
-import { Background } from './background';
-import type { Clock } from './clock';
-import { FamilyAccounts } from './features/accounts/account.service';
+import { FamilyAccounts } from './core/families/account.service';
+import { Ledger } from './core/ledger/ledger.service';
+import { SessionService } from './core/sessions/session.service';
 import { BankService } from './features/bank/bank.service';
 import { CardService } from './features/cards/card.service';
 import { ChildService } from './features/children/child.service';
 import { ExplanationService } from './features/explanations/explanation.service';
 import { JustificationWriter } from './features/justifications/justification-writer';
-import { Ledger } from './features/ledger/ledger.service';
-import { RateLimits } from './features/limits/rate-limits';
-import type { Mailer } from './features/mail/mailer';
 import { PairingService } from './features/pairing/pairing.service';
 import { PurchaseService } from './features/purchases/purchase.service';
 import { RequestService } from './features/requests/request.service';
-import { SessionService } from './features/sessions/session.service';
 import { SignInService } from './features/sign-in/sign-in.service';
 import { StatementService } from './features/statement/statement.service';
 import { TransferService } from './features/transfers/transfer.service';
 import type { ClipReader } from './features/uploads/media';
 import { UploadService } from './features/uploads/upload.service';
+import { Background } from './platform/background';
+import type { Clock } from './platform/clock';
+import type { Mailer } from './platform/mail/mailer';
+import { RateLimits } from './platform/rate-limits';
 import type { Storage } from './storage';
 
 /** What an entry point hands in. */

@@ -4,11 +4,11 @@ import type { AddressInfo } from 'node:net';
 
 import { milliseconds } from 'date-fns/milliseconds';
 
+import { createGuards, type PartnerSecrets } from './core/callers/guards';
+import type { Route } from './core/callers/route';
 import { openStream } from './features/stream/open-stream';
 import { StreamHub } from './features/stream/stream-hub';
-import { createApp } from './http/create-app';
-import { createGuards, type PartnerSecrets } from './http/guards';
-import type { Route } from './http/route';
+import { createApp } from './platform/http/create-app';
 import { allRoutes } from './routes';
 import { createServices, type Services, type Surroundings } from './services';
 

@@ -1,25 +1,25 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 
-import type { Transactions } from '@pataca/server/database/transactions';
-import type { CardRecord, ChildRecord } from '@pataca/server/features/accounts/child.repository';
-import type {
-  Announcement,
-  AnnouncementListener,
-  Announcer,
-} from '@pataca/server/features/announcements/announcer';
-import type { GuardianRecord } from '@pataca/server/features/guardians/guardian.repository';
-import type { JustificationRecord } from '@pataca/server/features/justifications/justification.repository';
+import type { CardRecord, ChildRecord } from '@pataca/server/core/families/child.repository';
+import type { GuardianRecord } from '@pataca/server/core/families/guardian.repository';
 import type {
   EntryRecord,
   OutcomeRecord,
   PurchaseRecord,
   TransferRecord,
-} from '@pataca/server/features/ledger/ledger.repository';
+} from '@pataca/server/core/ledger/ledger.repository';
+import type { SessionRecord } from '@pataca/server/core/sessions/session.repository';
+import type { JustificationRecord } from '@pataca/server/features/justifications/justification.repository';
 import type { PairingCodeRecord } from '@pataca/server/features/pairing/pairing-code.repository';
 import type { RequestRecord } from '@pataca/server/features/requests/request.repository';
-import type { SessionRecord } from '@pataca/server/features/sessions/session.repository';
 import type { SignInCodeRecord } from '@pataca/server/features/sign-in/sign-in-code.repository';
 import type { UploadRecord } from '@pataca/server/features/uploads/upload.repository';
+import type {
+  Announcement,
+  AnnouncementListener,
+  Announcer,
+} from '@pataca/server/platform/announcements/announcer';
+import type { Transactions } from '@pataca/server/platform/database/transactions';
 import pLimit from 'p-limit';
 
 interface Journal {

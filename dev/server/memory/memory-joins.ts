@@ -1,7 +1,7 @@
-import type { ChildOverview, ChildRecord } from '@pataca/server/features/accounts/child.repository';
-import type { EntryRecord } from '@pataca/server/features/ledger/ledger.repository';
+import type { ChildOverview, ChildRecord } from '@pataca/server/core/families/child.repository';
+import type { EntryRecord } from '@pataca/server/core/ledger/ledger.repository';
+import type { Caller } from '@pataca/server/core/sessions/caller';
 import type { FullRequest, RequestRecord } from '@pataca/server/features/requests/request.repository';
-import type { Caller } from '@pataca/server/features/sessions/caller';
 import type { FullEntry } from '@pataca/server/features/statement/statement.repository';
 
 import type { MemoryDatabase } from './memory-database';

@@ -1,6 +1,6 @@
 import { bankEventInput } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
+import { route, type Route } from '../../core/callers/route';
 
 import type { BankService } from './bank.service';
 

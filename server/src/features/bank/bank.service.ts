@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { visibleLine, type BankEvent, type Guardian } from '@pataca/domain';
 
-import type { Clock } from '../../clock';
-import { found, Refusal } from '../../refusal';
-import type { FamilyAccounts } from '../accounts/account.service';
-import type { GuardianRepository } from '../guardians/guardian.repository';
-import type { Ledger } from '../ledger/ledger.service';
-import type { LockedGuardian } from '../ledger/locked-guardian';
-import type { SessionService } from '../sessions/session.service';
+import type { FamilyAccounts } from '../../core/families/account.service';
+import type { GuardianRepository } from '../../core/families/guardian.repository';
+import type { Ledger } from '../../core/ledger/ledger.service';
+import type { LockedGuardian } from '../../core/ledger/locked-guardian';
+import type { SessionService } from '../../core/sessions/session.service';
+import type { Clock } from '../../platform/clock';
+import { found, Refusal } from '../../platform/refusal';
 import type { SignInCodeRepository } from '../sign-in/sign-in-code.repository';
 
 type CustomerEvent = Extract<BankEvent, { email: string }>;

@@ -1,7 +1,7 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { ModelOf } from '../../database/select';
-import type { CardRecord } from '../accounts/child.repository';
+import type { CardRecord } from '../../core/families/child.repository';
+import type { ModelOf } from '../../platform/database/select';
 
 export function cardModel(sequelize: Sequelize): ModelOf<CardRecord> {
   return sequelize.define('cards', {

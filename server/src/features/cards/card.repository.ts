@@ -1,6 +1,6 @@
 import type { CardOrder } from '@pataca/domain';
 
-import type { CardRecord } from '../accounts/child.repository';
+import type { CardRecord } from '../../core/families/child.repository';
 
 export interface CardRepository {
   add(card: CardRecord): Promise<void>;

@@ -1,6 +1,6 @@
 import { cardActionInput, cardRequestInput, GUARDIAN_CARD_ACTIONS } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
+import { route, type Route } from '../../core/callers/route';
 
 import type { CardService } from './card.service';
 

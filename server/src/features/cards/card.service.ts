@@ -12,13 +12,13 @@ import {
   type IssuerEvent,
 } from '@pataca/domain';
 
-import { found, Refusal } from '../../refusal';
-import type { FamilyAccounts } from '../accounts/account.service';
-import type { CardRecord } from '../accounts/child.repository';
-import { cardView } from '../accounts/child.view';
-import type { Ledger } from '../ledger/ledger.service';
-import type { LockedChild } from '../ledger/locked-child';
-import { visibleChild, type Caller } from '../sessions/caller';
+import type { FamilyAccounts } from '../../core/families/account.service';
+import type { CardRecord } from '../../core/families/child.repository';
+import { cardView } from '../../core/families/child.view';
+import type { Ledger } from '../../core/ledger/ledger.service';
+import type { LockedChild } from '../../core/ledger/locked-child';
+import { visibleChild, type Caller } from '../../core/sessions/caller';
+import { found, Refusal } from '../../platform/refusal';
 
 import type { CardRepository } from './card.repository';
 

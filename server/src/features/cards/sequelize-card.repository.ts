@@ -1,6 +1,6 @@
 import type { Sequelize } from 'sequelize';
 
-import { selectAll, selectOne } from '../../database/select';
+import { selectAll, selectOne } from '../../platform/database/select';
 
 import { cardModel } from './card.model';
 import type { CardRepository } from './card.repository';

@@ -1,6 +1,6 @@
 import { childEditInput, newChildInput, restrictionsInput } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
+import { route, type Route } from '../../core/callers/route';
 
 import type { ChildService } from './child.service';
 

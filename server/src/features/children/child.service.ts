@@ -10,17 +10,17 @@ import {
   type RestrictionsInput,
 } from '@pataca/domain';
 
-import type { Clock } from '../../clock';
-import { Refusal } from '../../refusal';
-import type { FamilyAccounts } from '../accounts/account.service';
-import type { ChildRecord, ChildRepository } from '../accounts/child.repository';
+import type { FamilyAccounts } from '../../core/families/account.service';
+import type { ChildRecord, ChildRepository } from '../../core/families/child.repository';
+import type { Ledger } from '../../core/ledger/ledger.service';
+import type { LockedChild } from '../../core/ledger/locked-child';
+import type { Caller } from '../../core/sessions/caller';
+import type { SessionService } from '../../core/sessions/session.service';
+import type { Clock } from '../../platform/clock';
+import { Refusal } from '../../platform/refusal';
 import type { CardService } from '../cards/card.service';
-import type { Ledger } from '../ledger/ledger.service';
-import type { LockedChild } from '../ledger/locked-child';
 import type { PairingService } from '../pairing/pairing.service';
 import type { RequestService } from '../requests/request.service';
-import type { Caller } from '../sessions/caller';
-import type { SessionService } from '../sessions/session.service';
 import { lockBothSides, returnWholeBalance } from '../transfers/book-transfer';
 
 /** The card works nowhere until the guardian chooses. */

@@ -1,6 +1,6 @@
 import { justificationInput, justificationRemovalInput } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
+import { route, type Route } from '../../core/callers/route';
 
 import type { ExplanationService } from './explanation.service';
 

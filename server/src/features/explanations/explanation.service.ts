@@ -6,18 +6,18 @@ import {
   type JustificationRemovalInput,
 } from '@pataca/domain';
 
-import { invalidFields, Refusal } from '../../refusal';
+import type { LedgerRepository } from '../../core/ledger/ledger.repository';
+import type { Ledger } from '../../core/ledger/ledger.service';
+import type { LockedChild } from '../../core/ledger/locked-child';
+import type { ChildCaller } from '../../core/sessions/caller';
+import { invalidFields, Refusal } from '../../platform/refusal';
 import type { JustificationWriter } from '../justifications/justification-writer';
 import type {
   JustificationRepository,
   JustificationTarget,
 } from '../justifications/justification.repository';
 import { justificationView } from '../justifications/justification.view';
-import type { LedgerRepository } from '../ledger/ledger.repository';
-import type { Ledger } from '../ledger/ledger.service';
-import type { LockedChild } from '../ledger/locked-child';
 import type { RequestRepository } from '../requests/request.repository';
-import type { ChildCaller } from '../sessions/caller';
 import { entryView } from '../statement/entry.view';
 import type { StatementRepository } from '../statement/statement.repository';
 

@@ -1,7 +1,7 @@
 import { uploadIdOf, type JustificationInput } from '@pataca/domain';
 
-import { invalidFields, Refusal } from '../../refusal';
-import type { LockedChild } from '../ledger/locked-child';
+import type { LockedChild } from '../../core/ledger/locked-child';
+import { invalidFields, Refusal } from '../../platform/refusal';
 import type { UploadFacts, UploadRepository } from '../uploads/upload.repository';
 
 import type {

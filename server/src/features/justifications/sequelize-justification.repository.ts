@@ -1,6 +1,6 @@
 import type { Sequelize } from 'sequelize';
 
-import { rowOf } from '../../database/select';
+import { rowOf } from '../../platform/database/select';
 
 import { justificationModel } from './justification.model';
 import type { JustificationRepository, JustificationTarget } from './justification.repository';

@@ -1,8 +1,8 @@
 import { childQuery, logoutInput, pairCheckInput, pairInput } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
-import { Refusal } from '../../refusal';
-import type { SessionService } from '../sessions/session.service';
+import { route, type Route } from '../../core/callers/route';
+import type { SessionService } from '../../core/sessions/session.service';
+import { Refusal } from '../../platform/refusal';
 
 import type { PairingService } from './pairing.service';
 

@@ -11,18 +11,18 @@ import {
 } from '@pataca/domain';
 import { addMinutes } from 'date-fns/addMinutes';
 
-import type { Clock } from '../../clock';
-import { digestOf, randomCode } from '../../digest';
-import { found, Refusal } from '../../refusal';
-import { Turns } from '../../turns';
-import type { FamilyAccounts } from '../accounts/account.service';
-import type { ChildRepository } from '../accounts/child.repository';
-import type { Ledger } from '../ledger/ledger.service';
-import type { LockedChild } from '../ledger/locked-child';
-import type { RateLimits } from '../limits/rate-limits';
-import type { Caller, ChildCaller } from '../sessions/caller';
-import type { SessionRepository } from '../sessions/session.repository';
-import type { SessionService } from '../sessions/session.service';
+import type { FamilyAccounts } from '../../core/families/account.service';
+import type { ChildRepository } from '../../core/families/child.repository';
+import type { Ledger } from '../../core/ledger/ledger.service';
+import type { LockedChild } from '../../core/ledger/locked-child';
+import type { Caller, ChildCaller } from '../../core/sessions/caller';
+import type { SessionRepository } from '../../core/sessions/session.repository';
+import type { SessionService } from '../../core/sessions/session.service';
+import type { Clock } from '../../platform/clock';
+import { digestOf, randomCode } from '../../platform/digest';
+import { KeyedQueue } from '../../platform/keyed-queue';
+import type { RateLimits } from '../../platform/rate-limits';
+import { found, Refusal } from '../../platform/refusal';
 
 import type { PairingCodeRecord, PairingCodeRepository } from './pairing-code.repository';
 
@@ -53,7 +53,7 @@ function invalidCode(why: 'used' | 'replaced' | 'unknown'): Refusal {
 
 export class PairingService {
   /** An address guesses one code at a time, so that a burst cannot outrun the count. */
-  private readonly guesses = new Turns(1);
+  private readonly guesses = new KeyedQueue(1);
 
   constructor(private readonly needs: Needs) {}
 

@@ -1,6 +1,6 @@
 import type { Sequelize } from 'sequelize';
 
-import { rowOf } from '../../database/select';
+import { rowOf } from '../../platform/database/select';
 
 import { pairingCodeModel } from './pairing-code.model';
 import type { PairingCodeRepository } from './pairing-code.repository';

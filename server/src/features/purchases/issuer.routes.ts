@@ -1,6 +1,6 @@
 import { issuerEventInput } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
+import { route, type Route } from '../../core/callers/route';
 import type { CardService } from '../cards/card.service';
 
 import type { PurchaseService } from './purchase.service';

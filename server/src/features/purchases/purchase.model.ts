@@ -1,7 +1,7 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { ModelOf } from '../../database/select';
-import type { PurchaseRecord } from '../ledger/ledger.repository';
+import type { PurchaseRecord } from '../../core/ledger/ledger.repository';
+import type { ModelOf } from '../../platform/database/select';
 
 export function purchaseModel(sequelize: Sequelize): ModelOf<PurchaseRecord> {
   return sequelize.define('purchases', {

@@ -1,4 +1,4 @@
-import type { PurchaseRecord } from '../ledger/ledger.repository';
+import type { PurchaseRecord } from '../../core/ledger/ledger.repository';
 
 /** New purchases are written by the ledger. */
 export interface PurchaseRepository {

@@ -8,12 +8,12 @@ import {
   type IssuerEvent,
 } from '@pataca/domain';
 
-import { found, Refusal } from '../../refusal';
-import type { ChildRepository } from '../accounts/child.repository';
+import type { ChildRepository } from '../../core/families/child.repository';
+import type { LedgerRepository, PurchaseRecord } from '../../core/ledger/ledger.repository';
+import type { Ledger } from '../../core/ledger/ledger.service';
+import type { LockedChild } from '../../core/ledger/locked-child';
+import { found, Refusal } from '../../platform/refusal';
 import type { CardRepository } from '../cards/card.repository';
-import type { LedgerRepository, PurchaseRecord } from '../ledger/ledger.repository';
-import type { Ledger } from '../ledger/ledger.service';
-import type { LockedChild } from '../ledger/locked-child';
 import { lockBothSides, returnWholeBalance, type BothSides } from '../transfers/book-transfer';
 
 import type { PurchaseRepository } from './purchase.repository';

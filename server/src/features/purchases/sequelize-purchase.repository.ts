@@ -1,6 +1,6 @@
 import type { Sequelize } from 'sequelize';
 
-import { rowOf, selectOne } from '../../database/select';
+import { rowOf, selectOne } from '../../platform/database/select';
 
 import { purchaseModel } from './purchase.model';
 import type { PurchaseRepository } from './purchase.repository';

@@ -1,10 +1,10 @@
-import type { Background } from '../../background';
-import { found, RateRefusal } from '../../refusal';
-import type { ChildRecord } from '../accounts/child.repository';
-import type { GuardianRepository } from '../guardians/guardian.repository';
-import type { RateLimits } from '../limits/rate-limits';
-import { LETTERS } from '../mail/letters';
-import type { Mailer } from '../mail/mailer';
+import type { ChildRecord } from '../../core/families/child.repository';
+import type { GuardianRepository } from '../../core/families/guardian.repository';
+import type { Background } from '../../platform/background';
+import { LETTERS } from '../../platform/mail/letters';
+import type { Mailer } from '../../platform/mail/mailer';
+import type { RateLimits } from '../../platform/rate-limits';
+import { found, RateRefusal } from '../../platform/refusal';
 
 export interface RequestMailNeeds {
   guardians: GuardianRepository;

@@ -1,7 +1,7 @@
 import type { MoneyRequest, RequestsQuery } from '@pataca/domain';
 
+import type { Caller } from '../../core/sessions/caller';
 import type { JustificationRecord } from '../justifications/justification.repository';
-import type { Caller } from '../sessions/caller';
 
 export interface NewRequestRecord extends Omit<MoneyRequest, 'createdAt' | 'decidedAt' | 'justification'> {
   createdAt: Date;

@@ -1,7 +1,7 @@
 import { decisionInput, moneyRequestInput, requestsQuery } from '@pataca/domain';
 import { z } from 'zod';
 
-import { route, type Route } from '../../http/route';
+import { route, type Route } from '../../core/callers/route';
 
 import type { RequestService } from './request.service';
 

@@ -6,13 +6,13 @@ import {
   type RequestsQuery,
 } from '@pataca/domain';
 
-import { readPage } from '../../paging';
-import { found, Refusal } from '../../refusal';
-import type { FamilyAccounts } from '../accounts/account.service';
+import type { FamilyAccounts } from '../../core/families/account.service';
+import type { Ledger } from '../../core/ledger/ledger.service';
+import type { LockedChild } from '../../core/ledger/locked-child';
+import type { Caller, ChildCaller } from '../../core/sessions/caller';
+import { readPage } from '../../platform/paging';
+import { found, Refusal } from '../../platform/refusal';
 import type { JustificationWriter } from '../justifications/justification-writer';
-import type { Ledger } from '../ledger/ledger.service';
-import type { LockedChild } from '../ledger/locked-child';
-import type { Caller, ChildCaller } from '../sessions/caller';
 import { bookTransfer, lockBothSides } from '../transfers/book-transfer';
 
 import { mailAboutRequest, type RequestMailNeeds } from './request-mail';

@@ -1,6 +1,6 @@
 import type { Sequelize } from 'sequelize';
 
-import { pageLimit, selectAll, selectOne } from '../../database/select';
+import { pageLimit, selectAll, selectOne } from '../../platform/database/select';
 import { justificationColumn } from '../justifications/sequelize-justification.repository';
 
 import { requestModel } from './request.model';

@@ -1,6 +1,6 @@
 import type { Sequelize } from 'sequelize';
 
-import { rowOf } from '../../database/select';
+import { rowOf } from '../../platform/database/select';
 
 import { signInCodeModel } from './sign-in-code.model';
 import type { SignInCodeRepository } from './sign-in-code.repository';

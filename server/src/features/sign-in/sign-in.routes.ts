@@ -1,6 +1,6 @@
 import { codeRequestInput, codeVerifyInput, loginInput, passwordInput } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
+import { route, type Route } from '../../core/callers/route';
 
 import type { SignInService } from './sign-in.service';
 

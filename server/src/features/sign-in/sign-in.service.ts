@@ -7,18 +7,18 @@ import {
 } from '@pataca/domain';
 import { addMinutes } from 'date-fns/addMinutes';
 
-import type { Background } from '../../background';
-import type { Clock } from '../../clock';
-import type { Transactions } from '../../database/transactions';
-import { digestOf, randomCode } from '../../digest';
-import { found, Refusal } from '../../refusal';
-import type { GuardianRecord, GuardianRepository } from '../guardians/guardian.repository';
-import { guardianView } from '../guardians/guardian.view';
-import type { RateLimits } from '../limits/rate-limits';
-import { LETTERS } from '../mail/letters';
-import type { Mailer } from '../mail/mailer';
-import type { SessionRecord } from '../sessions/session.repository';
-import type { SessionService } from '../sessions/session.service';
+import type { GuardianRecord, GuardianRepository } from '../../core/families/guardian.repository';
+import { guardianView } from '../../core/families/guardian.view';
+import type { SessionRecord } from '../../core/sessions/session.repository';
+import type { SessionService } from '../../core/sessions/session.service';
+import type { Background } from '../../platform/background';
+import type { Clock } from '../../platform/clock';
+import type { Transactions } from '../../platform/database/transactions';
+import { digestOf, randomCode } from '../../platform/digest';
+import { LETTERS } from '../../platform/mail/letters';
+import type { Mailer } from '../../platform/mail/mailer';
+import type { RateLimits } from '../../platform/rate-limits';
+import { found, Refusal } from '../../platform/refusal';
 
 import { hashPassword, passwordMatches } from './passwords';
 import type { SignInCodeRepository } from './sign-in-code.repository';

@@ -1,7 +1,7 @@
 import type { Entry, Purchase } from '@pataca/domain';
 
+import type { PurchaseRecord } from '../../core/ledger/ledger.repository';
 import { justificationView } from '../justifications/justification.view';
-import type { PurchaseRecord } from '../ledger/ledger.repository';
 import { transferView } from '../transfers/transfer.view';
 
 import type { FullEntry } from './statement.repository';

@@ -1,7 +1,7 @@
 import type { Sequelize } from 'sequelize';
 
-import { pageLimit, selectAll, selectOne } from '../../database/select';
-import { CHILD_OVERVIEWS } from '../accounts/sequelize-child.repository';
+import { CHILD_OVERVIEWS } from '../../core/families/sequelize-child.repository';
+import { pageLimit, selectAll, selectOne } from '../../platform/database/select';
 import { justificationColumn } from '../justifications/sequelize-justification.repository';
 import { FULL_REQUESTS } from '../requests/sequelize-request.repository';
 

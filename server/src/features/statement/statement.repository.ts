@@ -1,8 +1,8 @@
 import type { Category, TotalsQuery } from '@pataca/domain';
 
-import type { ChildOverview } from '../accounts/child.repository';
+import type { ChildOverview } from '../../core/families/child.repository';
+import type { EntryRecord, PurchaseRecord, TransferRecord } from '../../core/ledger/ledger.repository';
 import type { JustificationRecord } from '../justifications/justification.repository';
-import type { EntryRecord, PurchaseRecord, TransferRecord } from '../ledger/ledger.repository';
 import type { FullRequest } from '../requests/request.repository';
 
 export interface FullEntry extends EntryRecord {

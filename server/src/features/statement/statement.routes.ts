@@ -1,6 +1,6 @@
 import { statementQuery, totalsQuery } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
+import { route, type Route } from '../../core/callers/route';
 
 import type { StatementService } from './statement.service';
 

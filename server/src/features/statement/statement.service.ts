@@ -10,12 +10,12 @@ import {
   type TotalsQuery,
 } from '@pataca/domain';
 
-import { readPage } from '../../paging';
-import { found } from '../../refusal';
-import type { FamilyAccounts } from '../accounts/account.service';
-import { childView } from '../accounts/child.view';
+import type { FamilyAccounts } from '../../core/families/account.service';
+import { childView } from '../../core/families/child.view';
+import { visibleChild, type Caller } from '../../core/sessions/caller';
+import { readPage } from '../../platform/paging';
+import { found } from '../../platform/refusal';
 import { requestView } from '../requests/request.view';
-import { visibleChild, type Caller } from '../sessions/caller';
 
 import { entryView } from './entry.view';
 import type { StatementRepository } from './statement.repository';

@@ -1,10 +1,10 @@
 import { STREAM_CLOSE, type StreamMessage } from '@pataca/domain';
 import pLimit from 'p-limit';
 
-import type { FamilyAccounts } from '../accounts/account.service';
-import type { Announcement } from '../announcements/announcer';
-import { maySee } from '../sessions/caller';
-import type { SessionRecord } from '../sessions/session.repository';
+import type { FamilyAccounts } from '../../core/families/account.service';
+import { maySee } from '../../core/sessions/caller';
+import type { SessionRecord } from '../../core/sessions/session.repository';
+import type { Announcement } from '../../platform/announcements/announcer';
 import type { StatementService } from '../statement/statement.service';
 
 import type { StreamSocket } from './stream-socket';

@@ -3,8 +3,8 @@ import type { Server } from 'node:http';
 import { STREAM_CLOSE, STREAM_PING_MS } from '@pataca/domain';
 import { WebSocketServer } from 'ws';
 
-import { MAX_BODY_BYTES } from '../../http/read-body';
-import type { Announcer } from '../announcements/announcer';
+import type { Announcer } from '../../platform/announcements/announcer';
+import { MAX_BODY_BYTES } from '../../platform/http/read-body';
 
 import type { StreamHub } from './stream-hub';
 import { StreamSocket } from './stream-socket';

@@ -1,10 +1,10 @@
 import { STREAM_CLOSE } from '@pataca/domain';
 import type { Logger } from 'pino';
 
-import { Refusal } from '../../refusal';
-import type { Announcement, AnnouncementListener } from '../announcements/announcer';
-import type { SessionRecord } from '../sessions/session.repository';
-import type { SessionService } from '../sessions/session.service';
+import type { SessionRecord } from '../../core/sessions/session.repository';
+import type { SessionService } from '../../core/sessions/session.service';
+import type { Announcement, AnnouncementListener } from '../../platform/announcements/announcer';
+import { Refusal } from '../../platform/refusal';
 
 import { FamilyChannel, type ChannelNeeds } from './family-channel';
 import type { StreamSocket } from './stream-socket';

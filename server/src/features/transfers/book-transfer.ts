@@ -1,7 +1,7 @@
-import type { TransferRecord } from '../ledger/ledger.repository';
-import type { Booking } from '../ledger/ledger.service';
-import type { LockedChild } from '../ledger/locked-child';
-import type { LockedGuardian } from '../ledger/locked-guardian';
+import type { TransferRecord } from '../../core/ledger/ledger.repository';
+import type { Booking } from '../../core/ledger/ledger.service';
+import type { LockedChild } from '../../core/ledger/locked-child';
+import type { LockedGuardian } from '../../core/ledger/locked-guardian';
 
 type Order = Pick<TransferRecord, 'direction' | 'amountCents'> &
   Partial<Pick<TransferRecord, 'id' | 'note' | 'requestId'>>;

@@ -1,6 +1,6 @@
 import type { Sequelize } from 'sequelize';
 
-import { rowOf } from '../../database/select';
+import { rowOf } from '../../platform/database/select';
 
 import { transferModel } from './transfer.model';
 import type { TransferRepository } from './transfer.repository';

@@ -1,7 +1,7 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { ModelOf } from '../../database/select';
-import type { TransferRecord } from '../ledger/ledger.repository';
+import type { TransferRecord } from '../../core/ledger/ledger.repository';
+import type { ModelOf } from '../../platform/database/select';
 
 export function transferModel(sequelize: Sequelize): ModelOf<TransferRecord> {
   return sequelize.define('transfers', {

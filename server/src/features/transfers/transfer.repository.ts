@@ -1,4 +1,4 @@
-import type { TransferRecord } from '../ledger/ledger.repository';
+import type { TransferRecord } from '../../core/ledger/ledger.repository';
 
 /** Transfers are written by the ledger. */
 export interface TransferRepository {

@@ -1,6 +1,6 @@
 import { transferOrderInput } from '@pataca/domain';
 
-import { route, type Route } from '../../http/route';
+import { route, type Route } from '../../core/callers/route';
 
 import type { TransferService } from './transfer.service';
 

@@ -1,9 +1,9 @@
 import type { Transfer, TransferOrder } from '@pataca/domain';
 
-import { found, Refusal } from '../../refusal';
-import type { FamilyAccounts } from '../accounts/account.service';
-import type { Ledger } from '../ledger/ledger.service';
-import type { Caller } from '../sessions/caller';
+import type { FamilyAccounts } from '../../core/families/account.service';
+import type { Ledger } from '../../core/ledger/ledger.service';
+import type { Caller } from '../../core/sessions/caller';
+import { found, Refusal } from '../../platform/refusal';
 
 import { bookTransfer, lockBothSides } from './book-transfer';
 import type { TransferRepository } from './transfer.repository';

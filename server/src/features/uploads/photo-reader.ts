@@ -1,7 +1,7 @@
 import { PHOTO_LONGEST_SIDE } from '@pataca/domain';
 import sharp, { type Metadata } from 'sharp';
 
-import { Refusal } from '../../refusal';
+import { Refusal } from '../../platform/refusal';
 
 import type { CleanMedia } from './media';
 

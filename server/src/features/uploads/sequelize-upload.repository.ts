@@ -1,6 +1,6 @@
 import { literal, Op, type Sequelize } from 'sequelize';
 
-import { rowOf } from '../../database/select';
+import { rowOf } from '../../platform/database/select';
 
 import { uploadModel } from './upload.model';
 import type { UploadRepository } from './upload.repository';

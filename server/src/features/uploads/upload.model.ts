@@ -1,6 +1,6 @@
 import { DataTypes, type Sequelize } from 'sequelize';
 
-import type { ModelOf } from '../../database/select';
+import type { ModelOf } from '../../platform/database/select';
 
 import type { UploadRecord } from './upload.repository';
 

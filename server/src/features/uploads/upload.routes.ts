@@ -8,10 +8,10 @@ import { idField, uploadPath } from '@pataca/domain';
 import multer, { MulterError } from 'multer';
 import { z } from 'zod';
 
-import { route, type Route } from '../../http/route';
-import { sendRange } from '../../http/send-range';
-import { parseInput } from '../../parse-input';
-import { invalidFields, Refusal } from '../../refusal';
+import { route, type Route } from '../../core/callers/route';
+import { sendRange } from '../../platform/http/send-range';
+import { parseInput } from '../../platform/parse-input';
+import { invalidFields, Refusal } from '../../platform/refusal';
 
 import type { UploadService } from './upload.service';
 

@@ -3,14 +3,14 @@ import { subWeeks } from 'date-fns/subWeeks';
 import { fileTypeFromBuffer } from 'file-type';
 import pLimit from 'p-limit';
 
-import type { Clock } from '../../clock';
-import type { Transactions } from '../../database/transactions';
-import { digestOf } from '../../digest';
-import { found, Refusal } from '../../refusal';
-import { Turns } from '../../turns';
-import type { FamilyAccounts } from '../accounts/account.service';
-import type { RateLimits } from '../limits/rate-limits';
-import type { Caller } from '../sessions/caller';
+import type { FamilyAccounts } from '../../core/families/account.service';
+import type { Caller } from '../../core/sessions/caller';
+import type { Clock } from '../../platform/clock';
+import type { Transactions } from '../../platform/database/transactions';
+import { digestOf } from '../../platform/digest';
+import { KeyedQueue } from '../../platform/keyed-queue';
+import type { RateLimits } from '../../platform/rate-limits';
+import { found, Refusal } from '../../platform/refusal';
 
 import type { CleanMedia, ClipReader } from './media';
 import { PHOTO_TYPES, readPhoto } from './photo-reader';
@@ -32,7 +32,7 @@ interface Needs {
 export class UploadService {
   /** A decoded photo can take hundreds of megabytes, so files are opened one at a time. */
   private readonly inTurn = pLimit(1);
-  private readonly childsTurn = new Turns(1);
+  private readonly childsTurn = new KeyedQueue(1);
 
   constructor(private readonly needs: Needs) {}
 

@@ -1,0 +1,68 @@
+import { languageOfTag, LANGUAGES } from '@pataca/domain';
+import type { Request } from 'express';
+import { Webhook } from 'standardwebhooks';
+
+import { clientAddress } from '../../platform/http/client-address';
+import { bytesOf } from '../../platform/http/read-body';
+import { Refusal } from '../../platform/refusal';
+import type { SessionService } from '../sessions/session.service';
+
+import type { Guards, SignedIn } from './route';
+
+export interface PartnerSecrets {
+  bank: string;
+  issuer: string;
+}
+
+function signedWith(secret: string): Guards['bank' | 'issuer'] {
+  const webhook = new Webhook(secret);
+  return async (request) => {
+    const bytes = bytesOf(request);
+    try {
+      webhook.verify(bytes, request.headers as Record<string, string>, { jsonParse: false });
+    } catch {
+      throw new Refusal('unauthenticated', 'The signature is missing, stale or wrong');
+    }
+    return {};
+  };
+}
+
+export function createGuards(sessions: SessionService, secrets: PartnerSecrets): Guards {
+  async function family(request: Request): Promise<SignedIn> {
+    const caller = await sessions.authenticate(
+      /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1],
+    );
+    return { caller, confirm: () => sessions.confirm(caller, request.get('X-Confirmation')) };
+  }
+
+  async function guardian(request: Request): Promise<SignedIn> {
+    const signedIn = await family(request);
+    if (signedIn.caller.childId !== null) throw new Refusal('forbidden');
+    return signedIn;
+  }
+
+  return {
+    anyone: (request) =>
+      Promise.resolve({
+        visitor: {
+          address: clientAddress(request),
+          language: languageOfTag(request.acceptsLanguages(...LANGUAGES) || null),
+        },
+      }),
+    family,
+    guardian,
+    async confirmedGuardian(request) {
+      const signedIn = await guardian(request);
+      await signedIn.confirm();
+      return signedIn;
+    },
+    async child(request) {
+      const { caller, confirm } = await family(request);
+      const { guardianId, childId } = caller;
+      if (childId === null) throw new Refusal('forbidden');
+      return { caller: { guardianId, childId }, confirm };
+    },
+    bank: signedWith(secrets.bank),
+    issuer: signedWith(secrets.issuer),
+  };
+}

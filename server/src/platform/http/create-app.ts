@@ -1,0 +1,51 @@
+import { idField } from '@pataca/domain';
+import express, { type Express, type Request, type Response } from 'express';
+import helmet from 'helmet';
+import type { Logger } from 'pino';
+import { z } from 'zod';
+
+import { parseInput } from '../parse-input';
+import { Refusal } from '../refusal';
+
+import { answerError } from './answer-error';
+import type { Call, Endpoint } from './endpoint';
+import { awaitBody, jsonOf } from './read-body';
+
+const pathParameters = z.object({ id: idField });
+
+function callOf(request: Request, response: Response): Call {
+  return {
+    request,
+    response,
+    body: (schema) => parseInput(schema, jsonOf(request)),
+    query: (schema) => parseInput(schema, request.query),
+    pathId: () => parseInput(pathParameters, request.params).id,
+  };
+}
+
+export function createApp<Guards>(
+  routes: Endpoint<Guards>[],
+  guards: Guards,
+  trustedProxies: number,
+  log: Logger,
+): Express {
+  const app = express().set('trust proxy', trustedProxies).set('etag', false);
+  app.use(helmet(), awaitBody, (_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+
+  for (const { method, path, answer } of routes) {
+    app[method](path, async (request, response) => {
+      const reply = await answer(callOf(request, response), guards);
+      if (reply) response.json(reply);
+      else if (!response.headersSent) response.status(204).end();
+      log.debug({ method, path, status: response.statusCode }, 'Answered');
+    });
+  }
+
+  app.use(() => {
+    throw new Refusal('not_found', 'No such route');
+  });
+  return app.use(answerError(log));
+}

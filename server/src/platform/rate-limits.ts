@@ -1,0 +1,87 @@
+import { RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible';
+
+import { digestOf } from './digest';
+import { RateRefusal, Refusal } from './refusal';
+
+const QUARTER_HOUR = 15 * 60;
+const HOUR = 60 * 60;
+
+const LIMITS = {
+  passwordFromAddress: { points: 10, duration: QUARTER_HOUR },
+  password: { points: 50, duration: HOUR },
+  codeFromAddress: { points: 10, duration: QUARTER_HOUR },
+  code: { points: 50, duration: HOUR },
+  codeMailFromAddress: { points: 5, duration: QUARTER_HOUR },
+  codeMail: { points: 20, duration: HOUR },
+  pairingCode: { points: 20, duration: QUARTER_HOUR },
+  upload: { points: 100, duration: 24 * HOUR },
+  fileOpened: { points: 200, duration: 24 * HOUR },
+  requestMail: { points: 1, duration: HOUR },
+} as const;
+type LimitName = keyof typeof LIMITS;
+type EmailLimitName = 'password' | 'code' | 'codeMail';
+
+export type LimiterFactory = (options: {
+  keyPrefix: string;
+  points: number;
+  duration: number;
+}) => RateLimiterAbstract;
+
+function refuse(reason: unknown): never {
+  if (reason instanceof RateLimiterRes)
+    throw new RateRefusal(Math.max(1, Math.ceil(reason.msBeforeNext / 1000)));
+  throw new Refusal('unavailable');
+}
+
+/** Counts on a connection of its own, so never call it inside a transaction. */
+export class RateLimits {
+  private readonly limiters: Record<LimitName, RateLimiterAbstract>;
+
+  constructor(createLimiter: LimiterFactory) {
+    const limiters = Object.entries(LIMITS).map(([keyPrefix, limit]) => [
+      keyPrefix,
+      createLimiter({ keyPrefix, ...limit }),
+    ]);
+    this.limiters = Object.fromEntries(limiters) as Record<LimitName, RateLimiterAbstract>;
+  }
+
+  async spend(name: LimitName, key: string): Promise<void> {
+    await this.limiters[name].consume(digestOf(key)).catch(refuse);
+  }
+
+  async refund(name: LimitName, key: string): Promise<void> {
+    await this.limiters[name].reward(digestOf(key)).catch(refuse);
+  }
+
+  async refuseIfSpent(name: LimitName, key: string): Promise<void> {
+    const count = await this.limiters[name].get(digestOf(key)).catch(refuse);
+    if (count?.remainingPoints === 0) refuse(count);
+  }
+
+  /** The address pays first, so that one address cannot use up the whole e-mail's allowance. */
+  async spendForEmail(name: EmailLimitName, email: string, address: string): Promise<void> {
+    await this.spend(`${name}FromAddress`, `${email} ${address}`);
+    await this.spend(name, email);
+  }
+
+  /** Pays before the guess, so that a burst cannot outrun the count, and refunds one that was not wrong. */
+  async guess<Result>(
+    name: EmailLimitName,
+    email: string,
+    address: string,
+    attempt: () => Promise<Result>,
+  ): Promise<Result> {
+    await this.spendForEmail(name, email, address);
+    const refundBoth = (): Promise<unknown> =>
+      Promise.allSettled([
+        this.refund(`${name}FromAddress`, `${email} ${address}`),
+        this.refund(name, email),
+      ]);
+    const result = await attempt().catch(async (error: unknown) => {
+      if (!(error instanceof Refusal)) await refundBoth();
+      throw error;
+    });
+    await refundBoth();
+    return result;
+  }
+}
