@@ -2,7 +2,7 @@ import { prepareZXingModule } from 'barcode-detector';
 import { Asset } from 'expo-asset';
 import qrDecoder from 'zxing-wasm/reader/zxing_reader.wasm';
 
-import type { KeyValueStore } from '@/device/key-value.adapter';
+import { asSecureStore, type KeyValueStore } from '@/device/key-value.adapter';
 import type { Phone } from '@/device/phone';
 import type { PushMessage } from '@/device/push.adapter';
 
@@ -31,6 +31,7 @@ function stayOutOfBrowserHistory(): void {
 /** What a browser lacks of a phone. Frames with different names get storage of their own. */
 export function browserStandIns({ storage, alerts }: Phone): Partial<Phone> {
   const phoneName = window.name || 'phone';
+  const secretsPrefix = `${phoneName}/secret/`;
   if (window.parent !== window) stayOutOfBrowserHistory();
   // Left alone, expo-camera fetches its decoder from a CDN.
   prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(qrDecoder).uri } });
@@ -42,7 +43,11 @@ export function browserStandIns({ storage, alerts }: Phone): Partial<Phone> {
   return {
     modelName: 'Browser',
     storage: within(`${phoneName}/`, storage),
-    secrets: within(`${phoneName}/secret/`, storage),
+    secrets: asSecureStore(within(secretsPrefix, storage)),
+    async abandonSecrets() {
+      for (const key of Object.keys(localStorage))
+        if (key.startsWith(secretsPrefix)) localStorage.removeItem(key);
+    },
     files: browserFiles(phoneName),
     biometrics: {
       isAvailable: async () => true,

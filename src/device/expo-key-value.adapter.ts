@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 import {
   deleteItemAsync,
   getItemAsync,
   setItemAsync,
   WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+  type SecureStoreOptions,
 } from 'expo-secure-store';
 
-import type { KeyValueStore } from './key-value.adapter';
+import { asSecureStore, type KeyValueStore } from './key-value.adapter';
 
 export const plainStorage: KeyValueStore = {
   read: (key) => AsyncStorage.getItem(key),
@@ -14,11 +16,22 @@ export const plainStorage: KeyValueStore = {
   remove: (key) => AsyncStorage.removeItem(key),
 };
 
-// Keeps a sign-in from travelling to another phone in a backup.
-const THIS_PHONE_ONLY = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+/** Unset until secrets are first abandoned, which leaves them under the library's default service. */
+const SERVICE_KEY = 'pataca.keychain-service';
 
-export const secureStorage: KeyValueStore = {
-  read: (key) => getItemAsync(key, THIS_PHONE_ONLY),
-  write: (key, value) => setItemAsync(key, value, THIS_PHONE_ONLY),
-  remove: (key) => deleteItemAsync(key, THIS_PHONE_ONLY),
-};
+async function keychain(): Promise<SecureStoreOptions> {
+  const keychainService = await plainStorage.read(SERVICE_KEY);
+  // "This device only" keeps a sign-in from travelling to another phone in a backup.
+  return { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY, ...(keychainService && { keychainService }) };
+}
+
+export const secureStorage: KeyValueStore = asSecureStore({
+  read: async (key) => getItemAsync(key, await keychain()),
+  write: async (key, value) => setItemAsync(key, value, await keychain()),
+  remove: async (key) => deleteItemAsync(key, await keychain()),
+});
+
+/** Deleting the entries would leave Android's broken Keystore key to fail the next write. A new service gets a new key. */
+export function abandonSecrets(): Promise<void> {
+  return plainStorage.write(SERVICE_KEY, randomUUID());
+}

@@ -3,7 +3,7 @@ import { modelName } from 'expo-device';
 import { expoBiometrics } from './expo-biometrics.adapter';
 import { expoCrypto } from './expo-crypto.adapter';
 import { expoFiles } from './expo-files.adapter';
-import { plainStorage, secureStorage } from './expo-key-value.adapter';
+import { abandonSecrets, plainStorage, secureStorage } from './expo-key-value.adapter';
 import { hideInAppSwitcher } from './expo-privacy.adapter';
 import { expoSignals } from './expo-signals.adapter';
 import type { Phone } from './phone';
@@ -15,6 +15,7 @@ export function expoPhone(services: Pick<Phone, 'apiUrl' | 'alerts' | 'reportCra
     modelName,
     storage: plainStorage,
     secrets: secureStorage,
+    abandonSecrets,
     crypto: expoCrypto,
     signals: expoSignals(services.apiUrl),
     biometrics: expoBiometrics,

@@ -12,6 +12,8 @@ export interface Phone {
   modelName: string | null;
   storage: KeyValueStore;
   secrets: KeyValueStore;
+  /** Gives up every secret on the phone for an empty store, when they can no longer be read. */
+  abandonSecrets: () => Promise<void>;
   crypto: PhoneCrypto;
   signals: PhoneSignals;
   biometrics: Biometrics;

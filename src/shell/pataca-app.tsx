@@ -30,6 +30,7 @@ export function PatacaApp({ phone, children }: { phone: Phone; children: ReactNo
   const ofPhone = languageOfTag(useLocales()[0].languageTag);
   const typefacesReady = useTypefaces();
   const [opened, setOpened] = useState<{ store: PhoneStore } | { error: unknown } | null>(null);
+  const [retried, setRetried] = useState(false);
   const ready = typefacesReady && opened !== null;
 
   useEffect(() => void phone.hideInAppSwitcher().catch(phone.reportCrash), [phone]);
@@ -45,6 +46,11 @@ export function PatacaApp({ phone, children }: { phone: Phone; children: ReactNo
   }, [ready]);
   if (!ready) return null;
 
+  function retry(): void {
+    setRetried(true);
+    setOpened(null);
+  }
+
   return (
     <PhoneContext value={phone}>
       <GestureHandlerRootView>
@@ -56,7 +62,7 @@ export function PatacaApp({ phone, children }: { phone: Phone; children: ReactNo
         ) : (
           <SafeAreaProvider>
             <SpokenLanguage value={ofPhone}>
-              <CrashScreen error={opened.error} retry={() => setOpened(null)} />
+              <CrashScreen error={opened.error} retry={retry} lasting={retried} />
             </SpokenLanguage>
           </SafeAreaProvider>
         )}

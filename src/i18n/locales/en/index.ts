@@ -10,6 +10,7 @@ export { home } from './home';
 export { lock } from './lock';
 export { notifications } from './notifications';
 export { pairing } from './pairing';
+export { recovery } from './recovery';
 export { requests } from './requests';
 export { restrictions } from './restrictions';
 export { settings } from './settings';
