@@ -11,6 +11,7 @@ import {
   type Guardian,
   type GuardianCardAction,
   type JustificationInput,
+  type Language,
   type Me,
   type MoneyRequest,
   type MoneyRequestInput,
@@ -34,7 +35,7 @@ import type { Transport } from './transport';
 /** A file on a weak signal needs longer than a call does. */
 const FILE_PATIENCE_MS = 120_000;
 
-interface GuardianSignIn {
+export interface GuardianSignIn {
   token: string;
   guardian: Guardian;
 }
@@ -54,6 +55,7 @@ export class PatacaApi {
     this.send('put', '/auth/password', { password }, pinHash);
   logout = (everywhere: boolean): Promise<void> => this.send('post', '/auth/logout', { everywhere });
   savePushToken = (token: string): Promise<void> => this.send('put', '/push-token', { token });
+  setLanguage = (language: Language): Promise<void> => this.send('put', '/me/language', { language });
   me = (): Promise<Me> => this.get('/me');
 
   children = (): Promise<{ children: Child[] }> => this.get('/children');

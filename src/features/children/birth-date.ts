@@ -21,8 +21,9 @@ export function birthDateField(t: Texts): z.ZodType<string> {
   const toWire = (typed: string): string => typed.split('/').reverse().join('-');
   function problemWith(typed: string): string | null {
     if (typed.length < DATE_MASK.length) return t.children.dateIncomplete;
-    if (!newChildInput.shape.birthDate.safeParse(toWire(typed)).success) return t.children.noSuchDate(typed);
-    return qualifiesByAge(toWire(typed), new Date()) ? null : t.common.problems.age_out_of_range;
+    return newChildInput.shape.birthDate.safeParse(toWire(typed)).success
+      ? null
+      : t.children.noSuchDate(typed);
   }
   return z
     .string()
@@ -31,4 +32,10 @@ export function birthDateField(t: Texts): z.ZodType<string> {
       if (problem) context.addIssue({ code: 'custom', ...translated(problem) });
     })
     .transform(toWire);
+}
+
+/** For a new account. A corrected date is judged by the server, since the child may have turned 13. */
+export function qualifyingBirthDateField(t: Texts): z.ZodType<string> {
+  const tooOldOrYoung = translated(t.common.problems.age_out_of_range);
+  return birthDateField(t).pipe(z.string().refine((date) => qualifiesByAge(date, new Date()), tooOldOrYoung));
 }

@@ -1,40 +1,43 @@
 import { childProfileInput, type Child } from '@pataca/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { DiscardGuard } from '@/components/discard-guard';
-import { Field } from '@/components/field';
 import { Column } from '@/components/layout';
 import { Page } from '@/components/page';
-import { useConfirmation } from '@/features/lock/use-confirmation';
+import { useCommand } from '@/features/commands/use-command';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useLeave } from '@/hooks/go-back';
 import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
-import { usePhoneDispatch } from '@/store/hooks';
 
-import { closeChild, editChild } from '../child.service';
+import { birthDateField, maskBirthDate } from '../birth-date';
+import { closeChild, editChild } from '../child-commands';
 
-import { ColourPicker } from './colour-picker';
+import { ProfileFields } from './profile-fields';
 
 export function EditChildScreen({ child }: { child: Child }): ReactNode {
   const t = useTexts();
-  const dispatch = usePhoneDispatch();
+  const command = useCommand();
   const leave = useLeave();
-  const { confirm, sheet } = useConfirmation();
-  const closing = useTask();
+  const closing = useCommand();
+  const [shown] = useState(child);
   const form = useCheckedForm({
-    initialValues: { firstName: child.firstName, avatarColor: child.avatarColor },
-    schema: childProfileInput,
-    onSubmit: (edits) => dispatch(editChild(child.id, edits)).then(leave),
+    initialValues: {
+      firstName: shown.firstName,
+      birthDate: maskBirthDate(shown.birthDate),
+      avatarColor: shown.avatarColor,
+    },
+    schema: childProfileInput.extend({ birthDate: birthDateField(t) }),
+    command,
+    onSubmit: (typed) => command.send(editChild(child.id, shown, typed), { onDone: leave }),
   });
 
-  async function close(): Promise<void> {
-    const pinHash = await confirm({
+  function close(): void {
+    const confirm = {
       title: t.children.closeQuestion(child.firstName),
       detail: t.children.closeDetail(t.format.money(child.balanceCents)),
-    });
-    if (pinHash) await dispatch(closeChild(child.id, pinHash)).then(leave);
+    };
+    void closing.send(closeChild(child.id), { confirm, onDone: leave });
   }
 
   return (
@@ -43,24 +46,17 @@ export function EditChildScreen({ child }: { child: Child }): ReactNode {
       exit="back"
       footer={<OnlineButton label={t.common.save} {...form.button} />}
     >
-      <Field
-        label={t.children.firstName}
-        autoCapitalize="words"
-        autoComplete="off"
-        {...form.field('firstName')}
-      />
-      <ColourPicker firstName={form.values.firstName} {...form.field('avatarColor')} />
+      <ProfileFields field={form.field} />
       <Column grow />
       <OnlineButton
         look="danger"
         icon="forbidden"
         label={t.children.close}
-        busy={closing.busy}
-        problem={closing.problem}
-        onPress={() => closing.run(close)}
+        {...closing.button}
+        onPress={close}
       />
       <DiscardGuard when={form.unsaved} />
-      {sheet}
+      {closing.sheet}
     </Page>
   );
 }

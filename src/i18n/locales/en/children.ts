@@ -23,6 +23,11 @@ export const children = {
   age: (years: number): string => `${years} years old`,
   outgrown: (name: string, years: number): string =>
     `${name} is now ${years}. Pataca is made for ages 6 to 12, but the account keeps working until you close it.`,
+  command: {
+    add: (name: string): string => `Open an account for ${name}`,
+    edit: (name: string): string => `Save the changes to ${name}'s account`,
+    close: (name: string): string => `Close ${name}'s account`,
+  },
   closed: 'Account closed',
   closedDetail: 'This account is closed. You can still read its statement.',
   close: 'Close account',

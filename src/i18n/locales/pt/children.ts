@@ -25,6 +25,11 @@ export const children: typeof en.children = {
   age: (years) => `${years} anos`,
   outgrown: (name, years) =>
     `${name} já tem ${years} anos. O Pataca é feito para crianças de 6 a 12, mas a conta continua funcionando até você encerrar.`,
+  command: {
+    add: (name) => `Abrir a conta de ${name}`,
+    edit: (name) => `Salvar as mudanças na conta de ${name}`,
+    close: (name) => `Encerrar a conta de ${name}`,
+  },
   closed: 'Conta encerrada',
   closedDetail: 'Esta conta foi encerrada. Você ainda pode ver o extrato.',
   close: 'Encerrar conta',

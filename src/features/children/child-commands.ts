@@ -1,0 +1,33 @@
+import type { ChildEditInput, NewChildInput } from '@pataca/domain';
+
+import type { Command } from '@/features/commands/command';
+
+export const addChild = (input: NewChildInput): Command => ({
+  subject: `account:${input.id}`,
+  childId: input.id,
+  label: (t) => t.children.command.add(input.firstName),
+  send: (api) => api.addChild(input),
+  leaves: { child: { id: input.id } },
+});
+
+/** Sends only what differs from `shown`, so that it undoes nothing that another phone has changed since. */
+export function editChild(childId: string, shown: ChildEditInput, typed: ChildEditInput): Command {
+  const edits: ChildEditInput = Object.fromEntries(
+    Object.entries(typed).filter(([field, value]) => value !== shown[field as keyof ChildEditInput]),
+  );
+  return {
+    subject: `profile:${childId}`,
+    childId,
+    label: (t, name) => t.children.command.edit(name),
+    send: (api) => api.editChild(childId, edits),
+    leaves: { child: edits },
+  };
+}
+
+export const closeChild = (childId: string): Command => ({
+  subject: `account:${childId}`,
+  childId,
+  label: (t, name) => t.children.command.close(name),
+  send: (api, { pinHash }) => api.closeChild(childId, pinHash),
+  leaves: { child: { status: 'closed' } },
+});
