@@ -17,6 +17,7 @@ export const PIN_DIGITS = { guardian: 6, child: 4 } as const;
 
 export const SIGN_IN_CODE_DIGITS = 6;
 export const SIGN_IN_CODE_MINUTES = 10;
+export const SIGN_IN_CODE_TRIES = 5;
 
 /** Leaves out the look-alikes 0, O, 1, I and L. */
 export const PAIRING_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';

@@ -41,3 +41,8 @@ const UNDECIDED: readonly ProblemCode[] = [
 export function isFinalRefusal(code: ProblemCode): code is RefusalCode {
   return !UNDECIDED.includes(code);
 }
+
+/** True when the call may have taken effect all the same. */
+export function mayHaveArrived(code: ProblemCode): boolean {
+  return code === 'no_answer' || code === 'internal' || code === 'unavailable';
+}

@@ -22,9 +22,20 @@ interface Props extends TextInputProps {
   /** Stands for the label, which becomes the placeholder. */
   icon?: Glyph;
   mono?: boolean;
+  /** A button at the end of the box. */
+  action?: ReactNode;
 }
 
-export function Field({ label, error, hint, limit = Infinity, icon, mono, ...input }: Props): ReactNode {
+export function Field({
+  label,
+  error,
+  hint,
+  limit = Infinity,
+  icon,
+  mono,
+  action,
+  ...input
+}: Props): ReactNode {
   const t = useTexts();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
@@ -61,6 +72,7 @@ export function Field({ label, error, hint, limit = Infinity, icon, mono, ...inp
             {length}/{limit}
           </AppText>
         )}
+        {action}
       </Row>
       {problem ? (
         <ErrorLine>{problem}</ErrorLine>

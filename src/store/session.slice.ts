@@ -9,6 +9,20 @@ export const farewellSchema = z.object({
 });
 export type Farewell = z.infer<typeof farewellSchema>;
 
+/** What this phone knows of a sign-in code. The server says less, so as not to reveal who is a customer. */
+export interface MailedCode {
+  email: string;
+  /** Epoch milliseconds. */
+  askedAt: number;
+  /** `unconfirmed` when asking got no reply, and `earlier` for a code that the guardian already had. */
+  mailing: 'sent' | 'unconfirmed' | 'earlier';
+  wrongTries: number;
+  /** A try that got no reply, and may have used the code up. */
+  unanswered?: string;
+  /** Why no retyping can help. */
+  spentBy?: 'tries' | 'time' | 'lostReply';
+}
+
 interface SignInState {
   /** Null when nobody is signed in. */
   role: Role | null;
@@ -17,9 +31,8 @@ interface SignInState {
   locked: boolean;
   /** The child that the guardian's Statement tab shows, and that Send starts with. */
   chosenChildId?: string;
-  /** The server has been asked to end all of the guardian's sign-ins, so the end of this one is its answer. */
-  leavingEverywhere?: boolean;
   farewell?: Farewell | null;
+  mailedCode?: MailedCode;
 }
 
 const SIGNED_OUT: SignInState = { role: null, hasPin: false, usesBiometrics: false, locked: false };

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 
+import { sendCommand } from '@/features/commands/send-command';
 import { keepEndingRetired } from '@/features/session/retired-tokens';
-import { signOut, signOutEverywhere, wipePhone } from '@/features/session/session.service';
+import { signOut, wipePhone } from '@/features/session/session.service';
+import { signOutEverywhere } from '@/features/sign-in/sign-in-commands';
 import { catchUp } from '@/features/sync/catch-up';
 
 import { guardiansPhone } from '../support/guardians-phone';
@@ -33,7 +35,7 @@ test('a phone signed out from elsewhere is told so, even after a restart', async
 test('signing out everywhere is a success when the socket says so before the reply does', async () => {
   const { app, relay } = await guardiansPhone(server);
   relay.meddle = (_call, forward) => forward().finally(() => app.dispatch(wipePhone()));
-  await app.dispatch(signOutEverywhere());
+  await app.dispatch(sendCommand(signOutEverywhere));
   expect(app.getState().session).toMatchObject({ role: null, farewell: { cause: 'everywhere' } });
 });
 

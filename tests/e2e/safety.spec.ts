@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { lock } from '@/i18n/locales/en';
+
 import { caller, newFamily, newId } from '../support/api';
 import { test } from '../support/phones';
 
@@ -31,14 +33,15 @@ test('the lock hides everything at launch and after a minute away, works offline
   await expect(phone.field('Note (optional)')).toHaveValue('For the trip');
 });
 
-test('five wrong PINs bring a wait that survives a restart, and a child who forgot is told to ask for a code', async ({
+test('five wrong PINs bring a wait that survives a restart, and a child who forgot signs out, leaving no device behind', async ({
   server,
   phones,
 }) => {
-  const phone = await phones.child((await newFamily(server)).child);
+  const { child } = await newFamily(server);
+  const phone = await phones.child(child);
   await phone.page.reload();
   await phone.keys('0000'.repeat(5));
-  await phone.sees(/^Too many tries/);
+  await phone.sees(/^Too many tries.*5 tries left/s);
   await phone.page.reload();
   await phone.sees(/^Too many tries\. Wait 0:\d\d/);
   await expect(phone.button('1')).toBeDisabled();
@@ -46,7 +49,10 @@ test('five wrong PINs bring a wait that survives a restart, and a child who forg
   await phone.tap('Forgot PIN');
   await phone.sees(/^Ask your guardian for a new code/);
   await phone.tap('Use a new code');
+  const words = (await phone.page.getByTestId('reading-check').textContent()).split(', ');
+  await phone.keys(words.map((word) => lock.digitNames.indexOf(word)).join(''));
   await seesWelcome(phone);
+  await expect.poll(async () => (await child.state()).deviceCount).toBe(0);
 });
 
 test('in Settings a guardian changes the PIN, uses biometrics, sets a password, switches language and signs out', async ({
@@ -70,11 +76,14 @@ test('in Settings a guardian changes the PIN, uses biometrics, sets a password, 
   await phone.page.reload();
   await phone.tap('Sair de todos os aparelhos');
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Sair de todos os aparelhos' }).click();
+  await phone.sees('Você saiu de todos os seus aparelhos.');
   await phone.tap(/^Sou responsável/);
   expect(await storedText(phone)).not.toMatch(/Luna|token/);
   await phone.open('Senha');
   await phone.field('E-mail').fill(guardian.email);
   await phone.field('Senha').fill('correct horse');
+  await phone.tap('Mostrar a senha');
+  await expect(phone.field('Senha')).toHaveJSProperty('type', 'text');
   await phone.tap('Entrar');
   await phone.sees('Crie um PIN de 6 números');
 });
@@ -91,7 +100,7 @@ for (const offline of [false, true]) {
     ];
     await childs.sees('Hi, Luna!');
     await childs.setOffline(offline);
-    await guardians.sees(/^Paired on \d/);
+    await guardians.sees(/^Paired on \d.*Last used: Today/s);
     await guardians.tap('Unpair');
     await guardians.page.getByRole('dialog').getByRole('button', { name: 'Unpair' }).click();
     await guardians.sees('No phone is paired');
@@ -99,6 +108,7 @@ for (const offline of [false, true]) {
     await expect(childs.heading('Hi, Luna!')).toBeVisible({ visible: offline });
     await childs.setOffline(false);
     await seesWelcome(childs);
+    await childs.sees('Your guardian unpaired you from this device');
     await expect.poll(() => storedText(childs)).not.toMatch(/Luna|token/);
   });
 }
@@ -127,6 +137,7 @@ test('a child of 13 brings a notice, and the account is renamed and then closed 
 
   await phone.tap(/Caio is now 1[34]\./);
   await phone.tap('Edit account');
+  await expect(phone.field('Birth date')).toHaveValue(`31/12/${year - 14}`);
   await phone.field('First name').fill('Caio José');
   await phone.choose('Rose');
   await phone.tap('Save');

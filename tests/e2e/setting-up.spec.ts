@@ -23,7 +23,7 @@ async function filmOf(screenshot) {
   ]);
 }
 
-test('a guardian signs in by e-mailed code, mistypes the PIN once, and reaches an empty Home', async ({
+test('a guardian signs in by e-mailed code, past slips with the code, the password and the PIN, and reaches an empty Home', async ({
   server,
   phones,
 }) => {
@@ -37,8 +37,25 @@ test('a guardian signs in by e-mailed code, mistypes the PIN once, and reaches a
   await phone.field('E-mail').fill(`${email.toUpperCase()} `);
   await phone.tap('Send code');
   await expect.poll(() => codesSentTo(server, email)).toHaveLength(2);
+  await phone.field('6-digit code').fill(codesSentTo(server, email)[0]);
+  await phone.tap('Sign in');
+  await phone.sees("That code doesn't work. Check it and try again.");
+  await phone.page.route('**/auth/code', (route) => route.abort());
+  await phone.tap('Send a new code');
+  await phone.sees(/^We couldn't confirm that a code was sent/);
+
+  await phone.tap('Back');
+  await phone.open('Password');
+  await phone.field('Password').fill('never set');
+  await phone.tap('Sign in');
+  await phone.sees(/^The e-mail or the password isn't right/);
+  await phone.open('E-mail code');
+  await expect(phone.page.getByRole('alert')).toHaveCount(0);
+  await phone.tap('I already have a code');
   await phone.field('6-digit code').fill(codesSentTo(server, email)[1]);
   await phone.tap('Sign in');
+  await phone.keys('123456');
+  await phone.sees(/^That PIN is too easy to guess/);
   await phone.keys('246810' + '246811');
   await phone.sees("The two PINs weren't the same. Start again.");
   await phone.keys('246810' + '246810');

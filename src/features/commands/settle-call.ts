@@ -1,4 +1,4 @@
-import { isFinalRefusal, problemOf, type ProblemCode } from '@/api/problem';
+import { isFinalRefusal, mayHaveArrived, problemOf, type ProblemCode } from '@/api/problem';
 import { catchUp } from '@/features/sync/catch-up';
 import { synced } from '@/store/connection.slice';
 import { selectChild } from '@/store/family.selectors';
@@ -10,8 +10,6 @@ import type { Command, Outcome } from './command';
 const REPEAT_FOR_MS = 60_000;
 const FIRST_PAUSE_MS = 250;
 const LONGEST_PAUSE_MS = 4_000;
-
-const MAY_HAVE_ARRIVED: readonly ProblemCode[] = ['no_answer', 'internal', 'unavailable'];
 
 interface Settling {
   pinHash?: string;
@@ -61,7 +59,7 @@ export function settleCall<Reply>(
 
     /** Null when the failure settles nothing. */
     async function judge(problem: ProblemCode): Promise<Outcome<Reply> | null> {
-      if (MAY_HAVE_ARRIVED.includes(problem) || (inDoubt && problem === 'rate_limited')) return null;
+      if (mayHaveArrived(problem) || (inDoubt && problem === 'rate_limited')) return null;
       if (inDoubt && problem === call.doneIfRepeatGets) return { status: 'done' };
       if (inDoubt && !isFinalRefusal(problem)) return { status: 'unknown' };
       if (inDoubt || problem === 'stale') {

@@ -4,13 +4,17 @@ import { amendPin, readPin, storedPin, type PinRecord } from '@/features/session
 import type { Thunk } from '@/store/phone-store';
 import { sessionChanged } from '@/store/session.slice';
 
-export async function newPinRecord(crypto: PhoneCrypto, pin: string): Promise<PinRecord> {
+export async function newPinRecord(
+  crypto: PhoneCrypto,
+  pin: string,
+  usesBiometrics = false,
+): Promise<PinRecord> {
   const salt = crypto.newSalt();
   return {
     salt,
     hash: await crypto.sha256(pin + salt),
     serverHash: null,
-    usesBiometrics: false,
+    usesBiometrics,
     wrongTries: 0,
     waitUntil: 0,
   };
@@ -30,18 +34,18 @@ export function confirmationHash(): Thunk<Promise<string>> {
   };
 }
 
-export function choosePin(pin: string): Thunk {
+export function choosePin(pin: string, withBiometrics?: boolean): Thunk {
   return async (dispatch, getState, { phone }) => {
-    const { hasPin, usesBiometrics } = getState().session;
-    const serverHash = hasPin ? await dispatch(confirmationHash()) : null;
+    const { session } = getState();
+    const usesBiometrics = withBiometrics ?? session.usesBiometrics;
+    const serverHash = session.hasPin ? await dispatch(confirmationHash()) : null;
     await storedPin.write(phone.secrets, {
-      ...(await newPinRecord(phone.crypto, pin)),
+      ...(await newPinRecord(phone.crypto, pin, usesBiometrics)),
       serverHash,
-      usesBiometrics,
     });
+    dispatch(sessionChanged({ hasPin: true, usesBiometrics }));
     // The phone's PIN is the true one. A server that missed it is told before the next confirmation.
     await dispatch(confirmationHash()).catch(() => null);
-    dispatch(sessionChanged({ hasPin: true }));
   };
 }
 

@@ -1,41 +1,59 @@
-import type { PairedDevice, PairingCode } from '@pataca/domain';
+import type { Child, PairedDevice } from '@pataca/domain';
 
+import { CallFailure } from '@/api/problem';
 import { newPinRecord } from '@/features/lock/pin.service';
 import { keepQueueOnlyFor } from '@/features/outbox/outbox.service';
+import { storedPairingAttempt, type PairingAttempt, type PinRecord } from '@/features/session/credentials';
 import { beginSession } from '@/features/session/session.service';
-import { catchUp } from '@/features/sync/catch-up';
 import { familyListed } from '@/store/family.slice';
 import type { Thunk } from '@/store/phone-store';
 
-export function makePairingCode(childId: string): Thunk<Promise<PairingCode>> {
-  return async (_dispatch, _getState, { api }) => (await api.newPairingCode(childId)).pairingCode;
+export type CodeFault = 'expired' | 'used' | 'replaced' | 'unknown';
+
+/** Gives null for a code that can be used. */
+export function checkPairingCode(code: string): Thunk<Promise<CodeFault | null>> {
+  return (_dispatch, _getState, { api }) =>
+    api.checkPairingCode(code).then(
+      () => null,
+      (error: unknown) => {
+        if (!(error instanceof CallFailure)) throw error;
+        if (error.code === 'code_expired') return 'expired';
+        if (error.code !== 'code_invalid') throw error;
+        const fault = error.fields.code;
+        return fault === 'used' || fault === 'replaced' ? fault : 'unknown';
+      },
+    );
 }
 
-export function checkPairingCode(code: string): Thunk {
-  return (_dispatch, _getState, { api }) => api.checkPairingCode(code);
+export function startPairing(
+  code: string,
+  pin: string,
+  withBiometrics = false,
+): Thunk<Promise<PairingAttempt>> {
+  return async (_dispatch, _getState, { phone }) => {
+    const attempt = { code, pin: await newPinRecord(phone.crypto, pin, withBiometrics) };
+    await storedPairingAttempt.write(phone.secrets, attempt);
+    return attempt;
+  };
 }
 
-export function pairThisPhone(code: string, pin: string, unnamedLabel: string): Thunk {
-  return async (dispatch, _getState, { api, phone }) => {
-    const record = await newPinRecord(phone.crypto, pin);
-    const { token, child } = await api.pair({
-      code,
-      deviceLabel: phone.modelName ?? unnamedLabel,
-      pinHash: record.hash,
-    });
+export function findUnfinishedPairing(): Thunk<Promise<PairingAttempt | null>> {
+  return (_dispatch, _getState, { phone }) => storedPairingAttempt.read(phone.secrets);
+}
+
+export function dropPairingAttempt(): Thunk {
+  return (_dispatch, _getState, { phone }) => storedPairingAttempt.remove(phone.secrets);
+}
+
+export function admitChild(child: Child, token: string, pin: PinRecord, locked: boolean): Thunk {
+  return async (dispatch) => {
     await dispatch(keepQueueOnlyFor(child.id));
-    await dispatch(beginSession('child', token, { ...record, serverHash: record.hash }));
+    await dispatch(beginSession('child', token, { ...pin, serverHash: pin.hash }, locked));
     dispatch(familyListed({ children: [child] }));
+    await dispatch(dropPairingAttempt());
   };
 }
 
 export function listDevices(childId: string): Thunk<Promise<PairedDevice[]>> {
   return async (_dispatch, _getState, { api }) => (await api.devices(childId)).devices;
-}
-
-export function unpairDevice(deviceId: string): Thunk {
-  return async (dispatch, _getState, { api }) => {
-    await api.unpair(deviceId);
-    await dispatch(catchUp());
-  };
 }

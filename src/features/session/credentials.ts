@@ -31,11 +31,18 @@ export async function amendPin(secrets: KeyValueStore, changes: Partial<PinRecor
   await storedPin.write(secrets, { ...(await readPin(secrets)), ...changes });
 }
 
+const pairingAttemptSchema = z.object({ code: z.string(), pin: pinRecordSchema });
+export type PairingAttempt = z.infer<typeof pairingAttemptSchema>;
+
+/** Kept until the server's verdict is known, since only the same code with the same hash can be tried again. */
+export const storedPairingAttempt = storedValue('pairing', pairingAttemptSchema);
+
 /** Tokens that this phone has given up, until the server has ended them too. */
 export const storedRetiredTokens = storedValue('retired', z.array(z.string()));
 
 export async function forgetSecrets(secrets: KeyValueStore): Promise<void> {
-  await Promise.all([storedSignIn, storedPin, storedRetiredTokens].map((stored) => stored.remove(secrets)));
+  const kept = [storedSignIn, storedPin, storedPairingAttempt, storedRetiredTokens];
+  await Promise.all(kept.map((stored) => stored.remove(secrets)));
 }
 
 export const storedFarewell = storedValue('farewell', farewellSchema);

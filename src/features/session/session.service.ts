@@ -1,10 +1,14 @@
 import type { Role } from '@pataca/domain';
 
+import { commandsDismissed, isSettled, selectCommand, selectCommands } from '@/store/commands.slice';
 import type { Thunk } from '@/store/phone-store';
 import { sessionChanged, sessionEnded, type Farewell } from '@/store/session.slice';
 
 import { storedFarewell, storedInstallMark, storedPin, storedSignIn, type PinRecord } from './credentials';
 import { retireToken } from './retired-tokens';
+
+/** The subject of the command that signs out everywhere. */
+export const ALL_SIGN_INS = 'sign-ins';
 
 export function setFarewell(farewell: Farewell | null): Thunk {
   return (dispatch, _getState, { phone }) => {
@@ -32,8 +36,10 @@ function wipe(cause?: Farewell['cause']): Thunk {
 /** For when the server says that the sign-in is over. */
 export function wipePhone(): Thunk {
   return async (dispatch, getState) => {
-    const { role, leavingEverywhere } = getState().session;
-    if (role) await dispatch(wipe(leavingEverywhere ? 'everywhere' : 'elsewhere'));
+    // The end of this sign-in is how signing out everywhere shows, often before its own reply.
+    const asked = selectCommand(getState(), ALL_SIGN_INS);
+    if (getState().session.role)
+      await dispatch(wipe(asked && !isSettled(asked) ? 'everywhere' : 'elsewhere'));
   };
 }
 
@@ -42,16 +48,6 @@ export function signOut(cause?: Farewell['cause']): Thunk {
   return async (dispatch, _getState, { api }) => {
     const token = api.transport.token();
     await Promise.all([token && dispatch(retireToken(token)), dispatch(wipe(cause))]);
-  };
-}
-
-export function signOutEverywhere(): Thunk {
-  return async (dispatch, getState, { api }) => {
-    dispatch(sessionChanged({ leavingEverywhere: true }));
-    await api.logout(true).catch((error: unknown) => {
-      if (getState().session.role) throw error;
-    });
-    await dispatch(wipePhone());
   };
 }
 
@@ -77,12 +73,20 @@ export function resumeSession(): Thunk {
   };
 }
 
-export function beginSession(role: Role, token: string, pin?: PinRecord): Thunk {
-  return async (dispatch, _getState, { api, phone }) => {
+export function beginSession(role: Role, token: string, pin?: PinRecord, locked = false): Thunk {
+  return async (dispatch, getState, { api, phone }) => {
     if (pin) await storedPin.write(phone.secrets, pin);
     await storedSignIn.write(phone.secrets, { token, role });
     await dispatch(setFarewell(null));
     api.transport.setToken(token);
-    dispatch(sessionChanged({ role, hasPin: pin !== undefined }));
+    dispatch(commandsDismissed(selectCommands(getState())));
+    dispatch(
+      sessionChanged({
+        role,
+        hasPin: pin !== undefined,
+        usesBiometrics: pin?.usesBiometrics ?? false,
+        locked,
+      }),
+    );
   };
 }

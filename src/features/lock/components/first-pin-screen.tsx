@@ -12,24 +12,19 @@ import { PinChooser } from './pin-chooser';
 
 interface Props {
   owner: Role;
-  onChosen: (pin: string) => Promise<boolean>;
+  onChosen: (pin: string, withBiometrics: boolean) => Promise<void>;
   onBack: () => void;
 }
 
-/** `onChosen` says whether the PIN was taken. */
 export function FirstPinScreen({ owner, onChosen, onBack }: Props): ReactNode {
   const t = useTexts();
   const biometrics = useBiometrics();
   // Off at first: a child's fingerprint is often saved on a guardian's phone.
   const [withBiometrics, setWithBiometrics] = useState(false);
 
-  async function choose(pin: string): Promise<void> {
-    if ((await onChosen(pin)) && withBiometrics) biometrics.choose(true);
-  }
-
   return (
     <Page title={t.lock.title} exit="back" onExit={onBack}>
-      <PinChooser owner={owner} onChosen={choose} />
+      <PinChooser owner={owner} onChosen={(pin) => onChosen(pin, withBiometrics)} />
       {biometrics.available && (
         <Panel>
           <ListSwitch

@@ -7,25 +7,21 @@ import { Button } from '@/components/button';
 import { CoinMark } from '@/components/coin-mark';
 import { Column } from '@/components/layout';
 import { Page } from '@/components/page';
-import { Sheet } from '@/components/sheet';
-import { signOut } from '@/features/session/session.service';
 import { AppStatusContext, UNLOCKED_STATUS } from '@/hooks/use-app-status';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
-import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
 import { sessionChanged } from '@/store/session.slice';
 
+import { ForgotPinSheet } from './forgot-pin-sheet';
 import { IdentityCheck } from './identity-check';
 
 /** Lies over the navigator, whose pages draw nothing meanwhile, so a link opened now shows after unlocking. */
 export function UnlockScreen({ owner }: { owner: Role }): ReactNode {
   const t = useTexts();
   const dispatch = usePhoneDispatch();
-  const task = useTask();
   const [forgot, setForgot] = useState(false);
   useHardwareBack(() => BackHandler.exitApp());
-  const leave = (): void => task.run(() => dispatch(signOut()));
 
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -43,21 +39,7 @@ export function UnlockScreen({ owner }: { owner: Role }): ReactNode {
             onProved={() => dispatch(sessionChanged({ locked: false }))}
           />
           <Button look="plain" label={t.lock.forgot} onPress={() => setForgot(true)} />
-          {forgot && (
-            <Sheet
-              title={t.lock.forgot}
-              detail={t.lock.forgotDetail[owner]}
-              onDismiss={() => setForgot(false)}
-            >
-              <Button
-                look="danger"
-                icon="signOut"
-                label={t.lock.forgotAction[owner]}
-                busy={task.busy}
-                onPress={leave}
-              />
-            </Sheet>
-          )}
+          {forgot && <ForgotPinSheet owner={owner} onDismiss={() => setForgot(false)} />}
         </Page>
       </AppStatusContext>
     </View>

@@ -1,101 +1,58 @@
-import { pairCheckInput } from '@pataca/domain';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
-import { isFinalRefusal, problemOf, type ProblemCode } from '@/api/problem';
-import { Button } from '@/components/button';
-import { Field } from '@/components/field';
-import { Panel } from '@/components/layout';
-import { Notice } from '@/components/notice';
-import { Page } from '@/components/page';
-import { Spotlight } from '@/components/spotlight';
-import { useDevicePermission } from '@/device/use-device-permission';
+import { usePhone } from '@/device/use-phone';
 import { FirstPinScreen } from '@/features/lock/components/first-pin-screen';
-import { useCheckedForm } from '@/hooks/use-checked-form';
-import { useTexts } from '@/i18n/use-texts';
+import type { PairingAttempt } from '@/features/session/credentials';
 import { usePhoneDispatch } from '@/store/hooks';
 
-import { maskPairingCode } from '../code-mask';
-import { checkPairingCode, pairThisPhone } from '../pairing.service';
+import { dropPairingAttempt, findUnfinishedPairing, startPairing, type CodeFault } from '../pairing.service';
 
-import { CodeScanner } from './code-scanner';
+import { PairCodeStep } from './pair-code-step';
+import { PairFinishStep } from './pair-finish-step';
+
+type Step =
+  | { name: 'code'; earlierFault?: CodeFault }
+  | { name: 'pin'; code: string }
+  | { name: 'finish'; attempt: PairingAttempt; resumed: boolean };
 
 /** Checks the code, then asks for the PIN, then redeems the code. */
 export function PairScreen(): ReactNode {
-  const t = useTexts();
   const dispatch = usePhoneDispatch();
-  const camera = useDevicePermission('camera');
-  const [checkedCode, setCheckedCode] = useState<string | null>(null);
-  const [problem, setProblem] = useState<ProblemCode | null>(null);
-  const check = (code: string): Promise<void> =>
-    dispatch(checkPairingCode(code)).then(
-      () => setCheckedCode(code),
-      (error: unknown) => setProblem(problemOf(error)),
+  const { reportCrash } = usePhone();
+  const [step, setStep] = useState<Step>({ name: 'code' });
+
+  useEffect(() => {
+    dispatch(findUnfinishedPairing()).then(
+      (attempt) => attempt && setStep({ name: 'finish', attempt, resumed: true }),
+      reportCrash,
     );
-  const form = useCheckedForm({
-    initialValues: { code: '' },
-    schema: pairCheckInput,
-    onSubmit: ({ code }) => check(code),
-  });
-  const field = form.field('code');
+  }, [dispatch, reportCrash]);
 
-  const refusal =
-    problem && (problem === 'code_expired' ? t.pairing.askForNewCode : t.common.problems[problem]);
-
-  function type(typed: string): void {
-    setProblem(null);
-    field.onChangeText(maskPairingCode(typed));
+  switch (step.name) {
+    case 'code':
+      return (
+        <PairCodeStep earlierFault={step.earlierFault} onChecked={(code) => setStep({ name: 'pin', code })} />
+      );
+    case 'pin':
+      return (
+        <FirstPinScreen
+          owner="child"
+          onBack={() => setStep({ name: 'code' })}
+          onChosen={async (pin, withBiometrics) => {
+            const attempt = await dispatch(startPairing(step.code, pin, withBiometrics));
+            setStep({ name: 'finish', attempt, resumed: false });
+          }}
+        />
+      );
+    case 'finish':
+      return (
+        <PairFinishStep
+          {...step}
+          onRefused={() => {
+            dispatch(dropPairingAttempt()).catch(reportCrash);
+            setStep({ name: 'code', earlierFault: 'expired' });
+          }}
+        />
+      );
   }
-
-  function takeScan(code: string): void {
-    type(code);
-    void check(code);
-  }
-
-  function backToCode(error: unknown): false {
-    if (!isFinalRefusal(problemOf(error))) throw error;
-    setProblem(problemOf(error));
-    setCheckedCode(null);
-    return false;
-  }
-
-  if (checkedCode) {
-    return (
-      <FirstPinScreen
-        owner="child"
-        onBack={() => setCheckedCode(null)}
-        onChosen={(pin) =>
-          dispatch(pairThisPhone(checkedCode, pin, t.pairing.unnamedPhone)).then(() => true, backToCode)
-        }
-      />
-    );
-  }
-
-  return (
-    <Page
-      title={t.pairing.pairTitle}
-      exit="back"
-      footer={<Button icon="check" label={t.pairing.continue} busy={form.busy} onPress={form.submit} />}
-    >
-      {camera.granted && <CodeScanner onCode={takeScan} />}
-      {camera.refused && <Notice icon="camera" ink="waiting" text={t.pairing.cameraRefused} />}
-      {!camera.granted && !camera.refused && (
-        <Panel>
-          <Spotlight icon="qr" title={t.pairing.scan} detail={t.pairing.aim}>
-            <Button icon="camera" label={t.pairing.openCamera} onPress={() => void camera.ask()} />
-          </Spotlight>
-        </Panel>
-      )}
-      <Field
-        label={t.pairing.code}
-        mono
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        value={field.value}
-        error={refusal ?? field.error}
-        onChangeText={type}
-        onSubmitEditing={form.submit}
-      />
-    </Page>
-  );
 }

@@ -1,5 +1,5 @@
 import { PAIRING_CODE_MINUTES, type Child } from '@pataca/domain';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { Awaiting } from '@/components/awaiting';
@@ -8,28 +8,28 @@ import { Page } from '@/components/page';
 import { showToast } from '@/components/toasts';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { goBack } from '@/hooks/go-back';
-import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
-import { usePhoneDispatch } from '@/store/hooks';
 
-import { makePairingCode } from '../pairing.service';
+import { makePairingCode } from '../pairing-commands';
+import { useCommandOnOpening } from '../use-command-on-opening';
 
 import { CodePanel, type ShownCode } from './code-panel';
 
 export function PairingCodeScreen({ child }: { child: Child }): ReactNode {
   const t = useTexts();
-  const dispatch = usePhoneDispatch();
-  const task = useTask();
-  const [shown, setShown] = useState<ShownCode | null>(null);
+  const [shown, setShown] = useState<ShownCode>();
+  const { problem, sendAgain } = useCommandOnOpening(makePairingCode(child.id), (reply) =>
+    // Counted from now, since the phone's clock may not agree with the server's.
+    setShown(
+      reply && { code: reply.pairingCode.code, expiresAt: Date.now() + PAIRING_CODE_MINUTES * 60_000 },
+    ),
+  );
 
-  const regenerate = (): void =>
-    task.run(async () => {
-      const { code } = await dispatch(makePairingCode(child.id));
-      // Counted from now, since the phone's clock may not agree with the server's.
-      setShown({ code, expiresAt: Date.now() + PAIRING_CODE_MINUTES * 60_000 });
-    });
-  const makeFirstCode = useEffectEvent(regenerate);
-  useEffect(() => makeFirstCode(), []);
+  function regenerate(): void {
+    // The old code may be void from now on, even if no reply comes.
+    setShown(undefined);
+    sendAgain();
+  }
 
   const devicesSeen = useRef(child.deviceCount);
   useEffect(() => {
@@ -46,17 +46,10 @@ export function PairingCodeScreen({ child }: { child: Child }): ReactNode {
       {shown ? (
         <>
           <CodePanel {...shown} />
-          <OnlineButton
-            look="tonal"
-            icon="retry"
-            label={t.pairing.regenerate}
-            busy={task.busy}
-            problem={task.problem}
-            onPress={regenerate}
-          />
+          <OnlineButton look="tonal" icon="retry" label={t.pairing.regenerate} onPress={regenerate} />
         </>
       ) : (
-        <Awaiting heights={[340]} problem={task.problem} onRetry={regenerate} />
+        <Awaiting heights={[340]} problem={problem} onRetry={regenerate} />
       )}
       <Button look="plain" label={t.pairing.later} onPress={goBack} />
     </Page>

@@ -3,9 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/button';
 import { Panel } from '@/components/layout';
 import { ListAction } from '@/components/list-item';
-import { ProblemNotice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
-import { signOut, signOutEverywhere } from '@/features/session/session.service';
+import { useCommand } from '@/features/commands/use-command';
+import { SignOutWarning } from '@/features/session/components/sign-out-warning';
+import { signOut } from '@/features/session/session.service';
+import { signOutEverywhere } from '@/features/sign-in/sign-in-commands';
+import { OnlineButton } from '@/features/sync/components/online-button';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
@@ -14,6 +17,7 @@ export function SignOutOptions(): ReactNode {
   const words = useTexts().settings;
   const dispatch = usePhoneDispatch();
   const task = useTask();
+  const command = useCommand();
   const [asking, setAsking] = useState<'signOut' | 'signOutEverywhere' | null>(null);
 
   return (
@@ -30,13 +34,17 @@ export function SignOutOptions(): ReactNode {
       />
       {asking && (
         <Sheet title={words[asking]} detail={words[`${asking}Detail`]} onDismiss={() => setAsking(null)}>
-          <ProblemNotice problem={task.problem} />
-          <Button
-            look="danger"
-            label={words[asking]}
-            busy={task.busy}
-            onPress={() => task.run(() => dispatch(asking === 'signOut' ? signOut() : signOutEverywhere()))}
-          />
+          <SignOutWarning />
+          {asking === 'signOut' ? (
+            <Button look="danger" label={words.signOut} onPress={() => task.run(() => dispatch(signOut()))} />
+          ) : (
+            <OnlineButton
+              look="danger"
+              label={words.signOutEverywhere}
+              {...command.button}
+              onPress={() => void command.send(signOutEverywhere)}
+            />
+          )}
         </Sheet>
       )}
     </Panel>

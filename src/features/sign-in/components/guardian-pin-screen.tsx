@@ -10,7 +10,7 @@ export function GuardianPinScreen(): ReactNode {
   return (
     <FirstPinScreen
       owner="guardian"
-      onChosen={(pin) => dispatch(choosePin(pin)).then(() => true)}
+      onChosen={(pin, withBiometrics) => dispatch(choosePin(pin, withBiometrics))}
       onBack={() => void dispatch(signOut())}
     />
   );

@@ -2,26 +2,23 @@ import { passwordInput } from '@pataca/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { Field } from '@/components/field';
 import { Page } from '@/components/page';
 import { showToast } from '@/components/toasts';
-import { useConfirmation } from '@/features/lock/use-confirmation';
+import { useCommand } from '@/features/commands/use-command';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useLeave } from '@/hooks/go-back';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { translated } from '@/i18n/describe-issue';
 import { useTexts } from '@/i18n/use-texts';
-import { usePhoneDispatch } from '@/store/hooks';
 
-import { changePassword } from '../sign-in.service';
+import { setPassword } from '../sign-in-commands';
 
-const SECRET = { secureTextEntry: true, autoComplete: 'new-password', autoCapitalize: 'none' } as const;
+import { PasswordField } from './password-field';
 
 export function PasswordScreen(): ReactNode {
   const t = useTexts();
-  const dispatch = usePhoneDispatch();
   const leave = useLeave();
-  const { confirm, sheet } = useConfirmation();
+  const command = useCommand();
   const form = useCheckedForm({
     initialValues: { password: '', repeated: '' },
     schema: passwordInput
@@ -30,13 +27,15 @@ export function PasswordScreen(): ReactNode {
         path: ['repeated'],
         ...translated(t.settings.passwordMismatch),
       }),
-    async onSubmit({ password }) {
-      const pinHash = await confirm({ title: t.settings.passwordQuestion });
-      if (!pinHash) return;
-      await dispatch(changePassword(password, pinHash));
-      showToast({ title: t.settings.passwordSaved });
-      leave();
-    },
+    command,
+    onSubmit: ({ password }) =>
+      command.send(setPassword(password), {
+        confirm: { title: t.settings.passwordQuestion },
+        onDone() {
+          showToast({ title: t.settings.passwordSaved });
+          leave();
+        },
+      }),
   });
 
   return (
@@ -45,14 +44,18 @@ export function PasswordScreen(): ReactNode {
       exit="back"
       footer={<OnlineButton label={t.common.save} {...form.button} />}
     >
-      <Field
+      <PasswordField
         label={t.settings.newPassword}
         hint={t.settings.passwordHint}
-        {...SECRET}
+        autoComplete="new-password"
         {...form.field('password')}
       />
-      <Field label={t.settings.repeatPassword} {...SECRET} {...form.field('repeated')} />
-      {sheet}
+      <PasswordField
+        label={t.settings.repeatPassword}
+        autoComplete="new-password"
+        {...form.field('repeated')}
+      />
+      {command.sheet}
     </Page>
   );
 }

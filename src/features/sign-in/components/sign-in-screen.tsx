@@ -8,41 +8,68 @@ import { Page } from '@/components/page';
 import { Segments } from '@/components/segments';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useTexts } from '@/i18n/use-texts';
-import { usePhoneDispatch } from '@/store/hooks';
+import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import { selectSession } from '@/store/session.slice';
 
-import { mailSignInCode, signIn } from '../sign-in.service';
+import { mailSignInCode, signInWithPassword } from '../sign-in.service';
 
 import { CodeStep } from './code-step';
+import { PasswordField } from './password-field';
+import { SignInHead } from './sign-in-head';
 
 export function SignInScreen(): ReactNode {
   const t = useTexts();
   const dispatch = usePhoneDispatch();
+  const { mailedCode } = usePhoneState(selectSession);
   const [method, setMethod] = useState<'code' | 'password'>('code');
-  const [mailedTo, setMailedTo] = useState<string | null>(null);
+  const [mailedTo, setMailedTo] = useState<string>();
   const byCode = method === 'code';
   const form = useCheckedForm({
-    initialValues: { email: '', password: '' },
+    initialValues: { email: mailedCode?.email ?? '', password: '' },
     schema: byCode ? codeRequestInput : loginInput,
     async onSubmit({ email, password }: { email: string; password?: string }) {
-      if (password) return dispatch(signIn(email, { password }));
+      if (password) return dispatch(signInWithPassword(email, password));
       await dispatch(mailSignInCode(email));
       setMailedTo(email);
     },
   });
-  if (mailedTo) return <CodeStep email={mailedTo} onBack={() => setMailedTo(null)} />;
+  const password = form.field('password');
+  if (mailedTo) return <CodeStep email={mailedTo} onBack={() => setMailedTo(undefined)} />;
+
+  function chooseMethod(chosen: typeof method): void {
+    if (form.busy || chosen === method) return;
+    // Like any edit, this also takes away the error of the other way.
+    password.onChangeText('');
+    setMethod(chosen);
+  }
+
+  function enterCodeAtHand(): void {
+    const email = codeRequestInput.safeParse(form.values).data?.email;
+    // Submitting a bad address sends nothing, and shows what is wrong with it.
+    if (email) setMailedTo(email);
+    else form.submit();
+  }
 
   return (
     <Page
       title={t.signIn.title}
       exit="back"
       footer={
-        <Button label={byCode ? t.signIn.sendCode : t.signIn.title} busy={form.busy} onPress={form.submit} />
+        <>
+          <ProblemNotice problem={form.problem} />
+          <Button
+            label={byCode ? t.signIn.sendCode : t.signIn.title}
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </>
       }
     >
+      <SignInHead title={t.common.appName} detail={t.signIn.guardianDetail} />
       <Segments
         labels={{ code: t.signIn.withCode, password: t.signIn.password }}
         chosen={method}
-        onChoose={setMethod}
+        onChoose={chooseMethod}
       />
       <Field
         label={t.signIn.email}
@@ -54,17 +81,16 @@ export function SignInScreen(): ReactNode {
         onSubmitEditing={form.submit}
         {...form.field('email')}
       />
-      {!byCode && (
-        <Field
+      {byCode ? (
+        <Button look="plain" label={t.signIn.haveCode} onPress={enterCodeAtHand} />
+      ) : (
+        <PasswordField
           label={t.signIn.password}
-          secureTextEntry
           autoComplete="current-password"
-          autoCapitalize="none"
           onSubmitEditing={form.submit}
-          {...form.field('password')}
+          {...password}
         />
       )}
-      <ProblemNotice problem={form.problem} />
     </Page>
   );
 }

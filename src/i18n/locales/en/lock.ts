@@ -32,4 +32,7 @@ export const lock = {
     child: 'Ask your guardian for a new code. Then you can choose a new PIN. Your money stays safe.',
   },
   forgotAction: { guardian: 'Sign out', child: 'Use a new code' },
+  typeToLeave: 'To sign out of this device, type these numbers:',
+  digitNames: ['zero', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'],
+  misread: "Those weren't the numbers. Here are three more.",
 };

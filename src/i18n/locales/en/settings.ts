@@ -12,9 +12,12 @@ export const settings = {
   passwordHint: 'Use 8 characters or more. Your other phones will be signed out.',
   passwordMismatch: "The two passwords aren't the same.",
   passwordQuestion: 'Save the new password?',
+  savePassword: 'Save the new password',
   passwordSaved: 'Password saved',
   signOut: 'Sign out',
   signOutDetail: "You'll need your e-mail to come back. The children's phones stay paired.",
+  unsettledTransfer:
+    "A transfer isn't confirmed yet. If you sign out, check the statement before you send it again.",
   signOutEverywhere: 'Sign out everywhere',
   signOutEverywhereDetail: "All your phones are signed out, this one too. The children's phones stay paired.",
 };

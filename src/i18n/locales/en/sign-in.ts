@@ -20,12 +20,24 @@ export const signIn = {
   title: 'Sign in',
   email: 'E-mail',
   password: 'Password',
+  showPassword: 'Show the password',
+  hidePassword: 'Hide the password',
   withCode: 'E-mail code',
   codeHint: "First time here, or forgot your password? We'll e-mail you a code.",
   sendCode: 'Send code',
+  haveCode: 'I already have a code',
+  checkMail: 'Check your e-mail',
   code: '6-digit code',
   codeSent: (email: string): string =>
     `If ${email} is the address your bank has, a code is on its way. It lasts 10 minutes.`,
+  typeNewestCode: (email: string): string => `Type the newest code that reached ${email}.`,
+  codeUnconfirmed:
+    "We couldn't confirm that a code was sent. If none arrives, check your connection and send a new one.",
+  codeSpent: {
+    tries: 'That was too many wrong tries for one code. Send a new one.',
+    time: 'That code has expired. Send a new one.',
+    lostReply: 'The connection dropped, and that may have used the code up. Send a new one.',
+  },
   sendAgain: 'Send a new code',
   sentAgain: 'We sent a new code',
 };

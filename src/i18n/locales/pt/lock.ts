@@ -35,4 +35,7 @@ export const lock: typeof en.lock = {
     child: 'Peça um código novo ao seu responsável. Aí você cria outro PIN. Seu dinheiro continua guardado.',
   },
   forgotAction: { guardian: 'Sair da conta', child: 'Usar um código novo' },
+  typeToLeave: 'Para sair deste aparelho, digite estes números:',
+  digitNames: ['zero', 'um', 'dois', 'três', 'quatro', 'cinco', 'seis', 'sete', 'oito', 'nove'],
+  misread: 'Não eram esses. Tente com os novos números.',
 };

@@ -22,12 +22,24 @@ export const signIn: typeof en.signIn = {
   title: 'Entrar',
   email: 'E-mail',
   password: 'Senha',
+  showPassword: 'Mostrar a senha',
+  hidePassword: 'Esconder a senha',
   withCode: 'Código por e-mail',
   codeHint: 'Primeiro acesso ou esqueceu a senha? Enviamos um código para o seu e-mail.',
   sendCode: 'Enviar código',
+  haveCode: 'Já tenho um código',
+  checkMail: 'Veja seu e-mail',
   code: 'Código de 6 dígitos',
   codeSent: (email) =>
     `Se ${email} for o e-mail cadastrado no banco, o código já está a caminho. Ele vale por 10 minutos.`,
+  typeNewestCode: (email) => `Digite o último código que chegou em ${email}.`,
+  codeUnconfirmed:
+    'Não conseguimos confirmar o envio do código. Se ele não chegar, confira a conexão e peça outro.',
+  codeSpent: {
+    tries: 'Foram muitas tentativas com este código. Peça um novo.',
+    time: 'Este código venceu. Peça um novo.',
+    lostReply: 'A conexão caiu, e isso pode ter gastado o código. Peça um novo.',
+  },
   sendAgain: 'Enviar novo código',
   sentAgain: 'Enviamos um novo código',
 };

@@ -1,0 +1,34 @@
+import type { Child, PairedDevice, PairingCode } from '@pataca/domain';
+
+import type { Command } from '@/features/commands/command';
+import type { PairingAttempt } from '@/features/session/credentials';
+
+import { admitChild } from './pairing.service';
+
+export const makePairingCode = (childId: string): Command<{ pairingCode: PairingCode }> => ({
+  subject: `pairing-code:${childId}`,
+  childId,
+  label: (t, name) => t.pairing.makeCode(name),
+  send: (api) => api.newPairingCode(childId),
+});
+
+/** An attempt that is taken up later opens `locked`, since the device may have changed hands. */
+export const pairThisPhone = (
+  { code, pin }: PairingAttempt,
+  deviceLabel: string,
+  locked = false,
+): Command<{ paired: { token: string; child: Child } }> => ({
+  subject: 'pairing',
+  label: (t) => t.pairing.pairTitle,
+  // Wrapped, so that the child's data is stored only with the sign-in.
+  send: async (api) => ({ paired: await api.pair({ code, deviceLabel, pinHash: pin.hash }) }),
+  apply: ({ paired }) => admitChild(paired.child, paired.token, pin, locked),
+});
+
+export const unpairDevice = (childId: string, { id, deviceLabel }: PairedDevice): Command => ({
+  subject: `device:${id}`,
+  childId,
+  label: (t, name) => t.pairing.unpairFrom(deviceLabel, name),
+  send: (api) => api.unpair(id),
+  doneIfRepeatGets: 'not_found',
+});
