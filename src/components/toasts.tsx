@@ -1,5 +1,5 @@
 import { useSegments } from 'expo-router';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -9,6 +9,7 @@ import { corners, gaps, TOUCH_TARGET } from '@/constants/tokens';
 import { useAppStatus } from '@/hooks/use-app-status';
 
 import { AppText } from './app-text';
+import { ToastClearance } from './clear-of-toasts';
 import { Icon } from './icon';
 import { Column } from './layout';
 import { Touchable } from './touchable';
@@ -38,9 +39,11 @@ type ToastProps = ToastConfigParams<{ icon: Glyph }>;
 
 function ToastBody({ isVisible, text1, text2, onPress, props }: ToastProps): ReactNode {
   const onTab = useSegments()[0] === '(tabs)';
+  const clearance = use(ToastClearance);
+  const marginTop = Math.max(clearance, useSafeAreaInsets().top);
   if (!isVisible) return null;
   return (
-    <View style={[styles.frame, !onTab && styles.clearOfExit]}>
+    <View style={[styles.frame, { marginTop }, !onTab && clearance === 0 && styles.clearOfExit]}>
       <Touchable fill="text" onPress={onPress} style={styles.toast}>
         <Icon name={props.icon} ink="background" />
         <Column grow>
@@ -59,13 +62,12 @@ function ToastBody({ isVisible, text1, text2, onPress, props }: ToastProps): Rea
 }
 
 export function ToastHost(): ReactNode {
-  const insets = useSafeAreaInsets();
   return (
     !useAppStatus().concealed && (
       <Toast
         type="pataca"
         config={{ pataca: (toast: ToastProps) => <ToastBody {...toast} /> }}
-        topOffset={insets.top + gaps.xs}
+        topOffset={gaps.xs}
       />
     )
   );

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ToastClearanceProvider } from '@/components/clear-of-toasts';
 import { ToastHost } from '@/components/toasts';
 import { lockAfterAbsence } from '@/features/lock/auto-lock';
 import { UnlockScreen } from '@/features/lock/components/unlock-screen';
@@ -28,29 +29,31 @@ export function AppFrame(): ReactNode {
 
   return (
     <AppStatusContext value={{ forChild: role !== 'guardian', concealed: locked, offlineNotice }}>
-      <ScreenStack>
-        <Stack.Protected guard={owner !== null}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="(family)" />
-        </Stack.Protected>
-        <Stack.Protected guard={owner === 'guardian'}>
-          <Stack.Screen name="(guardian)" />
-          <Stack.Screen name="send" options={MODAL} />
-        </Stack.Protected>
-        <Stack.Protected guard={owner === 'child'}>
-          <Stack.Screen name="(child)" />
-          <Stack.Screen name="ask" options={MODAL} />
-        </Stack.Protected>
-        <Stack.Protected guard={role === null}>
-          <Stack.Screen name="(welcome)" />
-        </Stack.Protected>
-        <Stack.Protected guard={role !== null && !hasPin}>
-          <Stack.Screen name="set-pin" />
-        </Stack.Protected>
-      </ScreenStack>
-      {owner && <SignedInWork />}
-      {owner && locked && <UnlockScreen owner={owner} />}
-      <ToastHost key={owner} />
+      <ToastClearanceProvider>
+        <ScreenStack>
+          <Stack.Protected guard={owner !== null}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="(family)" />
+          </Stack.Protected>
+          <Stack.Protected guard={owner === 'guardian'}>
+            <Stack.Screen name="(guardian)" />
+            <Stack.Screen name="send" options={MODAL} />
+          </Stack.Protected>
+          <Stack.Protected guard={owner === 'child'}>
+            <Stack.Screen name="(child)" />
+            <Stack.Screen name="ask" options={MODAL} />
+          </Stack.Protected>
+          <Stack.Protected guard={role === null}>
+            <Stack.Screen name="(welcome)" />
+          </Stack.Protected>
+          <Stack.Protected guard={role !== null && !hasPin}>
+            <Stack.Screen name="set-pin" />
+          </Stack.Protected>
+        </ScreenStack>
+        {owner && <SignedInWork />}
+        {owner && locked && <UnlockScreen owner={owner} />}
+        <ToastHost key={owner} />
+      </ToastClearanceProvider>
     </AppStatusContext>
   );
 }

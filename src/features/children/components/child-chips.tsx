@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Choice } from '@/components/choice';
+import { ClearOfToasts } from '@/components/clear-of-toasts';
 import { Row } from '@/components/layout';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -18,21 +19,23 @@ export interface ChildChoice {
 export function ChildChips({ options, chosen, onChoose }: ChildChoice): ReactNode {
   const t = useTexts();
   return (
-    <Row role="radiogroup" aria-label={t.children.choose} gap="sm" wrap style={styles.chips}>
-      {options.map((child) => (
-        <Choice
-          key={child.id}
-          label={child.firstName}
-          chosen={child.id === chosen.id}
-          onPress={() => onChoose(child.id)}
-        >
-          <Avatar child={child} size={30} />
-          <AppText kind="smallStrong" ink={child.id === chosen.id ? 'accent' : 'text'} numberOfLines={1}>
-            {child.firstName}
-          </AppText>
-        </Choice>
-      ))}
-    </Row>
+    <ClearOfToasts>
+      <Row role="radiogroup" aria-label={t.children.choose} gap="sm" wrap style={styles.chips}>
+        {options.map((child) => (
+          <Choice
+            key={child.id}
+            label={child.firstName}
+            chosen={child.id === chosen.id}
+            onPress={() => onChoose(child.id)}
+          >
+            <Avatar child={child} size={30} />
+            <AppText kind="smallStrong" ink={child.id === chosen.id ? 'accent' : 'text'} numberOfLines={1}>
+              {child.firstName}
+            </AppText>
+          </Choice>
+        ))}
+      </Row>
+    </ClearOfToasts>
   );
 }
 

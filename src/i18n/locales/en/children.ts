@@ -29,6 +29,7 @@ export const children = {
     close: (name: string): string => `Close ${name}'s account`,
   },
   closed: 'Account closed',
+  closedMark: 'Closed',
   closedDetail: 'This account is closed. You can still read its statement.',
   close: 'Close account',
   closeQuestion: (name: string): string => `Close ${name}'s account?`,

@@ -31,6 +31,7 @@ export const children: typeof en.children = {
     close: (name) => `Encerrar a conta de ${name}`,
   },
   closed: 'Conta encerrada',
+  closedMark: 'Encerrada',
   closedDetail: 'Esta conta foi encerrada. Você ainda pode ver o extrato.',
   close: 'Encerrar conta',
   closeQuestion: (name) => `Encerrar a conta de ${name}?`,

@@ -1,0 +1,31 @@
+import { expect } from '@playwright/test';
+
+import { addChild, newFamily } from '../support/api';
+import { test } from '../support/phones';
+
+test('a banner shows below the child switcher, where closed accounts look closed', async ({
+  server,
+  phones,
+}) => {
+  const { guardian, child } = await newFamily(server, { childCents: 5000 });
+  await guardian.post(`/children/${(await addChild(server, guardian, { firstName: 'Téo' })).id}/close`);
+  await addChild(server, guardian, { firstName: 'Bia', avatarColor: 'sun' });
+  const phone = await phones.guardian(guardian, { path: '/statement' });
+  async function seesBannerBelow(control, cents) {
+    await control.hover();
+    const { y, height } = await control.boundingBox();
+    await child.buy(cents);
+    const banner = phone.button(new RegExp(`^Luna spent R\\$${cents / 100}`));
+    await expect.poll(async () => (await banner.boundingBox()).y).toBeGreaterThanOrEqual(y + height);
+  }
+
+  await expect(phone.rows).toHaveCount(1);
+  await seesBannerBelow(phone.button('Choose a child: Luna'), 100);
+  await phone.tap('Choose a child: Luna');
+  await expect(phone.page.getByRole('radio')).toHaveText([/Luna$/, /Bia$/, /TéoClosed$/]);
+  await phone.choose('Téo, Account closed');
+  await expect(phone.button('Choose a child: Téo, Account closed')).toContainText('Closed');
+
+  await phone.open('Send');
+  await seesBannerBelow(phone.page.getByRole('radio', { name: 'Bia' }), 200);
+});
