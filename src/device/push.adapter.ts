@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { StopWatching } from './signals.adapter';
 
 export const pushTopicSchema = z.discriminatedUnion('about', [
-  z.object({ about: z.literal('request') }),
+  z.object({ about: z.literal('request'), requestId: idField.optional() }),
   z.object({ about: z.literal('entry'), entryId: idField }),
 ]);
 export type PushTopic = z.infer<typeof pushTopicSchema>;

@@ -2,6 +2,7 @@ import type { Changes } from '@pataca/domain';
 import type { Href } from 'expo-router';
 
 import type { ToastSpec } from '@/components/toasts';
+import type { PushTopic } from '@/device/push.adapter';
 import { selectRequests } from '@/features/requests/request.service';
 import { describeEntry } from '@/features/statement/describe-entry';
 import type { Texts } from '@/i18n/use-texts';
@@ -18,7 +19,7 @@ function forGuardian({ child: { firstName }, entries, requests }: Changes, t: Te
       icon: 'hand',
       title: t.notifications.asked(firstName, t.format.money(asked.amountCents)),
       detail: asked.reason,
-      href: '/requests',
+      href: `/request/${asked.id}`,
     };
 
   const entry = entries.find(({ kind }) => kind === 'card_purchase' || kind === 'card_decline');
@@ -37,7 +38,7 @@ function forChild({ entries, requests }: Changes, t: Texts): News | null {
       icon: 'gift',
       title: t.notifications.moneyArrived(t.format.money(entry.amountCents)),
       detail: describeEntry(entry, t).detail,
-      href: `/entry/${entry.id}`,
+      href: entry.transfer?.requestId ? `/request/${entry.transfer.requestId}` : `/entry/${entry.id}`,
     };
 
   const declined = requests.find(({ status }) => status === 'declined');
@@ -46,7 +47,7 @@ function forChild({ entries, requests }: Changes, t: Texts): News | null {
         icon: 'hand',
         title: t.notifications.requestDeclined,
         detail: declined.guardianReply,
-        href: '/requests',
+        href: `/request/${declined.id}`,
       }
     : null;
 }
@@ -63,4 +64,9 @@ export function newsIn(changes: Changes, before: PhoneState, t: Texts): News | n
       .reverse(),
   };
   return selectIsGuardian(before) ? forGuardian(unseen, t) : forChild(unseen, t);
+}
+
+export function screenAbout(topic: PushTopic): Href {
+  if (topic.about === 'entry') return `/entry/${topic.entryId}`;
+  return topic.requestId ? `/request/${topic.requestId}` : '/requests';
 }

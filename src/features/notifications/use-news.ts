@@ -17,7 +17,7 @@ import type { Thunk } from '@/store/phone-store';
 import type { PhoneState } from '@/store/root-reducer';
 import { selectIsGuardian, selectSession } from '@/store/session.slice';
 
-import { newsIn, type News } from './news';
+import { newsIn, screenAbout, type News } from './news';
 
 function watchChanges(listener: (changes: Changes, before: PhoneState) => void): Thunk<StopWatching> {
   return (_dispatch, _getState, { listeners }) =>
@@ -69,16 +69,16 @@ export function useNews(): void {
     tell(newsIn(changes, before, t)),
   );
   const onPush = useEffectEvent(({ topic, tapped }: PushMessage) => {
-    const href = topic.about === 'entry' ? (`/entry/${topic.entryId}` as const) : '/requests';
+    const href = screenAbout(topic);
     void dispatch(catchUp());
     if (tapped) router.navigate(href);
     else tell({ icon: 'info', title: t.notifications.news[topic.about], href });
   });
-  const onRefusal = useEffectEvent(({ message }: QueuedItem) =>
+  const onRefusal = useEffectEvent(({ id, message }: QueuedItem) =>
     tell({
       icon: 'alert',
       title: t.explanations.notSent,
-      href: message.kind === 'request' ? '/requests' : `/entry/${message.entryId}`,
+      href: message.kind === 'request' ? `/request/${id}` : `/entry/${message.entryId}`,
     }),
   );
 
