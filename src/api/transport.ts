@@ -58,7 +58,12 @@ export function createTransport(baseURL: string, hooks: TransportHooks): Transpo
   return {
     async call<Reply>(request: AxiosRequestConfig): Promise<Reply> {
       const sentWith = token;
+      // Asking midway brings the verdict by the time that the call gives up. A file is slow by nature.
+      const doubt = request.timeout
+        ? undefined
+        : setTimeout(() => void checkHealth(), PATIENCE_MS - HEALTH_PATIENCE_MS);
       const outcome = await attempt(request);
+      clearTimeout(doubt);
       // A reply that outlived its sign-in must not reach the next one.
       if (token !== sentWith) throw new CallFailure('no_answer');
 

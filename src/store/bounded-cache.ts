@@ -17,10 +17,10 @@ export function boundedCache(family: FamilyState): FamilyState {
     for (const [childId, entries] of Object.entries(family.entries)) {
       cache.entries[childId] = entries.slice(0, ENTRIES_PER_CHILD);
       const newestDropped = entries[ENTRIES_PER_CHILD];
-      const wholeFrom = cache.feeds[childId]?.wholeFrom;
-      if (!newestDropped || !wholeFrom) continue;
+      const completeFrom = cache.feeds[childId]?.completeFrom;
+      if (!newestDropped || !completeFrom) continue;
       for (const filter of STATEMENT_FILTERS)
-        wholeFrom[filter] = Math.max(wholeFrom[filter], newestDropped.sequence + 1);
+        completeFrom[filter] = Math.max(completeFrom[filter], newestDropped.sequence + 1);
     }
   });
 }

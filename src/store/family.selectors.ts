@@ -35,3 +35,7 @@ export const selectPendingCount = (state: PhoneState): number =>
 /** True while the phone knows of a revision whose changes it has not applied. */
 export const selectIsBehind = ({ family }: PhoneState): boolean =>
   family.children.some(({ id, revision }) => revision > (family.feeds[id]?.cursor ?? -1));
+
+/** Changes when a feed starts afresh, so that a screen can fetch again the old thing that it shows. */
+export const selectFeedStarts = ({ family }: PhoneState): number =>
+  Object.values(family.feeds).reduce((sum, { startedAt }) => sum + startedAt, 0);

@@ -15,16 +15,24 @@ import {
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { APP_VERSION } from '@/constants/app-version';
+
 import { sessionEnded } from './session.slice';
 
+/** How much of one child's history the phone holds. */
 const feedSchema = z.object({
+  /** The revision at which the phone began to follow changes. */
+  startedAt: z.int(),
+  /** Of the app that began to. */
+  appVersion: z.string().nullable(),
   /** Every change up to this revision has been applied. */
   cursor: z.int(),
   /** The child has seen the answers to requests up to this revision. */
   answersSeen: z.int(),
   /** For each filter, the sequence from which no entry is missing. 0 once the first entry is held. */
-  wholeFrom: z.record(z.enum(STATEMENT_FILTERS), z.int()),
+  completeFrom: z.record(z.enum(STATEMENT_FILTERS), z.int()),
 });
+export type Feed = z.infer<typeof feedSchema>;
 
 export const familySchema = z.object({
   /** False until the list of children has come once. */
@@ -70,9 +78,12 @@ interface Arrival {
   requests?: MoneyRequest[];
 }
 
-function absorb(state: FamilyState, { guardian, children = [], entries = [], requests = [] }: Arrival): void {
-  // Reading through the draft would wrap every held entry in a proxy.
-  const held = original(state) ?? state;
+/** `held` is not the draft, since reading through that would wrap every held entry in a proxy. */
+function absorb(
+  state: FamilyState,
+  { guardian, children = [], entries = [], requests = [] }: Arrival,
+  held: FamilyState = original(state) ?? state,
+): void {
   if (guardian && guardian.revision > (held.guardian?.revision ?? -1)) state.guardian = guardian;
   state.children = merged(held.children, children);
   state.requests = merged(
@@ -101,30 +112,51 @@ export const familySlice = createSlice({
       state.known = true;
     },
 
-    feedOpened(
+    /** Begins at the newest page. What was held from before goes, since any of it may have changed unseen. */
+    feedStarted(
       state,
-      { payload }: PayloadAction<{ childId: string; page: StatementPage; requests: MoneyRequest[] }>,
+      { payload }: PayloadAction<{ child: Child; page: StatementPage; requests: MoneyRequest[] }>,
     ) {
-      const { childId, page, requests } = payload;
-      absorb(state, { entries: page.entries, requests });
+      const { child, page, requests } = payload;
+      const held = original(state) ?? state;
+      const stays = ({ childId, revision }: Entry | MoneyRequest): boolean =>
+        childId !== child.id || revision > page.revision;
+      absorb(
+        state,
+        { entries: page.entries, requests },
+        {
+          ...held,
+          children: held.children.map((one) =>
+            one.id === child.id && one.revision <= child.revision ? child : one,
+          ),
+          entries: { [child.id]: held.entries[child.id]?.filter(stays) ?? [] },
+          requests: held.requests.filter(stays),
+        },
+      );
       const oldest = page.nextBefore ?? 0;
-      state.feeds[childId] ??= {
-        cursor: page.revision,
+      state.feeds[child.id] = {
         answersSeen: page.revision,
-        wholeFrom: { all: oldest, in: oldest, out: oldest },
+        ...held.feeds[child.id],
+        startedAt: page.revision,
+        appVersion: APP_VERSION,
+        cursor: page.revision,
+        completeFrom: { all: oldest, in: oldest, out: oldest },
       };
     },
 
     olderPageReceived(
       state,
-      { payload }: PayloadAction<{ childId: string; filter: StatementFilter; page: StatementPage }>,
+      {
+        payload,
+      }: PayloadAction<{ childId: string; filter: StatementFilter; before: number; page: StatementPage }>,
     ) {
-      const { childId, filter, page } = payload;
+      const { childId, filter, before, page } = payload;
+      const feed = state.feeds[childId];
+      // A page asked for before the feed started afresh may be stale, or no longer join on.
+      if (!feed || page.revision < feed.startedAt || before < feed.completeFrom[filter]) return;
       absorb(state, { entries: page.entries });
-      const wholeFrom = state.feeds[childId]?.wholeFrom;
-      if (!wholeFrom) return;
       for (const covered of filter === 'all' ? STATEMENT_FILTERS : [filter])
-        wholeFrom[covered] = Math.min(wholeFrom[covered], page.nextBefore ?? 0);
+        feed.completeFrom[covered] = Math.min(feed.completeFrom[covered], page.nextBefore ?? 0);
     },
 
     answersSeen(state) {
@@ -144,5 +176,5 @@ export const familySlice = createSlice({
   extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
 });
 
-export const { received, familyListed, feedOpened, olderPageReceived, answersSeen, changesReceived } =
+export const { received, familyListed, feedStarted, olderPageReceived, answersSeen, changesReceived } =
   familySlice.actions;

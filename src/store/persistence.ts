@@ -6,6 +6,7 @@ import type { KeyValueStore } from '@/device/key-value.adapter';
 import type { Phone } from '@/device/phone';
 
 import { boundedCache } from './bounded-cache';
+import { CACHE_UPGRADES } from './cache-upgrades';
 import { afterRestart, keptCommandsSchema } from './commands.slice';
 import { familySchema } from './family.slice';
 import { queueSchema } from './outbox.slice';
@@ -19,7 +20,7 @@ const KEPT = {
   queue: storedValue('queue', queueSchema),
   transfers: storedValue('transfers', trackedTransfersSchema),
   commands: storedValue('commands', keptCommandsSchema),
-  cache: storedValue('cache', familySchema),
+  cache: storedValue('cache', familySchema, CACHE_UPGRADES),
   syncedAt: storedValue('synced-at', z.number().nullable()),
   language: storedValue('language', z.enum(LANGUAGES).nullable()),
   unreadable: storedValue('unreadable', unreadableSchema),

@@ -12,6 +12,7 @@ import type { Phone } from '@/device/phone';
 
 import { loadState, removeAsides, stateSaver, type SaveState } from './persistence';
 import { rootReducer, type PhoneState } from './root-reducer';
+import { sharedRuns, type SharedRuns } from './shared-runs';
 import { sessionEnded } from './session.slice';
 
 /** Gathers a burst of changes into one write, after the screen has shown them. */
@@ -21,6 +22,7 @@ interface ThunkTools {
   api: PatacaApi;
   phone: Phone;
   save: SaveState;
+  catchUps: SharedRuns<boolean>;
   listeners: ReturnType<typeof createListenerMiddleware<PhoneState>>;
 }
 
@@ -38,7 +40,7 @@ export async function createPhoneStore(phone: Phone, api: PatacaApi): Promise<Ph
     middleware: (defaults) =>
       // The two checks walk a whole statement on every action.
       defaults({
-        thunk: { extraArgument: { api, phone, save, listeners } },
+        thunk: { extraArgument: { api, phone, save, listeners, catchUps: sharedRuns<boolean>() } },
         immutableCheck: false,
         serializableCheck: false,
       }).concat(listeners.middleware),

@@ -5,42 +5,62 @@ import { catchUp } from '@/features/sync/catch-up';
 import { stayLive } from '@/features/sync/stay-live';
 import { StreamLink } from '@/features/sync/stream-link';
 
-import { newFamily, times } from '../support/api';
+import { fixture, newFamily, times } from '../support/api';
 import { launchApp, signedInApp } from '../support/node-phone';
 import { serverForFile } from '../support/servers';
-import { phoneView, serverView } from '../support/synced';
+import { phoneView, savedDisk, serverView } from '../support/synced';
 
 const server = serverForFile();
-const saveNow = (app) => app.dispatch((_dispatch, _getState, { save }) => save());
-afterEach(() => vi.useRealTimers());
+afterEach(() => vi.useRealTimers().restoreAllMocks());
 
-test('a socket that misses its pings is given up, and tries grow further apart', () => {
-  vi.useFakeTimers();
+function fakeLink() {
   const sockets = [];
   const onLost = vi.fn();
   const link = new StreamLink({
-    open: () => sockets[sockets.push({ close: vi.fn(), openedAt: Date.now() }) - 1],
+    open: () => sockets[sockets.push({ close: vi.fn() }) - 1],
     token: 'token',
     onMessage: vi.fn(),
     onLost,
+    onFailedTry: vi.fn(),
   });
   link.connect();
+  const hear = (type) => sockets.at(-1).onmessage({ data: JSON.stringify({ type }) });
+  return { link, sockets, onLost, hear };
+}
+
+test('a socket that misses its pings is given up, and tries grow further apart', () => {
+  vi.useFakeTimers();
+  vi.spyOn(Math, 'random').mockReturnValue(0.5);
+  const { link, sockets, onLost, hear } = fakeLink();
   for (const type of ['ready', 'ping', 'ping']) {
-    sockets[0].onmessage({ data: JSON.stringify({ type }) });
+    hear(type);
     vi.advanceTimersByTime(20_000);
   }
   expect(link.live).toBe(true);
   vi.advanceTimersByTime(5_000);
   expect([link.live, onLost.mock.calls.length, sockets[0].close.mock.calls.length]).toEqual([false, 1, 1]);
 
-  for (let failure = 0; failure < 9; failure++) {
+  const waits = Array.from({ length: 5 }, () => {
+    const lostAt = Date.now();
     vi.advanceTimersToNextTimer();
     sockets.at(-1).onclose();
+    return Date.now() - lostAt;
+  });
+  expect(waits).toEqual([2_500, 5_000, 10_000, 15_000, 15_000]);
+});
+
+test('phones that lose their sockets together return spread over five seconds', () => {
+  vi.useFakeTimers();
+  const phones = Array.from({ length: 1000 }, fakeLink);
+  for (const { hear, sockets } of phones) {
+    hear('ready');
+    sockets[0].onclose();
   }
-  const waitBefore = (index) => sockets[index].openedAt - sockets[index - 1].openedAt;
-  expect(waitBefore(2)).toBeLessThanOrEqual(1_000);
-  expect(waitBefore(9)).toSatisfy((wait) => wait >= 15_000 && wait <= 30_000);
-  link.disconnect();
+  for (let second = 1; second <= 5; second++) {
+    vi.advanceTimersByTime(1_000);
+    const back = phones.filter(({ sockets }) => sockets.length === 2).length;
+    expect(Math.abs(back - second * 200)).toBeLessThan(100);
+  }
 });
 
 test('the cache keeps the newest 100 entries, opens with no network and pages on from there', async () => {
@@ -49,13 +69,43 @@ test('the cache keeps the newest 100 entries, opens with no network and pages on
   const app = await signedInApp('child', child);
   await app.dispatch(catchUp());
   await phoneView(app, child.id);
-  await saveNow(app);
 
-  const restarted = await launchApp(server.url, structuredClone(app.disk));
+  const restarted = await launchApp(server.url, await savedDisk(app));
   expect(selectStatement(restarted.getState(), child.id, 'all')).toEqual(
     (await child.entries()).slice(0, 100),
   );
   expect(await phoneView(restarted, child.id)).toEqual(await serverView(child));
+});
+
+test("release 1's cache opens whole with no network", async () => {
+  const { child: phone, childId } = JSON.parse(fixture('phone-format-1.json'));
+  const disk = await savedDisk(await signedInApp('child', (await newFamily(server)).child));
+  const stored = phone.storage['pataca.cache'];
+  disk.storage.set('pataca.cache', JSON.stringify(stored));
+
+  const state = (await launchApp(server.url, disk)).getState();
+  expect(selectStatement(state, childId, 'all')).toMatchObject(stored.value.entries[childId]);
+  expect(state.family).toMatchObject({ children: stored.value.children, requests: stored.value.requests });
+});
+
+test('what another version of the app cached is read again, though no revision has changed', async () => {
+  const { child } = await newFamily(server, { childCents: 500 });
+  await child.buy(100);
+  const { request } = await child.ask(100, { picture: 'book' });
+  const earlier = await signedInApp('child', child);
+  await earlier.dispatch(catchUp());
+  const disk = await savedDisk(earlier);
+  const unknownThen = { appVersion: '0.9.0', rulesRevision: undefined, picture: 'other', category: 'other' };
+  const asStoredThen = (key, value) => (key in unknownThen ? unknownThen[key] : value);
+  disk.storage.set(
+    'pataca.cache',
+    JSON.stringify(JSON.parse(disk.storage.get('pataca.cache')), asStoredThen),
+  );
+
+  const app = await launchApp(server.url, disk);
+  await app.dispatch(catchUp());
+  expect(await phoneView(app, child.id)).toEqual(await serverView(child));
+  expect(app.getState().family.requests).toEqual([request]);
 });
 
 test.each(['{"version":1,"val', '{"version":1,"value":{"children":7}}'])(

@@ -12,7 +12,7 @@ import { signedInApp } from '../support/node-phone';
 import { startRelay } from '../support/relay';
 import { serverForFile } from '../support/servers';
 import { openStream } from '../support/stream';
-import { phoneView, serverView } from '../support/synced';
+import { leaveFarBehind, phoneView, serverView } from '../support/synced';
 
 const server = serverForFile();
 const pick = (things, roll) => things[roll % things.length];
@@ -41,6 +41,13 @@ const STEPS = {
         (await guardian.put('/restrictions', { childId: child.id, allowAbroad: roll % 2 === 0 })).child,
       ],
     }),
+  async fallFarBehind(world, roll) {
+    // Rare, since it takes hundreds of calls.
+    if (roll % 3 > 0 || world.fellBehind || !world.app.getState().family.feeds[world.child.id]) return;
+    world.fellBehind = true;
+    await STEPS.reverse(world, roll);
+    await leaveFarBehind(world.child);
+  },
   deliverAnyPush: ({ app, stream }, roll) =>
     stream.ofType('changes').length > 0 &&
     app.dispatch(changesReceived(pick(stream.ofType('changes'), roll))),
@@ -71,8 +78,10 @@ test('whatever is dropped, repeated or reordered, the phone ends equal to the se
   ];
   const steps = fc.array(fc.tuple(fc.constantFrom(...names), fc.nat(500)), { minLength: 50, maxLength: 80 });
 
+  let fellBehind = 0;
+
   await fc.assert(
-    fc.asyncProperty(steps, async (chosen) => {
+    fc.asyncProperty(steps, fc.boolean(), async (chosen, startsLevel) => {
       const { guardian, child } = await newFamily(server, { childCents: 50_000 });
       const app = await signedInApp('guardian', guardian.with({ url: relay.url }));
       const world = {
@@ -85,6 +94,7 @@ test('whatever is dropped, repeated or reordered, the phone ends equal to the se
         held: [],
         running: [],
       };
+      if (startsLevel) await app.dispatch(catchUp());
       const revisionsShown = [];
       app.subscribe(() => revisionsShown.push(app.getState().family.children[0]?.revision ?? 0));
       let holding = true;
@@ -100,6 +110,7 @@ test('whatever is dropped, repeated or reordered, the phone ends equal to the se
         await sleep(3);
       }
       holding = false;
+      if (world.fellBehind) fellBehind += 1;
       STEPS.releaseRepliesBackwards(world);
       await Promise.all(world.running);
       await app.dispatch(catchUp());
@@ -111,4 +122,5 @@ test('whatever is dropped, repeated or reordered, the phone ends equal to the se
     }),
     { seed: 2027, numRuns: 20, endOnFailure: true },
   );
+  expect(fellBehind).toBeGreaterThan(1);
 }, 120_000);

@@ -14,43 +14,43 @@ import type { Thunk } from '@/store/phone-store';
 import type { PhoneState } from '@/store/root-reducer';
 
 /** Undefined until the child's first page has come. */
-export function selectWholeFrom(
+export function selectCompleteFrom(
   state: PhoneState,
   childId: string,
   filter: StatementFilter,
 ): number | undefined {
-  return state.family.feeds[childId]?.wholeFrom[filter];
+  return state.family.feeds[childId]?.completeFrom[filter];
 }
 
 /** Leaves out older entries that came on their own, since the ones between them are not here yet. */
 export const selectStatement = createSelector(
   [
     selectEntries,
-    selectWholeFrom,
+    selectCompleteFrom,
     (_state: PhoneState, _childId: string, filter: StatementFilter): StatementFilter => filter,
   ],
-  (entries, wholeFrom = Infinity, filter) =>
-    entries.filter(({ sequence, kind }) => sequence >= wholeFrom && passesFilter(kind, filter)),
+  (entries, completeFrom = Infinity, filter) =>
+    entries.filter(({ sequence, kind }) => sequence >= completeFrom && passesFilter(kind, filter)),
 );
 
 /** Gives false when there was no older page. */
 export function loadOlderEntries(childId: string, filter: StatementFilter): Thunk<Promise<boolean>> {
   return async (dispatch, getState, { api }) => {
-    const before = selectWholeFrom(getState(), childId, filter);
+    const before = selectCompleteFrom(getState(), childId, filter);
     if (!before) return false;
-    dispatch(
-      olderPageReceived({ childId, filter, page: await api.statementPage({ childId, filter, before }) }),
-    );
+    const wanted = { childId, filter, before };
+    dispatch(olderPageReceived({ ...wanted, page: await api.statementPage(wanted) }));
     return true;
   };
 }
 
-export function loadEntry(id: string): Thunk {
+export function loadEntry(id: string): Thunk<Promise<Entry>> {
   return async (dispatch, _getState, { api }) => {
     const { entry } = await api.entry(id);
     dispatch(received({ entries: [entry] }));
     const requestId = entry.transfer?.requestId;
     if (requestId) dispatch(received({ requests: [(await api.request(requestId)).request] }));
+    return entry;
   };
 }
 

@@ -2,33 +2,40 @@ import type { StreamMessage } from '@pataca/domain';
 
 import type { StopWatching } from '@/device/signals.adapter';
 import { wipePhone } from '@/features/session/session.service';
-import { reachabilityLearnt, selectReachable, synced } from '@/store/connection.slice';
+import { reachabilityLearnt, selectIsOutOfDate, synced } from '@/store/connection.slice';
 import { selectIsBehind } from '@/store/family.selectors';
 import { changesReceived, received } from '@/store/family.slice';
 import type { Thunk } from '@/store/phone-store';
 
 import { catchUp } from './catch-up';
-import { StreamLink } from './stream-link';
+import { FIRST_RETRY_WITHIN_MS, StreamLink } from './stream-link';
 
 const POLL_MS = 15_000;
+const SOCKET_WAIT_MS = 2_000;
 
 /** Keeps the phone level with the server: by the socket while it is up, and by polling while it is not. */
 export function stayLive(): Thunk<StopWatching> {
   return (dispatch, getState, { api, phone }) => {
-    let caughtUp = false;
     let underWay = 0;
     let checkAgain = false;
+    let waitForSocket: ReturnType<typeof setTimeout> | undefined;
 
     async function refresh(): Promise<void> {
+      clearTimeout(waitForSocket);
+      waitForSocket = undefined;
       underWay += 1;
-      caughtUp = true;
-      if (!(await dispatch(catchUp()))) caughtUp = false;
+      const caughtUp = await dispatch(catchUp());
       underWay -= 1;
-      if (checkAgain) refreshIfNeeded();
+      // After a failure the next ping or poll tries again, which spares a struggling server.
+      if (checkAgain && caughtUp) refreshIfNeeded();
     }
 
-    const isLevel = (): boolean =>
-      link.live && caughtUp && selectReachable(getState()) && !selectIsBehind(getState());
+    /** A socket's `ready` calls for a catch-up anyway, so one made just before it would be wasted. */
+    function refreshOnceConnected(withinMs: number): void {
+      waitForSocket ??= setTimeout(() => void refresh(), withinMs);
+    }
+
+    const isLevel = (): boolean => !selectIsOutOfDate(getState()) && !selectIsBehind(getState());
 
     function refreshIfNeeded(): void {
       checkAgain = underWay > 0;
@@ -47,6 +54,7 @@ export function stayLive(): Thunk<StopWatching> {
           dispatch(changesReceived(message));
           break;
       }
+      // A message of a type that this version doesn't know counts as a ping.
       return underWay === 0 && isLevel() ? dispatch(synced(Date.now())) : refreshIfNeeded();
     }
 
@@ -54,22 +62,23 @@ export function stayLive(): Thunk<StopWatching> {
       open: () => phone.openSocket(`${phone.apiUrl.replace(/^http/, 'ws')}/stream`),
       token: api.transport.token() ?? '',
       onMessage,
-      onLost: refreshIfNeeded,
+      onLost: () => refreshOnceConnected(FIRST_RETRY_WITHIN_MS + SOCKET_WAIT_MS),
+      onFailedTry: () => waitForSocket !== undefined && void refresh(),
     });
 
     function wake(): void {
+      if (link.live) return refreshIfNeeded();
+      refreshOnceConnected(SOCKET_WAIT_MS);
       link.connect();
-      refreshIfNeeded();
     }
 
     wake();
+    // With nothing on the phone to show meanwhile, the user would be waiting too.
+    if (!getState().family.known) void refresh();
     const poll = setInterval(wake, POLL_MS);
     const watchers = [
-      phone.signals.onForeground((inFront) => {
-        if (!inFront) return;
-        link.connect();
-        void refresh();
-      }),
+      // A socket that slept with the app may look live and be dead.
+      phone.signals.onForeground((inFront) => inFront && (link.live ? void refresh() : wake())),
       phone.signals.onNetwork((online) => {
         if (online) return wake();
         link.disconnect();
@@ -79,6 +88,7 @@ export function stayLive(): Thunk<StopWatching> {
 
     return () => {
       checkAgain = false;
+      clearTimeout(waitForSocket);
       clearInterval(poll);
       watchers.forEach((stop) => stop());
       link.disconnect();

@@ -4,7 +4,8 @@ import { PATIENCE_MS } from '@/api/transport';
 
 /** Two missed pings and a margin. A phone may not report a dead socket for an hour. */
 const SILENCE_MS = 2.5 * STREAM_PING_MS;
-const FIRST_RETRY_MS = 500;
+/** A restarted server loses every phone at once, and they return spread over this long. */
+export const FIRST_RETRY_WITHIN_MS = 5_000;
 const LONGEST_RETRY_MS = 30_000;
 
 interface LinkOptions {
@@ -13,6 +14,8 @@ interface LinkOptions {
   onMessage: (message: StreamMessage) => void;
   /** A socket that was live is gone. */
   onLost: () => void;
+  /** A socket never became live. */
+  onFailedTry: () => void;
 }
 
 /** Keeps one socket to `/stream` open, reconnecting with backoff. */
@@ -54,10 +57,10 @@ export class StreamLink {
   private retry(): void {
     const wasLive = this.live;
     this.disconnect();
-    const longest = Math.min(FIRST_RETRY_MS * 2 ** this.failures++, LONGEST_RETRY_MS);
-    // Spread out, so that phones don't all return together after a restart.
-    this.after(longest * (0.5 + Math.random() / 2), () => this.connect());
+    const longest = Math.min(FIRST_RETRY_WITHIN_MS * 2 ** this.failures++, LONGEST_RETRY_MS);
+    this.after(longest * Math.random(), () => this.connect());
     if (wasLive) this.options.onLost();
+    else this.options.onFailedTry();
   }
 
   private after(delayMs: number, act: () => void): void {

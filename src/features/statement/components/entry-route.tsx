@@ -8,7 +8,7 @@ import { MissingScreen } from '@/components/missing-screen';
 import { Page } from '@/components/page';
 import { useFetched } from '@/hooks/use-fetched';
 import { useTexts } from '@/i18n/use-texts';
-import { selectChild, selectEntry } from '@/store/family.selectors';
+import { selectChild, selectEntry, selectFeedStarts } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 import { loadEntry } from '../statement.service';
@@ -21,8 +21,8 @@ export function EntryRoute({
 }): ReactNode {
   const t = useTexts();
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
-  const { problem, retry } = useFetched(loadEntry(entryId), entryId);
-  const entry = usePhoneState((state) => selectEntry(state, entryId));
+  const { data, problem, retry } = useFetched(loadEntry(entryId), entryId, usePhoneState(selectFeedStarts));
+  const entry = usePhoneState((state) => selectEntry(state, entryId)) ?? data;
   const child = usePhoneState((state) => selectChild(state, entry?.childId));
 
   if (entry && child) return <Screen key={entry.id} entry={entry} child={child} />;

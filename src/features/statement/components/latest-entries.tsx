@@ -9,7 +9,7 @@ import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
-import { selectStatement, selectWholeFrom } from '../statement.service';
+import { selectStatement, selectCompleteFrom } from '../statement.service';
 
 import { EntryRow } from './entry-row';
 
@@ -17,7 +17,7 @@ export function LatestEntries({ childId, count }: { childId: string; count: numb
   const t = useTexts();
   const now = useNow();
   const entries = usePhoneState((state) => selectStatement(state, childId, 'all')).slice(0, count);
-  const loaded = usePhoneState((state) => selectWholeFrom(state, childId, 'all') !== undefined);
+  const loaded = usePhoneState((state) => selectCompleteFrom(state, childId, 'all') !== undefined);
   return (
     <Section title={t.home.latest}>
       {!loaded && <AwaitingSync />}

@@ -21,7 +21,7 @@ import { selectEntries } from '@/store/family.selectors';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
 import { withDayHeadings, type StatementLine } from '../day-lines';
-import { loadOlderEntries, selectStatement, selectWholeFrom } from '../statement.service';
+import { loadOlderEntries, selectStatement, selectCompleteFrom } from '../statement.service';
 
 import { ArrivingRow } from './arriving-row';
 import { MonthGlance } from './month-glance';
@@ -45,14 +45,14 @@ export function StatementList({ childId, filter, onFilter }: Props): ReactNode {
   const paging = useTask();
 
   const entries = usePhoneState((state) => selectStatement(state, childId, filter));
-  const wholeFrom = usePhoneState((state) => selectWholeFrom(state, childId, filter));
+  const completeFrom = usePhoneState((state) => selectCompleteFrom(state, childId, filter));
   const newestSequence = usePhoneState((state) => selectEntries(state, childId)[0]?.sequence ?? 0);
   const lines = withDayHeadings(entries);
 
   const shownUpTo = useRef(Infinity);
   useEffect(() => {
-    if (wholeFrom !== undefined) shownUpTo.current = newestSequence;
-  }, [newestSequence, wholeFrom]);
+    if (completeFrom !== undefined) shownUpTo.current = newestSequence;
+  }, [newestSequence, completeFrom]);
 
   const list = useRef<FlashListRef<StatementLine>>(null);
   const atHead = useRef(true);
@@ -66,7 +66,7 @@ export function StatementList({ childId, filter, onFilter }: Props): ReactNode {
   // A list too short to scroll never reports its end.
   const fillScreen = useEffectEvent(loadOlder);
   const needsFilling =
-    Boolean(wholeFrom) && entries.length < ROWS_PER_SCREEN && !paging.busy && !paging.problem;
+    Boolean(completeFrom) && entries.length < ROWS_PER_SCREEN && !paging.busy && !paging.problem;
   useEffect(() => {
     if (needsFilling) fillScreen();
   }, [needsFilling]);
@@ -86,8 +86,8 @@ export function StatementList({ childId, filter, onFilter }: Props): ReactNode {
   }
 
   function renderEnd(): ReactNode {
-    if (wholeFrom === undefined) return <AwaitingSync />;
-    if (wholeFrom > 0) return <Awaiting heights={[68]} problem={paging.problem} onRetry={loadOlder} />;
+    if (completeFrom === undefined) return <AwaitingSync />;
+    if (completeFrom > 0) return <Awaiting heights={[68]} problem={paging.problem} onRetry={loadOlder} />;
     if (newestSequence === 0)
       return <Spotlight icon="statement" title={t.statement.empty.all} detail={t.statement.emptyDetail} />;
     return (

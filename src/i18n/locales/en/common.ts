@@ -47,7 +47,8 @@ export const common = {
   loading: 'Loading',
   erase: 'Erase',
   offline: "You're offline",
-  lastUpdated: (when: string): string => `Offline · Last updated ${when}`,
+  lastUpdated: (when: string): string => `Last updated ${when}`,
+  offlineSince: (when: string): string => `Offline · Last updated ${when}`,
   needsConnection: "You're offline. This needs a connection.",
   tabs: {
     home: 'Home',

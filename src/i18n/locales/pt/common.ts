@@ -12,7 +12,8 @@ export const common: typeof en.common = {
   loading: 'Carregando',
   erase: 'Apagar',
   offline: 'Sem conexão',
-  lastUpdated: (when) => `Sem conexão · Última atualização ${when}`,
+  lastUpdated: (when) => `Última atualização ${when}`,
+  offlineSince: (when) => `Sem conexão · Última atualização ${when}`,
   needsConnection: 'Você está sem conexão. Conecte-se para continuar.',
   tabs: {
     home: 'Início',
