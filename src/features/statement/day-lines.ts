@@ -1,7 +1,13 @@
 import type { Entry } from '@pataca/domain';
 import { startOfDay } from 'date-fns/startOfDay';
 
-export type StatementLine = Entry | { id: string; day: number };
+/**
+ * The month and the filters. The list holds its first visible line still, so with these as a line,
+ * whatever arrives while they are in view pushes the rows down. Further on, what is being read stays put.
+ */
+export const HEAD_LINE = { id: 'head' };
+
+export type StatementLine = Entry | { id: string; day: number } | typeof HEAD_LINE;
 
 /** Puts a heading before each day's entries. Days follow the phone's time zone. */
 export function withDayHeadings(entries: Entry[]): StatementLine[] {

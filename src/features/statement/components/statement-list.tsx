@@ -1,6 +1,6 @@
 import type { StatementFilter } from '@pataca/domain';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -20,23 +20,23 @@ import { useTexts } from '@/i18n/use-texts';
 import { selectEntries } from '@/store/family.selectors';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
-import { withDayHeadings, type StatementLine } from '../day-lines';
+import { HEAD_LINE, withDayHeadings, type StatementLine } from '../day-lines';
 import { loadOlderEntries, selectStatement, selectCompleteFrom } from '../statement.service';
+import type { ReadingPlace } from '../use-reading-place';
 
 import { ArrivingRow } from './arriving-row';
 import { MonthGlance } from './month-glance';
 
 const ROWS_PER_SCREEN = 15;
-/** While the head of the list is in view, a new row pushes the others down. Further on, what is being read stays put. */
-const HEAD_IN_VIEW = 150;
 
 interface Props {
   childId: string;
   filter: StatementFilter;
   onFilter: (filter: StatementFilter) => void;
+  readingPlace: ReadingPlace;
 }
 
-export function StatementList({ childId, filter, onFilter }: Props): ReactNode {
+export function StatementList({ childId, filter, onFilter, readingPlace }: Props): ReactNode {
   const t = useTexts();
   const dispatch = usePhoneDispatch();
   const backgroundColor = usePalette().background;
@@ -47,19 +47,12 @@ export function StatementList({ childId, filter, onFilter }: Props): ReactNode {
   const entries = usePhoneState((state) => selectStatement(state, childId, filter));
   const completeFrom = usePhoneState((state) => selectCompleteFrom(state, childId, filter));
   const newestSequence = usePhoneState((state) => selectEntries(state, childId)[0]?.sequence ?? 0);
-  const lines = withDayHeadings(entries);
+  const lines: StatementLine[] = [HEAD_LINE, ...withDayHeadings(entries)];
 
   const shownUpTo = useRef(Infinity);
   useEffect(() => {
     if (completeFrom !== undefined) shownUpTo.current = newestSequence;
   }, [newestSequence, completeFrom]);
-
-  const list = useRef<FlashListRef<StatementLine>>(null);
-  const atHead = useRef(true);
-  const firstLineId = lines[0]?.id;
-  useEffect(() => {
-    if (atHead.current) list.current?.scrollToTop();
-  }, [firstLineId]);
 
   const loadOlder = (): void => paging.run(() => dispatch(loadOlderEntries(childId, filter)));
   useOnReconnect(() => paging.problem && loadOlder());
@@ -71,17 +64,19 @@ export function StatementList({ childId, filter, onFilter }: Props): ReactNode {
     if (needsFilling) fillScreen();
   }, [needsFilling]);
 
-  function renderLine({ item }: { item: StatementLine }): ReactElement {
+  function renderLine(line: StatementLine): ReactNode {
+    if ('sequence' in line) return <ArrivingRow entry={line} shownUpTo={shownUpTo} />;
+    if ('day' in line)
+      return (
+        <AppText role="heading" kind="eyebrow" ink="quiet" style={styles.day}>
+          {t.format.day(line.day, now)}
+        </AppText>
+      );
     return (
-      <View style={[styles.line, { backgroundColor }]}>
-        {'day' in item ? (
-          <AppText role="heading" kind="eyebrow" ink="quiet" style={styles.day}>
-            {t.format.day(item.day, now)}
-          </AppText>
-        ) : (
-          <ArrivingRow entry={item} shownUpTo={shownUpTo} />
-        )}
-      </View>
+      <Column gap="md">
+        <MonthGlance childId={childId} now={now} />
+        <Segments labels={t.statement.filters} chosen={filter} onChoose={onFilter} />
+      </Column>
     );
   }
 
@@ -103,22 +98,14 @@ export function StatementList({ childId, filter, onFilter }: Props): ReactNode {
     <FlashList
       testID="statement"
       data={lines}
-      renderItem={renderLine}
+      renderItem={({ item }) => <View style={[styles.line, { backgroundColor }]}>{renderLine(item)}</View>}
       keyExtractor={({ id }) => id}
-      getItemType={(line) => ('day' in line ? 'day' : 'entry')}
+      getItemType={(line) => (line === HEAD_LINE ? 'head' : 'day' in line ? 'day' : 'entry')}
       stickyHeaderIndices={lines.flatMap((line, index) => ('day' in line ? index : []))}
-      ref={list}
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: HEAD_IN_VIEW }}
-      onScroll={({ nativeEvent }) => (atHead.current = nativeEvent.contentOffset.y < HEAD_IN_VIEW)}
+      {...readingPlace}
       onEndReached={loadOlder}
       onEndReachedThreshold={2}
       refreshControl={refresher}
-      ListHeaderComponent={
-        <Column gap="md" style={styles.line}>
-          <MonthGlance childId={childId} now={now} />
-          <Segments labels={t.statement.filters} chosen={filter} onChoose={onFilter} />
-        </Column>
-      }
       ListFooterComponent={<View style={styles.line}>{renderEnd()}</View>}
     />
   );

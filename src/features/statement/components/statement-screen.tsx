@@ -10,6 +10,8 @@ import { selectChild, selectChildren, selectUsualChild } from '@/store/family.se
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectIsGuardian, selectSession, sessionChanged } from '@/store/session.slice';
 
+import { useReadingPlace } from '../use-reading-place';
+
 import { StatementList } from './statement-list';
 
 /** The Statement tab of both roles, or with `child` that child's statement pushed over its page. */
@@ -25,6 +27,7 @@ export function StatementScreen({ child }: { child?: Child }): ReactNode {
     child ? router.setParams({ childId }) : dispatch(sessionChanged({ chosenChildId: childId }));
   const chosen =
     usePhoneState((state) => selectChild(state, chosenId) ?? selectUsualChild(state)) ?? children[0];
+  const readingPlace = useReadingPlace(chosen?.id);
   const switcher = isGuardian && chosen && (
     <ChildSwitcher options={children} chosen={chosen} onChoose={choose} />
   );
@@ -32,7 +35,13 @@ export function StatementScreen({ child }: { child?: Child }): ReactNode {
   return (
     <Page title={t.statement.title} exit={child && 'back'} action={switcher} holdsList={chosen !== undefined}>
       {chosen ? (
-        <StatementList key={chosen.id} childId={chosen.id} filter={filter} onFilter={setFilter} />
+        <StatementList
+          key={chosen.id}
+          childId={chosen.id}
+          filter={filter}
+          onFilter={setFilter}
+          readingPlace={readingPlace}
+        />
       ) : (
         <NoChildren />
       )}
