@@ -1,12 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
-import { ProblemNotice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Spotlight } from '@/components/spotlight';
 import { SecureStoreError } from '@/device/key-value.adapter';
 import { usePhone } from '@/device/use-phone';
-import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 
 interface Props {
@@ -16,10 +14,10 @@ interface Props {
   lasting?: boolean;
 }
 
+/** It is also shown when the app cannot launch, so it must not need the store. */
 export function CrashScreen({ error, retry, lasting }: Props): ReactNode {
   const { common, recovery } = useTexts();
   const { reportCrash, abandonSecrets } = usePhone();
-  const task = useTask();
   const secretsLost = lasting && error instanceof SecureStoreError;
   const { title, detail } = secretsLost ? recovery.secrets : common.crash;
   useEffect(() => reportCrash(error), [error, reportCrash]);
@@ -32,12 +30,10 @@ export function CrashScreen({ error, retry, lasting }: Props): ReactNode {
           <Button
             look="tonal"
             label={recovery.secrets.startAgain}
-            busy={task.busy}
-            onPress={() => task.run(() => abandonSecrets().then(retry))}
+            onPress={() => void abandonSecrets().catch(reportCrash).then(retry)}
           />
         )}
       </Spotlight>
-      <ProblemNotice problem={task.problem} />
     </Page>
   );
 }
