@@ -21,11 +21,13 @@ export function cardStateAfter(state: CardState, action: CardAction): CardState 
 }
 
 /** `state` is the newest card's, or null for a child who never had one. */
-export function canRequestCard(state: CardState | null): boolean {
+export function canRequestCard(state: CardState | 'unknown' | null): boolean {
   return state === null || state === 'cancelled';
 }
 
-export function offeredCardActions(state: CardState): GuardianCardAction[] {
+/** A guardian can try to stop a card even in a state that only a newer server knows. */
+export function offeredCardActions(state: CardState | 'unknown'): GuardianCardAction[] {
+  if (state === 'unknown') return ['block', 'lost'];
   return GUARDIAN_CARD_ACTIONS.filter((action) => CARD_MOVES[action].from.includes(state));
 }
 

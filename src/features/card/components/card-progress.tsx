@@ -1,4 +1,4 @@
-import type { CardState } from '@pataca/domain';
+import type { Card } from '@pataca/domain';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/app-text';
@@ -6,10 +6,10 @@ import { Panel, Row } from '@/components/layout';
 import { Meter } from '@/components/meter';
 import { useTexts } from '@/i18n/use-texts';
 
-const STEPS: readonly CardState[] = ['requested', 'issued', 'active'];
+const STEPS: readonly Card['state'][] = ['requested', 'issued', 'active'];
 
 /** Shown until the card has been activated. */
-export function CardProgress({ state }: { state: CardState }): ReactNode {
+export function CardProgress({ state }: { state: Card['state'] }): ReactNode {
   const names = useTexts().card.state;
   const reached = STEPS.indexOf(state) + 1;
   if (reached === 0 || reached === STEPS.length) return null;

@@ -9,6 +9,7 @@ export const card = {
     active: 'Card active',
     blocked: 'Card blocked',
     cancelled: 'Card cancelled',
+    unknown: 'Card changed',
   },
   state: {
     requested: 'Requested',
@@ -16,6 +17,7 @@ export const card = {
     active: 'Active',
     blocked: 'Blocked',
     cancelled: 'Cancelled',
+    unknown: 'Changed',
   },
   endingIn: (last4: string): string => `ending in ${last4}`,
   forGuardian: {
@@ -24,6 +26,7 @@ export const card = {
     issued: 'The card is on its way. Activate it when it arrives.',
     blocked: 'Every purchase is declined until you unblock the card.',
     cancelled: 'This card no longer works. The balance is safe, and you can request a new one.',
+    unknown: "Update Pataca to see this card's state. You can still block it.",
   },
   forChild: {
     none: 'Your guardian can get a card for you.',
@@ -31,6 +34,7 @@ export const card = {
     issued: 'Your card is coming! Your guardian will switch it on.',
     blocked: 'Your card is taking a break. Talk to your guardian.',
     cancelled: "This card doesn't work any more. Your money is safe.",
+    unknown: 'Something changed on your card. Ask your guardian to update Pataca.',
   },
   action: {
     request: 'Request card',

@@ -11,6 +11,7 @@ export const card: typeof en.card = {
     active: 'Cartão ativo',
     blocked: 'Cartão bloqueado',
     cancelled: 'Cartão cancelado',
+    unknown: 'Cartão alterado',
   },
   state: {
     requested: 'Solicitado',
@@ -18,6 +19,7 @@ export const card: typeof en.card = {
     active: 'Ativo',
     blocked: 'Bloqueado',
     cancelled: 'Cancelado',
+    unknown: 'Alterado',
   },
   endingIn: (last4) => `final ${last4}`,
   forGuardian: {
@@ -26,6 +28,7 @@ export const card: typeof en.card = {
     issued: 'O cartão está a caminho. Ative quando ele chegar.',
     blocked: 'Todas as compras são recusadas até você desbloquear o cartão.',
     cancelled: 'Este cartão não funciona mais. O saldo está seguro, e você pode pedir outro.',
+    unknown: 'Atualize o Pataca para ver a situação deste cartão. Você ainda pode bloqueá-lo.',
   },
   forChild: {
     none: 'Seu responsável pode pedir um cartão para você.',
@@ -33,6 +36,7 @@ export const card: typeof en.card = {
     issued: 'Seu cartão está chegando! Seu responsável vai ativar.',
     blocked: 'Seu cartão está de folga. Converse com seu responsável.',
     cancelled: 'Este cartão não funciona mais. Seu dinheiro está guardado.',
+    unknown: 'Algo mudou no seu cartão. Peça para seu responsável atualizar o Pataca.',
   },
   action: {
     request: 'Pedir cartão',
