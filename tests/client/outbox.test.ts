@@ -3,12 +3,12 @@ import { expect, test } from 'vitest';
 import { NO_ATTACHMENTS } from '@/features/outbox/attachment';
 import { enqueue, retryItem, withdrawItem } from '@/features/outbox/outbox.service';
 import { keepSending } from '@/features/outbox/send-queue';
-import { pairThisPhone } from '@/features/pairing/pairing.service';
 import { wipePhone } from '@/features/session/session.service';
 import { reachabilityLearnt } from '@/store/connection.slice';
 
 import { addChild, fixture, newFamily } from '../support/api';
 import { launchApp, signedInApp } from '../support/node-phone';
+import { pairApp } from '../support/pair-app';
 import { smallJpeg } from '../support/photos';
 import { dropping, losingReplyTo, startRelay } from '../support/relay';
 import { serverForFile } from '../support/servers';
