@@ -2,11 +2,14 @@ import { prepareZXingModule } from 'barcode-detector';
 import { Asset } from 'expo-asset';
 import qrDecoder from 'zxing-wasm/reader/zxing_reader.wasm';
 
+import { expoVoice } from '@/device/expo-speech.adapter';
 import { asSecureStore, type KeyValueStore } from '@/device/key-value.adapter';
+import { createNarrator } from '@/device/narrator';
 import type { Phone } from '@/device/phone';
 import type { PushMessage } from '@/device/push.adapter';
 
 import { browserFiles } from './browser-files';
+import { browserVoice } from './browser-voice';
 import { emitPush } from './hand-worked-alerts';
 
 declare global {
@@ -49,6 +52,7 @@ export function browserStandIns({ storage, alerts }: Phone): Partial<Phone> {
         if (key.startsWith(secretsPrefix)) localStorage.removeItem(key);
     },
     files: browserFiles(phoneName),
+    narrator: createNarrator(browserVoice(expoVoice)),
     biometrics: {
       isAvailable: async () => true,
       recognise: async (prompt) => window.confirm(`Biometrics stand-in\n\n${prompt}`),

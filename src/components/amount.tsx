@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, useWindowDimensions, type StyleProp, type TextStyle } from 'react-native';
 
-import { typefaces, type Ink } from '@/constants/tokens';
+import { READABLE_WIDTH, typefaces, type Ink } from '@/constants/tokens';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
 
 /** `room` is the share of the screen's width that the amount may take. */
@@ -11,7 +12,8 @@ const SIZES = {
   hero: { points: 34, room: 0.76 },
   giant: { points: 46, room: 0.76 },
 };
-const MONO_CHARACTER_WIDTH = 0.6;
+const CHARACTER_WIDTH = 0.6;
+const LARGER_FOR_CHILD = 1.12;
 
 interface Props {
   children: string;
@@ -24,12 +26,17 @@ interface Props {
 /** Type in which `text` fits its room. */
 export function useAmountStyle(text: string, size: keyof typeof SIZES, ink: Ink): StyleProp<TextStyle> {
   const color = usePalette()[ink];
+  const { forChild } = useAppStatus();
+  const fontFamily = forChild ? typefaces.extraBold : typefaces.mono;
   const { width, fontScale } = useWindowDimensions();
   const { points, room } = SIZES[size];
   const fontSize = Math.floor(
-    Math.min(points * fontScale, (width * room) / (text.length * MONO_CHARACTER_WIDTH)),
+    Math.min(
+      points * fontScale * (forChild ? LARGER_FOR_CHILD : 1),
+      (Math.min(width, READABLE_WIDTH) * room) / (text.length * CHARACTER_WIDTH),
+    ),
   );
-  return [styles.amount, { color, fontSize, lineHeight: Math.ceil(fontSize * 1.35) }];
+  return [styles.amount, { color, fontFamily, fontSize, lineHeight: Math.ceil(fontSize * 1.35) }];
 }
 
 /** Formatted money. It shrinks to fit, and is never cut off. */
@@ -47,7 +54,7 @@ export function Amount({ children, size = 'row', ink = 'text', struck, style }: 
 }
 
 const styles = StyleSheet.create({
-  amount: { fontFamily: typefaces.mono, flexShrink: 0 },
+  amount: { flexShrink: 0 },
   space: { fontFamily: typefaces.bold },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -3,7 +3,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { Glyph } from '@/constants/icons';
 import { corners, gaps, tintOf, type Ink } from '@/constants/tokens';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
+import type { Sentences } from '@/hooks/use-speech';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
@@ -16,6 +18,8 @@ interface Props {
   onPress: () => void;
   look?: keyof typeof INKS;
   icon?: Glyph;
+  /** What an early reader hears on tapping it. */
+  says?: Sentences;
   disabled?: boolean;
   busy?: boolean;
   /** Shares a row's width with its neighbours. */
@@ -27,11 +31,14 @@ export function Button({
   onPress,
   look = 'filled',
   icon,
+  says,
   disabled = false,
   busy = false,
   grow,
 }: Props): ReactNode {
   const palette = usePalette();
+  const { forChild } = useAppStatus();
+  const large = forChild && look === 'filled';
   const ink: Ink = disabled ? 'quiet' : INKS[look];
   const fill = look === 'filled' && !disabled ? palette.accent : tintOf(palette[ink]);
   return (
@@ -39,15 +46,22 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
+      says={says}
       onPress={onPress}
-      style={[styles.button, look !== 'plain' && { backgroundColor: fill }, grow && styles.grow]}
+      style={[
+        styles.button,
+        forChild && styles.forChild,
+        large && styles.large,
+        look !== 'plain' && { backgroundColor: fill },
+        grow && styles.grow,
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[ink]} />
       ) : (
-        icon && <Icon name={icon} ink={ink} size={20} />
+        icon && <Icon name={icon} ink={ink} size={large ? 26 : 20} />
       )}
-      <AppText kind="strong" ink={ink} centred>
+      <AppText kind={large ? 'heading' : 'strong'} ink={ink} centred>
         {label}
       </AppText>
     </Touchable>
@@ -64,5 +78,7 @@ const styles = StyleSheet.create({
     paddingVertical: gaps.sm,
     borderRadius: corners.row,
   },
+  forChild: { minHeight: 54, borderRadius: corners.card },
+  large: { minHeight: 62 },
   grow: { flexGrow: 1, flexShrink: 1 },
 });

@@ -23,6 +23,7 @@ export function Choice({ label, chosen, fill = 'card', style, ...touchable }: Pr
       role="radio"
       aria-label={label}
       aria-checked={chosen}
+      says={label}
       fill={chosen ? 'hero' : fill}
       style={[styles.choice, { borderColor }, style]}
       {...touchable}

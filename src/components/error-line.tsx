@@ -1,16 +1,17 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { useErrorInView } from '@/hooks/use-error-in-view';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 
 import { AppText } from './app-text';
+import { Row } from './layout';
+import { SpeakerButton } from './speaker-button';
 
 export function ErrorLine(text: ComponentProps<typeof AppText> & { children?: string | null }): ReactNode {
   useReadAloud(text.children);
   return (
-    <View ref={useErrorInView(text.children)} collapsable={false}>
+    <Row gap="sm" style={text.centred && { justifyContent: 'center' }}>
       <AppText role="alert" kind="small" ink="danger" {...text} />
-    </View>
+      {text.children ? <SpeakerButton says={text.children} /> : null}
+    </Row>
   );
 }

@@ -2,9 +2,16 @@ import { SymbolView } from 'expo-symbols';
 import type { ReactNode } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 
+import { lookOf } from '@/constants/child-icons';
 import { GLYPHS, type Glyph } from '@/constants/icons';
 import type { Ink } from '@/constants/tokens';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
+
+import { Drawing } from './drawing';
+
+/** A picture needs more room than a line to be made out. */
+const PICTURE_SCALE = 1.35;
 
 interface Props {
   name: Glyph;
@@ -14,10 +21,14 @@ interface Props {
   size?: number;
 }
 
+/** On a child's side, an icon that has a picture is drawn as that picture. */
 export function Icon({ name, ink = 'text', color, size = 24 }: Props): ReactNode {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
-  const [ios, material] = GLYPHS[name];
+  const look = lookOf(name, useAppStatus().forChild);
+  if ('drawing' in look) return <Drawing name={look.drawing} size={Math.round(size * PICTURE_SCALE)} />;
+
+  const [ios, material] = GLYPHS[look.line];
   // Android draws the symbol as text, which large system text would push out of its box.
   const glyphSize = Platform.OS === 'android' ? size / fontScale : size;
   return (

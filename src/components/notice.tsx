@@ -13,6 +13,7 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
+import { SpeakerButton } from './speaker-button';
 
 interface Props {
   text: string;
@@ -54,6 +55,7 @@ export function Notice({
           <AppText kind="small">{text}</AppText>
           {detail && <AppText kind="detail">{detail}</AppText>}
         </Column>
+        <SpeakerButton says={[title, text, detail]} />
         {onDismiss && <IconButton icon="close" label={t.commands.dismiss} onPress={onDismiss} />}
       </Row>
       {children}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gaps } from '@/constants/tokens';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
+import { useSideMargin } from '@/hooks/use-side-margin';
 
 import { PageScroll } from './page-scroll';
 import { Pill } from './pill';
@@ -28,6 +29,7 @@ export function Page({ children, head, footer, holdsList, refreshControl, ...tit
   const insets = useSafeAreaInsets();
   const { concealed, offlineNotice } = useAppStatus();
   const offset = useRef(0);
+  const side = useSideMargin();
   if (concealed) return null;
   const isTab = titleBar.title !== undefined && !titleBar.exit;
   const footInset = footer || isTab ? 0 : insets.bottom;
@@ -35,7 +37,10 @@ export function Page({ children, head, footer, holdsList, refreshControl, ...tit
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.page, { backgroundColor: palette.background, paddingTop: insets.top }]}
+      style={[
+        styles.page,
+        { backgroundColor: palette.background, paddingTop: insets.top, paddingHorizontal: side },
+      ]}
     >
       {titleBar.title !== undefined && <TitleBar {...titleBar} />}
       {offlineNotice && (
@@ -53,7 +58,11 @@ export function Page({ children, head, footer, holdsList, refreshControl, ...tit
       )}
       {footer && (
         <View
-          style={[styles.footer, { backgroundColor: palette.card, paddingBottom: gaps.md + insets.bottom }]}
+          style={[
+            styles.footer,
+            { marginHorizontal: -side, paddingHorizontal: side + gaps.lg },
+            { backgroundColor: palette.card, paddingBottom: gaps.md + insets.bottom },
+          ]}
         >
           {footer}
           <TapShield />
@@ -67,5 +76,5 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   offline: { alignItems: 'center', paddingHorizontal: gaps.lg, paddingBottom: gaps.sm },
   head: { gap: gaps.sm, paddingHorizontal: gaps.lg, paddingBottom: gaps.md },
-  footer: { gap: gaps.sm, paddingHorizontal: gaps.lg, paddingTop: gaps.md },
+  footer: { gap: gaps.sm, paddingTop: gaps.md },
 });

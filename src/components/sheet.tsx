@@ -7,11 +7,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, gaps } from '@/constants/tokens';
 import { ScrollToError } from '@/hooks/use-error-in-view';
 import { usePalette } from '@/hooks/use-palette';
+import { useSideMargin } from '@/hooks/use-side-margin';
+import type { Sentences } from '@/hooks/use-speech';
 import { useSwitcherCover } from '@/hooks/use-switcher-cover';
 import { useTexts } from '@/i18n/use-texts';
 
 import { AppText } from './app-text';
 import { Button } from './button';
+import { Row } from './layout';
+import { SpeakerButton } from './speaker-button';
 import { TapShield } from './tap-shield';
 
 const RISE_FROM = 160;
@@ -21,15 +25,25 @@ interface Props {
   title: string;
   detail?: string;
   dismissLabel?: string;
+  /** For an early reader, in place of the title and the detail. */
+  says?: Sentences;
   onDismiss: () => void;
   children: ReactNode;
 }
 
 /** Open for as long as it is rendered. Render it inside a Page, so that the lock closes it too. */
-export function Sheet({ title, detail, dismissLabel, onDismiss, children }: Props): ReactNode {
+export function Sheet({
+  title,
+  detail,
+  dismissLabel,
+  says = [title, detail],
+  onDismiss,
+  children,
+}: Props): ReactNode {
   const t = useTexts();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const marginHorizontal = useSideMargin();
   const cover = useSwitcherCover();
   const drop = useSharedValue(RISE_FROM);
   const dropped = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
@@ -55,7 +69,7 @@ export function Sheet({ title, detail, dismissLabel, onDismiss, children }: Prop
         <Animated.View
           style={[
             styles.sheet,
-            { backgroundColor: palette.background, borderColor: palette.track },
+            { backgroundColor: palette.background, borderColor: palette.track, marginHorizontal },
             cover,
             dropped,
           ]}
@@ -63,9 +77,12 @@ export function Sheet({ title, detail, dismissLabel, onDismiss, children }: Prop
           <GestureDetector gesture={drag}>
             <View collapsable={false} style={styles.head}>
               <View style={[styles.handle, { backgroundColor: palette.switchOff }]} />
-              <AppText role="heading" kind="heading" centred>
-                {title}
-              </AppText>
+              <Row style={styles.title}>
+                <AppText role="heading" kind="heading" centred>
+                  {title}
+                </AppText>
+                <SpeakerButton says={says} />
+              </Row>
             </View>
           </GestureDetector>
           <ScrollView contentContainerStyle={[styles.content, { paddingBottom: gaps.sm + insets.bottom }]}>
@@ -93,6 +110,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: corners.hero,
   },
   head: { alignItems: 'center', gap: gaps.md, paddingHorizontal: gaps.lg, paddingVertical: gaps.sm },
+  title: { maxWidth: '100%' },
   handle: { width: 36, height: 4, borderRadius: corners.round },
   content: { gap: gaps.md, paddingHorizontal: gaps.lg },
 });

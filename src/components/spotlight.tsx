@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Glyph } from '@/constants/icons';
 import { gaps, type Ink } from '@/constants/tokens';
+import { useAppStatus } from '@/hooks/use-app-status';
+import { useIsTallScreen } from '@/hooks/use-is-tall-screen';
 
 import { AppText } from './app-text';
 import { IconTile } from './icon-tile';
@@ -18,14 +20,16 @@ interface Props {
 
 /** A large icon over a line or two: an empty list, a result, the head of a detail page. */
 export function Spotlight({ icon, ink = 'accent', title, detail, children }: Props): ReactNode {
+  const { forChild } = useAppStatus();
+  const childSize = useIsTallScreen() ? 168 : 112;
   return (
     <Column centred gap="sm" style={styles.spotlight}>
-      <IconTile icon={icon} ink={ink} size={64} />
-      <AppText role="heading" kind="heading" centred>
+      <IconTile icon={icon} ink={ink} size={forChild ? childSize : 64} />
+      <AppText role="heading" kind={forChild ? 'title' : 'heading'} centred>
         {title}
       </AppText>
       {detail && (
-        <AppText ink="quiet" centred>
+        <AppText ink={forChild ? 'text' : 'quiet'} centred>
           {detail}
         </AppText>
       )}

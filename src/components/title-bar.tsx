@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { gaps, TOUCH_TARGET } from '@/constants/tokens';
 import { goBack } from '@/hooks/go-back';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import type { Sentences } from '@/hooks/use-speech';
 import { useTexts } from '@/i18n/use-texts';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
+import { SpeakerButton } from './speaker-button';
 
 export interface TitleBarProps {
   title?: string;
@@ -17,10 +20,13 @@ export interface TitleBarProps {
   onExit?: () => void;
   mark?: ReactNode;
   action?: ReactNode;
+  /** What the screen shows and what can be done on it, for an early reader's speaker button. */
+  says?: Sentences;
 }
 
-export function TitleBar({ title, exit, onExit, mark, action }: TitleBarProps): ReactNode {
+export function TitleBar({ title, exit, onExit, mark, action, says }: TitleBarProps): ReactNode {
   const t = useTexts();
+  const { offlineNotice } = useAppStatus();
   useHardwareBack(onExit);
   return (
     <Row gap="sm" style={[styles.bar, !exit && styles.tab]}>
@@ -35,7 +41,16 @@ export function TitleBar({ title, exit, onExit, mark, action }: TitleBarProps): 
       >
         {title}
       </AppText>
-      <View style={styles.action}>{action}</View>
+      <Row gap="xs" style={styles.action}>
+        {action}
+        {says && (
+          <SpeakerButton
+            ofScreen
+            says={[says, offlineNotice && t.pictures.offline].flat()}
+            style={styles.speaker}
+          />
+        )}
+      </Row>
     </Row>
   );
 }
@@ -45,4 +60,5 @@ const styles = StyleSheet.create({
   tab: { paddingLeft: gaps.lg },
   title: { flex: 1 },
   action: { minWidth: TOUCH_TARGET, maxWidth: '50%' },
+  speaker: { marginRight: gaps.md },
 });

@@ -4,20 +4,28 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { TOUCH_TARGET, type Ink } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
+import { useSpeech, type Sentences } from '@/hooks/use-speech';
 
 interface Props extends PressableProps {
   fill?: Ink;
+  /** What an early reader hears on tapping it. */
+  says?: Sentences;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Whatever can be tapped: large enough for a thumb, and showing that it was pressed. */
-export function Touchable({ fill, style, ...pressable }: Props): ReactNode {
+export function Touchable({ fill, says, style, onPress, ...pressable }: Props): ReactNode {
   const palette = usePalette();
   const reducedMotion = useReducedMotion();
+  const say = useSpeech();
   return (
     <Pressable
       role="button"
       {...pressable}
+      onPress={(event) => {
+        if (says) say(says);
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         fill && { backgroundColor: palette[fill] },

@@ -1,6 +1,7 @@
 import type { Category } from '@pataca/domain';
 import type { AndroidSymbol, SFSymbol } from 'expo-symbols';
 
+import type { DrawingName } from './drawings';
 import type { Ink } from './tokens';
 
 /** Each icon as an SF Symbol for iOS and a Material Symbol elsewhere. */
@@ -23,6 +24,7 @@ export const GLYPHS = {
   close: ['xmark', 'close'],
   contactless: ['wave.3.right.circle', 'contactless'],
   cutlery: ['fork.knife', 'restaurant'],
+  delivery: ['envelope', 'mail'],
   device: ['iphone', 'devices'],
   down: ['chevron.down', 'keyboard_arrow_down'],
   edit: ['pencil', 'edit'],
@@ -37,8 +39,10 @@ export const GLYPHS = {
   info: ['info.circle', 'info'],
   key: ['key', 'key'],
   keypad: ['circle.grid.3x3', 'dialpad'],
+  language: ['character.bubble', 'translate'],
   lock: ['lock', 'lock'],
   mail: ['envelope', 'mail'],
+  making: ['clock', 'schedule'],
   microphone: ['mic', 'mic'],
   moneyIn: ['arrow.down.left', 'south_west'],
   moneyOut: ['arrow.up.right', 'north_east'],
@@ -51,6 +55,7 @@ export const GLYPHS = {
   plus: ['plus', 'add'],
   previous: ['chevron.left', 'chevron_left'],
   qr: ['qrcode.viewfinder', 'qr_code_scanner'],
+  requests: ['tray', 'inbox'],
   retry: ['arrow.clockwise', 'refresh'],
   send: ['paperplane', 'send'],
   settings: ['gearshape', 'settings'],
@@ -59,6 +64,7 @@ export const GLYPHS = {
   show: ['eye', 'visibility'],
   signOut: ['rectangle.portrait.and.arrow.right', 'logout'],
   snack: ['takeoutbag.and.cup.and.straw', 'lunch_dining'],
+  speaker: ['speaker.wave.2', 'volume_up'],
   statement: ['list.bullet.rectangle.portrait', 'receipt_long'],
   stop: ['stop.fill', 'stop'],
   switches: ['slider.horizontal.3', 'tune'],
@@ -69,7 +75,8 @@ export const GLYPHS = {
   zoomIn: ['plus.magnifyingglass', 'zoom_in'],
 } as const satisfies Record<string, readonly [SFSymbol, AndroidSymbol]>;
 
-export type Glyph = keyof typeof GLYPHS;
+/** A line icon or a picture. Many names have both. */
+export type Glyph = keyof typeof GLYPHS | DrawingName;
 
 export interface Emblem {
   icon: Glyph;

@@ -64,31 +64,43 @@ const dark: Palette = {
 
 export const palettes = { light, dark };
 
+/** To a child, spending is no warning. */
+export const childPalettes: typeof palettes = {
+  light: { ...light, moneyOut: light.text },
+  dark: { ...dark, moneyOut: dark.text },
+};
+
 /** A wash of a colour, to stand behind text or an icon in that colour. */
 export function tintOf(color: string): string {
   // Dark amber washes out to mud, so it takes the coin's gold.
   return color === light.waiting ? `${light.coin}30` : `${color}1C`;
 }
 
-export const avatarPaints: Record<AvatarColor, { fill: string; ink: string }> = {
-  ocean: { fill: '#1F5FC4', ink: '#FFFFFF' },
-  mint: { fill: '#7BE0BD', ink: '#12261F' },
-  lime: { fill: '#B9DE58', ink: '#12261F' },
-  sun: { fill: '#FFD766', ink: '#12261F' },
-  orange: { fill: '#B04A06', ink: '#FFFFFF' },
-  rose: { fill: '#BA2562', ink: '#FFFFFF' },
-  grape: { fill: '#6D48C4', ink: '#FFFFFF' },
-  sky: { fill: '#86D0F7', ink: '#12261F' },
+/** A child's colour, the same in light and dark: `fill` for their balance and card, `soft` behind their animal. */
+export const avatarPaints: Record<AvatarColor, { fill: string; soft: string; bold: string }> = {
+  ocean: { fill: '#A5C4FF', soft: '#CBDDFF', bold: '#3D7BEB' },
+  mint: { fill: '#8FE5C6', soft: '#C0F1DF', bold: '#1FB985' },
+  lime: { fill: '#C9E77F', soft: '#E0F2B3', bold: '#8CC21D' },
+  sun: { fill: '#FFDC7A', soft: '#FFEBB0', bold: '#F5B82E' },
+  orange: { fill: '#FFC078', soft: '#FFDAAE', bold: '#F5832B' },
+  rose: { fill: '#FFB4CE', soft: '#FFD4E3', bold: '#EE4C8A' },
+  grape: { fill: '#D2BEFF', soft: '#E3D6FF', bold: '#8E63F0' },
+  sky: { fill: '#9BDFF7', soft: '#C8EEFB', bold: '#2BB2E3' },
 };
+/** Text on a child's colour, a note or a coin. */
+export const ON_PAINT = light.text;
 
 export const gaps = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;
 export const corners = { row: 12, card: 16, hero: 20, round: 999 } as const;
 export const TOUCH_TARGET = 48;
+/** The widest that content gets, on a tablet. */
+export const READABLE_WIDTH = 680;
 
 /** A weight is chosen by its file, since a bare `fontWeight` clips text on Android. */
 export const typefaces = {
   medium: 'Manrope_500Medium',
   bold: 'Manrope_700Bold',
+  extraBold: 'Manrope_800ExtraBold',
   mono: 'JetBrainsMono_700Bold',
 } as const;
 
@@ -113,4 +125,14 @@ export const textStyles = {
   key: { fontFamily: typefaces.mono, fontSize: 24, lineHeight: 32 },
 } as const satisfies Record<string, TextStyle>;
 
-export const SMALLEST_TEXT_FOR_CHILD = 14;
+/** A child's type is rounder and heavier, with no mono and nothing under 14 points. */
+export const childTextStyles: Record<keyof typeof textStyles, TextStyle> = {
+  ...textStyles,
+  display: { ...textStyles.display, fontFamily: typefaces.extraBold },
+  title: { ...textStyles.title, fontFamily: typefaces.extraBold },
+  detail: textStyles.small,
+  tag: textStyles.smallStrong,
+  eyebrow: textStyles.smallStrong,
+  figure: { ...textStyles.strong, fontFamily: typefaces.extraBold },
+  key: { ...textStyles.key, fontFamily: typefaces.extraBold },
+};

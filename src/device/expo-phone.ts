@@ -6,6 +6,8 @@ import { expoFiles } from './expo-files.adapter';
 import { abandonSecrets, plainStorage, secureStorage } from './expo-key-value.adapter';
 import { hideInAppSwitcher } from './expo-privacy.adapter';
 import { expoSignals } from './expo-signals.adapter';
+import { expoVoice } from './expo-speech.adapter';
+import { createNarrator } from './narrator';
 import type { Phone } from './phone';
 
 /** The phone's own abilities. Push and crash reports reach outside services, so the entry point chooses them. */
@@ -20,6 +22,7 @@ export function expoPhone(services: Pick<Phone, 'apiUrl' | 'alerts' | 'reportCra
     signals: expoSignals(services.apiUrl),
     biometrics: expoBiometrics,
     files: expoFiles,
+    narrator: createNarrator(expoVoice),
     openSocket: (url) => new WebSocket(url),
     hideInAppSwitcher,
   };

@@ -2,6 +2,7 @@ import type { Biometrics } from './biometrics.adapter';
 import type { PhoneCrypto } from './crypto.adapter';
 import type { MediaFiles } from './files.adapter';
 import type { KeyValueStore } from './key-value.adapter';
+import type { Narrator } from './narrator';
 import type { PhoneAlerts } from './push.adapter';
 import type { PhoneSignals } from './signals.adapter';
 
@@ -19,6 +20,7 @@ export interface Phone {
   biometrics: Biometrics;
   files: MediaFiles;
   alerts: PhoneAlerts;
+  narrator: Narrator;
   openSocket: (url: string) => WebSocket;
   hideInAppSwitcher: () => Promise<void>;
   reportCrash: (error: unknown) => void;

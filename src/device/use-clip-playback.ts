@@ -2,6 +2,7 @@ import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatu
 import { useEffect, useRef, useState } from 'react';
 
 import { usePhone } from './use-phone';
+import { useQuietWhile } from './use-quiet-while';
 
 /** Holds the one player that may be heard. */
 const speaker = new Set<AudioPlayer>();
@@ -43,11 +44,12 @@ const UNPLAYED = { playing: false, currentTime: 0, duration: 0, didJustFinish: f
 
 /** `locate` gives the clip's local address, and is first called when it is played. */
 export function useClipPlayback(locate: () => Promise<string>): ClipPlayback {
-  const { signals } = usePhone();
+  const { signals, narrator } = usePhone();
   const [{ playing, currentTime, didJustFinish, duration }, setStatus] = useState(UNPLAYED);
   const clip = useRef<OpenClip | null>(null);
   const wanted = useRef(false);
   const atEnd = didJustFinish || (duration > 0 && currentTime >= duration);
+  useQuietWhile(playing && !atEnd);
 
   useEffect(() => {
     function close(): void {
@@ -75,6 +77,7 @@ export function useClipPlayback(locate: () => Promise<string>): ClipPlayback {
     if (atEnd) await clip.current?.player.seekTo(0);
     // The screen or the app may have been left during the download.
     if (!wanted.current) return;
+    narrator.hush();
     silenceClips();
     clip.current = clip.current ?? openClip(uri, setStatus);
     speaker.add(clip.current.player);

@@ -3,6 +3,7 @@ import { RecordingPresets, setAudioModeAsync, useAudioRecorder, type RecordingOp
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { usePhone } from './use-phone';
+import { useQuietWhile } from './use-quiet-while';
 
 // The high-quality preset is the one that is AAC in MP4 on both platforms.
 const VOICE: RecordingOptions = {
@@ -30,13 +31,14 @@ export interface VoiceRecorder {
 }
 
 export function useVoiceRecorder(onRecorded: (clip: RecordedClip) => void): VoiceRecorder {
-  const { signals } = usePhone();
+  const { signals, narrator } = usePhone();
   const recorder = useAudioRecorder(VOICE);
   const running = useRef(false);
   const heard = useRef(false);
   const [progress, setProgress] = useState<VoiceRecorder['progress']>(null);
 
   async function start(): Promise<void> {
+    narrator.hush();
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
     // With options iOS records to a new file. Without them it writes over the last one.
     await recorder.prepareToRecordAsync(VOICE);
@@ -68,6 +70,7 @@ export function useVoiceRecorder(onRecorded: (clip: RecordedClip) => void): Voic
 
   const keepWhatThereIs = useEffectEvent(() => void stop());
   const recording = progress !== null;
+  useQuietWhile(recording);
   useEffect(() => {
     if (!recording) return;
     const timer = setInterval(() => {

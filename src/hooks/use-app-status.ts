@@ -3,6 +3,8 @@ import { createContext, use } from 'react';
 /** What shared components need to know of the app's state, without knowing any feature. */
 interface AppStatus {
   forChild: boolean;
+  /** The child may not read yet, so screens can speak and money is also drawn. */
+  earlyReader?: boolean;
   /** The app is locked, so pages draw nothing. */
   concealed: boolean;
   offlineNotice: string | null;

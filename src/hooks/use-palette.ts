@@ -1,7 +1,10 @@
 import { useColorScheme } from 'react-native';
 
-import { palettes, type Palette } from '@/constants/tokens';
+import { childPalettes, palettes, type Palette } from '@/constants/tokens';
+
+import { useAppStatus } from './use-app-status';
 
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  const { light, dark } = useAppStatus().forChild ? childPalettes : palettes;
+  return useColorScheme() === 'dark' ? dark : light;
 }

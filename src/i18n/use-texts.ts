@@ -1,6 +1,9 @@
 import type { Language } from '@pataca/domain';
 import { createContext, use } from 'react';
 
+import { useAppStatus } from '@/hooks/use-app-status';
+
+import { forChildren } from './formats';
 import * as en from './locales/en';
 import * as pt from './locales/pt';
 
@@ -8,8 +11,13 @@ export type Texts = typeof en;
 
 export const CATALOGUES: Record<Language, Texts> = { en, pt };
 
+const CHILD_CATALOGUES: typeof CATALOGUES = {
+  en: { ...en, format: forChildren(en.format) },
+  pt: { ...pt, format: forChildren(pt.format) },
+};
+
 export const SpokenLanguage = createContext<Language>('pt');
 
 export function useTexts(): Texts {
-  return CATALOGUES[use(SpokenLanguage)];
+  return (useAppStatus().forChild ? CHILD_CATALOGUES : CATALOGUES)[use(SpokenLanguage)];
 }

@@ -12,6 +12,7 @@ import { selectSession } from '@/store/session.slice';
 
 import { ScreenStack } from './screen-stack';
 import { SignedInWork } from './signed-in-work';
+import { useHush } from './use-hush';
 import { useOfflineNotice } from './use-offline-notice';
 import { useWork } from './use-work';
 
@@ -26,6 +27,7 @@ export function AppFrame(): ReactNode {
   const offlineNotice = useOfflineNotice();
   const owner = hasPin ? role : null;
   useWork(WORK_AT_ALL_TIMES);
+  useHush(owner !== null && !locked);
 
   return (
     <AppStatusContext value={{ forChild: role !== 'guardian', concealed: locked, offlineNotice }}>

@@ -2,6 +2,7 @@ import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, renderHook } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { createNarrator } from '@/device/narrator';
 import { useClipPlayback } from '@/device/use-clip-playback';
 import { useDevicePermission } from '@/device/use-device-permission';
 import { PhoneContext } from '@/device/use-phone';
@@ -11,6 +12,7 @@ const audio = jest.requireMock('expo-audio');
 const recorder = audio.useAudioRecorder();
 const watchers = new Set([audio.onForeground]);
 const phone = {
+  narrator: createNarrator({ speak: jest.fn(), isScreenReaderOn: async () => false }),
   signals: { onForeground: (watcher) => watchers.add(watcher) && (() => watchers.delete(watcher)) },
 };
 const setInFront = (inFront) => act(() => watchers.forEach((watcher) => watcher(inFront)));

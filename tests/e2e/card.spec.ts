@@ -36,10 +36,10 @@ test('check 7: a restaurant is declined on both phones, and the guardian allows 
 }) => {
   const { guardians, childs, pay } = await familyAtTheTill({ server, phones });
   expect((await pay({ mcc: '5812' })).declineReason).toBe('category');
-  await expect(childs.balance).toContainText('R$50.00');
+  await expect(childs.balance).toContainText('R$50');
   await openNewestEntry(childs, 'Category not allowed');
   await childs.sees(/Your card doesn't work in this kind of shop/);
-  await childs.sees('Balance afterR$50.00');
+  await childs.sees('Balance afterR$50');
 
   await openNewestEntry(guardians, 'Category not allowed');
   await guardians.tap('Allow restaurants');

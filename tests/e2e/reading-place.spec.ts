@@ -34,7 +34,7 @@ test('a change of filter, and a new day that comes singly or all at once, leave 
 
   server.clock.advanceMinutes(24 * 60);
   await child.receive(700);
-  await expect(row(phone, '+R$7.00')).toBeInViewport();
+  await expect(row(phone, '+R$7')).toBeInViewport();
   await seesHead(phone);
 
   await phone.setOffline(true);

@@ -46,9 +46,9 @@ test('check 9: R$30.00 asked for with a photo is approved at R$20.00', async ({ 
   await guardians.field('Amount to send').pressSequentially('20');
   await guardians.tap('Confirm');
   await guardians.confirm();
-  await expect(requestCard(childs, 'Book')).toContainText(/R\$30\.00.*Approved at R\$20\.00/);
+  await expect(requestCard(childs, 'Book')).toContainText(/R\$30(?![.\d]).*Approved at R\$20(?![.\d])/);
   await childs.open('Home');
-  await expect(childs.balance).toContainText('R$20.00');
+  await expect(childs.balance).toContainText('R$20');
 });
 
 test('check 10: a 10-second voice note clears the badge and plays for the guardian', async ({
@@ -87,10 +87,10 @@ test('check 12: offline, the statement shows with its time and a request waits f
 }) => {
   const { guardian, child } = await newFamily(server, { childCents: 5000 });
   const phone = await phones.child(child);
-  await phone.sees('+R$50.00');
+  await phone.sees('+R$50');
   await phone.setOffline(true);
   await phone.open('Statement');
-  await expect(phone.rows).toHaveText([/\+R\$50\.00/]);
+  await expect(phone.rows).toHaveText([/\+R\$50(?!\.)/]);
   await phone.sees(/Last updated \d\d:\d\d$/);
 
   await phone.open('Ask');

@@ -67,7 +67,7 @@ test('with the socket blocked, the 15-second poll delivers', async ({ server, ph
   await phone.sees('No movements yet');
   await child.receive(700);
   await phone.page.clock.fastForward(15_000);
-  await expect(phone.rows).toHaveText([/\+R\$7\.00/], { timeout: 5000 });
+  await expect(phone.rows).toHaveText([/\+R\$7(?!\.)/], { timeout: 5000 });
 });
 
 test('a server that hangs, or a restart with no network, leaves the cache on show with its time', async ({
@@ -82,7 +82,7 @@ test('a server that hangs, or a restart with no network, leaves the cache on sho
   for (const answer of [() => undefined, (route) => route.abort()]) {
     await phone.page.route(`${server.url}/**`, answer);
     await phone.launch('/statement');
-    await expect(phone.rows).toHaveText([/\+R\$50\.00/]);
+    await expect(phone.rows).toHaveText([/\+R\$50(?!\.)/]);
     await phone.sees(LAST_UPDATED);
   }
 });

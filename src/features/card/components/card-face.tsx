@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Pill } from '@/components/pill';
 import { Spotlight } from '@/components/spotlight';
-import { avatarPaints, corners, gaps, tintOf } from '@/constants/tokens';
+import { avatarPaints, corners, gaps, ON_PAINT, tintOf } from '@/constants/tokens';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
@@ -24,8 +24,8 @@ export function CardFace({ child: { card, avatarColor } }: { child: Child }): Re
   if (!card) return <Spotlight icon="card" title={t.card.status.none} detail={meanings.none} />;
 
   const { state, last4, nameOnCard } = card;
-  const { fill, ink: color } =
-    state === 'cancelled' ? { fill: palette.track, ink: palette.text } : avatarPaints[avatarColor];
+  const [fill, color] =
+    state === 'cancelled' ? [palette.track, palette.text] : [avatarPaints[avatarColor].fill, ON_PAINT];
   const sentence = [t.card.status[state], nameOnCard, last4 && t.card.endingIn(last4)]
     .filter(Boolean)
     .join(', ');

@@ -11,11 +11,7 @@ import { useTexts } from '@/i18n/use-texts';
 
 import { Avatar } from './avatar';
 
-export function ColourPicker({
-  firstName,
-  value,
-  onChangeText,
-}: FieldBinding & { firstName: string }): ReactNode {
+export function ColourPicker({ value, onChangeText }: FieldBinding): ReactNode {
   const t = useTexts();
   return (
     <Column gap="xs">
@@ -31,7 +27,7 @@ export function ColourPicker({
             onPress={() => onChangeText(avatarColor)}
             style={styles.swatch}
           >
-            <Avatar child={{ firstName, avatarColor }} />
+            <Avatar child={{ avatarColor }} />
           </Choice>
         ))}
       </Row>

@@ -25,7 +25,7 @@ export function ProfileFields({ field }: Props): ReactNode {
         {...birthDate}
         onChangeText={(typed) => birthDate.onChangeText(maskBirthDate(typed))}
       />
-      <ColourPicker firstName={firstName.value} {...field('avatarColor')} />
+      <ColourPicker {...field('avatarColor')} />
     </>
   );
 }

@@ -11,6 +11,7 @@ export { lock } from './lock';
 export { notifications } from './notifications';
 export { pairing } from './pairing';
 export { recovery } from './recovery';
+export { pictures } from './pictures';
 export { requests } from './requests';
 export { restrictions } from './restrictions';
 export { settings } from './settings';

@@ -1,0 +1,105 @@
+import { countOut, isNote, type CashPile, type Denomination } from '@pataca/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { CASH_LOOKS } from '@/constants/cash';
+import { corners, gaps, ON_PAINT, palettes, typefaces } from '@/constants/tokens';
+import { useAppStatus } from '@/hooks/use-app-status';
+import type { Sentences } from '@/hooks/use-speech';
+import { useTexts } from '@/i18n/use-texts';
+
+import { Touchable } from './touchable';
+
+const NOTE_HEIGHT = 40;
+/** More of one kind than this are drawn as a stack. */
+const MOST_LOOSE = 2;
+
+interface PieceProps {
+  cents: Denomination;
+  count?: number;
+  scale?: number;
+  /** In degrees. */
+  tilt?: number;
+  onPress?: () => void;
+  disabled?: boolean;
+  /** In place of its own worth. */
+  says?: Sentences;
+}
+
+/** One note or coin, or a stack of them. */
+export function CashPiece({ cents, count = 1, scale = 1, tilt = 0, ...touchable }: PieceProps): ReactNode {
+  const { pictures, format } = useTexts();
+  const { fill, edge, width } = CASH_LOOKS[cents];
+  const note = isNote(cents);
+  const worth = pictures[note ? 'note' : 'coin'](format.roundMoney(cents));
+  const name = count > 1 ? `${worth}. ${pictures.times(count)}` : worth;
+  const shape = {
+    width: width * scale,
+    height: (note ? NOTE_HEIGHT : width) * scale,
+    borderRadius: note ? 7 * scale : corners.round,
+    // The one-real coin is known by its broad golden ring.
+    borderWidth: (cents === 100 ? 6 : 3) * scale,
+    backgroundColor: fill,
+    borderColor: edge,
+  };
+  const turned = (degrees: number): object => ({ transform: [{ rotate: `${degrees}deg` }] });
+
+  return (
+    <Touchable aria-label={name} says={name} style={styles.piece} {...touchable}>
+      <View style={[note && turned(tilt), touchable.disabled && styles.faded]}>
+        {count > 1 &&
+          [6, 3].map((offset) => (
+            <View key={offset} style={[shape, styles.beneath, { top: -offset, left: offset }]} />
+          ))}
+        <View style={[shape, styles.face]}>
+          <Text
+            allowFontScaling={false}
+            style={[styles.worth, { fontSize: (cents < 100 ? 14 : 21) * scale }]}
+          >
+            {cents < 100 ? cents : cents / 100}
+          </Text>
+        </View>
+      </View>
+      {count > 1 && (
+        <Text allowFontScaling={false} style={[styles.worth, styles.count]}>
+          {`×${count}`}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const spread = (pile: CashPile): CashPile[] =>
+  pile.count > MOST_LOOSE ? [pile] : Array.from({ length: pile.count }, () => ({ ...pile, count: 1 }));
+
+/** A sum as notes and coins. Only an early reader sees it. */
+export function Cash({ cents, centred }: { cents: number; centred?: boolean }): ReactNode {
+  if (!useAppStatus().earlyReader || cents <= 0) return null;
+  return (
+    <View style={[styles.cash, centred && styles.face]}>
+      {countOut(cents)
+        .flatMap(spread)
+        .map((pile, index) => (
+          <CashPiece key={index} {...pile} tilt={index % 2 === 0 ? -3 : 2} />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cash: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gaps.xs },
+  piece: { flexDirection: 'row', alignItems: 'center' },
+  face: { alignItems: 'center', justifyContent: 'center' },
+  beneath: { position: 'absolute' },
+  faded: { opacity: 0.4 },
+  worth: { fontFamily: typefaces.extraBold, color: ON_PAINT },
+  count: {
+    marginLeft: -gaps.xs,
+    paddingHorizontal: gaps.sm,
+    fontSize: 16,
+    lineHeight: 26,
+    overflow: 'hidden',
+    borderRadius: 13,
+    backgroundColor: palettes.light.card,
+  },
+});

@@ -1,0 +1,85 @@
+import { Children, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+
+import type { DrawingName } from '@/constants/drawings';
+import { corners, gaps, READABLE_WIDTH, type Ink } from '@/constants/tokens';
+import { usePalette } from '@/hooks/use-palette';
+import type { Sentences } from '@/hooks/use-speech';
+import { useTexts } from '@/i18n/use-texts';
+
+import { AppText } from './app-text';
+import { Drawing } from './drawing';
+import { Touchable } from './touchable';
+
+interface Props {
+  name: DrawingName;
+  /** In place of the picture's own name. */
+  label?: string;
+  says?: Sentences;
+  onPress?: () => void;
+  /** Makes it one option among several. */
+  chosen?: boolean;
+  disabled?: boolean;
+  fill?: Ink;
+}
+
+/** A picture over its name, which an early reader hears on tapping it. */
+export function PictureTile({ name, label, chosen, fill = 'card', ...touchable }: Props): ReactNode {
+  const { names } = useTexts().pictures;
+  const borderColor = usePalette()[chosen ? 'accent' : fill];
+  const caption = label ?? names[name];
+  return (
+    <Touchable
+      role={chosen === undefined ? 'button' : 'radio'}
+      aria-label={caption}
+      aria-checked={chosen}
+      says={caption}
+      fill={chosen ? 'hero' : fill}
+      style={[styles.tile, { borderColor }]}
+      {...touchable}
+    >
+      <Drawing name={name} size={48} />
+      <AppText kind="smallStrong" ink={chosen ? 'accent' : 'text'} centred maxFontSizeMultiplier={1.5}>
+        {caption}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Sets its children in equal columns, as many as fit: three tiles on a phone, more on a tablet. */
+export function TileGrid({
+  narrowest = 90,
+  children,
+  ...view
+}: ViewProps & { narrowest?: number }): ReactNode {
+  const screen = useWindowDimensions();
+  const [width, setWidth] = useState(Math.min(screen.width, READABLE_WIDTH) - 2 * gaps.lg + gaps.sm);
+  const columns = Math.max(2, Math.floor(width / (narrowest * Math.max(1, screen.fontScale) + gaps.sm)));
+  return (
+    <View
+      {...view}
+      style={styles.grid}
+      // A screen that is covered measures as zero.
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+    >
+      {Children.map(
+        children,
+        (tile) => tile && <View style={[styles.cell, { width: `${99.99 / columns}%` }]}>{tile}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: gaps.xs,
+    paddingVertical: gaps.sm,
+    borderWidth: 2,
+    borderRadius: corners.hero,
+  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -gaps.xs },
+  cell: { padding: gaps.xs },
+});

@@ -1,0 +1,47 @@
+import type { Category, Picture } from '@pataca/domain';
+
+import { DRAWINGS, type DrawingName } from './drawings';
+import { GLYPHS, type Glyph } from './icons';
+
+/** Line icons whose picture goes by another name. */
+const PICTURED_AS: Partial<Record<Glyph, DrawingName>> = {
+  alert: 'trouble',
+  bus: 'transport',
+  cart: 'market',
+  chart: 'month',
+  clock: 'waiting',
+  cutlery: 'meal',
+  film: 'outing',
+  globe: 'internet',
+  hand: 'ask',
+  keypad: 'key',
+  shapes: 'other',
+  undo: 'moneyBack',
+};
+
+/** A child knows a kind of shop by its picture, and by that picture's name. */
+export const CATEGORY_PICTURES: Record<Category, Picture> = {
+  restaurants: 'meal',
+  snack_bars: 'snack',
+  entertainment: 'outing',
+  stationery_books: 'book',
+  supermarkets: 'market',
+  transport: 'transport',
+  pharmacies: 'pharmacy',
+  toys_games: 'toy',
+  online: 'internet',
+  other: 'other',
+};
+
+const isDrawing = (name: Glyph): name is DrawingName => name in DRAWINGS;
+const isLineIcon = (name: Glyph): name is keyof typeof GLYPHS => name in GLYPHS;
+
+/** A child sees a picture wherever there is one, and a guardian a line icon wherever there is one. */
+export function lookOf(
+  name: Glyph,
+  forChild: boolean,
+): { drawing: DrawingName } | { line: keyof typeof GLYPHS } {
+  if (!isLineIcon(name)) return { drawing: name };
+  const drawing = isDrawing(name) ? name : PICTURED_AS[name];
+  return forChild && drawing ? { drawing } : { line: name };
+}

@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+import { READABLE_WIDTH } from '@/constants/tokens';
+
+/** The room on each side that keeps content at a readable width. It is zero on a phone. */
+export function useSideMargin(): number {
+  return Math.max(0, useWindowDimensions().width - READABLE_WIDTH) / 2;
+}
