@@ -29,6 +29,8 @@ const feedSchema = z.object({
   cursor: z.int(),
   /** The child has seen the answers to requests up to this revision. */
   answersSeen: z.int(),
+  /** The revisions of later answers that they have seen too. */
+  laterAnswersSeen: z.array(z.int()).optional(),
   /** For each filter, the sequence from which no entry is missing. 0 once the first entry is held. */
   completeFrom: z.record(z.enum(STATEMENT_FILTERS), z.int()),
 });
@@ -100,6 +102,12 @@ function absorb(
     );
 }
 
+export function isUnseenAnswer({ status, revision }: MoneyRequest, feed: Feed | undefined): boolean {
+  const unseen =
+    feed !== undefined && revision > feed.answersSeen && !feed.laterAnswersSeen?.includes(revision);
+  return unseen && (status === 'approved' || status === 'declined');
+}
+
 export const familySlice = createSlice({
   name: 'family',
   initialState,
@@ -166,6 +174,16 @@ export const familySlice = createSlice({
       }
     },
 
+    answerSeen(state, { payload: { childId, revision } }: PayloadAction<MoneyRequest>) {
+      const feed = state.feeds[childId];
+      if (!feed) return;
+      feed.laterAnswersSeen = [...(feed.laterAnswersSeen ?? []), revision];
+      const unseen = state.requests.filter((each) => each.childId === childId && isUnseenAnswer(each, feed));
+      const allSeenUpTo = Math.min(feed.cursor, ...unseen.map((each) => each.revision - 1));
+      feed.answersSeen = Math.max(feed.answersSeen, allSeenUpTo);
+      feed.laterAnswersSeen = feed.laterAnswersSeen.filter((seen) => seen > feed.answersSeen);
+    },
+
     changesReceived(state, { payload }: PayloadAction<Changes>) {
       const { childId, since, until, child, entries, requests } = payload;
       absorb(state, { children: [child], entries, requests });
@@ -176,5 +194,12 @@ export const familySlice = createSlice({
   extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
 });
 
-export const { received, familyListed, feedStarted, olderPageReceived, answersSeen, changesReceived } =
-  familySlice.actions;
+export const {
+  received,
+  familyListed,
+  feedStarted,
+  olderPageReceived,
+  answersSeen,
+  answerSeen,
+  changesReceived,
+} = familySlice.actions;
