@@ -11,6 +11,7 @@ import {
   type Guardian,
   type GuardianCardAction,
   type JustificationInput,
+  type JustificationRemovalInput,
   type Language,
   type Me,
   type MoneyRequest,
@@ -99,6 +100,8 @@ export class PatacaApi {
   decide = (id: string, decision: DecisionInput, pinHash?: string): Promise<{ request: MoneyRequest }> =>
     this.send('post', `/requests/${id}/decision`, decision, pinHash);
   explain = (input: JustificationInput): Promise<unknown> => this.send('post', '/justifications', input);
+  removeExplanation = (input: JustificationRemovalInput): Promise<void> =>
+    this.send('post', '/justifications/remove', input);
 
   upload(id: string, file: Blob): Promise<unknown> {
     const data = new FormData();
