@@ -13,6 +13,7 @@ import { selectSession } from '@/store/session.slice';
 import { ScreenStack } from './screen-stack';
 import { SignedInWork } from './signed-in-work';
 import { useHush } from './use-hush';
+import { UnreadableNotice } from './unreadable-notice';
 import { useOfflineNotice } from './use-offline-notice';
 import { useWork } from './use-work';
 
@@ -53,6 +54,7 @@ export function AppFrame(): ReactNode {
           </Stack.Protected>
         </ScreenStack>
         {owner && <SignedInWork />}
+        {owner && !locked && <UnreadableNotice owner={owner} />}
         {owner && locked && <UnlockScreen owner={owner} />}
         <ToastHost key={owner} />
       </ToastClearanceProvider>
