@@ -19,10 +19,10 @@ export const trackedTransfersSchema = z
   .transform((transfers) => transfers.filter(({ seen }) => !seen));
 
 /** A transfer from Confirm until the guardian has seen how it ended. */
-export interface TrackedTransfer extends z.infer<typeof keptTransferSchema> {
+export type TrackedTransfer = z.infer<typeof keptTransferSchema> & {
   /** What the app is doing about it. Nothing after a restart. */
   work?: 'sending' | 'checking' | 'discarding';
-}
+};
 
 export const isUnsettled = ({ outcome, refusal }: TrackedTransfer): boolean => !outcome && !refusal;
 

@@ -81,13 +81,27 @@ test('after a restart each switch is told apart, and a call that arrives later c
 });
 
 test('a refusal names every switch that its call carried', async () => {
-  const { relay, flip, titles } = await guardiansPhone();
-  relay.meddle = () => refusal(429, 'rate_limited');
+  const { guardian, child, flip, titles } = await guardiansPhone();
+  await guardian.post(`/children/${child.id}/close`);
   await Promise.all([flip('transport', false), flip('abroad', true)]);
   expect(titles()).toEqual([
     'Not done: Switch off “Transport” for Luna',
     'Not done: Switch on “Purchases abroad” for Luna',
   ]);
+});
+
+test('a 429 fails no switch whose own reply was lost', async () => {
+  const { relay, flip, titles, sync } = await guardiansPhone();
+  relay.meddle = (call, forward) => (call.startsWith('GET') ? null : forward().then(() => null));
+  void flip('abroad', true);
+  await expect.poll(titles).toEqual(['Checking: Switch on “Purchases abroad” for Luna']);
+  relay.meddle = () => refusal(429, 'rate_limited');
+  const saving = flip('transport', false);
+  await expect.poll(titles).toEqual(Array(2).fill(expect.stringMatching(/^Checking/)));
+
+  relay.mend();
+  await Promise.all([sync(), saving]);
+  expect(titles()).toEqual(Array(2).fill(expect.stringMatching(/^Done/)));
 });
 
 test('an Unblock that arrives after a later Block leaves the card blocked', async () => {

@@ -29,9 +29,9 @@ async function openApp(scene, launching) {
 }
 
 /** A new family, and a phone of theirs that reaches the server through a relay. */
-export async function sceneFor(server, ownRow) {
+export async function sceneFor(server, ownRow, founding = newFamily(server, ownRow.family)) {
   const row = { role: 'guardian', ...AS_COMMAND, ...ownRow };
-  const family = await newFamily(server, row.family);
+  const family = await founding;
   const relay = await startRelay(server.url);
   const scene = {
     ...family,

@@ -2,7 +2,7 @@ import type { Child, Entry, Guardian, MoneyRequest } from '@pataca/domain';
 
 import type { ProblemCode } from '@/api/problem';
 import { CATALOGUES } from '@/i18n/use-texts';
-import { commandsTracked, selectCommands, type TrackedCommand } from '@/store/commands.slice';
+import { commandsTracked, isSettled, selectCommands, type TrackedCommand } from '@/store/commands.slice';
 import { selectChild } from '@/store/family.selectors';
 import { received } from '@/store/family.slice';
 import { selectLanguage } from '@/store/language.slice';
@@ -54,6 +54,11 @@ export function sendCommand<Reply>(command: Command<Reply>, pinHash = ''): Thunk
     const mark = (stage: TrackedCommand['stage'], problem?: ProblemCode): unknown =>
       dispatch(commandsTracked(carried().map((each) => ({ ...each, stage, problem }))));
 
+    const takenOver = [command.subject, ...(command.carries ?? [])];
+    const inDoubt = selectCommands(getState()).some(
+      (each) => takenOver.includes(each.subject) && !isSettled(each),
+    );
+
     let outcome: Outcome<Reply>;
     try {
       dispatch(track(command, callId));
@@ -62,6 +67,7 @@ export function sendCommand<Reply>(command: Command<Reply>, pinHash = ''): Thunk
       outcome = await dispatch(
         settleCall(command, {
           pinHash,
+          inDoubt,
           isWanted: () => carried().length > 0,
           isShown: () => carried().length > 0 && carried().every((each) => showsResult(getState(), each)),
           onDoubt: () => mark('checking'),

@@ -1,4 +1,6 @@
-import { isFinalRefusal, mayHaveArrived, problemOf, type ProblemCode } from '@/api/problem';
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import { CallFailure, isFinalRefusal, mayHaveArrived, type ProblemCode } from '@/api/problem';
 import { catchUp } from '@/features/sync/catch-up';
 import { synced } from '@/store/connection.slice';
 import { selectChild } from '@/store/family.selectors';
@@ -13,6 +15,8 @@ const LONGEST_PAUSE_MS = 4_000;
 
 interface Settling {
   pinHash?: string;
+  /** An earlier call for the same result got no verdict, so this one's refusal would not be the whole truth. */
+  inDoubt?: boolean;
   /** Once this is false the call is not repeated. */
   isWanted: () => boolean;
   /** Whether the phone's state shows the call's result. */
@@ -26,15 +30,11 @@ export function readState(): Thunk<Promise<boolean>> {
   return async (dispatch, getState) => getState().session.role === null || dispatch(catchUp());
 }
 
-/** Ends early when the server is heard from, or there is nothing left to wait for. */
-function pause(delayMs: number, isOver: () => boolean): Thunk {
+function pause(delayMs: number, endsIt: (action: UnknownAction) => boolean): Thunk {
   return (_dispatch, _getState, { listeners }) =>
     new Promise((resolve) => {
       const timer = setTimeout(wake, delayMs);
-      const stop = listeners.startListening({
-        predicate: (action) => synced.match(action) || isOver(),
-        effect: wake,
-      });
+      const stop = listeners.startListening({ predicate: endsIt, effect: wake });
       function wake(): void {
         clearTimeout(timer);
         stop();
@@ -46,16 +46,17 @@ function pause(delayMs: number, isOver: () => boolean): Thunk {
 /** Repeats the call until the server gives a verdict, the state shows the result, or time is up. */
 export function settleCall<Reply>(
   call: Pick<Command<Reply>, 'childId' | 'send' | 'doneIfRepeatGets' | 'askAgainIfStale'>,
-  { pinHash = '', isWanted, isShown, onDoubt }: Settling,
+  { pinHash = '', inDoubt = false, isWanted, isShown, onDoubt }: Settling,
 ): Thunk<Promise<Outcome<Reply>>> {
   return async (dispatch, getState, { api }) => {
     const currentRules = (): number | undefined => selectChild(getState(), call.childId)?.rulesRevision;
     // A result that was there beforehand proves nothing: an earlier, opposite call may still be on its way.
     const shownBefore = isShown();
     const hasAppeared = (): boolean => !shownBefore && isShown();
-    const deadline = Date.now() + REPEAT_FOR_MS;
+    const startedAt = Date.now();
+    const timeLeft = (): number => REPEAT_FOR_MS - Math.abs(Date.now() - startedAt);
     let rulesRevision = currentRules();
-    let inDoubt = false;
+    let pauses = 0;
 
     /** Null when the failure settles nothing. */
     async function judge(problem: ProblemCode): Promise<Outcome<Reply> | null> {
@@ -71,29 +72,35 @@ export function settleCall<Reply>(
       return { status: 'refused', problem };
     }
 
-    for (let pauses = 0; isWanted() && Date.now() < deadline;) {
-      let outcome: Outcome<Reply> | null;
+    /** Hearing from the server ends the wait, unless the server itself asked for it. */
+    function waitAfter({ retryAfterSeconds = 0 }: CallFailure): Promise<void> {
+      const backoffMs = Math.min(FIRST_PAUSE_MS * 2 ** pauses++, LONGEST_PAUSE_MS);
+      const delayMs = Math.min(Math.max(backoffMs, retryAfterSeconds * 1000), timeLeft());
+      return dispatch(
+        pause(
+          Math.max(0, delayMs),
+          (action) => (synced.match(action) && !retryAfterSeconds) || !isWanted() || hasAppeared(),
+        ),
+      );
+    }
+
+    while (isWanted() && timeLeft() > 0 && !hasAppeared()) {
       try {
         return { status: 'done', reply: await call.send(api, { pinHash, rulesRevision }) };
-      } catch (error) {
-        if (problemOf(error) === 'on_phone') throw error;
-        outcome = await judge(problemOf(error));
+      } catch (failure) {
+        if (!(failure instanceof CallFailure)) throw failure;
+        const outcome = await judge(failure.code);
+        const goesAgain =
+          failure.code === 'stale' && !call.askAgainIfStale && rulesRevision !== currentRules();
+        if (outcome?.status === 'refused' && goesAgain) rulesRevision = currentRules();
+        else if (outcome) return outcome;
+        else if (isWanted() && !hasAppeared()) {
+          inDoubt = true;
+          onDoubt();
+          await waitAfter(failure);
+        }
       }
-      const isStale = outcome?.status === 'refused' && outcome.problem === 'stale';
-      if (isStale && !call.askAgainIfStale && rulesRevision !== currentRules()) {
-        rulesRevision = currentRules();
-        continue;
-      }
-      if (outcome) return outcome;
-      if (!isWanted()) break;
-
-      inDoubt = true;
-      onDoubt();
-      await dispatch(
-        pause(Math.min(FIRST_PAUSE_MS * 2 ** pauses++, LONGEST_PAUSE_MS), () => !isWanted() || hasAppeared()),
-      );
-      if (hasAppeared()) return { status: 'done' };
     }
-    return { status: 'unknown' };
+    return { status: hasAppeared() ? 'done' : 'unknown' };
   };
 }

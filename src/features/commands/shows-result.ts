@@ -12,7 +12,10 @@ function matches(value: unknown, pattern: unknown): boolean {
   return isRecord(value) && Object.entries(pattern).every(([key, wanted]) => matches(value[key], wanted));
 }
 
-/** Whether the phone's state shows the command's result. Undefined for a result that no state shows. */
+const onlyIds = (list: unknown): unknown =>
+  Array.isArray(list) ? list.filter(isRecord).map(({ id }) => ({ id })) : undefined;
+
+/** Whether the phone's state shows the command's result. Undefined when the state cannot tell. */
 export function showsResult(
   state: PhoneState,
   { childId = '', leaves, removes }: Pick<KeptCommand, 'childId' | 'leaves' | 'removes'>,
@@ -23,5 +26,11 @@ export function showsResult(
     requests: state.family.requests,
     entries: selectEntries(state, childId),
   };
+  // The phone holds only recent history, and knows nothing of a request or an entry that has left it.
+  if (
+    isRecord(leaves) &&
+    !matches(shown, { requests: onlyIds(leaves.requests), entries: onlyIds(leaves.entries) })
+  )
+    return undefined;
   return matches(shown, leaves) && !(removes && matches(shown, removes));
 }

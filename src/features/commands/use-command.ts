@@ -51,7 +51,6 @@ export function useCommand(): CommandSender {
   const onDoneLate = useEffectEvent(() => {
     if (sent) announce(sent.subject);
     sent?.onDone?.();
-    setSent(undefined);
   });
   useEffect(() => {
     if (doneLate) onDoneLate();
