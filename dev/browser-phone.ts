@@ -29,14 +29,21 @@ export function chromiumOptions(moreArguments: string[] = []): LaunchOptions {
   };
 }
 
+interface SignIn {
+  role: Role;
+  token: string;
+}
+
 interface PhoneOptions extends BrowserContextOptions {
   baseURL: string;
   apiUrl: string;
   /** Opens locked, behind the role's test PIN. */
-  signedIn?: { role: Role; token: string };
+  signedIn?: SignIn;
+  /** Others who use the same device. */
+  sharedWith?: SignIn[];
 }
 
-function storedSignIn({ role, token }: { role: Role; token: string }): { name: string; value: string }[] {
+function storedSignIn({ role, token }: SignIn, index: number): [string, unknown][] {
   const pin = {
     salt: TEST_SALT,
     hash: testPinHash(role),
@@ -45,12 +52,18 @@ function storedSignIn({ role, token }: { role: Role; token: string }): { name: s
     wrongTries: 0,
     waitUntil: 0,
   };
-  const stored = {
-    'pataca.installed': true,
-    'secret/pataca.sign-in': { role, token },
-    'secret/pataca.pin': pin,
-  };
-  return Object.entries(stored).map(([key, value]) => ({
+  const seat = index === 0 ? '' : `seat-${index + 1}.`;
+  return [
+    [`${seat}pataca.installed`, true],
+    [`secret/${seat}pataca.sign-in`, { role, token }],
+    [`secret/${seat}pataca.pin`, pin],
+  ];
+}
+
+function storedPeople(people: SignIn[]): { name: string; value: string }[] {
+  const stored = people.flatMap(storedSignIn);
+  if (people.length > 1) stored.push(['pataca.seats', people.length]);
+  return stored.map(([key, value]) => ({
     name: `phone/${key}`,
     value: JSON.stringify({ version: 1, value }),
   }));
@@ -59,7 +72,7 @@ function storedSignIn({ role, token }: { role: Role; token: string }): { name: s
 /** A blank page of phone size, with storage of its own. */
 export async function newBrowserPhone(
   browser: Browser,
-  { apiUrl, signedIn, ...options }: PhoneOptions,
+  { apiUrl, signedIn, sharedWith = [], ...options }: PhoneOptions,
 ): Promise<Page> {
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
@@ -68,7 +81,9 @@ export async function newBrowserPhone(
     permissions: ['camera', 'microphone'],
     storageState: {
       cookies: [],
-      origins: signedIn ? [{ origin: options.baseURL, localStorage: storedSignIn(signedIn) }] : [],
+      origins: signedIn
+        ? [{ origin: options.baseURL, localStorage: storedPeople([signedIn, ...sharedWith]) }]
+        : [],
     },
     ...options,
   });

@@ -11,6 +11,7 @@ export function browserFiles(phoneName: string): MediaFiles {
     return (await caches.match(`/${name}`, { cacheName: folder }))?.blob() ?? null;
   }
   const uriOf = (content: Blob | null): string | null => content && URL.createObjectURL(content);
+  const clearDownloads = async (): Promise<void> => void (await caches.delete(downloads));
 
   return {
     keep: async (name, uri) => write(kept, name, await (await fetch(uri)).blob()),
@@ -25,6 +26,8 @@ export function browserFiles(phoneName: string): MediaFiles {
       return URL.createObjectURL(content);
     },
     downloadUri: (name) => read(downloads, name).then(uriOf),
-    clearCache: async () => void (await caches.delete(downloads)),
+    clearDownloads,
+    clearCache: clearDownloads,
+    underPrefix: (prefix) => browserFiles(prefix + phoneName),
   };
 }

@@ -2,9 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { MediaFiles } from './files.adapter';
 
-const DOWNLOADS = 'downloads';
-/** Ours, then those of expo-camera, expo-image-manipulator and expo-audio on Android and on iOS. */
-const CACHE_FOLDERS = [DOWNLOADS, 'Camera', 'ImageManipulator', 'Audio', 'ExpoAudio'];
+/** Those of expo-camera, expo-image-manipulator and expo-audio on Android and on iOS. */
+const CAPTURE_FOLDERS = ['Camera', 'ImageManipulator', 'Audio', 'ExpoAudio'];
 
 function folderIn(parent: Directory, name: string): Directory {
   const folder = new Directory(parent, name);
@@ -12,34 +11,46 @@ function folderIn(parent: Directory, name: string): Directory {
   return folder;
 }
 
-const keptFolder = (): Directory => folderIn(Paths.document, 'outbox');
-const keptFile = (name: string): File => new File(keptFolder(), name);
-const downloadedFile = (name: string): File => new File(folderIn(Paths.cache, DOWNLOADS), name);
 const uriIfPresent = (file: File): string | null => (file.exists ? file.uri : null);
 
 function deleteIfPresent(item: File | Directory): void {
   if (item.exists) item.delete();
 }
 
-export const expoFiles: MediaFiles = {
-  keep: (name, uri) => new File(uri).copy(keptFile(name)),
-  keptNames: async () =>
-    keptFolder()
-      .list()
-      .map(({ name }) => name),
-  keptUri: async (name) => uriIfPresent(keptFile(name)),
-  async keptAsFormPart(name) {
-    const uri = uriIfPresent(keptFile(name));
-    // React Native's FormData takes a file's address where a browser's takes a Blob.
-    return uri === null ? null : ({ uri, name, type: 'application/octet-stream' } as Partial<Blob> as Blob);
-  },
-  removeKept: async (name) => deleteIfPresent(keptFile(name)),
+async function clearCacheFolders(names: string[]): Promise<void> {
+  names.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));
+}
 
-  async saveDownload(name, bytes) {
-    const file = downloadedFile(name);
-    file.write(bytes);
-    return file.uri;
-  },
-  downloadUri: async (name) => uriIfPresent(downloadedFile(name)),
-  clearCache: async () => CACHE_FOLDERS.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name))),
-};
+function filesUnder(prefix: string): MediaFiles {
+  const downloads = `${prefix}downloads`;
+  const keptFolder = (): Directory => folderIn(Paths.document, `${prefix}outbox`);
+  const keptFile = (name: string): File => new File(keptFolder(), name);
+  const downloadedFile = (name: string): File => new File(folderIn(Paths.cache, downloads), name);
+
+  return {
+    keep: (name, uri) => new File(uri).copy(keptFile(name)),
+    keptNames: async () =>
+      keptFolder()
+        .list()
+        .map(({ name }) => name),
+    keptUri: async (name) => uriIfPresent(keptFile(name)),
+    async keptAsFormPart(name) {
+      const uri = uriIfPresent(keptFile(name));
+      // React Native's FormData takes a file's address where a browser's takes a Blob.
+      return uri === null ? null : ({ uri, name, type: 'application/octet-stream' } as Partial<Blob> as Blob);
+    },
+    removeKept: async (name) => deleteIfPresent(keptFile(name)),
+
+    async saveDownload(name, bytes) {
+      const file = downloadedFile(name);
+      file.write(bytes);
+      return file.uri;
+    },
+    downloadUri: async (name) => uriIfPresent(downloadedFile(name)),
+    clearDownloads: () => clearCacheFolders([downloads]),
+    clearCache: () => clearCacheFolders([downloads, ...CAPTURE_FOLDERS]),
+    underPrefix: filesUnder,
+  };
+}
+
+export const expoFiles = filesUnder('');

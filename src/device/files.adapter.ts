@@ -10,6 +10,10 @@ export interface MediaFiles {
 
   saveDownload(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<string>;
   downloadUri(name: string): Promise<string | null>;
-  /** Downloads, and whatever the camera and the recorder left behind. */
+  clearDownloads(): Promise<void>;
+  /** Downloads, and whatever the camera and the recorder left behind, whoever used them. */
   clearCache(): Promise<void>;
+
+  /** Kept files and downloads of their own, in folders whose names start with the prefix. */
+  underPrefix(prefix: string): MediaFiles;
 }

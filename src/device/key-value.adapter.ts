@@ -18,3 +18,11 @@ export function asSecureStore(store: KeyValueStore): KeyValueStore {
       }),
   };
 }
+
+export function underPrefix(prefix: string, store: KeyValueStore): KeyValueStore {
+  return {
+    read: (key) => store.read(prefix + key),
+    write: (key, value) => store.write(prefix + key, value),
+    remove: (key) => store.remove(prefix + key),
+  };
+}

@@ -10,6 +10,7 @@ import {
 import type { PatacaApi } from '@/api/pataca-api';
 import type { Phone } from '@/device/phone';
 
+import type { Household } from './household';
 import { loadState, removeAsides, stateSaver, type SaveState } from './persistence';
 import { rootReducer, type PhoneState } from './root-reducer';
 import { sharedRuns, type SharedRuns } from './shared-runs';
@@ -21,6 +22,8 @@ const SAVE_DELAY_MS = 200;
 interface ThunkTools {
   api: PatacaApi;
   phone: Phone;
+  /** The device's other seats. Only signing in and out has business with them. */
+  household: Household;
   save: SaveState;
   catchUps: SharedRuns<boolean>;
   listeners: ReturnType<typeof createListenerMiddleware<PhoneState>>;
@@ -30,7 +33,11 @@ export type Thunk<Result = Promise<void>> = ThunkAction<Result, PhoneState, Thun
 export type PhoneDispatch = ThunkDispatch<PhoneState, ThunkTools, UnknownAction>;
 export type PhoneStore = Store<PhoneState> & { dispatch: PhoneDispatch };
 
-export async function createPhoneStore(phone: Phone, api: PatacaApi): Promise<PhoneStore> {
+export async function createPhoneStore(
+  phone: Phone,
+  api: PatacaApi,
+  household: Household,
+): Promise<PhoneStore> {
   const listeners = createListenerMiddleware<PhoneState>();
   const save = stateSaver(phone.storage, () => store.getState());
   const store: PhoneStore = configureStore({
@@ -40,7 +47,7 @@ export async function createPhoneStore(phone: Phone, api: PatacaApi): Promise<Ph
     middleware: (defaults) =>
       // The two checks walk a whole statement on every action.
       defaults({
-        thunk: { extraArgument: { api, phone, save, listeners, catchUps: sharedRuns<boolean>() } },
+        thunk: { extraArgument: { api, phone, household, save, listeners, catchUps: sharedRuns<boolean>() } },
         immutableCheck: false,
         serializableCheck: false,
       }).concat(listeners.middleware),

@@ -7,7 +7,10 @@ export const farewellSchema = z.object({
   role: z.enum(ROLES),
   cause: z.enum(['elsewhere', 'everywhere', 'wrongPins', 'noPin']),
 });
-export type Farewell = z.infer<typeof farewellSchema>;
+export interface Farewell extends z.infer<typeof farewellSchema> {
+  /** Whose it was, on a shared device. It is never stored. */
+  name?: string;
+}
 
 /** What this phone knows of a sign-in code. The server says less, so as not to reveal who is a customer. */
 export interface MailedCode {
@@ -23,6 +26,11 @@ export interface MailedCode {
   spentBy?: 'tries' | 'time' | 'lostReply';
 }
 
+/** Someone has left their own seat in order to add a person, perhaps with the code for it. */
+export interface Adding {
+  pairingCode?: string;
+}
+
 interface SignInState {
   /** Null when nobody is signed in. */
   role: Role | null;
@@ -33,6 +41,7 @@ interface SignInState {
   chosenChildId?: string;
   farewell?: Farewell | null;
   mailedCode?: MailedCode;
+  adding?: Adding;
 }
 
 const SIGNED_OUT: SignInState = { role: null, hasPin: false, usesBiometrics: false, locked: false };

@@ -138,9 +138,7 @@ test.each([
   await app.dispatch(wipePhone());
 
   const { id } = sameChild ? child : await addChild(server, guardian);
-  await app.dispatch(
-    pairThisPhone((await guardian.post(`/children/${id}/pairing-code`)).pairingCode.code, '1234', 'Moto G'),
-  );
+  await pairApp(app, (await guardian.post(`/children/${id}/pairing-code`)).pairingCode.code);
   app.keep(keepSending());
   await expect.poll(() => [queueOf(app), app.disk.files.size]).toEqual([[], 0]);
   expect(await requests()).toMatchObject(expected);

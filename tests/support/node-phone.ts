@@ -19,18 +19,22 @@ function keyValueStore(map) {
   };
 }
 
-function mediaFiles(files) {
+function mediaFiles(files, prefix = '') {
+  const [kept, cache] = [`${prefix}kept/`, `${prefix}cache/`];
   const uriOf = (uri) => (files.has(uri) ? uri : null);
+  const urisIn = (folder) => [...files.keys()].filter((uri) => uri.startsWith(folder));
+  const clearCache = async () => urisIn(cache).forEach((uri) => files.delete(uri));
   return {
-    keep: async (name, uri) => void files.set(`kept/${name}`, files.get(uri)),
-    keptNames: async () => [...files.keys()].flatMap((uri) => uri.match(/^kept\/(.+)/)?.[1] ?? []),
-    keptUri: async (name) => uriOf(`kept/${name}`),
-    keptAsFormPart: async (name) => uriOf(`kept/${name}`) && new Blob([files.get(`kept/${name}`)]),
-    removeKept: async (name) => void files.delete(`kept/${name}`),
-    saveDownload: async (name, bytes) => files.set(`cache/${name}`, bytes) && `cache/${name}`,
-    downloadUri: async (name) => uriOf(`cache/${name}`),
-    clearCache: async () =>
-      [...files.keys()].filter((uri) => uri.startsWith('cache/')).forEach((uri) => files.delete(uri)),
+    keep: async (name, uri) => void files.set(kept + name, files.get(uri)),
+    keptNames: async () => urisIn(kept).map((uri) => uri.slice(kept.length)),
+    keptUri: async (name) => uriOf(kept + name),
+    keptAsFormPart: async (name) => uriOf(kept + name) && new Blob([files.get(kept + name)]),
+    removeKept: async (name) => void files.delete(kept + name),
+    saveDownload: async (name, bytes) => files.set(cache + name, bytes) && cache + name,
+    downloadUri: async (name) => uriOf(cache + name),
+    clearDownloads: clearCache,
+    clearCache,
+    underPrefix: (other) => mediaFiles(files, other),
   };
 }
 
@@ -55,9 +59,11 @@ export async function launchApp(apiUrl, disk = newDisk(), overrides = {}) {
     },
     ...overrides,
   };
-  const store = await launch(phone);
+  const household = await launch(phone);
+  const { store } = household.current;
   return {
     ...store,
+    household,
     disk,
     phone,
     signals,

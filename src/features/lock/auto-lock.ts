@@ -9,14 +9,16 @@ const GRACE_MS = 60_000;
 const DIALOG_GRACE_MS = 5 * GRACE_MS;
 
 /** A sign-in that has no PIN yet cannot be locked, so it ends. */
-export function lockAfterAbsence(): Thunk<StopWatching> {
+export function lock(): Thunk<void> {
   return (dispatch, getState, { phone }) => {
-    function lock(): void {
-      const { role, hasPin } = getState().session;
-      if (hasPin) dispatch(sessionChanged({ locked: true }));
-      else if (role) dispatch(signOut('noPin')).catch(phone.reportCrash);
-    }
+    const { role, hasPin } = getState().session;
+    if (hasPin) dispatch(sessionChanged({ locked: true }));
+    else if (role) dispatch(signOut('noPin')).catch(phone.reportCrash);
+  };
+}
 
+export function lockAfterAbsence(): Thunk<StopWatching> {
+  return (dispatch, _getState, { phone }) => {
     let grace: { from: number; until: number } | null = null;
     return phone.signals.onForeground((inFront) => {
       const now = Date.now();
@@ -25,7 +27,7 @@ export function lockAfterAbsence(): Thunk<StopWatching> {
         return;
       }
       // Before `from` means that the clock was set back.
-      if (grace && (now >= grace.until || now < grace.from)) lock();
+      if (grace && (now >= grace.until || now < grace.from)) dispatch(lock());
       grace = null;
     });
   };

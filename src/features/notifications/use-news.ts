@@ -16,6 +16,7 @@ import { itemMarked, selectQueue, type QueuedItem } from '@/store/outbox.slice';
 import type { Thunk } from '@/store/phone-store';
 import type { PhoneState } from '@/store/root-reducer';
 import { selectIsGuardian, selectSession } from '@/store/session.slice';
+import { useIsSharedDevice } from '@/store/use-household';
 
 import { newsIn, screenAbout, type News } from './news';
 
@@ -56,6 +57,8 @@ export function useNews(): void {
   const dispatch = usePhoneDispatch();
   const { alerts, reportCrash } = usePhone();
   const { locked } = usePhoneState(selectSession);
+  // The icon and the system's notifications belong to the whole device, so they can be no one person's.
+  const shared = useIsSharedDevice();
   const count = usePhoneState((state) =>
     selectIsGuardian(state)
       ? selectPendingCount(state)
@@ -85,9 +88,12 @@ export function useNews(): void {
   useEffect(() => dispatch(watchRefusals((item) => onRefusal(item))), [dispatch]);
   useEffect(() => dispatch(watchChanges((changes, before) => onChanges(changes, before))), [dispatch]);
   useEffect(
-    () => dispatch(watchPushes(t.notifications.channel, (message) => onPush(message))),
-    [dispatch, t.notifications.channel],
+    () => (shared ? undefined : dispatch(watchPushes(t.notifications.channel, (message) => onPush(message)))),
+    [dispatch, shared, t.notifications.channel],
   );
-  useEffect(() => void alerts.setIconBadge(count).catch(reportCrash), [alerts, count, reportCrash]);
+  useEffect(
+    () => void alerts.setIconBadge(shared ? 0 : count).catch(reportCrash),
+    [alerts, count, shared, reportCrash],
+  );
   useEffect(() => () => void alerts.setIconBadge(0).catch(reportCrash), [alerts, reportCrash]);
 }

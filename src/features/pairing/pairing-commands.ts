@@ -2,8 +2,9 @@ import type { Child, PairedDevice, PairingCode } from '@pataca/domain';
 
 import type { Command } from '@/features/commands/command';
 import type { PairingAttempt } from '@/features/session/credentials';
+import { admit } from '@/features/sign-in/admit';
 
-import { admitChild } from './pairing.service';
+import { dropPairingAttempt } from './pairing.service';
 
 export const makePairingCode = (childId: string): Command<{ pairingCode: PairingCode }> => ({
   subject: `pairing-code:${childId}`,
@@ -22,7 +23,12 @@ export const pairThisPhone = (
   label: (t) => t.pairing.pairTitle,
   // Wrapped, so that the child's data is stored only with the sign-in.
   send: async (api) => ({ paired: await api.pair({ code, deviceLabel, pinHash: pin.hash }) }),
-  apply: ({ paired }) => admitChild(paired.child, paired.token, pin, locked),
+  apply:
+    ({ paired }) =>
+    async (dispatch) => {
+      await dispatch(admit({ ...paired, pin: { ...pin, serverHash: pin.hash }, locked }));
+      await dispatch(dropPairingAttempt());
+    },
 });
 
 export const unpairDevice = (childId: string, { id, deviceLabel }: PairedDevice): Command => ({

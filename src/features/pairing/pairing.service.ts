@@ -1,11 +1,8 @@
-import type { Child, PairedDevice } from '@pataca/domain';
+import type { PairedDevice } from '@pataca/domain';
 
 import { CallFailure } from '@/api/problem';
 import { newPinRecord } from '@/features/lock/pin.service';
-import { keepQueueOnlyFor } from '@/features/outbox/outbox.service';
-import { storedPairingAttempt, type PairingAttempt, type PinRecord } from '@/features/session/credentials';
-import { beginSession } from '@/features/session/session.service';
-import { familyListed } from '@/store/family.slice';
+import { storedPairingAttempt, type PairingAttempt } from '@/features/session/credentials';
 import type { Thunk } from '@/store/phone-store';
 
 export type CodeFault = 'expired' | 'used' | 'replaced' | 'unknown';
@@ -43,15 +40,6 @@ export function findUnfinishedPairing(): Thunk<Promise<PairingAttempt | null>> {
 
 export function dropPairingAttempt(): Thunk {
   return (_dispatch, _getState, { phone }) => storedPairingAttempt.remove(phone.secrets);
-}
-
-export function admitChild(child: Child, token: string, pin: PinRecord, locked: boolean): Thunk {
-  return async (dispatch) => {
-    await dispatch(keepQueueOnlyFor(child.id));
-    await dispatch(beginSession('child', token, { ...pin, serverHash: pin.hash }, locked));
-    dispatch(familyListed({ children: [child] }));
-    await dispatch(dropPairingAttempt());
-  };
 }
 
 export function listDevices(childId: string): Thunk<Promise<PairedDevice[]>> {

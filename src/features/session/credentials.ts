@@ -40,11 +40,6 @@ export const storedPairingAttempt = storedValue('pairing', pairingAttemptSchema)
 /** Tokens that this phone has given up, until the server has ended them too. */
 export const storedRetiredTokens = storedValue('retired', z.array(z.string()));
 
-export async function forgetSecrets(secrets: KeyValueStore): Promise<void> {
-  const kept = [storedSignIn, storedPin, storedPairingAttempt, storedRetiredTokens];
-  await Promise.all(kept.map((stored) => stored.remove(secrets)));
-}
-
 export const storedFarewell = storedValue('farewell', farewellSchema);
 
 /** Kept in plain storage, which an uninstall clears, unlike the iOS keychain. */

@@ -5,6 +5,7 @@ import type { Thunk } from '@/store/phone-store';
 import { sessionChanged, sessionEnded, type Farewell } from '@/store/session.slice';
 
 import { storedFarewell, storedInstallMark, storedPin, storedSignIn, type PinRecord } from './credentials';
+import { selectOwnName } from './person';
 import { retireToken } from './retired-tokens';
 
 /** The subject of the command that signs out everywhere. */
@@ -13,22 +14,26 @@ export const ALL_SIGN_INS = 'sign-ins';
 export function setFarewell(farewell: Farewell | null): Thunk {
   return (dispatch, _getState, { phone }) => {
     dispatch(sessionChanged({ farewell }));
-    return farewell ? storedFarewell.write(phone.storage, farewell) : storedFarewell.remove(phone.storage);
+    if (!farewell) return storedFarewell.remove(phone.storage);
+    return storedFarewell.write(phone.storage, { role: farewell.role, cause: farewell.cause });
   };
 }
 
 /** Wipes all but the queue, which waits to see who pairs next, and the choice of language. */
 function wipe(cause?: Farewell['cause']): Thunk {
-  return async (dispatch, getState, { api, phone, save }) => {
+  return async (dispatch, getState, { api, phone, save, household }) => {
     const { role } = getState().session;
+    const name = selectOwnName(getState());
     api.transport.setToken(null);
     dispatch(sessionEnded());
+    const othersStay = household.people.length > 0;
     await Promise.all([
       storedSignIn.remove(phone.secrets),
       storedPin.remove(phone.secrets),
-      phone.files.clearCache(),
+      // What the camera and the recorder hold may be part of someone else's draft.
+      othersStay ? phone.files.clearDownloads() : phone.files.clearCache(),
       save(),
-      role && cause && dispatch(setFarewell({ role, cause })),
+      role && cause && dispatch(setFarewell({ role, cause, name: othersStay ? name : undefined })),
     ]);
   };
 }
@@ -61,10 +66,13 @@ export function resumeSession(): Thunk {
     ]);
     // A sign-in with no PIN is dropped too, or whoever opens the app next could choose one.
     if (!installed || !signIn || !pin) {
-      if (signIn) await dispatch(retireToken(signIn.token));
-      await dispatch(wipe());
-      await dispatch(setFarewell(installed && signIn ? { role: signIn.role, cause: 'noPin' } : farewell));
-      return storedInstallMark.write(phone.storage, true);
+      // A full disk must not stop the launch, which would lock out the others on the device.
+      await Promise.all([
+        signIn && dispatch(retireToken(signIn.token)),
+        dispatch(wipe()),
+        dispatch(setFarewell(installed && signIn ? { role: signIn.role, cause: 'noPin' } : farewell)),
+      ]).catch(phone.reportCrash);
+      return;
     }
     api.transport.setToken(signIn.token);
     dispatch(
@@ -75,9 +83,9 @@ export function resumeSession(): Thunk {
 
 export function beginSession(role: Role, token: string, pin?: PinRecord, locked = false): Thunk {
   return async (dispatch, getState, { api, phone }) => {
+    await storedInstallMark.write(phone.storage, true);
     if (pin) await storedPin.write(phone.secrets, pin);
     await storedSignIn.write(phone.secrets, { token, role });
-    await dispatch(setFarewell(null));
     api.transport.setToken(token);
     dispatch(commandsDismissed(selectCommands(getState())));
     dispatch(

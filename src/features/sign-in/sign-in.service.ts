@@ -1,11 +1,10 @@
 import { SIGN_IN_CODE_MINUTES, SIGN_IN_CODE_TRIES } from '@pataca/domain';
 
-import type { GuardianSignIn } from '@/api/pataca-api';
 import { mayHaveArrived, problemOf, type ProblemCode } from '@/api/problem';
-import { keepQueueOnlyFor } from '@/features/outbox/outbox.service';
-import { beginSession } from '@/features/session/session.service';
 import type { Thunk } from '@/store/phone-store';
 import { sessionChanged, type MailedCode } from '@/store/session.slice';
+
+import { admit } from './admit';
 
 const newCode = (email: string, mailing: MailedCode['mailing']): MailedCode => ({
   email,
@@ -39,15 +38,8 @@ function afterFailedTry(known: MailedCode, code: string, problem: ProblemCode): 
   return { ...known, wrongTries, spentBy: code === known.unanswered ? 'lostReply' : undefined };
 }
 
-function admitGuardian({ token }: GuardianSignIn): Thunk {
-  return async (dispatch) => {
-    await dispatch(keepQueueOnlyFor(null));
-    await dispatch(beginSession('guardian', token));
-  };
-}
-
 export function signInWithPassword(email: string, password: string): Thunk {
-  return async (dispatch, _getState, { api }) => dispatch(admitGuardian(await api.login(email, password)));
+  return async (dispatch, _getState, { api }) => dispatch(admit(await api.login(email, password)));
 }
 
 export function signInWithCode(email: string, code: string): Thunk {
@@ -58,6 +50,6 @@ export function signInWithCode(email: string, code: string): Thunk {
       dispatch(sessionChanged({ mailedCode: afterFailedTry(known, code, problemOf(error)) }));
       throw error;
     });
-    await dispatch(admitGuardian(signIn));
+    await dispatch(admit(signIn));
   };
 }
