@@ -20,6 +20,7 @@ export const STATUS_BY_ERROR_CODE = {
   age_out_of_range: 422,
   code_invalid: 422,
   code_expired: 422,
+  too_many: 422,
   too_many_pending: 422,
   amount_above_request: 422,
   audio_too_long: 422,

@@ -25,6 +25,7 @@ const problems: Record<ProblemCode, string> = {
   age_out_of_range: 'The child must be 6 to 12 years old.',
   code_invalid: "That code doesn't work. Check it and try again.",
   code_expired: 'That code has expired. Ask for a new one.',
+  too_many: 'There is no room for another. Remove or close one first.',
   too_many_pending: 'You already have 5 requests waiting. Wait for an answer, or cancel one.',
   amount_above_request: "You can't approve more than was asked for.",
   audio_too_long: 'The recording is longer than one minute.',

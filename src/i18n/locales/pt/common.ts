@@ -64,6 +64,7 @@ export const common: typeof en.common = {
     age_out_of_range: 'A criança precisa ter de 6 a 12 anos.',
     code_invalid: 'Esse código não funcionou. Confira e tente de novo.',
     code_expired: 'Esse código venceu. Peça um novo.',
+    too_many: 'O limite foi atingido. Remova ou encerre um dos outros primeiro.',
     too_many_pending: 'Você já tem 5 pedidos esperando. Espere uma resposta ou cancele um.',
     amount_above_request: 'Não dá para aprovar mais do que foi pedido.',
     audio_too_long: 'O áudio passou de um minuto.',
