@@ -23,7 +23,7 @@ export const serverSettings = databaseSettings.extend({
   ISSUER_SECRET: partnerSecret,
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number(expecting('a port number')).int().min(0).max(65535).default(3000),
-  TRUST_PROXY: z.coerce.number(expecting('the number of proxies in front')).int().min(0).default(0),
+  TRUST_PROXY: z.coerce.number(expecting('the number of proxies in front')).int().min(0).optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error'], expecting('debug, info, warn or error'))
     .default('info'),

@@ -20,7 +20,8 @@ interface ServerOptions extends Surroundings {
   secrets: PartnerSecrets;
   host: string;
   port: number;
-  trustedProxies: number;
+  /** By default, one proxy on a loopback or private address. */
+  trustedProxies?: number;
   /** Lets an entry point put routes of its own in front of the API. */
   wrap?: (api: RequestListener) => RequestListener;
 }

@@ -7,11 +7,15 @@ const QUARTER_HOUR = 15 * 60;
 const HOUR = 60 * 60;
 
 const LIMITS = {
+  // Roomy, since a mobile carrier puts thousands of phones behind one address.
+  anyPasswordFromAddress: { points: 300, duration: QUARTER_HOUR },
   passwordFromAddress: { points: 10, duration: QUARTER_HOUR },
   password: { points: 50, duration: HOUR },
   codeFromAddress: { points: 10, duration: QUARTER_HOUR },
   code: { points: 50, duration: HOUR },
   codeMailFromAddress: { points: 5, duration: QUARTER_HOUR },
+  // Under half of the next, since two of an address's hours can overlap one of the e-mail's.
+  hourlyCodeMailFromAddress: { points: 8, duration: HOUR },
   codeMail: { points: 20, duration: HOUR },
   pairingCode: { points: 20, duration: QUARTER_HOUR },
   upload: { points: 100, duration: 24 * HOUR },
@@ -20,6 +24,24 @@ const LIMITS = {
 } as const;
 type LimitName = keyof typeof LIMITS;
 type EmailLimitName = 'password' | 'code' | 'codeMail';
+type Count = [name: LimitName, key: string];
+
+/** The address pays before the e-mail, so that one address cannot use up what the e-mail's owner needs. */
+function countsFor(name: EmailLimitName, email: string, address: string): Count[] {
+  const both = `${email} ${address}`;
+  const counts: Record<EmailLimitName, Count[]> = {
+    password: [
+      ['anyPasswordFromAddress', address],
+      ['passwordFromAddress', both],
+    ],
+    code: [['codeFromAddress', both]],
+    codeMail: [
+      ['codeMailFromAddress', both],
+      ['hourlyCodeMailFromAddress', both],
+    ],
+  };
+  return [...counts[name], [name, email]];
+}
 
 export type LimiterFactory = (options: {
   keyPrefix: string;
@@ -58,10 +80,8 @@ export class RateLimits {
     if (count?.remainingPoints === 0) refuse(count);
   }
 
-  /** The address pays first, so that one address cannot use up the whole e-mail's allowance. */
   async spendForEmail(name: EmailLimitName, email: string, address: string): Promise<void> {
-    await this.spend(`${name}FromAddress`, `${email} ${address}`);
-    await this.spend(name, email);
+    for (const count of countsFor(name, email, address)) await this.spend(...count);
   }
 
   /** Pays before the guess, so that a burst cannot outrun the count, and refunds one that was not wrong. */
@@ -72,16 +92,14 @@ export class RateLimits {
     attempt: () => Promise<Result>,
   ): Promise<Result> {
     await this.spendForEmail(name, email, address);
-    const refundBoth = (): Promise<unknown> =>
-      Promise.allSettled([
-        this.refund(`${name}FromAddress`, `${email} ${address}`),
-        this.refund(name, email),
-      ]);
+    const refundAll = (): Promise<unknown> =>
+      Promise.allSettled(countsFor(name, email, address).map((count) => this.refund(...count)));
     const result = await attempt().catch(async (error: unknown) => {
-      if (!(error instanceof Refusal)) await refundBoth();
+      if (!(error instanceof Refusal) || ['rate_limited', 'unavailable'].includes(error.code))
+        await refundAll();
       throw error;
     });
-    await refundBoth();
+    await refundAll();
     return result;
   }
 }

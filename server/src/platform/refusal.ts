@@ -20,6 +20,7 @@ const USUAL_MESSAGES: Record<ErrorCode, string> = {
   age_out_of_range: 'The child must be 6 to 12 years old',
   code_invalid: 'The code is not valid',
   code_expired: 'The code has expired',
+  too_many: 'There is no room for another',
   too_many_pending: 'The child already has 5 pending requests',
   amount_above_request: 'The amount is above what was asked for',
   audio_too_long: 'The clip is longer than 60 seconds',
@@ -41,8 +42,11 @@ export class Refusal extends Error {
 }
 
 export class RateRefusal extends Refusal {
-  constructor(readonly retryAfterSeconds: number) {
-    super('rate_limited');
+  constructor(
+    readonly retryAfterSeconds: number,
+    message?: string,
+  ) {
+    super('rate_limited', message);
   }
 }
 

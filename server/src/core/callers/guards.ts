@@ -8,6 +8,7 @@ import { Refusal } from '../../platform/refusal';
 import type { SessionService } from '../sessions/session.service';
 
 import type { Guards, SignedIn } from './route';
+import { bearerToken, Shares } from './shares';
 
 export interface PartnerSecrets {
   bank: string;
@@ -20,8 +21,8 @@ function signedWith(secret: string): Guards['bank' | 'issuer'] {
     const bytes = bytesOf(request);
     try {
       webhook.verify(bytes, request.headers as Record<string, string>, { jsonParse: false });
-    } catch {
-      throw new Refusal('unauthenticated', 'The signature is missing, stale or wrong');
+    } catch (error) {
+      throw new Refusal('unauthenticated', `The signature was refused: ${(error as Error).message}`);
     }
     return {};
   };
@@ -29,9 +30,7 @@ function signedWith(secret: string): Guards['bank' | 'issuer'] {
 
 export function createGuards(sessions: SessionService, secrets: PartnerSecrets): Guards {
   async function family(request: Request): Promise<SignedIn> {
-    const caller = await sessions.authenticate(
-      /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1],
-    );
+    const caller = await sessions.authenticate(bearerToken(request));
     return { caller, confirm: () => sessions.confirm(caller, request.get('X-Confirmation')) };
   }
 
@@ -42,6 +41,7 @@ export function createGuards(sessions: SessionService, secrets: PartnerSecrets):
   }
 
   return {
+    shares: new Shares(),
     anyone: (request) =>
       Promise.resolve({
         visitor: {

@@ -1,5 +1,5 @@
 import { idField } from '@pataca/domain';
-import express, { type Express, type Request, type Response } from 'express';
+import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import { z } from 'zod';
@@ -8,6 +8,7 @@ import { parseInput } from '../parse-input';
 import { Refusal } from '../refusal';
 
 import { answerError } from './answer-error';
+import { isOnePrivateProxy } from './client-address';
 import type { Call, Endpoint } from './endpoint';
 import { awaitBody, jsonOf } from './read-body';
 
@@ -26,22 +27,25 @@ function callOf(request: Request, response: Response): Call {
 export function createApp<Guards>(
   routes: Endpoint<Guards>[],
   guards: Guards,
-  trustedProxies: number,
+  trustedProxies: number | undefined,
   log: Logger,
 ): Express {
-  const app = express().set('trust proxy', trustedProxies).set('etag', false);
+  const app = express()
+    .set('trust proxy', trustedProxies ?? isOnePrivateProxy)
+    .set('etag', false);
   app.use(helmet(), awaitBody, (_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();
   });
 
-  for (const { method, path, answer } of routes) {
-    app[method](path, async (request, response) => {
-      const reply = await answer(callOf(request, response), guards);
-      if (reply) response.json(reply);
+  for (const { method, path, partner, answer } of routes) {
+    const reply: RequestHandler = async (request, response) => {
+      const body = await answer(callOf(request, response), guards);
+      if (body) response.json(body);
       else if (!response.headersSent) response.status(204).end();
       log.debug({ method, path, status: response.statusCode }, 'Answered');
-    });
+    };
+    app[method](path, reply, answerError(log, partner));
   }
 
   app.use(() => {

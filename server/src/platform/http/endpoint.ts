@@ -17,5 +17,7 @@ export type Reply = Promise<object | void>;
 export interface Endpoint<Guards> {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   path: string;
+  /** The bank or the issuer, when the endpoint is theirs. */
+  partner?: string;
   answer: (call: Call, guards: Guards) => Reply;
 }

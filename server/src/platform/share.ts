@@ -1,0 +1,57 @@
+import { RateRefusal } from './refusal';
+
+const RETRY_AFTER_SECONDS = 1;
+
+interface Bounds {
+  atOnce: number;
+  mostWaiting: number;
+  longestWaitMs: number;
+}
+
+interface Line {
+  running: number;
+  /** Oldest first. Calling one gives it its turn. */
+  waiting: Set<() => void>;
+}
+
+export const tooManyAtOnce = (): RateRefusal =>
+  new RateRefusal(RETRY_AFTER_SECONDS, 'Too many calls at once. Wait for the earlier ones');
+
+/** Gives each key a few turns at once and a bounded line for them, so that no key takes what all the others need. */
+export class Share {
+  private readonly lines = new Map<string, Line>();
+
+  constructor(private readonly bounds: Bounds) {}
+
+  /** Work that finds the line full, or waits in it too long, is refused and never starts. */
+  async take<Result>(key: string, work: () => Promise<Result>): Promise<Result> {
+    const line = this.lines.get(key) ?? { running: 0, waiting: new Set() };
+    this.lines.set(key, line);
+    if (line.running < this.bounds.atOnce) line.running += 1;
+    else await this.waitIn(line);
+
+    try {
+      return await work();
+    } finally {
+      const [next] = line.waiting;
+      if (next) next();
+      else if (--line.running === 0) this.lines.delete(key);
+    }
+  }
+
+  private waitIn({ waiting }: Line): Promise<void> {
+    if (waiting.size >= this.bounds.mostWaiting) throw tooManyAtOnce();
+    return new Promise((resolve, reject) => {
+      const givingUp = setTimeout(() => {
+        waiting.delete(start);
+        reject(tooManyAtOnce());
+      }, this.bounds.longestWaitMs);
+      function start(): void {
+        waiting.delete(start);
+        clearTimeout(givingUp);
+        resolve();
+      }
+      waiting.add(start);
+    });
+  }
+}
