@@ -25,7 +25,7 @@ const PICTURES: [name: string, role: Role, path: string, colorScheme: 'light' | 
 ];
 
 for (const [name, role, path, colorScheme] of PICTURES) {
-  const token = await server.services.sessionService.open({
+  const token = await server.signIn({
     guardianId,
     childId: role === 'child' && luna ? luna.id : null,
   });

@@ -1,7 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
 import { saoPauloDate, switchesAllowing, type AvatarColor } from '@pataca/domain';
-import type { ChildCaller } from '@pataca/server/core/sessions/caller';
+import type { Caller } from '@pataca/server/core/families/access';
+import { bank } from '@pataca/server/features/bank/bank';
+import { cards } from '@pataca/server/features/cards/cards';
+import { children } from '@pataca/server/features/children/children';
+import { explanations } from '@pataca/server/features/explanations/explanations';
+import { purchases } from '@pataca/server/features/purchases/purchases';
+import { requests } from '@pataca/server/features/requests/requests';
+import { restrictions } from '@pataca/server/features/restrictions/restrictions';
+import { signIn } from '@pataca/server/features/sign-in/sign-in';
+import { statement } from '@pataca/server/features/statement/statement';
+import { transfers } from '@pataca/server/features/transfers/transfers';
 import type { Services } from '@pataca/server/services';
 import { set, subDays, subMonths } from 'date-fns';
 
@@ -61,26 +71,24 @@ const CHILDREN: DemoChild[] = [
 
 async function openAccount(
   services: Services,
-  guardianId: string,
+  guardian: Caller,
   { firstName, age, avatarColor, last4 }: DemoChild,
-): Promise<ChildCaller & { cardId: string }> {
-  const { childService, cardService } = services;
+): Promise<{ childId: string; cardId: string }> {
   const [childId, cardId] = [randomUUID(), randomUUID()];
-  const caller = { guardianId, childId };
-  await childService.open(caller, {
+  await services.serviceOf(children).open(guardian, {
     id: childId,
     firstName,
     avatarColor,
     birthDate: saoPauloDate(subMonths(new Date(), age * 12 + 5)),
   });
-  await childService.restrict(caller, {
+  await services.serviceOf(restrictions).restrict(guardian, {
     childId,
     categories: switchesAllowing(['snack_bars', 'stationery_books', 'transport', 'entertainment']),
   });
-  await cardService.request(caller, { id: cardId, childId });
-  await cardService.markIssued({ type: 'card.issued', id: randomUUID(), cardId, last4 });
-  await cardService.act(caller, { cardId }, 'activate');
-  return { ...caller, cardId };
+  await services.serviceOf(cards).request(guardian, { id: cardId, childId });
+  await services.serviceOf(cards).markIssued({ type: 'card.issued', id: randomUUID(), cardId, last4 });
+  await services.serviceOf(cards).act(guardian, { cardId }, 'activate');
+  return { childId, cardId };
 }
 
 async function liveThreeMonths(
@@ -88,11 +96,11 @@ async function liveThreeMonths(
   guardianId: string,
   child: DemoChild,
 ): Promise<void> {
-  const { transferService, purchaseService, statementService, explanationService, requestService } = services;
   const today = new Date();
   clock.set(subDays(today, HISTORY_DAYS + 1));
-  const { cardId, ...caller } = await openAccount(services, guardianId, child);
-  const { childId } = caller;
+  const guardian = { guardianId, childId: null };
+  const { childId, cardId } = await openAccount(services, guardian, child);
+  const device = { guardianId, childId };
   const noFiles = { picture: null, audioPath: null, photoPath: null };
 
   for (let day = 1; day <= HISTORY_DAYS; day++) {
@@ -103,7 +111,7 @@ async function liveThreeMonths(
     };
 
     if (day % 7 === 1 && hasComeTo(7)) {
-      await transferService.send(caller, {
+      await services.serviceOf(transfers).send(guardian, {
         id: randomUUID(),
         childId,
         amountCents: child.weeklyCents,
@@ -114,7 +122,7 @@ async function liveThreeMonths(
     for (const { everyDays, hours, shop, says, reversed } of child.habits) {
       if (day % everyDays !== 0 || !hasComeTo(hours)) continue;
       const id = randomUUID();
-      await purchaseService.decide({
+      await services.serviceOf(purchases).decide({
         type: 'purchase.requested',
         id,
         cardId,
@@ -123,9 +131,11 @@ async function liveThreeMonths(
         originalCurrency: null,
         ...shop,
       });
-      const [entry] = (await statementService.page(caller, { childId, filter: 'all', limit: 1 })).entries;
+      const [entry] = (
+        await services.serviceOf(statement).page(guardian, { childId, filter: 'all', limit: 1 })
+      ).entries;
       if (entry && says && daysAgo > 1)
-        await explanationService.explain(caller, {
+        await services.serviceOf(explanations).explain(device, {
           id: randomUUID(),
           targetType: 'entry',
           targetId: entry.id,
@@ -133,19 +143,22 @@ async function liveThreeMonths(
           ...noFiles,
         });
       if (reversed)
-        await purchaseService.reverse({
+        await services.serviceOf(purchases).reverse({
           type: 'purchase.reversed',
           id: randomUUID(),
           purchaseId: id,
+          cardId,
           amountCents: null,
         });
     }
     for (const { amountCents, reason, approvedCents, reply } of child.wishes.filter(
       (wish) => wish.daysAgo === daysAgo && hasComeTo(20),
     )) {
-      const { id } = await requestService.ask(caller, { id: randomUUID(), amountCents, reason, ...noFiles });
-      if (approvedCents) await requestService.approve(caller, id, approvedCents, null);
-      if (reply) await requestService.decline(caller, id, reply);
+      const { id } = await services
+        .serviceOf(requests)
+        .ask(device, { id: randomUUID(), amountCents, reason, ...noFiles });
+      if (approvedCents) await services.serviceOf(requests).approve(guardian, id, approvedCents, null);
+      if (reply) await services.serviceOf(requests).decline(guardian, id, reply);
     }
   }
   clock.reset();
@@ -153,19 +166,21 @@ async function liveThreeMonths(
 
 /** Gives the demo guardian's id. A guardian with a history is left alone. */
 export async function seedDemoFamily(server: DevServer): Promise<string> {
-  const { bankService, sessionService, signInService } = server.services;
+  const { services } = server;
   const { password, ...customer } = DEMO_GUARDIAN;
-  const { id: guardianId, revision } = await bankService.receive({
+  const { id: guardianId, revision } = await services.serviceOf(bank).receive({
     type: 'customer.enrolled',
     id: 'demo-enrolment',
     ...customer,
   });
   if (revision > 1) return guardianId;
 
-  const session = await sessionService.authenticate(await sessionService.open({ guardianId, childId: null }));
-  await signInService.setPassword(session, password);
-  await sessionService.signOut(session, false);
-  await bankService.receive({
+  const session = await services.sessionService.authenticate(
+    await server.signIn({ guardianId, childId: null }),
+  );
+  await services.serviceOf(signIn).setPassword(session, password);
+  await services.sessionService.signOut(session);
+  await services.serviceOf(bank).receive({
     type: 'account.moved',
     id: 'demo-salary',
     bankAccountId: customer.bankAccountId,

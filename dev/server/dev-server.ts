@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { PartnerSecrets } from '@pataca/server/core/callers/guards';
+import type { Caller } from '@pataca/server/core/families/access';
+import { openSession } from '@pataca/server/core/sessions/session-changes';
 import { createLog } from '@pataca/server/platform/log';
 import { smtpMailer } from '@pataca/server/platform/mail/smtp-mailer';
 import { openPostgresStorage } from '@pataca/server/postgres-storage';
@@ -22,6 +24,8 @@ export interface DevServer extends RunningServer {
   clock: SettableClock;
   /** Mounted at `/dev`. */
   devRoutes: Router;
+  /** Gives a token with no code or password. */
+  signIn(owner: Caller, pinHash?: string): Promise<string>;
 }
 
 async function relay(send: Partners['issuer'], type: string, fields: object, reply: Reply): Promise<void> {
@@ -88,6 +92,11 @@ export async function startDevServer({
     inbox,
     clock,
     devRoutes,
+    signIn: (owner, pinHash) =>
+      server.services.ledger.book(
+        () => ({}),
+        (_found, booking) => openSession(booking, owner, { pinHash }).token,
+      ),
     stop: () => server.stop().then(() => inbox.stop()),
   };
 }

@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
 
 import type { Child } from '@pataca/domain';
+import { pairing } from '@pataca/server/features/pairing/pairing';
+import { statement } from '@pataca/server/features/statement/statement';
 import { build } from 'esbuild';
 import { static as serveFiles } from 'express';
 
@@ -26,7 +28,7 @@ export async function mountWorkbench(
   });
 
   async function withNewestEntry(child: Child): Promise<WorkbenchChild> {
-    const { entries } = await services.statementService.page(guardian, {
+    const { entries } = await services.serviceOf(statement).page(guardian, {
       childId: child.id,
       filter: 'all',
       limit: 1,
@@ -38,7 +40,7 @@ export async function mountWorkbench(
     .use(serveFiles(besideThisFile('page')))
     .get('/workbench.js', (_request, reply) => reply.type('js').send(outputFiles[0]?.text))
     .post('/pairing-code/:childId', async ({ params }, reply) =>
-      reply.json(await services.pairingService.regenerate(guardian, params.childId)),
+      reply.json(await services.serviceOf(pairing).regenerate(guardian, params.childId)),
     )
     .get('/state', async (_request, reply) => {
       const open = (await services.accounts.children(guardian)).filter(({ status }) => status === 'active');

@@ -25,3 +25,10 @@ export function qualifiesByAge(birthDate: string, now: Date): boolean {
 export function canCorrectBirthDate(birthDate: string, openedAt: Date, now: Date): boolean {
   return qualifiesByAge(birthDate, now) || qualifiesByAge(birthDate, openedAt);
 }
+
+const FLUENT_READING_AGE = 8;
+
+/** Until a guardian says otherwise. */
+export function isEarlyReaderByAge(birthDate: string, now: Date): boolean {
+  return ageAt(birthDate, now) < FLUENT_READING_AGE;
+}

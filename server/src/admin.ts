@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { bankEventInput, formatReais } from '@pataca/domain';
 import { Command, InvalidArgumentError } from 'commander';
 
-import { findBalanceDifferences } from './core/ledger/reconcile';
+import { findDiscrepancies } from './core/ledger/reconcile';
+import { bank } from './features/bank/bank';
+import { readAacClip } from './features/uploads/aac-clip-reader';
 import { requireMigrated } from './migrations/migrator';
 import { systemClock } from './platform/clock';
 import { connectToDatabase } from './platform/database/connect';
@@ -11,8 +13,13 @@ import { createLog } from './platform/log';
 import { parseInput } from './platform/parse-input';
 import { runCommand } from './platform/run-command';
 import { openPostgresStorage } from './postgres-storage';
-import { createBankingServices } from './services';
+import { createServices } from './services';
 import { databaseSettings, readSettings } from './settings';
+
+/** The mail that a command causes is stored, and a running server sends it. */
+const NO_MAILER = {
+  send: (): Promise<void> => Promise.reject(new Error('Commands send no mail themselves')),
+};
 
 function databaseUrl(): string {
   return readSettings(databaseSettings).DATABASE_URL;
@@ -27,11 +34,16 @@ function wholeCentavos(typed: string): number {
 
 async function actAsBank(fields: object): Promise<void> {
   const event = parseInput(bankEventInput, { id: `admin-${randomUUID()}`, ...fields });
-  const storage = await openPostgresStorage(databaseUrl(), createLog('error'));
-  const { fullName, email, balanceCents } = await createBankingServices(
+  const log = createLog('error');
+  const storage = await openPostgresStorage(databaseUrl(), log);
+  const services = createServices({
     storage,
-    systemClock,
-  ).bankService.receive(event);
+    log,
+    clock: systemClock,
+    mailer: NO_MAILER,
+    readClip: readAacClip,
+  });
+  const { fullName, email, balanceCents } = await services.serviceOf(bank).receive(event);
   await storage.close();
   console.log(`${fullName} <${email}> has ${formatReais(balanceCents, 'en')}`);
 }
@@ -39,15 +51,11 @@ async function actAsBank(fields: object): Promise<void> {
 async function reconcile(): Promise<void> {
   const sequelize = await connectToDatabase(databaseUrl());
   await requireMigrated(sequelize);
-  const differences = await findBalanceDifferences(sequelize);
+  const discrepancies = await findDiscrepancies(sequelize);
   await sequelize.close();
-  for (const { holder, id, storedCents, recomputedCents } of differences) {
-    console.log(
-      `${holder} ${id}: stored ${formatReais(storedCents, 'en')}, recomputed ${formatReais(recomputedCents, 'en')}`,
-    );
-  }
-  if (differences.length > 0) throw new Error(`Balances that differ from their rows: ${differences.length}`);
-  console.log('Every balance matches its rows');
+  for (const line of discrepancies) console.log(line);
+  if (discrepancies.length > 0) throw new Error(`Discrepancies: ${discrepancies.length}`);
+  console.log('Every balance matches its rows, and every transfer has both its sides');
 }
 
 const program = new Command('npm run admin --');

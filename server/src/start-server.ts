@@ -2,21 +2,18 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { milliseconds } from 'date-fns/milliseconds';
-
 import { createGuards, type PartnerSecrets } from './core/callers/guards';
 import type { Route } from './core/callers/route';
 import { openStream } from './features/stream/open-stream';
 import { StreamHub } from './features/stream/stream-hub';
 import { createApp } from './platform/http/create-app';
-import { allRoutes } from './routes';
-import { createServices, type Services, type Surroundings } from './services';
+import { createServices, type HandedIn, type Services } from './services';
 
 /** Longer than a load balancer's usual 60 seconds, so that it never reuses a connection being closed. */
 const KEEP_ALIVE_MS = 65_000;
 const CLOSE_IDLE_EVERY_MS = 50;
 
-interface ServerOptions extends Surroundings {
+interface ServerOptions extends HandedIn {
   secrets: PartnerSecrets;
   host: string;
   port: number;
@@ -30,7 +27,7 @@ export interface RunningServer {
   port: number;
   routes: Route[];
   services: Services;
-  /** Finishes the calls and the mail under way, then closes the storage. */
+  /** Finishes the calls and the due work under way, then closes the storage. */
   stop(): Promise<void>;
 }
 
@@ -44,28 +41,25 @@ export async function startServer({
 }: ServerOptions): Promise<RunningServer> {
   const { storage, log } = surroundings;
   const services = createServices(surroundings);
-  const routes = allRoutes(services, storage.transactions);
+  const { routes, dueWork } = services;
   const api = createApp(routes, createGuards(services.sessionService, secrets), trustedProxies, log);
 
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, wrap?.(api) ?? api);
-  const closeStream = await openStream(server, new StreamHub({ ...services, log }), storage.announcer);
+  const closeStream = await openStream(server, new StreamHub(services), storage.announcer);
   await once(server.listen(port, host), 'listening');
-
-  const sweep = (): void => services.background.run('sweep uploads', () => services.uploadService.sweep());
-  const sweeps = setInterval(sweep, milliseconds({ hours: 1 }));
-  sweep();
+  dueWork.start();
 
   return {
     port: (server.address() as AddressInfo).port,
     routes,
     services,
     async stop() {
-      clearInterval(sweeps);
       // close() drops only the connections idle at that moment, not those that finish a call later.
       const closingIdle = setInterval(() => server.closeIdleConnections(), CLOSE_IDLE_EVERY_MS);
       server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
       await Promise.all([once(server.close(), 'close'), closeStream()]);
       clearInterval(closingIdle);
+      dueWork.stop();
       await services.background.finish();
       await storage.close();
     },

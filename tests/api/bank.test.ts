@@ -34,11 +34,28 @@ test('a movement counts once, and its id cannot carry another amount', async () 
   expect(await guardian.balance()).toBe(700);
 });
 
-test('a debit above the balance is refused without using up its id', async () => {
+test('a refused debit stays refused, even once the money is there', async () => {
   const guardian = await enrolGuardian(server, 500);
   expect((await guardian.deposit(-600, 'rent')).outcome).toBe('insufficient_balance');
   await guardian.deposit(100);
-  expect((await guardian.deposit(-600, 'rent')).guardian.balanceCents).toBe(0);
+  expect((await guardian.deposit(-600, 'rent')).outcome).toBe('insufficient_balance');
+  expect((await guardian.deposit(-500, 'rent')).outcome).toBe('id_reused');
+  expect((await guardian.deposit(-600)).guardian.balanceCents).toBe(0);
+});
+
+test('of updates that come out of order the newest stands, and one with no time always applies', async () => {
+  const { bankAccountId, email } = await enrolGuardian(server);
+  const nameAfter = async (fullName, occurredAt, more) =>
+    (await bank({ type: 'customer.updated', bankAccountId, email, fullName, occurredAt, ...more })).guardian;
+
+  await nameAfter('Newer', '2027-01-02T00:00:00Z');
+  expect(await nameAfter('Older', '2027-01-01T20:59:59-03:00', { email: 'old@example.com' })).toMatchObject({
+    fullName: 'Newer',
+    email,
+  });
+  expect((await nameAfter('Timeless')).fullName).toBe('Timeless');
+  expect((await nameAfter('Older', '2027-01-01T00:00:00Z')).fullName).toBe('Timeless');
+  expect((await nameAfter('As new', '2027-01-01T21:00:00-03:00')).fullName).toBe('As new');
 });
 
 test('balances beyond 32 bits stay exact, and one that could not is refused', async () => {
@@ -48,19 +65,23 @@ test('balances beyond 32 bits stay exact, and one that could not is refused', as
   expect(await guardian.balance()).toBe(9_007_199_254_740_989);
 });
 
-test("a new address ends the guardian's sign-ins and the code sent to the old one", async () => {
+test("a new address ends the guardian's sign-ins, the password and the code sent to the old one", async () => {
   const { guardian, child } = await newFamily(server);
   const update = {
     type: 'customer.updated',
     bankAccountId: guardian.bankAccountId,
     fullName: 'Marina Souza',
   };
+  const logIn = (email) => caller(server.url).post('/auth/login', { email, password: 'correct horse' });
+  await guardian.put('/auth/password', { password: 'correct horse' });
   await bank({ ...update, email: guardian.email });
+  expect((await logIn(guardian.email)).outcome).toBe('ok');
   expect((await guardian.get('/me')).guardian.fullName).toBe('Marina Souza');
 
   const code = await askForCode(server, guardian.email);
   await bank({ ...update, email: 'moved@example.com' });
   expect([(await guardian.get('/me')).http, (await child.get('/me')).http]).toEqual([401, 200]);
+  expect((await logIn('moved@example.com')).outcome).toBe('invalid_credentials');
   expect((await caller(server.url).post('/auth/verify', { email: 'moved@example.com', code })).outcome).toBe(
     'code_invalid',
   );

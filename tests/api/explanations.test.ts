@@ -54,7 +54,7 @@ test('a replaced file goes at once, and one attached to nothing after a week', a
   await times(2, () => child.explain(entries[0].id, { photoPath: kept }));
   const statusesAfterDays = async (days) => {
     server.clock.advanceMinutes(days * 24 * 60);
-    await server.services.uploadService.sweep();
+    await server.services.dueWork.catchUp();
     return Promise.all([replaced, kept, loose].map(async (path) => (await child.get(path)).http));
   };
 

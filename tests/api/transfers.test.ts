@@ -13,6 +13,7 @@ test('a transfer moves both balances and writes one entry, with its note kept as
   expect(transfer).toEqual({
     id: expect.any(String),
     childId: child.id,
+    guardianId: (await guardian.get('/me')).guardian.id,
     direction: 'to_child',
     amountCents: 5000,
     note,

@@ -84,15 +84,16 @@ test('a purchase and its reversal, each delivered ten times, have one effect eac
   ]);
 });
 
-test("purchases piled up behind one child's lock don't hold up another family's card", async () => {
+test("transfers piled up behind one child's lock take one connection, and hold up no other family", async () => {
   const [stuck, other] = await times(2, () => family({ childCents: 5000 }));
   const release = await cluster.holdChild(stuck.child.id);
-  const pile = times(15, () => stuck.child.buy(100));
-  await expect.poll(cluster.callsWaiting).toBeGreaterThan(1);
+  const pile = times(10, () => stuck.child.receive(100));
+  await expect.poll(cluster.callsWaiting).toBe(1);
 
-  expect([(await other.child.buy(100)).status, await cluster.callsWaiting()]).toEqual(['approved', 2]);
+  const others = [(await other.child.buy(100)).status, (await other.child.receive(1)).outcome];
+  expect([...others, await cluster.callsWaiting()]).toEqual(['approved', 'ok', 1]);
   await release();
-  expect(tally(await pile, 'status')).toEqual({ approved: 15 });
+  expect(tally(await pile)).toEqual({ ok: 10 });
 });
 
 test('two card requests at once make one card', async () => {

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { prepareDatabase } from '../../dev/server/local-database';
+import { createDatabase, prepareDatabase } from '../../dev/server/local-database';
 
-export const newDatabase = () => prepareDatabase(`pataca_test_${randomUUID().slice(0, 8)}`);
+const newName = () => `pataca_test_${randomUUID().slice(0, 8)}`;
+
+export const newDatabase = () => prepareDatabase(newName());
+export const newEmptyDatabase = () => createDatabase(newName());

@@ -110,12 +110,8 @@ export const test = base.extend({
       },
       child: (child, options) => signedIn('child', child, options),
       async guardian(guardian, options) {
-        const { sessionService } = server.services;
-        const token = await sessionService.open({
-          guardianId: (await guardian.get('/me')).guardian.id,
-          childId: null,
-        });
-        await sessionService.setPin(await sessionService.authenticate(token), testPinHash('guardian'));
+        const guardianId = (await guardian.get('/me')).guardian.id;
+        const token = await server.signIn({ guardianId, childId: null }, testPinHash('guardian'));
         return signedIn('guardian', { token }, options);
       },
     });

@@ -1,20 +1,16 @@
-import type { Storage } from '@pataca/server/storage';
+import type { Storage } from '@pataca/server/platform/storage';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import { MemoryDatabase } from './memory-database';
-import { memoryMoney } from './memory-money';
-import { memoryPeople } from './memory-people';
-import { memoryRequests } from './memory-requests';
 
 export function openMemoryStorage(): Storage {
-  const db = new MemoryDatabase();
+  const database = new MemoryDatabase();
   return {
-    transactions: db,
-    announcer: db,
+    database,
+    issuerDatabase: database,
+    announcer: database,
     createLimiter: (limit) => new RateLimiterMemory(limit),
-    ...memoryPeople(db),
-    ...memoryMoney(db),
-    ...memoryRequests(db),
+    async ping() {},
     async close() {},
   };
 }

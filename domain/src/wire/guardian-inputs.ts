@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { CATEGORIES } from '../categories';
 import { TEXT_LIMITS } from '../limits';
+import { PICTURES } from '../pictures';
 
-import { amountField, idField, nameText, optionalText, orNull } from './fields';
+import { amountField, idField, nameText, optionalText, orBlank, orNull } from './fields';
 import { AVATAR_COLORS, TRANSFER_DIRECTIONS } from './shapes';
 
 export const childProfileInput = z.object({
@@ -11,7 +12,19 @@ export const childProfileInput = z.object({
   avatarColor: z.enum(AVATAR_COLORS),
 });
 
-export const newChildInput = childProfileInput.extend({ id: idField, birthDate: z.iso.date() });
+export const newChildInput = childProfileInput.extend({
+  id: idField,
+  birthDate: z.iso.date(),
+  earlyReader: orNull(z.boolean())
+    .transform((chosen) => chosen ?? undefined)
+    .optional(),
+  // For these two, null brings the default back.
+  picture: z.enum(PICTURES).nullish(),
+  nickname: z
+    .undefined()
+    .or(orBlank(nameText(TEXT_LIMITS.firstName)))
+    .optional(),
+});
 export type NewChildInput = z.infer<typeof newChildInput>;
 
 export const childEditInput = newChildInput.omit({ id: true }).partial();

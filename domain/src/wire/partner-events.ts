@@ -7,6 +7,8 @@ import { emailField, idField, orBlank, orNull, partnerIdField, requiredText } fr
 
 const fourDigits = z.string().regex(/^\d{4}$/, 'Expected 4 digits');
 
+const instantText = z.iso.datetime({ offset: true }).regex(/^[1-8]/, 'Expected a year from 1000 to 8999');
+
 function letterCode(length: number): z.ZodString {
   return z
     .string()
@@ -25,7 +27,7 @@ const customer = {
 
 export const bankEventInput = z.discriminatedUnion('type', [
   z.object({ type: z.literal('customer.enrolled'), ...customer }),
-  z.object({ type: z.literal('customer.updated'), ...customer }),
+  z.object({ type: z.literal('customer.updated'), ...customer, occurredAt: orNull(instantText) }),
   z.object({
     type: z.literal('account.moved'),
     id: partnerIdField,
@@ -53,6 +55,7 @@ export const issuerEventInput = z.discriminatedUnion('type', [
     type: z.literal('purchase.reversed'),
     id: partnerIdField,
     purchaseId: partnerIdField,
+    cardId: orNull(idField),
     amountCents: orNull(z.int().min(1)),
   }),
 ]);

@@ -52,7 +52,8 @@ export interface CardReply {
 
 export interface CardDecision {
   status: 'approved' | 'declined';
-  declineReason: DeclineReason | null;
+  /** `late` is for a purchase that came after its own reversal. */
+  declineReason: DeclineReason | 'late' | null;
 }
 
 export interface CardOrder {

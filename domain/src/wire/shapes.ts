@@ -43,6 +43,10 @@ export const childSchema = z.object({
   firstName: z.string(),
   birthDate: z.iso.date(),
   avatarColor: z.enum(AVATAR_COLORS),
+  picture: pictureField,
+  earlyReader: z.boolean().default(false),
+  /** In the order that they joined. `nickname` is what this child calls each. */
+  guardians: z.array(z.object({ id: z.string(), nickname: z.string(), holder: z.boolean() })).default([]),
   balanceCents: z.int(),
   currency: z.literal('BRL'),
   status: z.enum(['active', 'closed']),
@@ -56,12 +60,16 @@ export const childSchema = z.object({
   pendingRequestCount: z.int(),
   unexplainedCount: z.int(),
   deviceCount: z.int(),
+  /** Null only in a cache from release 1. */
+  createdAt: instant.nullable().default(null),
 });
 export type Child = z.infer<typeof childSchema>;
 
 export const transferSchema = z.object({
   id: z.string(),
   childId: z.string(),
+  /** Null only in a cache from release 1. */
+  guardianId: z.string().nullable().default(null),
   direction: z.enum(TRANSFER_DIRECTIONS),
   amountCents: z.int(),
   note: z.string().nullable(),

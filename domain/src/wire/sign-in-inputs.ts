@@ -21,7 +21,7 @@ export const pinInput = z.object({ pinHash: pinHashField });
 export const passwordInput = z.object({ password: verbatimText(PASSWORD_LENGTH.min, PASSWORD_LENGTH.max) });
 export const logoutInput = z.object({ everywhere: orNull(z.boolean()) });
 export const languageInput = z.object({ language: z.enum(LANGUAGES) });
-export const pushTokenInput = z.object({ token: requiredText(TEXT_LIMITS.pushToken) });
+export const pushTokenInput = z.object({ token: requiredText(TEXT_LIMITS.pushToken).nullable() });
 
 export const pairCheckInput = z.object({ code: pairingCodeField });
 export const pairInput = pairCheckInput.extend({

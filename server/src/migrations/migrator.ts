@@ -1,35 +1,49 @@
-import type { Sequelize } from 'sequelize';
-import { SequelizeStorage, Umzug } from 'umzug';
+import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
+import { Umzug } from 'umzug';
 
 import { familiesAndLedger } from './001-families-and-ledger';
 import { signIn } from './002-sign-in';
 import { safeRetries } from './003-safe-retries';
+import { guardianshipsAndMail } from './004-guardianships-and-mail';
 
 /** A released migration never changes. Add the next one at the end. */
 const MIGRATIONS: Record<string, string> = {
   '001-families-and-ledger': familiesAndLedger,
   '002-sign-in': signIn,
   '003-safe-retries': safeRetries,
+  '004-guardianships-and-mail': guardianshipsAndMail,
 };
 
-function migrator(sequelize: Sequelize): Umzug {
+/** Umzug's own storage for Sequelize uses this table too, but cannot join a transaction. */
+function migrator(sequelize: Sequelize, transaction?: Transaction): Umzug {
+  const run = (sql: string, bind?: string[]): Promise<{ name: string }[]> =>
+    sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT });
   return new Umzug({
     migrations: Object.entries(MIGRATIONS).map(([name, sql]) => ({
       name,
-      up: (): Promise<unknown> => sequelize.query(sql),
+      up: (): Promise<unknown> => run(sql),
     })),
-    storage: new SequelizeStorage({ sequelize }),
+    storage: {
+      async executed(): Promise<string[]> {
+        if (!(await sequelize.getQueryInterface().tableExists('SequelizeMeta', { transaction }))) return [];
+        return (await run('SELECT name FROM "SequelizeMeta"')).map(({ name }) => name);
+      },
+      logMigration: async ({ name }) => void (await run('INSERT INTO "SequelizeMeta" VALUES ($1)', [name])),
+      unlogMigration: () => Promise.reject(new Error('A migration is never undone')),
+    },
     logger: undefined,
   });
 }
 
 /** Applies what is pending in one transaction, one process at a time, and gives the names applied. */
 export function migrateDatabase(sequelize: Sequelize): Promise<string[]> {
-  return sequelize.transaction(async () => {
+  return sequelize.transaction(async (transaction) => {
     await sequelize.query(
-      "SET LOCAL lock_timeout = 0; SELECT pg_advisory_xact_lock(hashtext('pataca migrations'))",
+      `SET LOCAL lock_timeout = 0; SELECT pg_advisory_xact_lock(hashtext('pataca migrations'));
+      CREATE TABLE IF NOT EXISTS "SequelizeMeta" (name varchar(255) PRIMARY KEY)`,
+      { transaction },
     );
-    return (await migrator(sequelize).up()).map(({ name }) => name);
+    return (await migrator(sequelize, transaction).up()).map(({ name }) => name);
   });
 }
 

@@ -1,10 +1,9 @@
-/** Asks for one row more than the page holds, which tells whether another page follows. */
-export async function readPage<Row>(
+/** Takes rows that were read with a limit one above the page's, which tells whether another page follows. */
+export function pageOf<Row>(
+  rows: Row[],
   limit: number,
-  read: (limit: number) => Promise<Row[]>,
   cursorOf: (row: Row) => number,
-): Promise<{ rows: Row[]; nextBefore: number | null }> {
-  const rows = await read(limit + 1);
+): { rows: Row[]; nextBefore: number | null } {
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return { rows: rows.slice(0, limit), nextBefore: last ? cursorOf(last) : null };
 }

@@ -2,8 +2,8 @@ import type { Language } from '@pataca/domain';
 import type { Request } from 'express';
 
 import type { Call, Endpoint, Reply } from '../../platform/http/endpoint';
-import type { ChildCaller } from '../sessions/caller';
-import type { SessionRecord } from '../sessions/session.repository';
+import type { ChildCaller } from '../families/access';
+import type { SessionRecord } from '../sessions/session.model';
 
 import type { Shares } from './shares';
 

@@ -1,46 +1,56 @@
-import type { Child, Guardian, Language, Me } from '@pataca/domain';
+import type { Child, Guardian, Me } from '@pataca/domain';
 
+import type { Clock } from '../../platform/clock';
+import type { Database } from '../../platform/database/database';
+import { together, type Operand, type Query } from '../../platform/database/query';
 import { found } from '../../platform/refusal';
-import { visibleChild, type Caller } from '../sessions/caller';
 
-import type { ChildRecord, ChildRepository } from './child.repository';
-import { childView } from './child.view';
-import type { GuardianRepository } from './guardian.repository';
+import { childFor, eachChildOf, type Actor, type Caller } from './access';
+import { childView, guardiansPart, type ChildPart } from './child.view';
+import { Guardians } from './guardian.model';
 import { guardianView } from './guardian.view';
-
-interface Needs {
-  guardians: GuardianRepository;
-  children: ChildRepository;
-}
 
 /** Reads a family's accounts as they stand. */
 export class FamilyAccounts {
-  constructor(private readonly needs: Needs) {}
+  private readonly childParts = [guardiansPart];
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  addToChildView(part: ChildPart): void {
+    this.childParts.push(part);
+  }
+
+  childView(childId: Operand<string>): Query<Child> {
+    return childView(childId, this.childParts, this.clock.now());
+  }
+
+  /** Reads something of a child's, and in the same statement checks that the actor may see the child. */
+  async readFor<Result>(actor: Actor, childId: Operand<string>, query: Query<Result>): Promise<Result> {
+    const { result } = await this.database.read(together({ child: childFor(actor, childId), result: query }));
+    return result;
+  }
 
   async guardian(id: string): Promise<Guardian> {
-    return guardianView(found(await this.needs.guardians.find({ id })));
+    return guardianView(found(await this.database.read(Guardians.one({ id }))));
   }
 
+  /** Oldest account first. */
   async children(caller: Caller): Promise<Child[]> {
-    return (await this.needs.children.overviews(caller)).map(childView);
+    const children = await this.database.read(eachChildOf(caller, (id) => this.childView(id)));
+    const place = ({ createdAt, id }: Child): string => `${createdAt} ${id}`;
+    return children.sort((one, other) => (place(one) < place(other) ? -1 : 1));
   }
 
-  async child(guardianId: string, childId: string): Promise<Child> {
-    const [child] = await this.children({ guardianId, childId });
-    return found(child);
+  child(actor: Actor, childId: string): Promise<Child> {
+    return this.readFor(actor, childId, this.childView(childId));
   }
 
-  async me({ guardianId, childId }: Caller): Promise<Me> {
-    return childId === null
-      ? { role: 'guardian', guardian: await this.guardian(guardianId) }
-      : { role: 'child', child: await this.child(guardianId, childId) };
-  }
-
-  setMailLanguage({ guardianId }: Caller, language: Language): Promise<void> {
-    return this.needs.guardians.update(guardianId, { language });
-  }
-
-  async requireVisible(caller: Caller, childId: string): Promise<ChildRecord> {
-    return visibleChild(caller, await this.needs.children.find(childId));
+  async me(caller: Caller): Promise<Me> {
+    return caller.childId === null
+      ? { role: 'guardian', guardian: await this.guardian(caller.guardianId) }
+      : { role: 'child', child: await this.child(caller, caller.childId) };
   }
 }

@@ -1,25 +1,42 @@
-import { DataTypes, type Sequelize } from 'sequelize';
+import type { AvatarColor, Category, Child, Picture } from '@pataca/domain';
 
-import type { ModelOf } from '../../platform/database/select';
+import {
+  bigint,
+  boolean,
+  choice,
+  date,
+  instant,
+  integer,
+  key,
+  nullable,
+  text,
+  textList,
+  uuid,
+} from '../../platform/database/columns';
+import { defineModel, type RowOf } from '../../platform/database/model';
 
-import type { ChildRecord } from './child.repository';
-
-export function childModel(sequelize: Sequelize): ModelOf<ChildRecord> {
-  return sequelize.define('children', {
-    id: { type: DataTypes.UUID, primaryKey: true },
-    guardianId: DataTypes.UUID,
-    firstName: DataTypes.TEXT,
-    birthDate: DataTypes.DATEONLY,
-    avatarColor: DataTypes.TEXT,
-    status: DataTypes.TEXT,
-    balanceCents: DataTypes.BIGINT,
-    allowAbroad: DataTypes.BOOLEAN,
-    allowedCategories: DataTypes.ARRAY(DataTypes.TEXT),
-    newestCardId: DataTypes.UUID,
-    unexplainedCount: DataTypes.INTEGER,
-    lastSequence: DataTypes.BIGINT,
-    rulesRevision: DataTypes.BIGINT,
-    revision: DataTypes.BIGINT,
-    createdAt: DataTypes.DATE,
-  });
-}
+export const Children = defineModel('children', {
+  id: key(uuid),
+  /** The guardian who opened the account. */
+  holderId: uuid,
+  firstName: text,
+  birthDate: date,
+  avatarColor: choice<AvatarColor>(),
+  picture: nullable(choice<Picture>()),
+  /** Null until a guardian chooses, and meanwhile it goes by age. */
+  earlyReader: nullable(boolean),
+  status: choice<Child['status']>(),
+  balanceCents: bigint,
+  /** The part of the balance that is set aside. */
+  savedCents: bigint,
+  allowAbroad: boolean,
+  allowedCategories: textList<Category>(),
+  newestCardId: nullable(uuid),
+  /** Kept as a count so that reading it costs the same however long the history. */
+  unexplainedCount: integer,
+  lastSequence: bigint,
+  rulesRevision: bigint,
+  revision: bigint,
+  createdAt: instant,
+});
+export type ChildRecord = RowOf<typeof Children>;

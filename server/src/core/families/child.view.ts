@@ -1,17 +1,40 @@
-import { switchesAllowing, type Card, type Child } from '@pataca/domain';
+import { isEarlyReaderByAge, switchesAllowing, type Child } from '@pataca/domain';
 
-import type { CardRecord, ChildOverview } from './child.repository';
+import type { ColumnsOf } from '../../platform/database/model';
+import { together, type Operand, type Queries, type Query } from '../../platform/database/query';
+import { found } from '../../platform/refusal';
 
-export function cardView({ id, state, last4, nameOnCard, updatedAt }: CardRecord): Card {
-  return { id, state, last4, nameOnCard, updatedAt: updatedAt.toISOString() };
-}
+import { Children, type ChildRecord } from './child.model';
+import { Guardians } from './guardian.model';
+import { Guardianships } from './guardianship.model';
 
-export function childView(child: ChildOverview): Child {
+/** A feature's fields of `Child`. They are read in the same statement as the child. */
+export type ChildPart = (child: ColumnsOf<ChildRecord>) => { [Field in keyof Child]?: Query<Child[Field]> };
+
+export const guardiansPart: ChildPart = ({ id, holderId }) => ({
+  guardians: Guardianships.all(
+    { childId: id },
+    {
+      orderBy: 'createdAt',
+      with: ({ guardianId }) => ({ holderId, fullName: Guardians.value('fullName', { id: guardianId }) }),
+    },
+  ).map((rows) =>
+    rows.map((row) => ({
+      id: row.guardianId,
+      nickname: row.nickname ?? found(row.fullName).replace(/\s.*/s, ''),
+      holder: row.guardianId === row.holderId,
+    })),
+  ),
+});
+
+function ownFields(child: ChildRecord, now: Date): Partial<Child> {
   return {
     id: child.id,
     firstName: child.firstName,
     birthDate: child.birthDate,
     avatarColor: child.avatarColor,
+    picture: child.picture,
+    earlyReader: child.earlyReader ?? isEarlyReaderByAge(child.birthDate, now),
     balanceCents: child.balanceCents,
     currency: 'BRL',
     status: child.status,
@@ -19,9 +42,16 @@ export function childView(child: ChildOverview): Child {
     rulesRevision: child.rulesRevision,
     allowAbroad: child.allowAbroad,
     categories: switchesAllowing(child.allowedCategories),
-    card: child.card && cardView(child.card),
-    pendingRequestCount: child.pendingRequestCount,
     unexplainedCount: child.unexplainedCount,
-    deviceCount: child.deviceCount,
+    createdAt: child.createdAt.toISOString(),
   };
+}
+
+export function childView(id: Operand<string>, parts: ChildPart[], now: Date): Query<Child> {
+  const partsOf = (child: ColumnsOf<ChildRecord>): Query<object> =>
+    together(Object.assign({}, ...parts.map((part) => part(child))) as Queries);
+
+  return Children.one({ id }, { with: (child) => ({ parts: partsOf(child) }) })
+    .map(found)
+    .map((child) => ({ ...ownFields(child, now), ...child.parts }) as Child);
 }

@@ -1,19 +1,19 @@
-import { DataTypes, type Sequelize } from 'sequelize';
+import type { Language } from '@pataca/domain';
 
-import type { ModelOf } from '../../platform/database/select';
+import { bigint, choice, instant, key, nullable, text, uuid } from '../../platform/database/columns';
+import { defineModel, type RowOf } from '../../platform/database/model';
 
-import type { GuardianRecord } from './guardian.repository';
-
-export function guardianModel(sequelize: Sequelize): ModelOf<GuardianRecord> {
-  return sequelize.define('guardians', {
-    id: { type: DataTypes.UUID, primaryKey: true },
-    bankAccountId: DataTypes.TEXT,
-    fullName: DataTypes.TEXT,
-    email: DataTypes.TEXT,
-    passwordHash: DataTypes.TEXT,
-    language: DataTypes.TEXT,
-    balanceCents: DataTypes.BIGINT,
-    revision: DataTypes.BIGINT,
-    createdAt: DataTypes.DATE,
-  });
-}
+export const Guardians = defineModel('guardians', {
+  id: key(uuid),
+  bankAccountId: text,
+  fullName: text,
+  email: text,
+  /** When the bank says that the name and address took effect. */
+  detailsAsOf: nullable(instant),
+  passwordHash: nullable(text),
+  language: choice<Language>(),
+  balanceCents: bigint,
+  revision: bigint,
+  createdAt: instant,
+});
+export type GuardianRecord = RowOf<typeof Guardians>;

@@ -1,25 +1,41 @@
-import type { Sequelize } from 'sequelize';
+import { formatReais } from '@pataca/domain';
+import { QueryTypes, type Sequelize } from 'sequelize';
 
-import { selectAll } from '../../platform/database/select';
+/** Gives a line for each thing that is wrong. One statement reads one snapshot, so it is safe beside a running server. */
+type Check = (sequelize: Sequelize) => Promise<string[]>;
 
-interface BalanceDifference {
-  holder: 'guardian' | 'child';
-  id: string;
-  storedCents: number;
-  recomputedCents: number;
+function check<Row extends object>(sql: string, describe: (row: Row) => string): Check {
+  return async (sequelize) => (await sequelize.query<Row>(sql, { type: QueryTypes.SELECT })).map(describe);
 }
 
-// One statement reads one snapshot, so it is safe beside a running server.
-const DIFFERENCES = `
-  SELECT * FROM (
-    SELECT 'guardian' AS holder, g.id, g."balanceCents" AS "storedCents",
-      coalesce(sum(m."amountCents"), 0)::bigint AS "recomputedCents"
+const balancesMatchTheirRows = check<{ owner: string; id: string; stored: number; recomputed: number }>(
+  `SELECT * FROM (
+    SELECT 'guardian' AS owner, g.id, g."balanceCents" AS stored, coalesce(sum(m."amountCents"), 0)::bigint AS recomputed
     FROM guardians g LEFT JOIN bank_movements m ON m."guardianId" = g.id GROUP BY g.id
     UNION ALL
     SELECT 'child', c.id, c."balanceCents", coalesce(sum(e."amountCents"), 0)::bigint
     FROM children c LEFT JOIN entries e ON e."childId" = c.id GROUP BY c.id
-  ) balances WHERE "storedCents" <> "recomputedCents" ORDER BY holder, id`;
+  ) balances WHERE stored <> recomputed ORDER BY owner, id`,
+  ({ owner, id, stored, recomputed }) =>
+    `${owner} ${id}: stored ${formatReais(stored, 'en')}, recomputed ${formatReais(recomputed, 'en')}`,
+);
 
-export function findBalanceDifferences(sequelize: Sequelize): Promise<BalanceDifference[]> {
-  return selectAll(sequelize, DIFFERENCES);
+// Each side that a completed transfer calls for counts 1, and each side that is stored counts -1.
+const transfersHaveBothSides = check<{ id: string; side: string }>(
+  `SELECT DISTINCT id, side FROM (
+    SELECT id::text, side, owner, sign * CASE direction WHEN 'to_child' THEN 1 ELSE -1 END * "amountCents" AS cents, 1 AS count
+    FROM transfers, LATERAL (VALUES ('child', "childId", 1), ('guardian', "guardianId", -1)) sides (side, owner, sign)
+    WHERE status = 'completed'
+    UNION ALL
+    SELECT "refId"::text, 'child', "childId", "amountCents", -1 FROM entries WHERE kind IN ('transfer_in', 'transfer_out')
+    UNION ALL
+    SELECT "refId", 'guardian', "guardianId", "amountCents", -1 FROM bank_movements WHERE source = 'transfer'
+  ) sides GROUP BY id, side, owner, cents HAVING sum(count) <> 0 ORDER BY id, side`,
+  ({ id, side }) => `transfer ${id}: the ${side}'s side does not match it`,
+);
+
+const CHECKS = [balancesMatchTheirRows, transfersHaveBothSides];
+
+export async function findDiscrepancies(sequelize: Sequelize): Promise<string[]> {
+  return (await Promise.all(CHECKS.map((run) => run(sequelize)))).flat();
 }

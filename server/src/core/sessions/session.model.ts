@@ -1,21 +1,19 @@
-import { DataTypes, type Sequelize } from 'sequelize';
+import { instant, integer, key, nullable, text, uuid } from '../../platform/database/columns';
+import { defineModel, type RowOf } from '../../platform/database/model';
 
-import type { ModelOf } from '../../platform/database/select';
-
-import type { SessionRecord } from './session.repository';
-
-export function sessionModel(sequelize: Sequelize): ModelOf<SessionRecord> {
-  return sequelize.define('sessions', {
-    id: { type: DataTypes.UUID, primaryKey: true },
-    tokenDigest: DataTypes.TEXT,
-    nextTokenDigest: DataTypes.TEXT,
-    guardianId: DataTypes.UUID,
-    childId: DataTypes.UUID,
-    deviceLabel: DataTypes.TEXT,
-    pinDigest: DataTypes.TEXT,
-    wrongPins: DataTypes.INTEGER,
-    pushToken: DataTypes.TEXT,
-    createdAt: DataTypes.DATE,
-    lastUsedAt: DataTypes.DATE,
-  });
-}
+/** A guardian's sign-in, or with `childId` a child's paired device. */
+export const Sessions = defineModel('sessions', {
+  id: key(uuid),
+  tokenDigest: text,
+  /** A further token that was handed out. Its first use ends the other. */
+  nextTokenDigest: nullable(text),
+  guardianId: uuid,
+  childId: nullable(uuid),
+  deviceLabel: nullable(text),
+  pinDigest: nullable(text),
+  wrongPins: integer,
+  pushToken: nullable(text),
+  createdAt: instant,
+  lastUsedAt: instant,
+});
+export type SessionRecord = RowOf<typeof Sessions>;

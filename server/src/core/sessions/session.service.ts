@@ -1,114 +1,116 @@
-import { randomBytes, randomUUID } from 'node:crypto';
-
 import { milliseconds } from 'date-fns/milliseconds';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 
-import type { Announcer } from '../../platform/announcements/announcer';
 import type { Clock } from '../../platform/clock';
-import type { Transactions } from '../../platform/database/transactions';
+import type { Database, Repository } from '../../platform/database/database';
+import { together } from '../../platform/database/query';
 import { digestOf } from '../../platform/digest';
 import { Refusal } from '../../platform/refusal';
+import type { Ledger } from '../ledger/ledger';
 
-import type { Caller } from './caller';
-import type { SessionRecord, SessionRepository } from './session.repository';
+import { endSession, endSessions } from './session-changes';
+import { Sessions, type SessionRecord } from './session.model';
 
 const GUARDIAN_LAPSE_MS = milliseconds({ days: 30 });
 /** Noting every use would turn each read into a write. */
 const NOTE_USE_EVERY_MS = milliseconds({ minutes: 5 });
 const MAX_WRONG_PINS = 5;
+const SWEPT_AT_ONCE = 200;
 
 interface Needs {
-  sessions: SessionRepository;
-  transactions: Transactions;
-  announcer: Announcer;
+  database: Database;
+  ledger: Ledger;
   clock: Clock;
 }
 
-const newToken = (): string => randomBytes(32).toString('base64url');
-
 export class SessionService {
-  constructor(private readonly needs: Needs) {}
+  private readonly sessions: Repository<SessionRecord, SessionRecord>;
 
-  /** Gives the bearer token, which is stored only as a digest. */
-  async open(owner: Caller, device?: { id: string; deviceLabel: string; pinHash: string }): Promise<string> {
-    const token = newToken();
-    const now = this.needs.clock.now();
-    await this.needs.sessions.add({
-      ...owner,
-      id: device?.id ?? randomUUID(),
-      tokenDigest: digestOf(token),
-      nextTokenDigest: null,
-      deviceLabel: device?.deviceLabel ?? null,
-      pinDigest: device ? digestOf(device.pinHash) : null,
-      wrongPins: 0,
-      pushToken: null,
-      createdAt: now,
-      lastUsedAt: now,
-    });
-    return token;
-  }
-
-  /** The old token lasts until this one is used, or a stray late repeat would sign its own phone out. */
-  async offerNewToken(sessionId: string): Promise<string> {
-    const token = newToken();
-    await this.needs.sessions.update(sessionId, { nextTokenDigest: digestOf(token) });
-    return token;
+  constructor(private readonly needs: Needs) {
+    this.sessions = needs.database.repository(Sessions);
   }
 
   async authenticate(token: string | undefined): Promise<SessionRecord> {
-    const { sessions, clock } = this.needs;
-    const tokenDigest = token && digestOf(token);
-    const session = tokenDigest ? await sessions.findByToken(tokenDigest) : null;
-    if (!session) throw new Refusal('unauthenticated');
-    if (tokenDigest === session.nextTokenDigest)
-      await sessions.update(session.id, { tokenDigest, nextTokenDigest: null });
+    if (!token) throw new Refusal('unauthenticated');
+    const tokenDigest = digestOf(token);
+    const { current, offered } = await this.needs.database.read(
+      together({
+        current: Sessions.one({ tokenDigest }),
+        offered: Sessions.one({ nextTokenDigest: tokenDigest }),
+      }),
+    );
+    const session = current ?? offered;
+    if (!session || session.wrongPins >= MAX_WRONG_PINS) throw new Refusal('unauthenticated');
+    const { id, childId, lastUsedAt } = session;
+    if (offered) await this.sessions.update({ id }, { tokenDigest, nextTokenDigest: null });
 
-    const now = clock.now();
-    const unusedMs = now.getTime() - session.lastUsedAt.getTime();
-    if (session.childId === null && unusedMs > GUARDIAN_LAPSE_MS) throw new Refusal('unauthenticated');
-    if (unusedMs > NOTE_USE_EVERY_MS) await sessions.update(session.id, { lastUsedAt: now });
+    const now = this.needs.clock.now();
+    const unusedMs = now.getTime() - lastUsedAt.getTime();
+    if (childId === null && unusedMs > GUARDIAN_LAPSE_MS) throw new Refusal('unauthenticated');
+    if (unusedMs > NOTE_USE_EVERY_MS) await this.sessions.update({ id }, { lastUsedAt: now });
     return session;
   }
 
   async confirm(session: SessionRecord, pinHash: string | undefined): Promise<void> {
-    const { sessions, transactions } = this.needs;
+    const { id, pinDigest } = session;
     if (!pinHash) throw new Refusal('confirmation_required');
-    if (session.pinDigest === null)
-      throw new Refusal('confirmation_required', 'Set a PIN for this sign-in first');
+    if (pinDigest === null) throw new Refusal('confirmation_required', 'Set a PIN for this sign-in first');
 
-    if (digestOf(pinHash.toLowerCase()) === session.pinDigest) {
-      if (session.wrongPins > 0) await sessions.update(session.id, { wrongPins: 0 });
+    if (digestOf(pinHash.toLowerCase()) === pinDigest) {
+      if (session.wrongPins > 0) await this.sessions.update({ id }, { wrongPins: 0 });
       return;
     }
-    await transactions.run(async () => {
-      if ((await sessions.countWrongPin(session.id)) >= MAX_WRONG_PINS) await this.end([session]);
-    });
+    await this.sessions.increment({ id }, 'wrongPins');
+    const wrongPins = await this.needs.database.read(Sessions.value('wrongPins', { id }));
+    if (wrongPins !== null && wrongPins >= MAX_WRONG_PINS) await this.signOut(session);
     throw new Refusal('confirmation_failed');
   }
 
-  setPin(session: SessionRecord, pinHash: string): Promise<void> {
-    return this.needs.sessions.update(session.id, { pinDigest: digestOf(pinHash) });
+  setPin({ id }: SessionRecord, pinHash: string): Promise<void> {
+    return this.sessions.update({ id }, { pinDigest: digestOf(pinHash) });
   }
 
-  setPushToken(session: SessionRecord, pushToken: string): Promise<void> {
-    return this.needs.sessions.update(session.id, { pushToken });
+  /** A phone that changed hands must not get the notifications of whoever had it before. */
+  setPushToken({ id }: SessionRecord, pushToken: string | null): Promise<void> {
+    if (pushToken === null) return this.sessions.update({ id }, { pushToken });
+    return this.needs.ledger.book(
+      () => ({ formerId: Sessions.value('id', { pushToken }) }),
+      ({ formerId }, booking) => {
+        if (formerId === id) return;
+        if (formerId) booking.update(Sessions, { id: formerId }, { pushToken: null });
+        booking.update(Sessions, { id }, { pushToken });
+      },
+    );
   }
 
-  signOut(session: SessionRecord, everywhere: boolean): Promise<void> {
-    return this.needs.transactions.run(() => (everywhere ? this.endAllOf(session) : this.end([session])));
+  signOut({ id, guardianId, childId }: SessionRecord): Promise<void> {
+    return this.needs.ledger.book(
+      (booking) => ({
+        owner: childId === null ? booking.guardian(guardianId) : booking.child('system', childId),
+      }),
+      (_found, booking) => endSession(booking, id),
+    );
   }
 
-  /** Call it inside a transaction. */
-  async endAllOf(owner: Caller, exceptId?: string): Promise<void> {
-    const sessions = await this.needs.sessions.listOf(owner);
-    await this.end(sessions.filter(({ id }) => id !== exceptId));
+  /** The children's devices stay paired. */
+  signOutEverywhere(guardianId: string): Promise<void> {
+    return this.needs.ledger.book(
+      (booking) => ({ owner: booking.guardian(guardianId) }),
+      (_found, booking) => endSessions(booking, { guardianId, childId: null }),
+    );
   }
 
-  /** Call it inside a transaction. */
-  async end(ending: SessionRecord[]): Promise<void> {
-    const { sessions, announcer } = this.needs;
-    await sessions.remove(ending.map(({ id }) => id));
-    await announcer.announce(
-      ending.map(({ id, guardianId }) => ({ about: 'session-ended', guardianId, sessionId: id })),
+  /** True if more may remain. */
+  sweepLapsed(now: Date): Promise<boolean> {
+    const lastUsedAt = { lt: subMilliseconds(now, GUARDIAN_LAPSE_MS) };
+    return this.needs.ledger.book(
+      () => ({
+        lapsed: Sessions.all({ childId: null, lastUsedAt }, { orderBy: 'lastUsedAt', limit: SWEPT_AT_ONCE }),
+      }),
+      ({ lapsed }, booking) => {
+        for (const { id } of lapsed) endSession(booking, id);
+        return lapsed.length === SWEPT_AT_ONCE;
+      },
     );
   }
 }

@@ -1,84 +1,41 @@
-import { randomUUID } from 'node:crypto';
+import type { BankEvent, Guardian } from '@pataca/domain';
 
-import { visibleLine, type BankEvent, type Guardian } from '@pataca/domain';
-
-import type { FamilyAccounts } from '../../core/families/account.service';
-import type { GuardianRepository } from '../../core/families/guardian.repository';
-import type { Ledger } from '../../core/ledger/ledger.service';
-import type { LockedGuardian } from '../../core/ledger/locked-guardian';
-import type { SessionService } from '../../core/sessions/session.service';
-import type { Clock } from '../../platform/clock';
+import type { Core } from '../../core/core';
+import { guardianView } from '../../core/families/guardian.view';
+import type { GuardianAccount } from '../../core/ledger/guardian-account';
 import { found, Refusal } from '../../platform/refusal';
-import type { SignInCodeRepository } from '../sign-in/sign-in-code.repository';
 
-type CustomerEvent = Extract<BankEvent, { email: string }>;
+import { enrolCustomer, updateCustomer } from './customers';
 
-interface Needs {
-  ledger: Ledger;
-  accounts: FamilyAccounts;
-  guardians: GuardianRepository;
-  signInCodes: SignInCodeRepository;
-  sessionService: SessionService;
-  clock: Clock;
+type MovementEvent = Extract<BankEvent, { type: 'account.moved' }>;
+
+/** A refusal is stored, or a stray copy could take the money after the bank has declined the payment. */
+function moveBalance(customer: GuardianAccount, { id, amountCents }: MovementEvent): 'moved' | 'refused' {
+  if (customer.guardian.balanceCents + amountCents < 0) return 'refused';
+  customer.move('bank', id, amountCents);
+  return 'moved';
 }
 
 export class BankService {
-  constructor(private readonly needs: Needs) {}
+  constructor(private readonly core: Core) {}
 
-  async receive(event: BankEvent): Promise<Guardian> {
-    const { ledger, guardians, accounts } = this.needs;
-    const guardianId = await ledger.book(event.bankAccountId, async (booking) => {
-      const known = await guardians.find({ bankAccountId: event.bankAccountId });
-      const customer = known && (await booking.lockGuardian(known.id));
-      return booking.once('bank', event, () => this.apply(event, customer));
-    });
-    return accounts.guardian(guardianId);
-  }
-
-  private async apply(event: BankEvent, customer: LockedGuardian | null): Promise<string> {
-    if (event.type === 'customer.enrolled') {
-      if (customer) throw new Refusal('id_reused', 'This bank account is already enrolled');
-      return this.enrol(event);
-    }
-    const bank = found(customer);
-    if (event.type === 'account.moved') bank.move('bank', event.id, event.amountCents);
-    else await this.update(bank, event);
-    return bank.guardian.id;
-  }
-
-  private async enrol(event: CustomerEvent): Promise<string> {
-    await this.requireFreeEmail(event);
-    const { bankAccountId, fullName, email } = event;
-    const id = randomUUID();
-    await this.needs.guardians.add({
-      id,
-      bankAccountId,
-      fullName: visibleLine(fullName),
-      email,
-      passwordHash: null,
-      language: 'pt',
-      balanceCents: 0,
-      revision: 1,
-      createdAt: this.needs.clock.now(),
-    });
-    return id;
-  }
-
-  private async update(bank: LockedGuardian, event: CustomerEvent): Promise<void> {
-    const { guardians, sessionService, signInCodes } = this.needs;
-    const { id, email: oldEmail } = bank.guardian;
-    if (event.email !== oldEmail) {
-      await this.requireFreeEmail(event);
-      await sessionService.endAllOf({ guardianId: id, childId: null });
-      await signInCodes.remove(id);
-    }
-    await guardians.update(id, { fullName: visibleLine(event.fullName), email: event.email });
-    bank.revise();
-  }
-
-  private async requireFreeEmail({ email, bankAccountId }: CustomerEvent): Promise<void> {
-    const holder = await this.needs.guardians.find({ email });
-    if (holder && holder.bankAccountId !== bankAccountId)
-      throw new Refusal('id_reused', 'This e-mail address is already enrolled');
+  receive(event: BankEvent): Promise<Guardian> {
+    return this.core.ledger.book(
+      (booking) => ({
+        customer: booking.guardianIfAny({ bankAccountId: event.bankAccountId }),
+        outcome: booking.outcome('bank', event),
+      }),
+      async ({ customer, outcome }, booking) => {
+        const result = await outcome.once(async () => {
+          if (event.type === 'account.moved') return moveBalance(found(customer), event);
+          if (event.type === 'customer.updated') return updateCustomer(found(customer), event);
+          if (customer) throw new Refusal('id_reused', 'This bank account is already enrolled');
+          customer = await enrolCustomer(booking, event);
+        });
+        return result === 'refused'
+          ? new Refusal('insufficient_balance')
+          : guardianView(found(customer).guardian);
+      },
+    );
   }
 }

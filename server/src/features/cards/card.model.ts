@@ -1,16 +1,20 @@
-import { DataTypes, type Sequelize } from 'sequelize';
+import type { CardState } from '@pataca/domain';
 
-import type { CardRecord } from '../../core/families/child.repository';
-import type { ModelOf } from '../../platform/database/select';
+import { choice, instant, key, nullable, text, uuid } from '../../platform/database/columns';
+import { defineModel, type RowOf } from '../../platform/database/model';
+import type { Query } from '../../platform/database/query';
 
-export function cardModel(sequelize: Sequelize): ModelOf<CardRecord> {
-  return sequelize.define('cards', {
-    id: { type: DataTypes.UUID, primaryKey: true },
-    childId: DataTypes.UUID,
-    state: DataTypes.TEXT,
-    last4: DataTypes.TEXT,
-    nameOnCard: DataTypes.TEXT,
-    createdAt: DataTypes.DATE,
-    updatedAt: DataTypes.DATE,
-  });
+export const Cards = defineModel('cards', {
+  id: key(uuid),
+  childId: uuid,
+  state: choice<CardState>(),
+  last4: nullable(text),
+  nameOnCard: text,
+  createdAt: instant,
+  updatedAt: instant,
+});
+export type CardRecord = RowOf<typeof Cards>;
+
+export function childOfCard(id: string): Query<string | null> {
+  return Cards.value('childId', { id });
 }

@@ -1,9 +1,7 @@
 import {
   canRequestCard,
-  cardStateAfter,
   stopsTheCard,
   type Card,
-  type CardAction,
   type CardActionInput,
   type CardOrder,
   type CardReply,
@@ -12,48 +10,59 @@ import {
   type IssuerEvent,
 } from '@pataca/domain';
 
-import type { FamilyAccounts } from '../../core/families/account.service';
-import type { CardRecord } from '../../core/families/child.repository';
-import { cardView } from '../../core/families/child.view';
-import type { Ledger } from '../../core/ledger/ledger.service';
-import type { LockedChild } from '../../core/ledger/locked-child';
-import { visibleChild, type Caller } from '../../core/sessions/caller';
+import type { Core } from '../../core/core';
+import type { Caller } from '../../core/families/access';
+import { Children } from '../../core/families/child.model';
+import { Guardians } from '../../core/families/guardian.model';
+import type { ChildAccount } from '../../core/ledger/child-account';
+import type { Query } from '../../platform/database/query';
 import { found, Refusal } from '../../platform/refusal';
 
-import type { CardRepository } from './card.repository';
+import { moveCard, newestCard } from './card-changes';
+import { Cards, childOfCard, type CardRecord } from './card.model';
+import { cardView } from './card.view';
 
 const ORDERS_PER_CALL = 200;
 
-interface Needs {
-  ledger: Ledger;
-  accounts: FamilyAccounts;
-  cards: CardRepository;
+async function orderCard(account: ChildAccount, id: string): Promise<CardRecord> {
+  const { booking, child } = account;
+  if (!canRequestCard((await newestCard(account))?.state ?? null)) throw new Refusal('card_exists');
+  const card: CardRecord = {
+    id,
+    childId: child.id,
+    state: 'requested',
+    last4: null,
+    nameOnCard: child.firstName.toUpperCase(),
+    createdAt: booking.now,
+    updatedAt: booking.now,
+  };
+  booking.insert(Cards, card);
+  account.change({ newestCardId: id });
+  return card;
+}
+
+function holdersBankAccount(childId: Query<string>): Query<string> {
+  return Guardians.value('bankAccountId', { id: Children.value('holderId', { id: childId }) }).map(found);
 }
 
 export class CardService {
-  constructor(private readonly needs: Needs) {}
+  constructor(private readonly core: Core) {}
 
   async request(caller: Caller, { rulesRevision, ...input }: CardRequestInput): Promise<CardReply> {
-    const card = await this.needs.ledger.book(caller.guardianId, async (booking) => {
-      const account = await booking.lockChild(caller, input.childId);
-      await booking.once('card', input, async () => {
+    const card = await this.core.ledger.book(
+      (booking) => ({
+        account: booking.child(caller, input.childId),
+        outcome: booking.outcome('card', input),
+        earlier: Cards.one({ id: input.id }),
+      }),
+      ({ account, outcome, earlier }) => {
+        if (outcome.isRepeat) return found(earlier);
+        outcome.store();
         account.requireOpen();
         account.reviseRules({ rulesRevision });
-        const newest = await this.newestCard(account);
-        if (!canRequestCard(newest?.state ?? null)) throw new Refusal('card_exists');
-        const { child, now } = account;
-        await this.needs.cards.add({
-          ...input,
-          state: 'requested',
-          last4: null,
-          nameOnCard: child.firstName.toUpperCase(),
-          createdAt: now,
-          updatedAt: now,
-        });
-        account.revise({ newestCardId: input.id });
-      });
-      return this.card(input.id);
-    });
+        return orderCard(account, input.id);
+      },
+    );
     return this.reply(caller, card);
   }
 
@@ -62,63 +71,56 @@ export class CardService {
     { cardId, ...seen }: CardActionInput,
     action: GuardianCardAction,
   ): Promise<CardReply> {
-    const card = await this.needs.ledger.book(caller.guardianId, async (booking) => {
-      const account = await booking.lockCardHolder(cardId);
-      visibleChild(caller, account.child);
-      account.reviseRules(stopsTheCard(action) ? {} : seen);
-      return this.move(account, await this.card(cardId), action);
-    });
-    return this.reply(caller, card);
+    const moved = await this.core.ledger.book(
+      (booking) => ({ account: booking.child(caller, childOfCard(cardId)), card: Cards.one({ id: cardId }) }),
+      ({ account, card }) => {
+        account.reviseRules(stopsTheCard(action) ? {} : seen);
+        return moveCard(account, found(card), action);
+      },
+    );
+    return this.reply(caller, moved);
   }
 
   markIssued(event: Extract<IssuerEvent, { type: 'card.issued' }>): Promise<Card> {
-    return this.needs.ledger.book(event.cardId, async (booking) => {
-      const account = await booking.lockCardHolder(event.cardId);
-      await booking.once('issuer', event, async () => {
-        const card = await this.card(event.cardId);
+    const { cardId, last4 } = event;
+    return this.core.issuerLedger.book(
+      (booking) => ({
+        account: booking.child('system', childOfCard(cardId)),
+        outcome: booking.outcome('issuer', event),
+        card: Cards.one({ id: cardId }).map(found),
+      }),
+      ({ account, outcome, card }) => {
+        if (outcome.isRepeat) return cardView(card);
+        outcome.store();
+        if (card.state === 'requested') return cardView(moveCard(account, { ...card, last4 }, 'issue'));
         // Events come in any order, so a card that has moved on stays as it is.
-        if (card.state === 'requested') await this.move(account, { ...card, last4: event.last4 }, 'issue');
-        else if (card.state !== 'cancelled' && card.last4 !== event.last4)
-          throw new Refusal('card_state', 'The card was already issued with other digits');
-      });
-      return cardView(await this.card(event.cardId));
-    });
+        if (card.state === 'cancelled' || card.last4 === last4) return cardView(card);
+        throw new Refusal('card_state', 'The card was already issued with other digits');
+      },
+    );
   }
 
-  orders(): Promise<CardOrder[]> {
-    return this.needs.cards.orders(ORDERS_PER_CALL);
+  /** Cards that wait to be issued, oldest first. */
+  async orders(): Promise<CardOrder[]> {
+    const waiting = await this.core.database.read(
+      Cards.all(
+        { state: 'requested' },
+        {
+          orderBy: 'createdAt',
+          limit: ORDERS_PER_CALL,
+          with: ({ childId }) => ({ bankAccountId: holdersBankAccount(childId) }),
+        },
+      ),
+    );
+    return waiting.map(({ id, nameOnCard, bankAccountId }) => ({ cardId: id, nameOnCard, bankAccountId }));
   }
 
-  async cancelCardOf(account: LockedChild): Promise<void> {
-    const card = await this.newestCard(account);
-    if (card) await this.move(account, card, 'lost');
-  }
-
-  private async move(account: LockedChild, card: CardRecord, action: CardAction): Promise<CardRecord> {
-    const state = cardStateAfter(card.state, action);
-    if (state === card.state) return card;
-    account.requireOpen();
-    if (state === null) throw new Refusal('card_state', `Cannot ${action} a card that is ${card.state}`);
-    const moved = { ...card, state, updatedAt: account.now };
-    await this.needs.cards.replace(moved);
-    account.revise();
-    return moved;
-  }
-
-  private async reply({ guardianId }: Caller, card: CardRecord): Promise<CardReply> {
-    const child = await this.needs.accounts.child(guardianId, card.childId);
+  private async reply(caller: Caller, card: CardRecord): Promise<CardReply> {
+    const child = await this.core.accounts.child(caller, card.childId);
     return {
       card: child.card?.id === card.id ? child.card : cardView(card),
       rulesRevision: child.rulesRevision,
       child,
     };
-  }
-
-  private async card(id: string): Promise<CardRecord> {
-    return found(await this.needs.cards.find(id));
-  }
-
-  private async newestCard({ child }: LockedChild): Promise<CardRecord | null> {
-    return child.newestCardId === null ? null : this.card(child.newestCardId);
   }
 }

@@ -1,16 +1,15 @@
-import { DataTypes, type Sequelize } from 'sequelize';
+import { boolean, instant, key, nullable, text, uuid } from '../../platform/database/columns';
+import { defineModel, type RowOf } from '../../platform/database/model';
 
-import type { ModelOf } from '../../platform/database/select';
-
-import type { PairingCodeRecord } from './pairing-code.repository';
-
-export function pairingCodeModel(sequelize: Sequelize): ModelOf<PairingCodeRecord> {
-  return sequelize.define('pairing_codes', {
-    code: { type: DataTypes.TEXT, primaryKey: true },
-    childId: DataTypes.UUID,
-    expiresAt: DataTypes.DATE,
-    replaced: DataTypes.BOOLEAN,
-    usedAt: DataTypes.DATE,
-    deviceId: DataTypes.UUID,
-  });
-}
+export const PairingCodes = defineModel('pairing_codes', {
+  code: key(text),
+  childId: uuid,
+  /** Who asked for it. */
+  guardianId: uuid,
+  expiresAt: instant,
+  replaced: boolean,
+  usedAt: nullable(instant),
+  /** The device that it paired. */
+  deviceId: nullable(uuid),
+});
+export type PairingCodeRecord = RowOf<typeof PairingCodes>;

@@ -1,24 +1,23 @@
-import { DataTypes, type Sequelize } from 'sequelize';
+import type { Category, Channel, DeclineReason, Purchase } from '@pataca/domain';
 
-import type { PurchaseRecord } from '../../core/ledger/ledger.repository';
-import type { ModelOf } from '../../platform/database/select';
+import { bigint, choice, key, nullable, text, uuid } from '../../platform/database/columns';
+import { defineModel, type RowOf } from '../../platform/database/model';
 
-export function purchaseModel(sequelize: Sequelize): ModelOf<PurchaseRecord> {
-  return sequelize.define('purchases', {
-    id: { type: DataTypes.UUID, primaryKey: true },
-    issuerEventId: DataTypes.TEXT,
-    childId: DataTypes.UUID,
-    cardId: DataTypes.UUID,
-    merchantName: DataTypes.TEXT,
-    mcc: DataTypes.TEXT,
-    category: DataTypes.TEXT,
-    channel: DataTypes.TEXT,
-    country: DataTypes.TEXT,
-    amountCents: DataTypes.BIGINT,
-    originalAmount: DataTypes.BIGINT,
-    originalCurrency: DataTypes.TEXT,
-    status: DataTypes.TEXT,
-    declineReason: DataTypes.TEXT,
-    reversedCents: DataTypes.BIGINT,
-  });
-}
+export const Purchases = defineModel('purchases', {
+  id: key(uuid),
+  issuerEventId: text,
+  childId: uuid,
+  cardId: uuid,
+  merchantName: text,
+  mcc: text,
+  category: choice<Category>(),
+  channel: choice<Channel>(),
+  country: text,
+  amountCents: bigint,
+  originalAmount: nullable(bigint),
+  originalCurrency: nullable(text),
+  status: choice<Purchase['status']>(),
+  declineReason: nullable(choice<DeclineReason>()),
+  reversedCents: bigint,
+});
+export type PurchaseRecord = RowOf<typeof Purchases>;

@@ -1,21 +1,21 @@
-import { DataTypes, type Sequelize } from 'sequelize';
+import type { Picture, RequestStatus } from '@pataca/domain';
 
-import type { ModelOf } from '../../platform/database/select';
+import { bigint, choice, instant, key, nullable, serial, text, uuid } from '../../platform/database/columns';
+import { defineModel, type RowOf } from '../../platform/database/model';
 
-import type { NewRequestRecord } from './request.repository';
-
-export function requestModel(sequelize: Sequelize): ModelOf<NewRequestRecord> {
-  return sequelize.define('requests', {
-    id: { type: DataTypes.UUID, primaryKey: true },
-    childId: DataTypes.UUID,
-    revision: DataTypes.BIGINT,
-    amountCents: DataTypes.BIGINT,
-    reason: DataTypes.TEXT,
-    picture: DataTypes.TEXT,
-    status: DataTypes.TEXT,
-    approvedAmountCents: DataTypes.BIGINT,
-    guardianReply: DataTypes.TEXT,
-    createdAt: DataTypes.DATE,
-    decidedAt: DataTypes.DATE,
-  });
-}
+export const Requests = defineModel('requests', {
+  id: key(uuid),
+  /** What pages go by. */
+  position: serial,
+  childId: uuid,
+  revision: bigint,
+  amountCents: bigint,
+  reason: text,
+  picture: nullable(choice<Picture>()),
+  status: choice<RequestStatus>(),
+  approvedAmountCents: nullable(bigint),
+  guardianReply: nullable(text),
+  createdAt: instant,
+  decidedAt: nullable(instant),
+});
+export type RequestRecord = RowOf<typeof Requests>;

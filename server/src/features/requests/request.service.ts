@@ -1,80 +1,59 @@
-import {
-  MAX_PENDING_REQUESTS,
-  type MoneyRequest,
-  type MoneyRequestInput,
-  type RequestPage,
-  type RequestsQuery,
-} from '@pataca/domain';
+import type { MoneyRequest, MoneyRequestInput, RequestPage, RequestsQuery } from '@pataca/domain';
 
-import type { FamilyAccounts } from '../../core/families/account.service';
-import type { Ledger } from '../../core/ledger/ledger.service';
-import type { LockedChild } from '../../core/ledger/locked-child';
-import type { Caller, ChildCaller } from '../../core/sessions/caller';
-import { readPage } from '../../platform/paging';
+import type { Core } from '../../core/core';
+import { eachChildOf, type Caller, type ChildCaller } from '../../core/families/access';
+import { bookTransfer } from '../../core/ledger/book-transfer';
+import type { Operand, Query } from '../../platform/database/query';
+import { pageOf } from '../../platform/paging';
 import { found, Refusal } from '../../platform/refusal';
-import type { JustificationWriter } from '../justifications/justification-writer';
-import { bookTransfer, lockBothSides } from '../transfers/book-transfer';
 
-import { mailAboutRequest, type RequestMailNeeds } from './request-mail';
-import type { FullRequest, RequestRecord, RequestRepository } from './request.repository';
-import { requestView } from './request.view';
+import { addRequest, CANCELLED, settleRequests, stillNeeds, type Verdict } from './request-changes';
+import { Requests } from './request.model';
+import { fullRequests, requestView } from './request.view';
 
-type Verdict = Pick<RequestRecord, 'status' | 'approvedAmountCents' | 'guardianReply'>;
-
-const CANCELLED: Verdict = { status: 'cancelled', approvedAmountCents: null, guardianReply: null };
-
-interface Needs extends RequestMailNeeds {
-  ledger: Ledger;
-  accounts: FamilyAccounts;
-  requests: RequestRepository;
-  justificationWriter: JustificationWriter;
-}
-
-/** A repeat of the verdict that holds has nothing left to do. Any other comes too late. */
-function stillNeeds(request: RequestRecord, verdict: Verdict): boolean {
-  if (request.status === 'pending') return true;
-  const repeated =
-    request.status === verdict.status &&
-    request.approvedAmountCents === verdict.approvedAmountCents &&
-    request.guardianReply === verdict.guardianReply;
-  if (!repeated) throw new Refusal('request_decided', `The request is already ${request.status}`);
-  return false;
+function childOfRequest(id: string): Query<string | null> {
+  return Requests.value('childId', { id });
 }
 
 export class RequestService {
-  constructor(private readonly needs: Needs) {}
+  constructor(private readonly core: Core) {}
 
   async ask(caller: ChildCaller, input: MoneyRequestInput): Promise<MoneyRequest> {
-    const asker = await this.needs.ledger.book(caller.guardianId, async (booking) => {
-      const account = await booking.lockChild(caller, caller.childId);
-      await booking.once('request', { ...input, childId: caller.childId }, () => this.add(account, input));
-      return booking.batch.child;
-    });
-    // A retry changes no child, and so sends no mail.
-    if (asker) mailAboutRequest(this.needs, asker, input.amountCents);
-    return requestView(await this.request(input.id));
+    const { childId } = caller;
+    await this.core.ledger.book(
+      (booking) => ({
+        account: booking.child(caller, childId),
+        outcome: booking.outcome('request', { ...input, childId }),
+      }),
+      ({ account, outcome }) => outcome.once(() => addRequest(account, input)),
+    );
+    return this.find(caller, input.id);
   }
 
   async approve(
-    { guardianId }: Caller,
+    caller: Caller,
     id: string,
     loweredCents: number | null,
     guardianReply: string | null,
   ): Promise<MoneyRequest> {
-    const asked = await this.request(id);
-    const amountCents = loweredCents ?? asked.amountCents;
-    const verdict: Verdict = { status: 'approved', approvedAmountCents: amountCents, guardianReply };
-    const paid = await this.needs.ledger.book(guardianId, async (booking) => {
-      const sides = await lockBothSides(booking, guardianId, asked.childId);
-      if (!stillNeeds(await this.request(id), verdict)) return true;
-      if (amountCents > asked.amountCents) throw new Refusal('amount_above_request');
-      if (bookTransfer(sides, { direction: 'to_child', amountCents, requestId: id }).status === 'failed')
-        return false;
-      await this.settle(sides.account, id, verdict);
-      return true;
-    });
-    if (!paid) throw new Refusal('insufficient_balance');
-    return requestView(await this.request(id));
+    await this.core.ledger.book(
+      (booking) => ({
+        bank: booking.guardian(caller.guardianId),
+        account: booking.child(caller, childOfRequest(id)),
+        request: Requests.one({ id }).map(found),
+      }),
+      ({ bank, account, request }) => {
+        const amountCents = loweredCents ?? request.amountCents;
+        const verdict: Verdict = { status: 'approved', approvedAmountCents: amountCents, guardianReply };
+        if (!stillNeeds(request, verdict)) return;
+        if (amountCents > request.amountCents) throw new Refusal('amount_above_request');
+        const { status } = bookTransfer(bank, account, { direction: 'to_child', amountCents, requestId: id });
+        return status === 'failed'
+          ? new Refusal('insufficient_balance')
+          : settleRequests(account, { id }, verdict);
+      },
+    );
+    return this.find(caller, id);
   }
 
   decline(caller: Caller, id: string, guardianReply: string | null): Promise<MoneyRequest> {
@@ -85,81 +64,34 @@ export class RequestService {
     return this.endUnpaid(caller, id, CANCELLED);
   }
 
-  async cancelAllOf(account: LockedChild): Promise<void> {
-    for (const { id } of await this.pendingOf(account)) await this.settle(account, id, CANCELLED);
-  }
-
   async find(caller: Caller, id: string): Promise<MoneyRequest> {
-    const request = await this.request(id);
-    await this.needs.accounts.requireVisible(caller, request.childId);
-    return requestView(request);
+    const [request] = await this.core.accounts.readFor(caller, childOfRequest(id), fullRequests({ id }));
+    return requestView(found(request));
   }
 
-  async list(caller: Caller, { childId, ...page }: RequestsQuery): Promise<RequestPage> {
-    if (childId) await this.needs.accounts.requireVisible(caller, childId);
-    const viewer = { guardianId: caller.guardianId, childId: childId ?? caller.childId };
-    const { rows, nextBefore } = await readPage(
-      page.limit,
-      (limit) => this.needs.requests.list(viewer, { ...page, limit }),
-      ({ position }) => position,
-    );
+  /** Takes a page from each child's index and merges them, so that old requests are never read. */
+  async list(caller: Caller, { childId, status, before, limit }: RequestsQuery): Promise<RequestPage> {
+    const { accounts, database } = this.core;
+    const newestOf = (id: Operand<string>): ReturnType<typeof fullRequests> =>
+      fullRequests(
+        { childId: id, ...(status && { status }), position: { lt: before ?? Number.MAX_SAFE_INTEGER } },
+        { orderBy: 'position', descending: true, limit: limit + 1 },
+      );
+    const newest = childId
+      ? await accounts.readFor(caller, childId, newestOf(childId))
+      : (await database.read(eachChildOf(caller, newestOf))).flat();
+    newest.sort((one, other) => other.position - one.position);
+    const { rows, nextBefore } = pageOf(newest, limit, ({ position }) => position);
     return { requests: rows.map(requestView), nextBefore };
   }
 
-  private async add(
-    account: LockedChild,
-    { id, amountCents, reason, picture, audioPath, photoPath }: MoneyRequestInput,
-  ): Promise<void> {
-    account.requireOpen();
-    if (audioPath ?? photoPath) {
-      await this.needs.justificationWriter.replace(account, {
-        targetType: 'request',
-        targetId: id,
-        text: null,
-        picture: null,
-        audioPath,
-        photoPath,
-      });
-    }
-    if ((await this.pendingOf(account)).length >= MAX_PENDING_REQUESTS) throw new Refusal('too_many_pending');
-    await this.needs.requests.add({
-      id,
-      childId: account.child.id,
-      revision: account.revision,
-      amountCents,
-      reason,
-      picture,
-      status: 'pending',
-      approvedAmountCents: null,
-      guardianReply: null,
-      createdAt: account.now,
-      decidedAt: null,
-    });
-    account.revise();
-  }
-
   private async endUnpaid(caller: Caller, id: string, verdict: Verdict): Promise<MoneyRequest> {
-    const { childId } = await this.request(id);
-    await this.needs.ledger.book(caller.guardianId, async (booking) => {
-      const account = await booking.lockChild(caller, childId);
-      if (stillNeeds(await this.request(id), verdict)) await this.settle(account, id, verdict);
-    });
-    return requestView(await this.request(id));
-  }
-
-  private async settle(account: LockedChild, id: string, verdict: Verdict): Promise<void> {
-    await this.needs.requests.update(id, { ...verdict, decidedAt: account.now, revision: account.revision });
-    account.revise();
-  }
-
-  private pendingOf({ child }: LockedChild): Promise<FullRequest[]> {
-    return this.needs.requests.list(
-      { guardianId: child.guardianId, childId: child.id },
-      { status: 'pending', limit: MAX_PENDING_REQUESTS },
+    await this.core.ledger.book(
+      (booking) => ({ account: booking.child(caller, childOfRequest(id)), request: Requests.one({ id }) }),
+      ({ account, request }) => {
+        if (stillNeeds(found(request), verdict)) settleRequests(account, { id }, verdict);
+      },
     );
-  }
-
-  private async request(id: string): Promise<FullRequest> {
-    return found(await this.needs.requests.find(id));
+    return this.find(caller, id);
   }
 }

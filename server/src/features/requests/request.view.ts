@@ -1,20 +1,38 @@
-import type { MoneyRequest } from '@pataca/domain';
+import type { Justification, MoneyRequest } from '@pataca/domain';
 
-import { justificationView } from '../justifications/justification.view';
+import type { Order } from '../../platform/database/model';
+import type { Query, Where } from '../../platform/database/query';
+import { justificationOf } from '../explanations/justification.view';
 
-import type { FullRequest } from './request.repository';
+import { Requests, type RequestRecord } from './request.model';
 
-export function requestView({
-  position,
-  createdAt,
-  decidedAt,
-  justification,
-  ...request
-}: FullRequest): MoneyRequest {
+interface FullRequest extends RequestRecord {
+  justification: Justification | null;
+}
+
+export function fullRequests(
+  where: Where<RequestRecord>,
+  order?: Order<RequestRecord>,
+): Query<FullRequest[]> {
+  return Requests.all(where, {
+    ...order,
+    with: ({ id }) => ({ justification: justificationOf('request', id) }),
+  });
+}
+
+export function requestView(request: FullRequest): MoneyRequest {
   return {
-    ...request,
-    createdAt: createdAt.toISOString(),
-    decidedAt: decidedAt?.toISOString() ?? null,
-    justification: justification && justificationView(justification),
+    id: request.id,
+    childId: request.childId,
+    revision: request.revision,
+    amountCents: request.amountCents,
+    reason: request.reason,
+    picture: request.picture,
+    status: request.status,
+    approvedAmountCents: request.approvedAmountCents,
+    guardianReply: request.guardianReply,
+    createdAt: request.createdAt.toISOString(),
+    decidedAt: request.decidedAt?.toISOString() ?? null,
+    justification: request.justification,
   };
 }

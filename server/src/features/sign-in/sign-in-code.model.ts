@@ -1,14 +1,9 @@
-import { DataTypes, type Sequelize } from 'sequelize';
+import { instant, integer, key, text, uuid } from '../../platform/database/columns';
+import { defineModel } from '../../platform/database/model';
 
-import type { ModelOf } from '../../platform/database/select';
-
-import type { SignInCodeRecord } from './sign-in-code.repository';
-
-export function signInCodeModel(sequelize: Sequelize): ModelOf<SignInCodeRecord> {
-  return sequelize.define('sign_in_codes', {
-    guardianId: { type: DataTypes.UUID, primaryKey: true },
-    codeDigest: DataTypes.TEXT,
-    wrongTries: DataTypes.INTEGER,
-    expiresAt: DataTypes.DATE,
-  });
-}
+export const SignInCodes = defineModel('sign_in_codes', {
+  guardianId: key(uuid),
+  codeDigest: text,
+  wrongTries: integer,
+  expiresAt: instant,
+});

@@ -1,29 +1,25 @@
 import {
   SIGN_IN_CODE_DIGITS,
   SIGN_IN_CODE_MINUTES,
-  type ErrorCode,
+  SIGN_IN_CODE_TRIES,
   type Guardian,
   type Language,
 } from '@pataca/domain';
 import { addMinutes } from 'date-fns/addMinutes';
 
-import type { GuardianRecord, GuardianRepository } from '../../core/families/guardian.repository';
+import type { Core } from '../../core/core';
+import { Guardians } from '../../core/families/guardian.model';
 import { guardianView } from '../../core/families/guardian.view';
-import type { SessionRecord } from '../../core/sessions/session.repository';
-import type { SessionService } from '../../core/sessions/session.service';
-import type { Background } from '../../platform/background';
-import type { Clock } from '../../platform/clock';
-import type { Transactions } from '../../platform/database/transactions';
+import type { GuardianAccount } from '../../core/ledger/guardian-account';
+import { mailGuardian } from '../../core/ledger/mail';
+import { endSessions, openSession } from '../../core/sessions/session-changes';
+import { Sessions, type SessionRecord } from '../../core/sessions/session.model';
 import { digestOf, randomCode } from '../../platform/digest';
-import { LETTERS } from '../../platform/mail/letters';
-import type { Mailer } from '../../platform/mail/mailer';
-import type { RateLimits } from '../../platform/rate-limits';
-import { found, Refusal } from '../../platform/refusal';
+import { Refusal } from '../../platform/refusal';
 
 import { hashPassword, passwordMatches } from './passwords';
-import type { SignInCodeRepository } from './sign-in-code.repository';
-
-const TRIES_PER_CODE = 5;
+import { SignInCodes } from './sign-in-code.model';
+import { NEW_SIGN_IN_LETTERS, signInCodeLetters } from './sign-in.letters';
 
 interface Visitor {
   address: string;
@@ -35,110 +31,101 @@ interface SignedIn {
   guardian: Guardian;
 }
 
-interface Needs {
-  guardians: GuardianRepository;
-  signInCodes: SignInCodeRepository;
-  sessionService: SessionService;
-  transactions: Transactions;
-  limits: RateLimits;
-  mailer: Mailer;
-  background: Background;
-  clock: Clock;
+function admit(account: GuardianAccount, { language }: Visitor): SignedIn {
+  account.change({ language });
+  const { booking, guardian } = account;
+  mailGuardian(booking, guardian, NEW_SIGN_IN_LETTERS);
+  const { token } = openSession(booking, { guardianId: guardian.id, childId: null });
+  return { token, guardian: guardianView(guardian) };
 }
 
 export class SignInService {
-  constructor(private readonly needs: Needs) {}
+  constructor(private readonly core: Core) {}
 
   withPassword(email: string, password: string, visitor: Visitor): Promise<SignedIn> {
-    return this.needs.limits.guess('password', email, visitor.address, async () => {
-      const guardian = await this.needs.guardians.find({ email });
-      const checkedHash = guardian?.passwordHash;
-      const matches = await passwordMatches(password, checkedHash ?? null);
-      if (!guardian || !matches) throw new Refusal('invalid_credentials');
-      return this.admit(guardian.id, visitor, (current) =>
-        current.passwordHash === checkedHash && current.email === email ? null : 'invalid_credentials',
+    const { limits, database, ledger } = this.core;
+    return limits.guess('password', email, visitor.address, async () => {
+      const checkedHash = await database.read(Guardians.value('passwordHash', { email }));
+      if (!(await passwordMatches(password, checkedHash))) throw new Refusal('invalid_credentials');
+      return ledger.book(
+        (booking) => ({ account: booking.guardianIfAny({ email }) }),
+        ({ account }) => {
+          // The password may have changed while it was being checked.
+          if (account?.guardian.passwordHash !== checkedHash) throw new Refusal('invalid_credentials');
+          return admit(account, visitor);
+        },
       );
     });
   }
 
   async mailCode(email: string, { address, language }: Visitor): Promise<void> {
-    const { limits, guardians, signInCodes, transactions, background, mailer, clock } = this.needs;
+    const { limits, background, mailer } = this.core;
     await limits.spendForEmail('codeMail', email, address);
-    const guardian = await guardians.find({ email });
-    if (!guardian) return;
-
-    const code = randomCode('0123456789', SIGN_IN_CODE_DIGITS);
-    const expiresAt = addMinutes(clock.now(), SIGN_IN_CODE_MINUTES);
     // After the reply, whose timing would otherwise tell a known address from an unknown one.
     background.run('sign-in code', async () => {
-      await transactions.run(async () => {
-        // Under the lock, or counting a wrong try could write the old code back.
-        if ((await guardians.lock(guardian.id))?.email !== email)
-          throw new Error('The address changed meanwhile');
-        await signInCodes.save({
-          guardianId: guardian.id,
-          codeDigest: digestOf(guardian.id + code),
-          wrongTries: 0,
-          expiresAt,
-        });
-        await guardians.update(guardian.id, { language });
-      });
-      await mailer.send(email, LETTERS[language].signInCode(code));
+      const code = await this.issueCode(email, language);
+      // Sent directly, since a waiting mail is stored and a code never is.
+      if (code) await mailer.send(email, signInCodeLetters(code)[language]);
     });
   }
 
   withCode(email: string, code: string, visitor: Visitor): Promise<SignedIn> {
-    return this.needs.limits.guess('code', email, visitor.address, async () => {
-      const guardian = await this.needs.guardians.find({ email });
-      if (!guardian) throw new Refusal('code_invalid');
-      return this.admit(guardian.id, visitor, () => this.redeemCode(guardian.id, code));
-    });
-  }
-
-  async setPassword(session: SessionRecord, password: string): Promise<void> {
-    const { transactions, guardians, sessionService } = this.needs;
-    const passwordHash = await hashPassword(password);
-    await transactions.run(async () => {
-      await guardians.update(session.guardianId, { passwordHash });
-      await sessionService.endAllOf(session, session.id);
-    });
-  }
-
-  private async redeemCode(guardianId: string, code: string): Promise<ErrorCode | null> {
-    const { signInCodes, clock } = this.needs;
-    const sent = await signInCodes.find(guardianId);
-    if (!sent || sent.wrongTries >= TRIES_PER_CODE) return 'code_invalid';
-    if (sent.codeDigest !== digestOf(guardianId + code)) {
-      await signInCodes.save({ ...sent, wrongTries: sent.wrongTries + 1 });
-      return 'code_invalid';
-    }
-    // Only the right code learns of its expiry, which would otherwise show that the address is known.
-    if (sent.expiresAt <= clock.now()) return 'code_expired';
-    await signInCodes.remove(guardianId);
-    return null;
-  }
-
-  /** The objection is heard under the guardian's lock, and returned so that the count of wrong tries commits. */
-  private async admit(
-    guardianId: string,
-    { language }: Visitor,
-    object: (guardian: GuardianRecord) => ErrorCode | null | Promise<ErrorCode | null>,
-  ): Promise<SignedIn> {
-    const { transactions, guardians, sessionService, background, mailer } = this.needs;
-    const outcome = await transactions.run(async () => {
-      const guardian = found(await guardians.lock(guardianId));
-      const objection = await object(guardian);
-      if (objection) return new Refusal(objection);
-      await guardians.update(guardianId, { language });
-      return {
-        token: await sessionService.open({ guardianId, childId: null }),
-        guardian: guardianView(guardian),
-      };
-    });
-    if (outcome instanceof Refusal) throw outcome;
-    background.run('sign-in notice', () =>
-      mailer.send(outcome.guardian.email, LETTERS[language].newSignIn()),
+    return this.core.limits.guess('code', email, visitor.address, () =>
+      this.redeemCode(email, code, visitor),
     );
-    return outcome;
+  }
+
+  async setPassword({ id, guardianId }: SessionRecord, password: string): Promise<void> {
+    const passwordHash = await hashPassword(password);
+    await this.core.ledger.book(
+      (booking) => ({ account: booking.guardian(guardianId), stillSignedIn: Sessions.count({ id }) }),
+      ({ account, stillSignedIn }, booking) => {
+        if (!stillSignedIn) throw new Refusal('unauthenticated');
+        account.change({ passwordHash });
+        return endSessions(booking, { guardianId, childId: null, id: { ne: id } });
+      },
+    );
+  }
+
+  /** Null for an unknown address. */
+  private issueCode(email: string, language: Language): Promise<string | null> {
+    return this.core.ledger.book(
+      (booking) => ({ account: booking.guardianIfAny({ email }) }),
+      ({ account }, booking) => {
+        if (!account) return null;
+        const guardianId = account.guardian.id;
+        const code = randomCode('0123456789', SIGN_IN_CODE_DIGITS);
+        const expiresAt = addMinutes(booking.now, SIGN_IN_CODE_MINUTES);
+        booking.save(SignInCodes, {
+          guardianId,
+          codeDigest: digestOf(guardianId + code),
+          wrongTries: 0,
+          expiresAt,
+        });
+        account.change({ language });
+        return code;
+      },
+    );
+  }
+
+  private redeemCode(email: string, code: string, visitor: Visitor): Promise<SignedIn> {
+    return this.core.ledger.book(
+      (booking) => ({
+        account: booking.guardianIfAny({ email }),
+        sent: SignInCodes.one({ guardianId: Guardians.value('id', { email }) }),
+      }),
+      ({ account, sent }, booking) => {
+        if (!account || !sent || sent.wrongTries >= SIGN_IN_CODE_TRIES) throw new Refusal('code_invalid');
+        const { guardianId } = sent;
+        if (sent.codeDigest !== digestOf(guardianId + code)) {
+          booking.update(SignInCodes, { guardianId }, { wrongTries: sent.wrongTries + 1 });
+          return new Refusal('code_invalid');
+        }
+        // Only the right code learns of its expiry, which would otherwise show that the address is known.
+        if (sent.expiresAt <= booking.now) throw new Refusal('code_expired');
+        booking.remove(SignInCodes, { guardianId });
+        return admit(account, visitor);
+      },
+    );
   }
 }

@@ -1,81 +1,69 @@
 import {
-  CATEGORIES,
   KINDS_BY_DIRECTION,
-  passesFilter,
   type Changes,
   type Entry,
   type StatementPage,
   type StatementQuery,
-  type StatementTotals,
-  type TotalsQuery,
 } from '@pataca/domain';
 
-import type { FamilyAccounts } from '../../core/families/account.service';
-import { childView } from '../../core/families/child.view';
-import { visibleChild, type Caller } from '../../core/sessions/caller';
-import { readPage } from '../../platform/paging';
+import type { Core } from '../../core/core';
+import { childFor, type Caller } from '../../core/families/access';
+import { Entries } from '../../core/ledger/entry.model';
+import { together, type Query } from '../../platform/database/query';
+import { pageOf } from '../../platform/paging';
 import { found } from '../../platform/refusal';
-import { requestView } from '../requests/request.view';
+import { fullRequests, requestView } from '../requests/request.view';
 
-import { entryView } from './entry.view';
-import type { StatementRepository } from './statement.repository';
+import { entryViews } from './entry.view';
 
 const REVISIONS_PER_REPLY = 200;
 
-interface Needs {
-  accounts: FamilyAccounts;
-  statement: StatementRepository;
-}
-
 export class StatementService {
-  constructor(private readonly needs: Needs) {}
+  constructor(private readonly core: Core) {}
 
   async page(caller: Caller, { childId, filter, before, limit }: StatementQuery): Promise<StatementPage> {
-    // The revision is read first, so whatever the page misses comes with the changes since it.
-    const { revision, lastSequence } = await this.needs.accounts.requireVisible(caller, childId);
-    const page = {
-      kinds: filter === 'all' ? null : KINDS_BY_DIRECTION[filter],
-      before: before ?? lastSequence + 1,
-    };
-    const { rows, nextBefore } = await readPage(
-      limit,
-      (wanted) => this.needs.statement.page(childId, { ...page, limit: wanted }),
-      ({ sequence }) => sequence,
+    const { child, entries } = await this.core.database.read(
+      together({
+        child: childFor(caller, childId),
+        entries: entryViews(
+          {
+            childId,
+            sequence: { lt: before ?? Number.MAX_SAFE_INTEGER },
+            ...(filter !== 'all' && { kind: { in: KINDS_BY_DIRECTION[filter] } }),
+          },
+          { orderBy: 'sequence', descending: true, limit: limit + 1 },
+        ),
+      }),
     );
-    return { entries: rows.map(entryView), nextBefore, revision };
+    const { rows, nextBefore } = pageOf(entries, limit, ({ sequence }) => sequence);
+    return { entries: rows, nextBefore, revision: child.revision };
   }
 
   /** Serves both the socket and the poll. */
-  async changesSince(caller: Caller, childId: string, since: number): Promise<Changes> {
+  changesSince(childId: string, since: number): Query<Changes> {
     const furthest = since + REVISIONS_PER_REPLY;
-    const child = visibleChild(caller, await this.needs.statement.changes(childId, since, furthest));
-    return {
+    const changed = { childId, revision: { gt: since, lte: furthest } };
+    return together({
+      child: this.core.accounts.childView(childId),
+      entries: entryViews(changed),
+      requests: fullRequests(changed),
+    }).map(({ child, entries, requests }) => ({
       childId,
       since,
       until: Math.min(furthest, child.revision),
-      child: childView(child),
-      entries: child.entries.map(entryView),
-      requests: child.requests.map(requestView),
-    };
+      child,
+      // Sorted here, or the database might walk the whole history for its order.
+      entries: entries.sort((one, other) => one.sequence - other.sequence),
+      requests: requests.sort((one, other) => one.position - other.position).map(requestView),
+    }));
   }
 
   async entry(caller: Caller, id: string): Promise<Entry> {
-    const entry = found(await this.needs.statement.findEntry(id));
-    await this.needs.accounts.requireVisible(caller, entry.childId);
-    return entryView(entry);
-  }
-
-  async totals(caller: Caller, period: TotalsQuery): Promise<StatementTotals> {
-    await this.needs.accounts.requireVisible(caller, period.childId);
-    const spentByCategory = Object.fromEntries(
-      CATEGORIES.map((category) => [category, 0]),
-    ) as StatementTotals['spentByCategory'];
-    const totals = { inCents: 0, outCents: 0, spentByCategory };
-    for (const { kind, category, amountCents, reversedCents } of await this.needs.statement.sums(period)) {
-      if (passesFilter(kind, 'in')) totals.inCents += amountCents;
-      if (passesFilter(kind, 'out')) totals.outCents -= amountCents;
-      if (kind === 'card_purchase' && category) spentByCategory[category] += -amountCents - reversedCents;
-    }
-    return totals;
+    const [entry] = await this.core.accounts.readFor(
+      caller,
+      Entries.value('childId', { id }),
+      entryViews({ id }),
+    );
+    return found(entry);
   }
 }

@@ -1,28 +1,27 @@
 import { STREAM_CLOSE } from '@pataca/domain';
-import type { Logger } from 'pino';
 
-import type { SessionRecord } from '../../core/sessions/session.repository';
-import type { SessionService } from '../../core/sessions/session.service';
-import type { Announcement, AnnouncementListener } from '../../platform/announcements/announcer';
+import type { Core } from '../../core/core';
+import type { Announcement } from '../../core/ledger/announcement';
+import type { SessionRecord } from '../../core/sessions/session.model';
+import type { AnnouncementListener } from '../../platform/announcements/announcer';
 import { Refusal } from '../../platform/refusal';
 
-import { FamilyChannel, type ChannelNeeds } from './family-channel';
+import { ChangeSender, topicOf, type Subscriber } from './change-sender';
 import type { StreamSocket } from './stream-socket';
 
-interface Needs extends ChannelNeeds {
-  sessionService: SessionService;
-  log: Logger;
-}
-
-/** Admits sockets, and passes each announcement to the family that it is about. */
+/** Admits sockets, and passes each announcement to those that it concerns. */
 export class StreamHub implements AnnouncementListener {
-  private readonly channels = new Map<string, FamilyChannel>();
+  private readonly subscribersByTopic = new Map<string, Set<Subscriber>>();
+  private readonly sockets = new Set<StreamSocket>();
+  private readonly sender: ChangeSender;
   private hearing = false;
 
-  constructor(private readonly needs: Needs) {}
+  constructor(private readonly core: Core) {
+    this.sender = new ChangeSender(core);
+  }
 
   async admit(socket: StreamSocket): Promise<void> {
-    const { sessionService, log } = this.needs;
+    const { sessionService, log } = this.core;
     const token = await socket.readToken();
     if (token === null) return socket.close(STREAM_CLOSE.noToken);
     try {
@@ -37,32 +36,41 @@ export class StreamHub implements AnnouncementListener {
     socket.close(STREAM_CLOSE.tryAgainLater);
   }
 
+  /** A child's announcement names its guardians, so no socket keeps a list of children that could go stale. */
   onAnnouncement(announcement: Announcement): void {
-    const channel = this.channels.get(announcement.guardianId);
-    channel?.hear(announcement).catch((err: unknown) => {
-      this.needs.log.warn({ err }, 'Could not send a change');
-      channel.hangUp();
-    });
+    const guardianIds = announcement.about === 'child' ? announcement.guardianIds : [];
+    const topics = [
+      topicOf(announcement.about, announcement.id),
+      ...guardianIds.map((id) => topicOf('guardian', id)),
+    ];
+    const subscribers = topics.flatMap((topic) => [...(this.subscribersByTopic.get(topic) ?? [])]);
+    if (announcement.about === 'session-ended') subscribers.forEach(({ socket }) => socket.revoke());
+    else this.sender.send(announcement, subscribers);
   }
 
   onHearing(hearing: boolean): void {
     this.hearing = hearing;
-    if (!hearing) this.channels.forEach((channel) => channel.hangUp());
+    if (!hearing) this.sockets.forEach((socket) => socket.close(STREAM_CLOSE.tryAgainLater));
   }
 
   ping(): void {
-    for (const channel of this.channels.values()) for (const socket of channel.sockets.keys()) socket.ping();
+    this.sockets.forEach((socket) => socket.ping());
   }
 
   private join(socket: StreamSocket, session: SessionRecord): void {
     if (!socket.open) return;
-    const { guardianId } = session;
-    const channel = this.channels.get(guardianId) ?? new FamilyChannel(guardianId, this.needs);
-    this.channels.set(guardianId, channel);
-    channel.sockets.set(socket, session);
-    socket.onClose(() => {
-      channel.sockets.delete(socket);
-      if (channel.sockets.size === 0) this.channels.delete(guardianId);
-    });
+    const subscriber: Subscriber = { socket, session, sentRevisions: new Map() };
+    this.sockets.add(socket);
+    socket.onClose(() => this.sockets.delete(socket));
+    const { id, childId, guardianId } = session;
+    const owner = childId === null ? topicOf('guardian', guardianId) : topicOf('child', childId);
+    for (const topic of [owner, topicOf('session-ended', id)]) {
+      const subscribers = this.subscribersByTopic.get(topic) ?? new Set();
+      this.subscribersByTopic.set(topic, subscribers.add(subscriber));
+      socket.onClose(() => {
+        subscribers.delete(subscriber);
+        if (subscribers.size === 0) this.subscribersByTopic.delete(topic);
+      });
+    }
   }
 }

@@ -1,51 +1,57 @@
 import type { Transfer, TransferOrder } from '@pataca/domain';
 
-import type { FamilyAccounts } from '../../core/families/account.service';
-import type { Ledger } from '../../core/ledger/ledger.service';
-import type { Caller } from '../../core/sessions/caller';
+import type { Core } from '../../core/core';
+import type { Caller } from '../../core/families/access';
+import { bookTransfer } from '../../core/ledger/book-transfer';
+import { Outcomes } from '../../core/ledger/outcome';
+import { Transfers } from '../../core/ledger/transfer.model';
 import { found, Refusal } from '../../platform/refusal';
 
-import { bookTransfer, lockBothSides } from './book-transfer';
-import type { TransferRepository } from './transfer.repository';
 import { transferView } from './transfer.view';
 
-interface Needs {
-  ledger: Ledger;
-  accounts: FamilyAccounts;
-  transfers: TransferRepository;
-}
-
 export class TransferService {
-  constructor(private readonly needs: Needs) {}
+  constructor(private readonly core: Core) {}
 
-  async send({ guardianId }: Caller, order: TransferOrder): Promise<Transfer> {
-    const transfer = await this.needs.ledger.book(guardianId, async (booking) => {
-      const sides = await lockBothSides(booking, guardianId, order.childId);
-      return booking.once('transfer', order, () => {
-        sides.account.requireOpen();
-        return transferView(bookTransfer(sides, order));
-      });
-    });
+  async send(caller: Caller, order: TransferOrder): Promise<Transfer> {
+    const { guardianId } = caller;
+    const transfer = await this.core.ledger.book(
+      (booking) => ({
+        bank: booking.guardian(guardianId),
+        account: booking.child(caller, order.childId, order.direction === 'to_child' ? 'family' : 'holder'),
+        outcome: booking.outcome('transfer', order),
+      }),
+      async ({ bank, account, outcome }, booking) => {
+        if (outcome.isRepeat)
+          return (
+            (await booking.read(Transfers.one({ id: order.id, guardianId }))) ?? new Refusal('id_reused')
+          );
+        outcome.store();
+        account.requireOpen();
+        return bookTransfer(bank, account, order);
+      },
+    );
     // Refused only now, so that the failed transfer stays on record.
     if (transfer.status === 'failed') throw new Refusal('insufficient_balance');
-    return transfer;
+    return transferView(transfer);
   }
 
-  async cancelUnlessArrived(caller: Caller, id: string): Promise<Transfer | null> {
-    const { ledger, transfers, accounts } = this.needs;
-    await ledger.book(caller.guardianId, async (booking) => {
-      await booking.lockGuardian(caller.guardianId);
-      await booking.retireId('transfer', id);
-    });
-    const [transfer, children] = await Promise.all([transfers.find(id), accounts.children(caller)]);
-    return transfer && children.some((child) => child.id === transfer.childId)
-      ? transferView(transfer)
-      : null;
+  /** The transfer and its cancellation compete for the id's one outcome. */
+  cancelUnlessArrived({ guardianId }: Caller, id: string): Promise<Transfer | null> {
+    return this.core.ledger.book(
+      (booking) => ({
+        bank: booking.guardian(guardianId),
+        idIsTaken: Outcomes.count({ scope: 'transfer', id }),
+        transfer: Transfers.one({ id, guardianId }),
+      }),
+      ({ idIsTaken, transfer }, booking) => {
+        if (!idIsTaken) booking.reserveId('transfer', id);
+        return transfer && transferView(transfer);
+      },
+    );
   }
 
   async find(caller: Caller, id: string): Promise<Transfer> {
-    const transfer = found(await this.needs.transfers.find(id));
-    await this.needs.accounts.requireVisible(caller, transfer.childId);
-    return transferView(transfer);
+    const childId = Transfers.value('childId', { id });
+    return transferView(found(await this.core.accounts.readFor(caller, childId, Transfers.one({ id }))));
   }
 }

@@ -1,18 +1,27 @@
-import { DataTypes, type Sequelize } from 'sequelize';
+import {
+  boolean,
+  bytes,
+  choice,
+  double,
+  instant,
+  key,
+  nullable,
+  text,
+  uuid,
+} from '../../platform/database/columns';
+import { defineModel, type RowOf } from '../../platform/database/model';
 
-import type { ModelOf } from '../../platform/database/select';
-
-import type { UploadRecord } from './upload.repository';
-
-export function uploadModel(sequelize: Sequelize): ModelOf<UploadRecord> {
-  return sequelize.define('uploads', {
-    id: { type: DataTypes.UUID, primaryKey: true },
-    childId: DataTypes.UUID,
-    kind: DataTypes.TEXT,
-    contentType: DataTypes.TEXT,
-    seconds: DataTypes.DOUBLE,
-    fingerprint: DataTypes.TEXT,
-    content: DataTypes.BLOB,
-    uploadedAt: DataTypes.DATE,
-  });
-}
+export const Uploads = defineModel('uploads', {
+  id: key(uuid),
+  childId: uuid,
+  kind: choice<'audio' | 'photo'>(),
+  contentType: text,
+  seconds: nullable(double),
+  /** Of the file as it was sent, to tell a retry from a reused id. */
+  fingerprint: text,
+  content: bytes,
+  uploadedAt: instant,
+  /** Until an explanation uses it, a file is no part of the account, and is swept after a week. */
+  attached: boolean,
+});
+export type UploadRecord = RowOf<typeof Uploads>;

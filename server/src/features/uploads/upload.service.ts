@@ -3,45 +3,36 @@ import { subWeeks } from 'date-fns/subWeeks';
 import { fileTypeFromBuffer } from 'file-type';
 import pLimit from 'p-limit';
 
-import type { FamilyAccounts } from '../../core/families/account.service';
-import type { Caller } from '../../core/sessions/caller';
-import type { Clock } from '../../platform/clock';
-import type { Transactions } from '../../platform/database/transactions';
+import type { Core } from '../../core/core';
+import type { Caller } from '../../core/families/access';
 import { digestOf } from '../../platform/digest';
 import { KeyedQueue } from '../../platform/keyed-queue';
-import type { RateLimits } from '../../platform/rate-limits';
 import { found, Refusal } from '../../platform/refusal';
 
 import type { CleanMedia, ClipReader } from './media';
 import { PHOTO_TYPES, readPhoto } from './photo-reader';
-import type { UploadFacts, UploadRepository } from './upload.repository';
+import { Uploads, type UploadRecord } from './upload.model';
 
 const CLIP_GRACE_SECONDS = 1;
 
-type UploadIdentity = Pick<UploadFacts, 'id' | 'childId' | 'fingerprint'>;
-
-interface Needs {
-  uploads: UploadRepository;
-  accounts: FamilyAccounts;
-  transactions: Transactions;
-  limits: RateLimits;
-  readClip: ClipReader;
-  clock: Clock;
-}
+type UploadIdentity = Pick<UploadRecord, 'id' | 'childId' | 'fingerprint'>;
 
 export class UploadService {
   /** A decoded photo can take hundreds of megabytes, so files are opened one at a time. */
   private readonly inTurn = pLimit(1);
   private readonly childsTurn = new KeyedQueue(1);
 
-  constructor(private readonly needs: Needs) {}
+  constructor(
+    private readonly core: Core,
+    private readonly readClip: ClipReader,
+  ) {}
 
   store(childId: string, id: string, load: () => Promise<Buffer>): Promise<void> {
     return this.childsTurn.take(childId, () => this.inTurn(async () => this.keep(childId, id, await load())));
   }
 
   private async keep(childId: string, id: string, original: Buffer): Promise<void> {
-    const { uploads, limits, transactions, clock } = this.needs;
+    const { database, limits, clock } = this.core;
     const identity = { id, childId, fingerprint: digestOf(original) };
     if (await this.renewIfStored(identity)) return;
 
@@ -49,29 +40,30 @@ export class UploadService {
     await limits.spend('fileOpened', childId);
     const media = await this.clean(original);
     await limits.spend('upload', childId);
-    await transactions.run(async () => {
-      if (!(await this.renewIfStored(identity)))
-        await uploads.add({ ...identity, ...media, uploadedAt: clock.now() });
-    });
+    const upload = { ...identity, ...media, uploadedAt: clock.now(), attached: false };
+    if (!(await database.repository(Uploads).insert(upload))) await this.renewIfStored(identity);
   }
 
   async read(caller: Caller, id: string): Promise<{ contentType: string; content: Buffer }> {
-    const { uploads, accounts } = this.needs;
-    const { childId, contentType } = found(await uploads.find(id));
-    await accounts.requireVisible(caller, childId);
-    return { contentType, content: found(await uploads.content(id)) };
+    const { database, accounts } = this.core;
+    const upload = await accounts.readFor(caller, Uploads.value('childId', { id }), Uploads.one({ id }));
+    const content = await database.repository(Uploads).bytes({ id }, 'content', 0, 2 ** 30);
+    return { contentType: found(upload).contentType, content: found(content) };
   }
 
-  sweep(): Promise<void> {
-    return this.needs.uploads.removeUnattached({ uploadedBefore: subWeeks(this.needs.clock.now(), 1) });
+  sweep(now: Date): Promise<void> {
+    return this.core.database
+      .repository(Uploads)
+      .remove({ attached: false, uploadedAt: { lt: subWeeks(now, 1) } });
   }
 
   /** A file sent again is about to be attached, so its week starts over. */
   private async renewIfStored({ id, childId, fingerprint }: UploadIdentity): Promise<boolean> {
-    const stored = await this.needs.uploads.find(id);
+    const { database, clock } = this.core;
+    const stored = await database.read(Uploads.one({ id }));
     if (!stored) return false;
     if (stored.childId !== childId || stored.fingerprint !== fingerprint) throw new Refusal('id_reused');
-    await this.needs.uploads.renew(id, this.needs.clock.now());
+    await database.repository(Uploads).update({ id }, { uploadedAt: clock.now() });
     return true;
   }
 
@@ -79,7 +71,7 @@ export class UploadService {
     const mime = (await fileTypeFromBuffer(original).catch(() => undefined))?.mime ?? '';
     if (PHOTO_TYPES.includes(mime)) return readPhoto(original);
 
-    const clip = await this.needs.readClip(original, mime);
+    const clip = await this.readClip(original, mime);
     if (!clip) throw new Refusal('unsupported_media');
     if (clip.seconds > MAX_CLIP_SECONDS + CLIP_GRACE_SECONDS) throw new Refusal('audio_too_long');
     return clip;

@@ -1,19 +1,13 @@
-/** Tells every server process that something changed. It names things and carries none of their content. */
-export type Announcement = { guardianId: string } & (
-  | { about: 'child'; childId: string; revision: number }
-  | { about: 'guardian' }
-  | { about: 'session-ended'; sessionId: string }
-);
+export const ANNOUNCEMENT_CHANNEL = 'pataca_changes';
 
 export interface AnnouncementListener {
-  onAnnouncement(announcement: Announcement): void;
+  onAnnouncement(announcement: object): void;
   /** Announcements made while it is not hearing are lost. */
   onHearing(hearing: boolean): void;
 }
 
+/** Passes on what the commits of every process announce. */
 export interface Announcer {
-  /** Heard when the current transaction commits, and never if it doesn't. */
-  announce(announcements: Announcement[]): Promise<void>;
   /** Gives the function that stops listening. */
   listen(listener: AnnouncementListener): Promise<() => Promise<void>>;
 }

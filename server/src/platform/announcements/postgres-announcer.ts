@@ -2,20 +2,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Sequelize } from 'sequelize';
 
 import { DATABASE_PATIENCE_MS } from '../database/connect';
-import { selectAll } from '../database/select';
 
-import type { Announcement, AnnouncementListener, Announcer } from './announcer';
+import { ANNOUNCEMENT_CHANNEL, type AnnouncementListener, type Announcer } from './announcer';
 
-const CHANNEL = 'pataca';
 const RECONNECT_MS = 250;
-
-/** `parameter` stands for a JSON array of announcements. */
-export function announceSql(parameter: string): string {
-  return `SELECT pg_notify('${CHANNEL}', value) FROM json_array_elements_text(${parameter})`;
-}
 
 /** Listens on a connection of its own. Rejects once that is lost or `stopped` fires. */
 async function hearUntilLost(
@@ -31,15 +23,13 @@ async function hearUntilLost(
   });
   const lost = new AbortController();
   client.on('error', (error) => lost.abort(error));
-  client.on('notification', ({ payload = '' }) =>
-    listener.onAnnouncement(JSON.parse(payload) as Announcement),
-  );
+  client.on('notification', ({ payload = '' }) => listener.onAnnouncement(JSON.parse(payload) as object));
   const signal = AbortSignal.any([stopped, lost.signal]);
   try {
     await client.connect();
     // Repeating the command is also the heartbeat that finds a connection gone silent.
     for (;;) {
-      await client.query(`LISTEN ${CHANNEL}`);
+      await client.query(`LISTEN ${ANNOUNCEMENT_CHANNEL}`);
       listener.onHearing(true);
       await sleep(DATABASE_PATIENCE_MS, undefined, { signal });
     }
@@ -49,7 +39,7 @@ async function hearUntilLost(
   }
 }
 
-export function postgresAnnouncer(sequelize: Sequelize, url: string, log: Logger): Announcer {
+export function postgresAnnouncer(url: string, log: Logger): Announcer {
   async function keepHearing(listener: AnnouncementListener, stopped: AbortSignal): Promise<void> {
     while (!stopped.aborted) {
       await hearUntilLost(url, listener, stopped).catch(async (error: Error) => {
@@ -61,10 +51,6 @@ export function postgresAnnouncer(sequelize: Sequelize, url: string, log: Logger
   }
 
   return {
-    async announce(announcements) {
-      await selectAll(sequelize, announceSql('$1'), [JSON.stringify(announcements)]);
-    },
-
     listen: (listener) =>
       new Promise((resolve) => {
         const stop = new AbortController();

@@ -1,0 +1,74 @@
+import type { Logger } from 'pino';
+
+import { Background } from '../platform/background';
+import type { Clock } from '../platform/clock';
+import type { Database } from '../platform/database/database';
+import { DueWork } from '../platform/due-work';
+import type { Mailer } from '../platform/mail/mailer';
+import { sendWaitingMail } from '../platform/mail/send-waiting-mail';
+import { RateLimits } from '../platform/rate-limits';
+import type { Storage } from '../platform/storage';
+
+import type { Route } from './callers/route';
+import { FamilyAccounts } from './families/account.service';
+import type { ChildAccount } from './ledger/child-account';
+import { Ledger } from './ledger/ledger';
+import { SessionService } from './sessions/session.service';
+
+/** What an entry point hands in. */
+export interface Surroundings {
+  storage: Storage;
+  clock: Clock;
+  mailer: Mailer;
+  log: Logger;
+}
+
+/** What every feature is given. A feature is a function that takes this, adds itself to it and gives its service. */
+export interface Core extends Surroundings {
+  database: Database;
+  ledger: Ledger;
+  /** The same ledger on connections that only the card issuer's calls use. */
+  issuerLedger: Ledger;
+  accounts: FamilyAccounts;
+  sessionService: SessionService;
+  limits: RateLimits;
+  background: Background;
+  dueWork: DueWork;
+  routes: Route[];
+  /** Each runs in the booking that closes an account, before its balance goes back to the holder. */
+  onClosing: ((account: ChildAccount) => void | Promise<void>)[];
+  /** Wires the feature, unless that is done, and gives its service. */
+  serviceOf<Service>(feature: (core: this) => Service): Service;
+}
+
+export function createCore({ storage, clock, mailer, log }: Surroundings): Core {
+  const { database } = storage;
+  const background = new Background(log);
+  const dueWork = new DueWork(clock, background);
+  const sendMailNow = dueWork.add(sendWaitingMail({ database, mailer, clock, log }));
+  const ledger = new Ledger(database, clock, sendMailNow);
+  const sessionService = new SessionService({ database, ledger, clock });
+  dueWork.add({ name: 'sweep sign-ins', every: { hours: 1 }, run: (now) => sessionService.sweepLapsed(now) });
+  const services = new Map<unknown, unknown>();
+
+  return {
+    storage,
+    clock,
+    mailer,
+    log,
+    database,
+    ledger,
+    issuerLedger: new Ledger(storage.issuerDatabase, clock, sendMailNow),
+    accounts: new FamilyAccounts(database, clock),
+    sessionService,
+    limits: new RateLimits(storage.createLimiter),
+    background,
+    dueWork,
+    routes: [],
+    onClosing: [],
+    serviceOf<Service>(feature: (core: Core) => Service): Service {
+      if (!services.has(feature)) services.set(feature, feature(this));
+      return services.get(feature) as Service;
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+
+import type { RulesChange } from '@pataca/domain';
+
+import { Refusal } from '../../platform/refusal';
+import { Children, type ChildRecord } from '../families/child.model';
+
+import { Account } from './account';
+import type { Announcement } from './announcement';
+import type { Booking } from './booking';
+import { Entries, type EntryRecord } from './entry.model';
+
+export class ChildAccount extends Account<ChildRecord> {
+  constructor(
+    booking: Booking,
+    child: ChildRecord,
+    readonly guardianIds: string[],
+  ) {
+    super(booking, Children, child);
+  }
+
+  get child(): ChildRecord {
+    return this.row;
+  }
+
+  get announcement(): Announcement {
+    return { about: 'child', id: this.row.id, revision: this.revision, guardianIds: this.guardianIds };
+  }
+
+  /** What the card, and a guardian taking money back, may use. */
+  get availableCents(): number {
+    return this.row.balanceCents - this.row.savedCents;
+  }
+
+  requireOpen(): void {
+    if (this.row.status === 'closed') throw new Refusal('account_closed');
+  }
+
+  /** For each call on where or whether the card works. It refuses one that was made on older rules. */
+  reviseRules({ rulesRevision: seen }: RulesChange): void {
+    const { rulesRevision } = this.row;
+    if ((seen ?? rulesRevision) !== rulesRevision) throw new Refusal('stale');
+    this.change({ rulesRevision: rulesRevision + 1 });
+  }
+
+  countUnexplained(step: 1 | -1): void {
+    this.change({ unexplainedCount: this.row.unexplainedCount + step });
+  }
+
+  /** The one way that a child's balance moves. */
+  post(kind: EntryRecord['kind'], refId: string, amountCents: number): void {
+    const sequence = this.row.lastSequence + 1;
+    this.change({ lastSequence: sequence });
+    this.booking.insert(Entries, {
+      id: randomUUID(),
+      childId: this.row.id,
+      sequence,
+      revision: this.revision,
+      kind,
+      refId,
+      amountCents,
+      balanceAfterCents: this.moveBalance(amountCents),
+      occurredAt: this.booking.now,
+    });
+  }
+
+  /** Sends the phones every entry of a purchase again, since each of them shows it. */
+  reviseEntries(refId: string): void {
+    this.booking.update(Entries, { refId, childId: this.row.id }, { revision: this.revision });
+  }
+}

@@ -1,0 +1,63 @@
+import { choice, json, key, nullable, text } from '../../platform/database/columns';
+import { defineModel, type RowOf } from '../../platform/database/model';
+import type { Writes } from '../../platform/database/writes';
+import { digestOf } from '../../platform/digest';
+import { Refusal } from '../../platform/refusal';
+
+/** What each id came to. `scope` is the kind of call, such as `transfer`. */
+export const Outcomes = defineModel('outcomes', {
+  scope: key(choice<string>()),
+  id: key(text),
+  fingerprint: text,
+  result: nullable(json<unknown>()),
+});
+type OutcomeRecord = RowOf<typeof Outcomes>;
+
+/** Fingerprints for an outcome that is stored before its call comes: every call gets the result, or none may use the id. */
+export const MATCHES_ANY_CALL = 'any';
+export const MATCHES_NO_CALL = 'reserved';
+
+// Stored fingerprints must still match after a release reorders fields or adds an optional one.
+function canonical(value: unknown): unknown {
+  if (Array.isArray(value)) return value.map(canonical);
+  if (value?.constructor !== Object) return value;
+  const fields = value as Record<string, unknown>;
+  const given: Record<string, unknown> = {};
+  for (const name of Object.keys(fields).sort())
+    if (fields[name] !== null) given[name] = canonical(fields[name]);
+  return given;
+}
+
+/** Makes a call safe to repeat. */
+export class Outcome {
+  private readonly fingerprint: string;
+
+  constructor(
+    private readonly writes: Writes,
+    private readonly scope: string,
+    private readonly call: { id: string },
+    private readonly stored: OutcomeRecord | null,
+  ) {
+    this.fingerprint = digestOf(JSON.stringify(canonical(call)));
+    if (stored && ![this.fingerprint, MATCHES_ANY_CALL].includes(stored.fingerprint))
+      throw new Refusal('id_reused');
+  }
+
+  get isRepeat(): boolean {
+    return this.stored !== null;
+  }
+
+  /** The result is kept for good, as JSON, so put nothing in it that a person wrote. */
+  store(result: unknown = null): void {
+    const { scope, call, fingerprint } = this;
+    this.writes.insert(Outcomes, { scope, id: call.id, fingerprint, result });
+  }
+
+  /** Does the work the first time that the id comes, and gives its result to every repeat. */
+  async once<Result>(work: () => Result | Promise<Result>): Promise<Result> {
+    if (this.stored) return this.stored.result as Result;
+    const result = await work();
+    this.store(result);
+    return result;
+  }
+}

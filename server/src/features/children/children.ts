@@ -1,0 +1,23 @@
+import { childEditInput, newChildInput } from '@pataca/domain';
+
+import { route } from '../../core/callers/route';
+import type { Core } from '../../core/core';
+
+import { ChildService } from './child.service';
+
+export function children(core: Core): ChildService {
+  const service = new ChildService(core);
+  core.routes.push(
+    route('get', '/children', 'family', async ({ caller }) => ({
+      children: await core.accounts.children(caller),
+    })),
+    route('post', '/children', 'guardian', ({ caller, body }) => service.open(caller, body(newChildInput))),
+    route('patch', '/children/:id', 'guardian', async ({ caller, pathId, body }) => ({
+      child: await service.edit(caller, pathId(), body(childEditInput)),
+    })),
+    route('post', '/children/:id/close', 'confirmedGuardian', async ({ caller, pathId }) => ({
+      child: await service.close(caller, pathId()),
+    })),
+  );
+  return service;
+}

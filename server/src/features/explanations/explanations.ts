@@ -1,0 +1,19 @@
+import { justificationInput, justificationRemovalInput } from '@pataca/domain';
+
+import { route } from '../../core/callers/route';
+import type { Core } from '../../core/core';
+
+import { ExplanationService } from './explanation.service';
+
+export function explanations(core: Core): ExplanationService {
+  const service = new ExplanationService(core);
+  core.routes.push(
+    route('post', '/justifications', 'child', async ({ caller, body }) => ({
+      justification: await service.explain(caller, body(justificationInput)),
+    })),
+    route('post', '/justifications/remove', 'child', async ({ caller, body }) => {
+      await service.explain(caller, body(justificationRemovalInput));
+    }),
+  );
+  return service;
+}

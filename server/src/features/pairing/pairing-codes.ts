@@ -1,0 +1,69 @@
+import {
+  PAIRING_ALPHABET,
+  PAIRING_CODE_LENGTH,
+  PAIRING_CODE_MINUTES,
+  type PairingCode,
+} from '@pataca/domain';
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { Children } from '../../core/families/child.model';
+import type { ChildAccount } from '../../core/ledger/child-account';
+import { Sessions } from '../../core/sessions/session.model';
+import type { Query } from '../../platform/database/query';
+import { digestOf, randomCode } from '../../platform/digest';
+import { found, Refusal } from '../../platform/refusal';
+
+import { PairingCodes, type PairingCodeRecord } from './pairing-code.model';
+
+export interface CodeOffer {
+  code: string;
+  pinHash?: string;
+}
+
+function pairingCodeView({ code, expiresAt }: PairingCodeRecord): PairingCode {
+  return { code, expiresAt: expiresAt.toISOString() };
+}
+
+function invalidCode(why: 'used' | 'replaced' | 'unknown'): Refusal {
+  return new Refusal('code_invalid', `The code is ${why}`, { code: why });
+}
+
+export function issuePairingCode({ booking, child }: ChildAccount, guardianId: string): PairingCode {
+  const record: PairingCodeRecord = {
+    code: randomCode(PAIRING_ALPHABET, PAIRING_CODE_LENGTH),
+    childId: child.id,
+    guardianId,
+    expiresAt: addMinutes(booking.now, PAIRING_CODE_MINUTES),
+    replaced: false,
+    usedAt: null,
+    deviceId: null,
+  };
+  booking.update(PairingCodes, { childId: child.id, replaced: false }, { replaced: true });
+  booking.insert(PairingCodes, record);
+  return pairingCodeView(record);
+}
+
+export function newestPairingCode(childId: string): Query<PairingCode> {
+  return PairingCodes.one({ childId, replaced: false }).map(found).map(pairingCodeView);
+}
+
+/** A used code is accepted only from the device that it paired, whose reply may have been lost. */
+export function acceptedCode({ code, pinHash }: CodeOffer, now: Date): Query<PairingCodeRecord> {
+  return PairingCodes.one(
+    { code },
+    {
+      with: ({ childId, deviceId }) => ({
+        childStatus: Children.value('status', { id: childId }),
+        pinDigest: Sessions.value('pinDigest', { id: deviceId }),
+      }),
+    },
+  ).map((record) => {
+    if (record?.childStatus !== 'active') throw invalidCode('unknown');
+    const expired = record.expiresAt <= now;
+    if (record.usedAt) {
+      if (expired || !pinHash || record.pinDigest !== digestOf(pinHash)) throw invalidCode('used');
+    } else if (record.replaced) throw invalidCode('replaced');
+    if (expired) throw new Refusal('code_expired');
+    return record;
+  });
+}

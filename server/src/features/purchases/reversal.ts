@@ -1,0 +1,67 @@
+import type { CardDecision, IssuerEvent } from '@pataca/domain';
+import { milliseconds } from 'date-fns/milliseconds';
+
+import { returnWholeBalance } from '../../core/ledger/book-transfer';
+import type { Booking } from '../../core/ledger/booking';
+import type { ChildAccount } from '../../core/ledger/child-account';
+import { MATCHES_ANY_CALL, Outcomes } from '../../core/ledger/outcome';
+import { Refusal } from '../../platform/refusal';
+import { childOfCard } from '../cards/card.model';
+
+import { Purchases, type PurchaseRecord } from './purchase.model';
+
+export type ReversalEvent = Extract<IssuerEvent, { type: 'purchase.reversed' }>;
+
+const WAIT_FOR_PURCHASE_MS = milliseconds({ minutes: 1 });
+const LATE: CardDecision = { status: 'declined', declineReason: 'late' };
+
+/** Gives the centavos credited. */
+export async function bookReversal(
+  { account, explained, ...purchase }: PurchaseRecord & { account: ChildAccount; explained: boolean },
+  { amountCents }: ReversalEvent,
+): Promise<number> {
+  if (purchase.status === 'declined') return 0;
+  const remainingCents = purchase.amountCents - purchase.reversedCents;
+  const creditedCents = amountCents ?? remainingCents;
+  if (creditedCents > remainingCents) throw new Refusal('over_reversed');
+  if (creditedCents === 0) return 0;
+
+  const whole = creditedCents === remainingCents;
+  account.booking.update(
+    Purchases,
+    { id: purchase.id },
+    { reversedCents: purchase.reversedCents + creditedCents, status: whole ? 'reversed' : 'approved' },
+  );
+  account.reviseEntries(purchase.id);
+  if (whole && !explained) account.countUnexplained(-1);
+  account.post('reversal', purchase.id, creditedCents);
+  if (account.child.status === 'closed') await returnWholeBalance(account);
+  return creditedCents;
+}
+
+/** A reversal that names no card of ours may have overtaken a purchase that is only slow, so it waits a while. */
+async function stopsWaiting(
+  booking: Booking,
+  { purchaseId, cardId, amountCents }: ReversalEvent,
+): Promise<boolean> {
+  if (amountCents !== null) return false;
+  if (cardId !== null && (await booking.read(childOfCard(cardId)))) return true;
+  const firstDelivery = await booking.read(booking.outcome('awaited purchase', { id: purchaseId }));
+  const nowMs = booking.now.getTime();
+  return nowMs - (await firstDelivery.once(() => nowMs)) >= WAIT_FOR_PURCHASE_MS;
+}
+
+/**
+ * For a reversal that came before its purchase. It stores the purchase's outcome in advance, and
+ * since an id has only one, a purchase that is being decided at this moment cannot also be booked.
+ */
+export async function forestallPurchase(booking: Booking, event: ReversalEvent): Promise<boolean> {
+  if (!(await stopsWaiting(booking, event))) return false;
+  booking.insert(Outcomes, {
+    scope: 'issuer',
+    id: event.purchaseId,
+    fingerprint: MATCHES_ANY_CALL,
+    result: LATE,
+  });
+  return true;
+}

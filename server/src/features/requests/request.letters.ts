@@ -1,0 +1,16 @@
+import { formatReais } from '@pataca/domain';
+
+import type { Letters } from '../../core/ledger/mail';
+
+export function newRequestLetters(firstName: string, amountCents: number): Letters {
+  return {
+    en: {
+      subject: 'A new request in Pataca',
+      text: `${firstName} asked for ${formatReais(amountCents, 'en')}.\n\nOpen Pataca to see why and to answer.\n`,
+    },
+    pt: {
+      subject: 'Novo pedido no Pataca',
+      text: `${firstName} pediu ${formatReais(amountCents, 'pt')}.\n\nAbra o Pataca para ver o motivo e responder.\n`,
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import type { Core } from '../../core/core';
+import { explanations } from '../explanations/explanations';
+
+import { CANCELLED, revisePendingRequest, settleRequests } from './request-changes';
+import { Requests } from './request.model';
+import { requestRoutes } from './request.routes';
+import { RequestService } from './request.service';
+
+export function requests(core: Core): RequestService {
+  const service = new RequestService(core);
+  core.routes.push(...requestRoutes(service));
+  core.accounts.addToChildView(({ id }) => ({
+    pendingRequestCount: Requests.count({ childId: id, status: 'pending' }),
+  }));
+  core.serviceOf(explanations).addTarget('request', revisePendingRequest);
+  core.onClosing.push((account) => settleRequests(account, {}, CANCELLED));
+  return service;
+}

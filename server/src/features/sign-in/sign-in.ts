@@ -1,0 +1,29 @@
+import { codeRequestInput, codeVerifyInput, loginInput, passwordInput } from '@pataca/domain';
+
+import { route } from '../../core/callers/route';
+import type { Core } from '../../core/core';
+
+import { SignInService } from './sign-in.service';
+import { signedInRoutes } from './signed-in.routes';
+
+export function signIn(core: Core): SignInService {
+  const service = new SignInService(core);
+  core.routes.push(
+    ...signedInRoutes(core),
+    route('post', '/auth/login', 'anyone', async ({ body, visitor }) => {
+      const { email, password } = body(loginInput);
+      return service.withPassword(email, password, visitor);
+    }),
+    route('post', '/auth/code', 'anyone', async ({ body, visitor }) => {
+      await service.mailCode(body(codeRequestInput).email, visitor);
+    }),
+    route('post', '/auth/verify', 'anyone', async ({ body, visitor }) => {
+      const { email, code } = body(codeVerifyInput);
+      return service.withCode(email, code, visitor);
+    }),
+    route('put', '/auth/password', 'confirmedGuardian', async ({ caller, body }) => {
+      await service.setPassword(caller, body(passwordInput).password);
+    }),
+  );
+  return service;
+}

@@ -1,0 +1,69 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { Model } from './model';
+import type { Table } from './plan';
+
+type Values = Record<string, unknown>;
+
+export interface Write {
+  /** `save` replaces the row with the same key, if there is one. */
+  kind: 'insert' | 'save' | 'update' | 'remove';
+  table: Table;
+  /** Columns that must equal these values. For a whole row, its key. */
+  where: Values;
+  fields: Values;
+}
+
+/**
+ * Gathers writes for one statement, in which a row can be written only once.
+ * Writes that name a row by the same `where` are therefore merged.
+ */
+export class Writes {
+  protected readonly writes: Write[] = [];
+
+  insert<Row extends object, NewRow extends object>(model: Model<Row, NewRow>, row: NoInfer<NewRow>): void {
+    this.writes.push(wholeRow('insert', model, row));
+  }
+
+  /** Inserts the row, or replaces the one with its key. */
+  save<Row extends object, NewRow extends object>(model: Model<Row, NewRow>, row: NoInfer<NewRow>): void {
+    this.add(wholeRow('save', model, row));
+  }
+
+  update<Row extends object>(
+    table: Model<Row, object>,
+    where: NoInfer<Partial<Row>>,
+    fields: NoInfer<Partial<Row>>,
+  ): void {
+    this.add({ kind: 'update', table, where, fields: givenFields(fields) });
+  }
+
+  remove<Row extends object>(table: Model<Row, object>, where: NoInfer<Partial<Row>>): void {
+    this.add({ kind: 'remove', table, where, fields: {} });
+  }
+
+  private add(write: Write): void {
+    const earlier = this.writes.find(
+      ({ table, where }) => table === write.table && isDeepStrictEqual(where, write.where),
+    );
+    if (write.kind !== 'update')
+      return void (earlier ? Object.assign(earlier, write) : this.writes.push(write));
+    if (earlier?.kind === 'remove' || Object.keys(write.fields).length === 0) return;
+    if (earlier) earlier.fields = { ...earlier.fields, ...write.fields };
+    else this.writes.push(write);
+  }
+}
+
+function wholeRow(kind: Write['kind'], table: Table, row: object): Write {
+  const fields = row as Values;
+  const where: Values = {};
+  for (const column of table.primaryKey) where[column] = fields[column];
+  return { kind, table, where, fields };
+}
+
+/** Leaves out the fields that are undefined, as an edit's are when they are not to change. */
+export function givenFields<Fields extends object>(fields: Fields): Fields {
+  const given = {} as Fields;
+  for (const name in fields) if (fields[name] !== undefined) given[name] = fields[name];
+  return given;
+}
