@@ -46,12 +46,14 @@ export function PictureTile({ name, label, chosen, fill = 'card', ...touchable }
   );
 }
 
+interface GridProps extends Omit<ViewProps, 'children'> {
+  narrowest?: number;
+  /** A function is told the number of columns, so that it can fill whole rows. */
+  children: ReactNode | ((columns: number) => ReactNode);
+}
+
 /** Sets its children in equal columns, as many as fit: three tiles on a phone, more on a tablet. */
-export function TileGrid({
-  narrowest = 90,
-  children,
-  ...view
-}: ViewProps & { narrowest?: number }): ReactNode {
+export function TileGrid({ narrowest = 90, children, ...view }: GridProps): ReactNode {
   const screen = useWindowDimensions();
   const [width, setWidth] = useState(Math.min(screen.width, READABLE_WIDTH) - 2 * gaps.lg + gaps.sm);
   const columns = Math.max(2, Math.floor(width / (narrowest * Math.max(1, screen.fontScale) + gaps.sm)));
@@ -63,7 +65,7 @@ export function TileGrid({
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
       {Children.map(
-        children,
+        typeof children === 'function' ? children(columns) : children,
         (tile) => tile && <View style={[styles.cell, { width: `${99.99 / columns}%` }]}>{tile}</View>,
       )}
     </View>

@@ -7,9 +7,11 @@ export function goBack(): void {
 }
 
 /** For moving on after a reply, which may come when the user is already somewhere else. */
-export function useLeave(navigate: () => void = goBack): () => void {
+export function useLeave<Given extends unknown[] = []>(
+  navigate: (...given: Given) => void = goBack,
+): (...given: Given) => void {
   const navigation = useNavigation();
-  return () => {
-    if (navigation.isFocused()) navigate();
+  return (...given) => {
+    if (navigation.isFocused()) navigate(...given);
   };
 }

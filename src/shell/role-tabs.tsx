@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { TabStrip, type TabSpec } from '@/components/tab-strip';
 import { selectUnexplainedCount } from '@/features/explanations/explanation.selectors';
-import { selectUnseenAnswerCount } from '@/features/requests/request.service';
+import { selectUnseenAnswers } from '@/features/requests/request.service';
 import { useTexts } from '@/i18n/use-texts';
 import { selectOwnAccount, selectPendingCount } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
@@ -14,7 +14,7 @@ function RoleTabStrip({ current }: { current: string | undefined }): ReactNode {
   const labels = useTexts().common.tabs;
   const isGuardian = usePhoneState(selectIsGuardian);
   const pending = usePhoneState(selectPendingCount);
-  const unseenAnswers = usePhoneState(selectUnseenAnswerCount);
+  const unseenAnswers = usePhoneState(selectUnseenAnswers).length;
   const unexplained = usePhoneState((state) => selectUnexplainedCount(state, selectOwnAccount(state)));
   const tab = (
     label: keyof typeof labels,

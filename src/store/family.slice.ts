@@ -167,13 +167,6 @@ export const familySlice = createSlice({
         feed.completeFrom[covered] = Math.min(feed.completeFrom[covered], page.nextBefore ?? 0);
     },
 
-    answersSeen(state) {
-      for (const { childId, revision } of state.requests) {
-        const feed = state.feeds[childId];
-        if (feed) feed.answersSeen = Math.max(feed.answersSeen, revision);
-      }
-    },
-
     answerSeen(state, { payload: { childId, revision } }: PayloadAction<MoneyRequest>) {
       const feed = state.feeds[childId];
       if (!feed) return;
@@ -194,12 +187,5 @@ export const familySlice = createSlice({
   extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
 });
 
-export const {
-  received,
-  familyListed,
-  feedStarted,
-  olderPageReceived,
-  answersSeen,
-  answerSeen,
-  changesReceived,
-} = familySlice.actions;
+export const { received, familyListed, feedStarted, olderPageReceived, answerSeen, changesReceived } =
+  familySlice.actions;

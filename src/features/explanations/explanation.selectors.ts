@@ -1,39 +1,58 @@
-import { awaitsExplanation, type Child, type Entry } from '@pataca/domain';
+import { awaitsExplanation, type Child, type Entry, type Justification } from '@pataca/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { attachmentsOf, type Attachments } from '@/features/outbox/attachment';
+import { attachmentsOf } from '@/features/outbox/attachment';
+import type { Attachments } from '@/store/drafts.slice';
 import { selectEntries } from '@/store/family.selectors';
 import { selectQueue, type QueuedItem } from '@/store/outbox.slice';
 import type { PhoneState } from '@/store/root-reducer';
 
-export interface ShownExplanation extends Attachments {
-  text: string | null;
-  queued?: QueuedItem;
+type ExplanationStanding = 'none' | 'explained' | 'queued' | 'unsent' | 'removing';
+export type Said = Pick<Justification, 'text' | 'picture'> & Attachments;
+
+export interface ShownExplanation {
+  /** `none` and `explained` are the server's word. The others are still in the queue. */
+  standing: ExplanationStanding;
+  said: Said | null;
+  queuedId?: string;
 }
 
-/** One that waits in the queue is newer than the server's. */
-export function explanationOf(entry: Entry, queue: QueuedItem[]): ShownExplanation | null {
-  for (const queued of [...queue].reverse()) {
-    const { message, audio, photo } = queued;
-    if (message.kind === 'explanation' && message.entryId === entry.id)
-      return { text: message.text, audio, photo, queued };
-  }
-  return entry.justification && { text: entry.justification.text, ...attachmentsOf(entry.justification) };
+const newestFor = (entryId: string, queue: QueuedItem[]): QueuedItem | undefined =>
+  queue.findLast(({ message }) => 'entryId' in message && message.entryId === entryId);
+
+export function explanationOf({ id, justification }: Entry, queue: QueuedItem[]): ShownExplanation {
+  const onServer = justification && {
+    text: justification.text,
+    picture: justification.picture,
+    ...attachmentsOf(justification),
+  };
+  const queued = newestFor(id, queue);
+  if (!queued) return { standing: onServer ? 'explained' : 'none', said: onServer };
+
+  const { message, audio, photo, accepted, refusal } = queued;
+  const said =
+    message.kind === 'explanation' ? { text: message.text, picture: message.picture, audio, photo } : null;
+  if (accepted) return { standing: said ? 'explained' : 'none', said };
+  if (!said) return { standing: 'removing', said: onServer, queuedId: queued.id };
+  return { standing: refusal ? 'unsent' : 'queued', said, queuedId: queued.id };
 }
 
+/** The entries about which the child has done their part, though the phone's copy doesn't show it yet. */
 export const selectEntriesBeingExplained = createSelector(selectQueue, (queue) =>
-  queue.flatMap(({ message, refusal }) =>
-    message.kind === 'explanation' && !refusal ? message.entryId : [],
-  ),
+  queue.flatMap((item) => {
+    const { message, refusal } = item;
+    return message.kind === 'explanation' && !refusal && newestFor(message.entryId, queue) === item
+      ? message.entryId
+      : [];
+  }),
 );
 
-/** The server's count, less what the child has explained and the phone has yet to send. */
+/** The server's count, less what the child has explained since. */
 export function selectUnexplainedCount(state: PhoneState, child: Child | undefined): number {
   if (!child) return 0;
   const queued = selectEntriesBeingExplained(state);
-  return (
-    child.unexplainedCount -
-    selectEntries(state, child.id).filter((entry) => queued.includes(entry.id) && awaitsExplanation(entry))
-      .length
+  const since = selectEntries(state, child.id).filter(
+    (entry) => queued.includes(entry.id) && awaitsExplanation(entry),
   );
+  return Math.max(0, child.unexplainedCount - since.length);
 }

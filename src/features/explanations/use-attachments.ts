@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { silenceClips } from '@/device/use-clip-playback';
 import { useDevicePermission } from '@/device/use-device-permission';
 import { useVoiceRecorder, type VoiceRecorder } from '@/device/use-voice-recorder';
-import type { Attachments } from '@/features/outbox/attachment';
+import type { Attachments } from '@/store/drafts.slice';
 import { useTask } from '@/hooks/use-task';
 
 const SHORTEST_CLIP_SECONDS = 0.8;
@@ -12,7 +12,7 @@ const SHORTEST_CLIP_SECONDS = 0.8;
 export interface AttachmentDraft extends Attachments {
   changed: boolean;
   microphoneRefused: boolean;
-  voiceTrouble: 'tooShort' | 'microphoneBusy' | null;
+  voiceTrouble: 'tooShort' | 'microphoneBusy' | 'microphoneRefused' | null;
   recording: VoiceRecorder['progress'];
   record: () => void;
   set: (attachments: Partial<Attachments>) => void;
@@ -27,6 +27,7 @@ export function useAttachments({ audio, photo }: Attachments): AttachmentDraft {
   const [draft, setDraft] = useState({ audio, photo, changed: false });
   const latest = useRef(draft);
   const [tooShort, setTooShort] = useState(false);
+  const [wanted, setWanted] = useState(audio !== null);
 
   function set(attachments: Partial<Attachments>): void {
     latest.current = { ...latest.current, ...attachments, changed: true };
@@ -42,15 +43,21 @@ export function useAttachments({ audio, photo }: Attachments): AttachmentDraft {
     Keyboard.dismiss();
     silenceClips();
     setTooShort(false);
+    setWanted(true);
     if (await microphone.ask()) await recorder.start();
   }
 
-  const emptyClip = tooShort ? 'tooShort' : null;
+  function voiceTrouble(): AttachmentDraft['voiceTrouble'] {
+    if (microphone.refused) return wanted ? 'microphoneRefused' : null;
+    if (starting.problem) return 'microphoneBusy';
+    return tooShort ? 'tooShort' : null;
+  }
+
   return {
     ...draft,
     changed: draft.changed || recorder.progress !== null,
     microphoneRefused: microphone.refused,
-    voiceTrouble: starting.problem ? 'microphoneBusy' : emptyClip,
+    voiceTrouble: voiceTrouble(),
     recording: recorder.progress,
     record: () => starting.run(record),
     set,

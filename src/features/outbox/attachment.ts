@@ -1,21 +1,12 @@
 import { uploadIdOf, type Justification } from '@pataca/domain';
 
-import type { QueuedFile } from '@/store/outbox.slice';
-
-/** A clip or photo that was just made and is still in the cache folder. */
-interface FreshFile {
-  uri: string;
-  seconds: number | null;
-}
-
-export type Attachment = FreshFile | QueuedFile;
-export type AttachmentKind = 'audio' | 'photo';
-export type Attachments = Record<AttachmentKind, Attachment | null>;
+import type { Attachment, Attachments } from '@/store/drafts.slice';
+import type { FileKind } from '@/store/outbox.slice';
 
 export const NO_ATTACHMENTS: Attachments = { audio: null, photo: null };
 
 /** iOS picks its audio decoder by the extension. */
-export function fileNameOf(kind: AttachmentKind, uploadId: string): string {
+export function fileNameOf(kind: FileKind, uploadId: string): string {
   return `${uploadId}.${kind === 'audio' ? 'm4a' : 'jpg'}`;
 }
 

@@ -1,9 +1,11 @@
+import type { FileKind } from '@/store/outbox.slice';
 import type { Thunk } from '@/store/phone-store';
 
-import { fileNameOf, type Attachment, type AttachmentKind } from './attachment';
+import { fileNameOf } from './attachment';
+import type { Attachment } from '@/store/drafts.slice';
 
 /** Gives an address on the phone from which to show or play the file, downloading it once if need be. */
-export function locateAttachment(kind: AttachmentKind, attachment: Attachment): Thunk<Promise<string>> {
+export function locateAttachment(kind: FileKind, attachment: Attachment): Thunk<Promise<string>> {
   return async (_dispatch, _getState, { api, phone: { files } }) => {
     if ('uri' in attachment) return attachment.uri;
     const name = fileNameOf(kind, attachment.uploadId);

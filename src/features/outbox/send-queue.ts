@@ -1,123 +1,138 @@
-import { uploadPath } from '@pataca/domain';
-
 import { CallFailure, isFinalRefusal, problemOf } from '@/api/problem';
 import type { StopWatching } from '@/device/signals.adapter';
 import { catchUp } from '@/features/sync/catch-up';
 import { selectReachable } from '@/store/connection.slice';
-import { received } from '@/store/family.slice';
 import {
+  FILE_KINDS,
   itemMarked,
-  itemRemoved,
+  itemQueued,
+  itemSetBack,
+  restEnded,
   selectQueue,
   selectQueuedItem,
-  sendingChanged,
-  type QueuedFile,
+  selectSetback,
+  sendingEnded,
+  sendingStarted,
   type QueuedItem,
 } from '@/store/outbox.slice';
 import type { Thunk } from '@/store/phone-store';
-import type { PhoneState } from '@/store/root-reducer';
 
-const RETRY_MS = 15_000;
+import { cancelOnServer, deliver, UploadFailure } from './deliver';
+import { laneOf, nextToSend, shareEntry } from './queue-order';
+import { removeItem, removeUnnamedFiles } from './queued-files';
 
-export function removeItem({ id, audio, photo }: QueuedItem): Thunk {
-  return async (dispatch, _getState, { phone, save }) => {
-    dispatch(itemRemoved(id));
-    await save('queue');
-    for (const file of [audio, photo]) if (file?.keptName) await phone.files.removeKept(file.keptName);
+const FIRST_REST_MS = 250;
+/** A file costs the family's data at each try. */
+const LONGEST_REST_MS = { file: 120_000, words: 15_000 };
+
+function retireAccepted(): Thunk {
+  return async (dispatch, getState) => {
+    const accepted = selectQueue(getState()).filter((item) => item.accepted);
+    if (!(await dispatch(catchUp()))) throw new CallFailure('no_answer');
+    for (const item of accepted) await dispatch(removeItem(item));
   };
 }
 
-/** Uploads on every try. The server stores an id once, and this covers an upload that it has since deleted. */
-function upload(file: QueuedFile | null): Thunk<Promise<string | null>> {
-  return async (_dispatch, _getState, { api, phone }) => {
-    if (file?.keptName) {
-      const part = await phone.files.keptAsFormPart(file.keptName);
-      if (!part) throw new CallFailure('unsupported_media');
-      await api.upload(file.uploadId, part);
-    }
-    return file && uploadPath(file.uploadId);
+/** A call that the phone gave up on can still reach the server, after the cancellation did. */
+function cancelIfItTurnsUp(item: QueuedItem): Thunk<void> {
+  return (dispatch, _getState, { listeners }) => {
+    const stop = listeners.startListening({
+      predicate: (_action, { family }) => family.requests.some(({ id }) => id === item.id),
+      effect() {
+        stop();
+        dispatch(itemQueued({ ...item, audio: null, photo: null, posted: true, cancelled: true }));
+        return dispatch(sendQueue());
+      },
+    });
   };
 }
 
-function deliver({ id, message, audio, photo }: QueuedItem): Thunk {
-  return async (dispatch, getState, { api, save }) => {
-    const paths = {
-      picture: null,
-      audioPath: await dispatch(upload(audio)),
-      photoPath: await dispatch(upload(photo)),
-    };
-    if (!selectQueuedItem(getState(), id)) return;
-    dispatch(itemMarked({ id, posted: true }));
-    await save('queue');
+function settle(item: QueuedItem): Thunk {
+  return async (dispatch, getState) => {
+    const { id, message, accepted, cancelled } = item;
+    if (accepted) return dispatch(retireAccepted());
+    if (!cancelled) await dispatch(deliver(item));
+    if (message.kind !== 'request') return void dispatch(itemMarked({ id, accepted: true }));
+    // Read again, since the child may have cancelled it while it was being sent.
+    const missing = selectQueuedItem(getState(), id)?.cancelled && !(await dispatch(cancelOnServer(id)));
+    await dispatch(removeItem(item));
+    if (missing) dispatch(cancelIfItTurnsUp(item));
+  };
+}
 
-    if (message.kind === 'explanation') {
-      await api.explain({ id, targetType: 'entry', targetId: message.entryId, text: message.text, ...paths });
-      // The entry shows the queued copy until the server's has come.
-      await dispatch(catchUp());
+/** A refusal sets the item aside for the child to mend. Anything else makes it rest, for longer each time. */
+function noteFailure(item: QueuedItem, failure: unknown): Thunk {
+  return async (dispatch, getState, { phone }) => {
+    const { id } = item;
+    const error = failure instanceof UploadFailure ? failure.reason : failure;
+    const { fields = {}, retryAfterSeconds = 0 } = error instanceof CallFailure ? error : {};
+    const file =
+      failure instanceof UploadFailure
+        ? failure.file
+        : (FILE_KINDS.find((kind) => `${kind}Path` in fields) ?? null);
+    const problem = problemOf(error);
+    const earlier = selectSetback(getState(), id);
+    if (problem === 'on_phone' && earlier?.problem !== 'on_phone') phone.reportCrash(error);
+
+    const queue = selectQueue(getState());
+    const place = queue.findIndex((each) => each.id === id);
+    // It was withdrawn or cancelled meanwhile.
+    if (queue[place]?.cancelled !== item.cancelled) return;
+
+    if (isFinalRefusal(problem)) {
+      if (queue.slice(place + 1).some((newer) => shareEntry(item, newer))) await dispatch(removeItem(item));
+      else dispatch(itemMarked({ id, posted: false, refusal: problem, refusedFile: file }));
       return;
     }
-    const { request } = await api.ask({
-      id,
-      amountCents: message.amountCents,
-      reason: message.reason,
-      ...paths,
-    });
-    dispatch(received({ requests: [request] }));
+    const tries = (earlier?.tries ?? 0) + 1;
+    const backOffMs = Math.min(FIRST_REST_MS * 3 ** (tries - 1), LONGEST_REST_MS[file ? 'file' : 'words']);
+    dispatch(
+      itemSetBack({ id, problem, file, tries, restMs: Math.max(backOffMs, retryAfterSeconds * 1000) }),
+    );
   };
 }
 
-function cancelIfItArrived({ id }: QueuedItem): Thunk {
-  return async (dispatch, _getState, { api }) => {
-    try {
-      dispatch(received({ requests: [(await api.cancelRequest(id)).request] }));
-    } catch (error) {
-      if (!isFinalRefusal(problemOf(error))) throw error;
-    }
-  };
-}
-
-function nextToSend(state: PhoneState): QueuedItem | undefined {
-  const canSend = state.session.role === 'child' && selectReachable(state);
-  return canSend ? selectQueue(state).find(({ refusal }) => refusal === null) : undefined;
-}
-
-/** Sends one item at a time, in order. Silence stops the run, and a refusal sets only that item aside. */
+/** Resolves once nothing more can be sent for now. */
 export function sendQueue(): Thunk {
-  return async (dispatch, getState) => {
-    if (getState().outbox.sending || !nextToSend(getState())) return;
-    dispatch(sendingChanged(true));
-    for (let item = nextToSend(getState()); item; item = nextToSend(getState())) {
-      try {
-        if (!item.cancelled) await dispatch(deliver(item));
-        // Read again, since the child may have cancelled it while it was being sent.
-        if (selectQueuedItem(getState(), item.id)?.cancelled) await dispatch(cancelIfItArrived(item));
-        await dispatch(removeItem(item));
-      } catch (error) {
-        const refusal = problemOf(error);
-        if (!isFinalRefusal(refusal)) break;
-        dispatch(itemMarked({ id: item.id, refusal }));
-      }
-    }
-    dispatch(sendingChanged(false));
+  return async (dispatch, getState, { phone }) => {
+    const item = nextToSend(getState());
+    if (!item) return;
+    dispatch(sendingStarted({ id: item.id, lane: laneOf(item) }));
+    const otherLanes = dispatch(sendQueue());
+    await dispatch(settle(item))
+      .catch((failure: unknown) => dispatch(noteFailure(item, failure)))
+      .catch(phone.reportCrash);
+    dispatch(sendingEnded(item.id));
+    await Promise.all([otherLanes, dispatch(sendQueue())]);
   };
 }
 
-/** Runs the queue now, on reconnecting, on coming to the foreground and on a timer. */
+/** Runs the queue now, on reconnecting, on coming to the foreground and whenever an item has rested. */
 export function keepSending(): Thunk<StopWatching> {
   return (dispatch, _getState, { phone, listeners }) => {
-    const send = (): void => void dispatch(sendQueue());
-    send();
-    const timer = setInterval(send, RETRY_MS);
-    const watchers = [
-      phone.signals.onForeground((inFront) => inFront && send()),
+    function send(restedId?: string): void {
+      dispatch(restEnded(restedId));
+      void dispatch(sendQueue());
+    }
+    const stopWatchingForeground = phone.signals.onForeground((inFront) => inFront && send());
+    const listening = [
       listeners.startListening({
         predicate: (_action, state, before) => selectReachable(state) && !selectReachable(before),
-        effect: send,
+        effect: () => send(),
+      }),
+      listeners.startListening({
+        actionCreator: itemSetBack,
+        async effect({ payload: { id, restMs } }, { condition }) {
+          const endedSooner = await condition((_action, state) => !selectSetback(state, id)?.restMs, restMs);
+          if (!endedSooner) send(id);
+        },
       }),
     ];
+    dispatch(removeUnnamedFiles()).catch(phone.reportCrash);
+    send();
     return () => {
-      clearInterval(timer);
-      watchers.forEach((stop) => stop());
+      stopWatchingForeground();
+      listening.forEach((stop) => stop({ cancelActive: true }));
     };
   };
 }

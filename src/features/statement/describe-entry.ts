@@ -1,8 +1,11 @@
-import { awaitsExplanation, type Entry, type Purchase } from '@pataca/domain';
+import type { Entry, Purchase } from '@pataca/domain';
 
 import { CATEGORY_EMBLEMS, type Emblem } from '@/constants/icons';
 import type { Ink } from '@/constants/tokens';
+import { explanationOf, type ShownExplanation } from '@/features/explanations/explanation.selectors';
+import { gistOf } from '@/features/explanations/gist';
 import type { Texts } from '@/i18n/use-texts';
+import type { QueuedItem } from '@/store/outbox.slice';
 
 export interface EntryWords {
   emblem: Emblem;
@@ -17,10 +20,10 @@ export interface EntryWords {
 function describePurchase(
   entry: Entry,
   purchase: Purchase,
-  explanationQueued: boolean,
+  { standing, said }: ShownExplanation,
   t: Texts,
 ): Omit<EntryWords, 'amount'> {
-  const { statuses, declineReasons, kinds, explained } = t.statement;
+  const { statuses, declineReasons, kinds } = t.statement;
   const shop = { emblem: CATEGORY_EMBLEMS[purchase.category], title: purchase.merchantName };
   if (entry.kind === 'reversal')
     return {
@@ -37,23 +40,25 @@ function describePurchase(
       statusInk: 'danger',
     };
 
-  const detail =
-    entry.justification || explanationQueued ? explained : t.restrictions.categories[purchase.category].name;
+  const detail = said ? gistOf(said, t) : t.restrictions.categories[purchase.category].name;
+  if (standing === 'unsent') return { ...shop, detail, status: t.explanations.notSent, statusInk: 'danger' };
+  if (standing === 'queued' || standing === 'removing')
+    return { ...shop, detail, status: t.explanations.standings[standing], statusInk: 'quiet' };
   if (purchase.status === 'reversed') return { ...shop, detail, status: statuses.reversed };
   const partly = purchase.reversedCents > 0 ? statuses.partlyReversed : null;
-  if (awaitsExplanation(entry) && !explanationQueued)
+  if (standing === 'none')
     return { ...shop, detail: partly, status: statuses.unexplained, statusInk: 'waiting' };
   return { ...shop, detail, status: partly ?? statuses.approved };
 }
 
 /** How an entry reads, the same in its row, its page and its toast. */
-export function describeEntry(entry: Entry, t: Texts, explanationQueued = false): EntryWords {
+export function describeEntry(entry: Entry, t: Texts, queue: QueuedItem[] = []): EntryWords {
   const { purchase, transfer, amountCents } = entry;
   const ink = amountCents > 0 ? 'moneyIn' : 'moneyOut';
   const amount: EntryWords['amount'] = purchase?.declineReason
     ? { children: t.format.money(purchase.amountCents), ink: 'quiet', struck: true }
     : { children: t.format.signedMoney(amountCents), ink, struck: false };
-  if (purchase) return { ...describePurchase(entry, purchase, explanationQueued, t), amount };
+  if (purchase) return { ...describePurchase(entry, purchase, explanationOf(entry, queue), t), amount };
   return {
     emblem: { icon: ink, ink },
     title: t.statement.kinds[amountCents > 0 ? 'transfer_in' : 'transfer_out'],

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { attachmentKey, type Attachments } from '@/features/outbox/attachment';
+import { attachmentKey } from '@/features/outbox/attachment';
+import type { Attachments } from '@/store/drafts.slice';
 
 import { ClipPlayer } from './clip-player';
 import { PhotoFrame } from './photo-frame';

@@ -6,6 +6,7 @@ import { Panel, Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Shortcuts, type Shortcut } from '@/components/shortcuts';
 import { useDevicePermission } from '@/device/use-device-permission';
+import type { ToldTrouble } from '@/features/outbox/use-trouble';
 import { useTexts } from '@/i18n/use-texts';
 
 import type { AttachmentDraft } from '../use-attachments';
@@ -14,9 +15,15 @@ import { AttachedMedia } from './attached-media';
 import { PhotoCamera } from './photo-camera';
 import { SoundBar } from './sound-bar';
 
+interface Props {
+  draft: AttachmentDraft;
+  /** Why one of its files didn't go the last time. */
+  trouble: ToldTrouble | null;
+}
+
 /** Voice and photo, for a request and for an explanation alike. */
-export function AttachmentComposer({ draft }: { draft: AttachmentDraft }): ReactNode {
-  const words = useTexts().explanations;
+export function AttachmentComposer({ draft, trouble }: Props): ReactNode {
+  const { explanations: words, outbox } = useTexts();
   const camera = useDevicePermission('camera');
   const [cameraOpen, setCameraOpen] = useState(false);
   const { audio, photo, recording } = draft;
@@ -27,6 +34,11 @@ export function AttachmentComposer({ draft }: { draft: AttachmentDraft }): React
     setCameraOpen(false);
   }
 
+  const removeClip = {
+    icon: 'trash',
+    label: words.removeClip,
+    onPress: () => draft.set({ audio: null }),
+  } as const;
   const offers: Shortcut[] = [];
   if (!audio && !recording && !draft.microphoneRefused)
     offers.push({ icon: 'microphone', label: words.speak, onPress: draft.record });
@@ -34,6 +46,14 @@ export function AttachmentComposer({ draft }: { draft: AttachmentDraft }): React
 
   return (
     <>
+      {trouble?.file && (
+        <Notice
+          icon={trouble.file === 'audio' ? 'microphone' : 'camera'}
+          ink="waiting"
+          title={trouble.title}
+          text={outbox.otherFile[trouble.file]}
+        />
+      )}
       {recording && (
         <Panel>
           <SoundBar
@@ -57,13 +77,20 @@ export function AttachmentComposer({ draft }: { draft: AttachmentDraft }): React
         <Panel gap="sm">
           <AttachedMedia audio={audio} />
           <Row gap="sm">
-            <Button grow look="tonal" icon="microphone" label={words.recordAgain} onPress={draft.record} />
-            <IconButton
-              icon="trash"
-              ink="danger"
-              label={words.removeClip}
-              onPress={() => draft.set({ audio: null })}
-            />
+            {draft.microphoneRefused ? (
+              <Button grow look="danger" {...removeClip} />
+            ) : (
+              <>
+                <Button
+                  grow
+                  look="tonal"
+                  icon="microphone"
+                  label={words.recordAgain}
+                  onPress={draft.record}
+                />
+                <IconButton ink="danger" {...removeClip} />
+              </>
+            )}
           </Row>
         </Panel>
       )}

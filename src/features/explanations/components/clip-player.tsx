@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/icon-button';
 import { ProblemNotice } from '@/components/notice';
 import { useClipPlayback } from '@/device/use-clip-playback';
-import type { Attachment } from '@/features/outbox/attachment';
+import type { Attachment } from '@/store/drafts.slice';
 import { locateAttachment } from '@/features/outbox/locate-attachment';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';

@@ -1,71 +1,95 @@
-import { optionalText, TEXT_LIMITS, type Entry } from '@pataca/domain';
+import { TEXT_LIMITS, type Entry, type Picture } from '@pataca/domain';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
 import { Button } from '@/components/button';
 import { DiscardGuard } from '@/components/discard-guard';
+import { ErrorLine } from '@/components/error-line';
 import { Field } from '@/components/field';
-import { Notice, ProblemNotice } from '@/components/notice';
+import { ProblemNotice } from '@/components/notice';
 import { Page } from '@/components/page';
-import { NO_ATTACHMENTS } from '@/features/outbox/attachment';
+import { Section } from '@/components/section';
 import { enqueue } from '@/features/outbox/outbox.service';
-import { useLeave } from '@/hooks/go-back';
-import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectQueue } from '@/store/outbox.slice';
 
 import { explanationOf } from '../explanation.selectors';
-import { useAttachments } from '../use-attachments';
+import { picturesSoldAt } from '../offered-pictures';
+import { useMessageForm } from '../use-message-form';
 
 import { AttachmentComposer } from './attachment-composer';
+import { PictureChoices } from './picture-choices';
 
-const schema = z.object({ text: optionalText(TEXT_LIMITS.explanation) });
+interface Props {
+  entry: Entry;
+  /** The form opens with what was said before. Otherwise a tap on a picture is the whole explanation. */
+  changing: boolean;
+  /** The purchase, as it is read aloud. */
+  about: string;
+  /** Stands at the foot until there is something to send. */
+  lastStep: ReactNode;
+  onQueued: () => Promise<void>;
+  /** Shows what is being explained. */
+  children: ReactNode;
+}
 
-/** `children` shows what is being explained. */
-export function ExplanationForm({ entry, children }: { entry: Entry; children: ReactNode }): ReactNode {
-  const t = useTexts();
+export function ExplanationForm({ entry, changing, about, lastStep, onQueued, children }: Props): ReactNode {
+  const words = useTexts().explanations;
   const dispatch = usePhoneDispatch();
-  const leave = useLeave();
-  const earlier = explanationOf(entry, usePhoneState(selectQueue));
-  const draft = useAttachments(earlier ?? NO_ATTACHMENTS);
-  const [triedEmpty, setTriedEmpty] = useState(false);
-  const form = useCheckedForm({
-    initialValues: { text: earlier?.text ?? '' },
-    schema,
-    changedElsewhere: draft.changed,
-    async onSubmit({ text }) {
-      const attachments = await draft.finish();
-      if (!text && !attachments.audio && !attachments.photo) {
-        setTriedEmpty(true);
-        return false;
-      }
-      await dispatch(enqueue(entry.childId, { kind: 'explanation', entryId: entry.id, text }, attachments));
-      leave();
+  const [{ said, queuedId }] = useState(explanationOf(entry, usePhoneState(selectQueue)));
+  const form = useMessageForm({
+    name: `explain ${entry.id}`,
+    said: changing ? said : null,
+    queuedId,
+    textLimit: TEXT_LIMITS.explanation,
+    more: { schema: z.object({}), values: {} },
+    async onSubmit({ text, picture, ...attachments }) {
+      await dispatch(
+        enqueue(entry.childId, { kind: 'explanation', entryId: entry.id, text, picture }, attachments),
+      );
+      await onQueued();
     },
   });
-  const stillEmpty =
-    triedEmpty && !draft.audio && !draft.photo && !draft.recording && !form.values.text.trim();
+  const oneTap = !changing && !form.saysMore;
 
-  const footer = (
+  function choose(picture: Picture): void {
+    form.choose(picture);
+    if (oneTap) form.button.onPress();
+  }
+
+  const send = (
     <>
-      {stillEmpty && <Notice icon="microphone" ink="danger" text={t.explanations.needsContent} />}
-      <ProblemNotice problem={form.problem} />
-      <Button icon="send" label={t.explanations.send} busy={form.busy} onPress={form.submit} />
+      <ProblemNotice problem={form.button.problem} />
+      <Button icon="send" label={words.send} {...form.button} />
     </>
   );
   return (
-    <Page title={t.explanations.explain} exit="close" footer={footer}>
+    <Page
+      title={words.explain}
+      exit="close"
+      says={[about, words.whatWasIt, words.says.ways, !oneTap && words.says.send]}
+      footer={oneTap && !form.button.problem ? lastStep : send}
+    >
       {children}
-      <AttachmentComposer draft={draft} />
-      <Field
-        icon="note"
-        label={t.explanations.text}
-        multiline
-        limit={TEXT_LIMITS.explanation}
-        {...form.field('text')}
-      />
-      <DiscardGuard when={form.unsaved} />
+      <Section title={words.whatWasIt}>
+        <PictureChoices
+          label={words.whatWasIt}
+          likely={picturesSoldAt(entry.purchase?.category ?? 'other')}
+          chosen={form.picture}
+          onChoose={choose}
+        />
+        {form.lacksContent && <ErrorLine>{words.needsContent}</ErrorLine>}
+        <AttachmentComposer draft={form.media} trouble={form.fileTrouble} />
+        <Field
+          icon="edit"
+          label={words.text}
+          multiline
+          limit={TEXT_LIMITS.explanation}
+          {...form.field('text')}
+        />
+      </Section>
+      <DiscardGuard {...form.guard} />
     </Page>
   );
 }

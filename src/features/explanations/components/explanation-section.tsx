@@ -3,41 +3,56 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/app-text';
+import { AskFirstButton } from '@/components/ask-first-button';
 import { Button } from '@/components/button';
 import { Panel } from '@/components/layout';
+import { ListItem } from '@/components/list-item';
 import { Section } from '@/components/section';
-import { QueueState } from '@/features/outbox/components/queue-state';
+import { QueueTrouble } from '@/features/outbox/components/queue-trouble';
 import { useTexts } from '@/i18n/use-texts';
-import { usePhoneState } from '@/store/hooks';
+import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectQueue } from '@/store/outbox.slice';
 import { selectIsGuardian } from '@/store/session.slice';
 
 import { explanationOf } from '../explanation.selectors';
+import { removeExplanation } from '../remove-explanation';
 
 import { AttachedMedia } from './attached-media';
+import { PicturedWords } from './pictured-words';
 
 export function ExplanationSection({ entry, childName }: { entry: Entry; childName: string }): ReactNode {
   const words = useTexts().explanations;
+  const dispatch = usePhoneDispatch();
   const isGuardian = usePhoneState(selectIsGuardian);
-  const explanation = explanationOf(entry, usePhoneState(selectQueue));
+  const { standing, said, queuedId } = explanationOf(entry, usePhoneState(selectQueue));
+  const openForm = (): void => router.navigate(`/explain/${entry.id}`);
+  const canWrite = !isGuardian && standing !== 'unsent';
 
   return (
     <Section title={words.title}>
-      {explanation && (
+      {standing !== 'none' && (
         <Panel>
-          {explanation.text && <AppText>{explanation.text}</AppText>}
-          <AttachedMedia {...explanation} />
-          {explanation.queued && <QueueState item={explanation.queued} />}
+          {said && <PicturedWords {...said} />}
+          <AttachedMedia {...said} />
+          {(standing === 'queued' || standing === 'removing') && (
+            <ListItem emblem={{ icon: 'clock', ink: 'waiting' }} title={words.standings[standing]} />
+          )}
+          {queuedId && (
+            <QueueTrouble itemId={queuedId} onMend={standing === 'removing' ? undefined : openForm} />
+          )}
         </Panel>
       )}
-      {isGuardian && !explanation && <AppText ink="quiet">{words.none(childName)}</AppText>}
-      {!isGuardian && (
+      {isGuardian && !said && <AppText ink="quiet">{words.none(childName)}</AppText>}
+      {canWrite && (
         <Button
-          look={explanation ? 'tonal' : 'filled'}
+          look={said ? 'tonal' : 'filled'}
           icon="microphone"
-          label={explanation ? words.change : words.explain}
-          onPress={() => router.navigate(`/explain/${entry.id}`)}
+          label={said ? words.change : words.explain}
+          onPress={openForm}
         />
+      )}
+      {canWrite && said && standing !== 'removing' && (
+        <AskFirstButton words={words.remove} act={() => dispatch(removeExplanation(entry))} />
       )}
     </Section>
   );

@@ -5,39 +5,78 @@ import { AmountInput } from '@/components/amount-input';
 import { AmountKeypad } from '@/components/amount-keypad';
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
-import { Column, Panel } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { QuickAmounts } from '@/components/quick-amounts';
-import { gaps } from '@/constants/tokens';
+import { Touchable } from '@/components/touchable';
+import { corners, gaps, tintOf } from '@/constants/tokens';
+import { useAppStatus } from '@/hooks/use-app-status';
 import type { FieldBinding } from '@/hooks/use-checked-form';
+import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 
+import { CashBuilder } from './cash-builder';
+
 const QUICK_CENTS = [500, 1000, 2000, 5000];
+const KEYPAD_FACE = '123';
 
 export function AmountChooser({ error, ...amount }: FieldBinding): ReactNode {
-  const t = useTexts();
+  const words = useTexts().requests;
+  const { earlyReader } = useAppStatus();
+  const backgroundColor = tintOf(usePalette().waiting);
   const [keypadOpen, setKeypadOpen] = useState(false);
 
   return (
-    <Panel gap="sm">
-      <AppText kind="strong" centred>
-        {t.requests.howMuch}
-      </AppText>
-      <AmountInput ownKeypad error={error} onFocus={() => setKeypadOpen(true)} {...amount} />
-      <Column style={styles.corner}>
-        <IconButton
-          icon="keypad"
-          label={t.requests.otherAmount}
-          ink={keypadOpen ? 'onAccent' : 'accent'}
-          fill={keypadOpen ? 'accent' : undefined}
-          onPress={() => setKeypadOpen(!keypadOpen)}
+    <Column gap="sm" style={[styles.chooser, { backgroundColor }]}>
+      <Column>
+        <AppText role="heading" kind="heading" centred style={styles.question}>
+          {words.howMuch}
+        </AppText>
+        <AmountInput
+          ownKeypad
+          error={error}
+          onFocus={() => setKeypadOpen(keypadOpen || !earlyReader)}
+          {...amount}
         />
       </Column>
-      <QuickAmounts options={QUICK_CENTS} fill="background" {...amount} />
-      {keypadOpen && <AmountKeypad fill="background" {...amount} />}
-    </Panel>
+      <Row style={styles.corners}>
+        <Touchable
+          aria-label={words.otherAmount}
+          aria-expanded={keypadOpen}
+          fill={keypadOpen ? 'accent' : 'card'}
+          onPress={() => setKeypadOpen(!keypadOpen)}
+          style={styles.keypadSwitch}
+        >
+          <AppText kind="smallStrong" ink={keypadOpen ? 'onAccent' : 'accent'} maxFontSizeMultiplier={1.3}>
+            {KEYPAD_FACE}
+          </AppText>
+        </Touchable>
+        {amount.value !== '' && (
+          <IconButton
+            icon="backspace"
+            ink="accent"
+            fill="card"
+            label={words.clearAmount}
+            onPress={() => amount.onChangeText('')}
+          />
+        )}
+      </Row>
+      {!earlyReader && <QuickAmounts options={QUICK_CENTS} {...amount} />}
+      {keypadOpen ? <AmountKeypad {...amount} /> : earlyReader && <CashBuilder {...amount} />}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', top: gaps.xs, right: gaps.xs },
+  chooser: { padding: gaps.sm, borderRadius: corners.hero },
+  question: { marginTop: gaps.md },
+  corners: {
+    position: 'absolute',
+    top: gaps.sm,
+    left: gaps.sm,
+    right: gaps.sm,
+    flexDirection: 'row-reverse',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  keypadSwitch: { alignItems: 'center', borderRadius: corners.round },
 });

@@ -1,10 +1,4 @@
-import {
-  MAX_AMOUNT_CENTS,
-  MAX_PENDING_REQUESTS,
-  moneyRequestInput,
-  TEXT_LIMITS,
-  type Child,
-} from '@pataca/domain';
+import { MAX_AMOUNT_CENTS, MAX_PENDING_REQUESTS, TEXT_LIMITS, type Child } from '@pataca/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -12,87 +6,112 @@ import { z } from 'zod';
 import { useAmountText } from '@/components/amount-input';
 import { Button } from '@/components/button';
 import { DiscardGuard } from '@/components/discard-guard';
+import { ErrorLine } from '@/components/error-line';
 import { Field } from '@/components/field';
+import { IconButton } from '@/components/icon-button';
 import { Notice, ProblemNotice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Section } from '@/components/section';
 import { AttachmentComposer } from '@/features/explanations/components/attachment-composer';
-import { useAttachments } from '@/features/explanations/use-attachments';
-import { NO_ATTACHMENTS } from '@/features/outbox/attachment';
+import { PictureChoices } from '@/features/explanations/components/picture-choices';
+import type { Said } from '@/features/explanations/explanation.selectors';
+import { gistOf } from '@/features/explanations/gist';
+import { useMessageForm } from '@/features/explanations/use-message-form';
 import { enqueue } from '@/features/outbox/outbox.service';
 import { useLeave } from '@/hooks/go-back';
 import { useAmountRule } from '@/hooks/use-amount-rule';
-import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useSuggestedCents } from '@/hooks/use-suggested-cents';
-import { useTexts } from '@/i18n/use-texts';
+import { useTexts, type Texts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
-import { selectWaitingCount } from '../request.service';
+import { cancelRequest, selectShownRequest, selectWaitingCount, type ShownRequest } from '../shown-request';
 
 import { AmountChooser } from './amount-chooser';
-import { WishChips } from './wish-chips';
 
+/** Leaves out a reason that the app filled in, which would not follow a change of picture. */
+function saidIn({ reason, picture, audio, photo }: ShownRequest, t: Texts): Said {
+  const wordless = { text: null, picture, audio, photo };
+  return gistOf(wordless, t) === reason ? wordless : { ...wordless, text: reason };
+}
+
+/** The route may suggest `cents` and a `reason`, or name in `mend` an unsent request that this one replaces. */
 export function AskScreen({ child }: { child: Child }): ReactNode {
   const t = useTexts();
+  const words = t.requests;
   const dispatch = usePhoneDispatch();
-  const suggested = useLocalSearchParams<{ reason?: string }>();
+  const { reason, mend } = useLocalSearchParams<{ reason?: string; mend?: string }>();
+  const replaced = usePhoneState((state) => selectShownRequest(state, mend));
   const suggestedCents = useSuggestedCents();
-  const tooMany = usePhoneState(selectWaitingCount) >= MAX_PENDING_REQUESTS;
-  const draft = useAttachments(NO_ATTACHMENTS);
-  const showRequests = useLeave(() => router.dismissTo('/requests'));
-  const form = useCheckedForm({
-    initialValues: {
-      amount: useAmountText()(suggestedCents),
-      reason: String(suggested.reason ?? ''),
+  const waiting = usePhoneState(selectWaitingCount) - Number(replaced?.standing === 'queued');
+  const showRequest = useLeave((id: string) => router.replace(`/request/${id}`));
+  const amount = useAmountRule({
+    missing: words.needsAmount,
+    tooMuch: words.aboveCeiling(t.format.roundMoney(MAX_AMOUNT_CENTS)),
+  });
+  const form = useMessageForm({
+    name: ['ask', mend, suggestedCents, reason].join(' '),
+    said: replaced ? saidIn(replaced, t) : { text: reason && String(reason) },
+    queuedId: mend,
+    textLimit: TEXT_LIMITS.reason,
+    more: {
+      schema: z.object({ amount }),
+      values: { amount: useAmountText()(replaced?.amountCents ?? suggestedCents) },
     },
-    schema: z.object({
-      amount: useAmountRule({
-        missing: t.requests.needsAmount,
-        tooMuch: t.requests.aboveCeiling(t.format.money(MAX_AMOUNT_CENTS)),
-      }),
-      reason: moneyRequestInput.shape.reason,
-    }),
-    changedElsewhere: draft.changed,
-    async onSubmit({ amount, reason }) {
-      await dispatch(
-        enqueue(child.id, { kind: 'request', amountCents: amount, reason }, await draft.finish()),
-      );
-      showRequests();
+    async onSubmit(said, { amount: amountCents }) {
+      const wish = { amountCents, reason: gistOf(said, t), picture: said.picture ?? 'other' };
+      const id = await dispatch(enqueue(child.id, { kind: 'request', ...wish }, said));
+      if (replaced) await dispatch(cancelRequest(replaced.id));
+      showRequest(id);
     },
   });
+  const tooMany = waiting >= MAX_PENDING_REQUESTS && !form.button.busy;
 
-  // Repeated by the button, since the field itself may be scrolled out of sight.
-  const amountError = form.field('amount').error;
-  const lacksReason = form.field('reason').error !== undefined && !form.values.reason.trim();
-  const missing = amountError
-    ? ({ icon: 'keypad', text: amountError } as const)
-    : lacksReason && ({ icon: 'shapes', text: t.requests.needsReason } as const);
-
+  const myRequests = {
+    icon: 'requests',
+    label: words.mine,
+    onPress: () => router.push('/my-requests'),
+  } as const;
+  const cents = t.format.centsOf(form.field('amount').value);
+  const says = tooMany
+    ? [t.common.problems.too_many_pending]
+    : [
+        cents > 0 ? words.says.asking(t.format.money(cents)) : words.says.howMuch,
+        form.picture ? t.pictures.names[form.picture] : words.says.whatFor,
+        t.explanations.says.send,
+      ];
   const footer = (
     <>
-      {tooMany && !form.busy && (
-        <Notice icon="clock" ink="waiting" text={t.common.problems.too_many_pending} />
+      {tooMany && (
+        <Notice icon="clock" ink="waiting" text={t.common.problems.too_many_pending}>
+          <Button look="tonal" {...myRequests} />
+        </Notice>
       )}
-      {missing && <Notice ink="danger" {...missing} />}
-      <ProblemNotice problem={form.problem} />
-      <Button icon="send" label={t.requests.send} disabled={tooMany} busy={form.busy} onPress={form.submit} />
+      <ProblemNotice problem={form.button.problem} />
+      <Button icon="send" label={words.send} disabled={tooMany} {...form.button} />
     </>
   );
   return (
-    <Page title={t.requests.ask} exit="close" footer={footer}>
+    <Page
+      title={words.ask}
+      exit="close"
+      says={says}
+      action={<IconButton fill="card" {...myRequests} />}
+      footer={footer}
+    >
       <AmountChooser {...form.field('amount')} />
-      <Section title={t.requests.whatFor}>
-        <WishChips reason={form.values.reason} onChange={form.field('reason').onChangeText} />
-        <AttachmentComposer draft={draft} />
+      <Section title={words.whatFor}>
+        <PictureChoices label={words.whatFor} chosen={form.picture} onChoose={form.choose} />
+        {form.lacksContent && <ErrorLine>{words.needsReason}</ErrorLine>}
+        <AttachmentComposer draft={form.media} trouble={form.fileTrouble} />
         <Field
-          icon="note"
-          label={t.requests.reason}
-          placeholder={t.requests.reasonHint}
+          icon="edit"
+          label={words.reason}
+          placeholder={words.reasonHint}
           limit={TEXT_LIMITS.reason}
-          {...form.field('reason')}
+          {...form.field('text')}
         />
       </Section>
-      <DiscardGuard when={form.unsaved} />
+      <DiscardGuard {...form.guard} />
     </Page>
   );
 }

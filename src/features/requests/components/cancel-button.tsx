@@ -1,26 +1,26 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { Button } from '@/components/button';
-import { Sheet } from '@/components/sheet';
+import { AskFirstButton } from '@/components/ask-first-button';
 import { useTexts } from '@/i18n/use-texts';
+import { usePhoneDispatch } from '@/store/hooks';
 
-export function CancelButton({ busy, onCancel }: { busy: boolean; onCancel: () => void }): ReactNode {
+import { cancelRequest, isWaiting, type ShownRequest } from '../shown-request';
+
+export function CancelButton({
+  request,
+  iconOnly,
+}: {
+  request: ShownRequest;
+  iconOnly?: boolean;
+}): ReactNode {
   const words = useTexts().requests;
-  const [asking, setAsking] = useState(false);
-
-  function cancel(): void {
-    setAsking(false);
-    onCancel();
-  }
-
+  const dispatch = usePhoneDispatch();
+  if (!isWaiting(request)) return null;
   return (
-    <>
-      <Button look="danger" icon="trash" label={words.cancel} busy={busy} onPress={() => setAsking(true)} />
-      {asking && (
-        <Sheet title={words.cancelQuestion} dismissLabel={words.keep} onDismiss={() => setAsking(false)}>
-          <Button look="danger" icon="trash" label={words.cancelYes} onPress={cancel} />
-        </Sheet>
-      )}
-    </>
+    <AskFirstButton
+      iconOnly={iconOnly}
+      words={words.cancel}
+      act={() => dispatch(cancelRequest(request.id))}
+    />
   );
 }

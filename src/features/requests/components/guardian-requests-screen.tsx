@@ -8,6 +8,7 @@ import { usePhoneState } from '@/store/hooks';
 
 import { selectAnsweredRequests, selectPendingRequests } from '../request.service';
 
+import { RequestCard } from './request-card';
 import { RequestList } from './request-list';
 
 export function GuardianRequestsScreen(): ReactNode {
@@ -25,7 +26,9 @@ export function GuardianRequestsScreen(): ReactNode {
         items={requests}
         withHistory={view === 'answered'}
         empty={<Spotlight icon="hand" title={words.none[view]} detail={words.noneDetail} />}
-      />
+      >
+        {(request) => <RequestCard request={request} />}
+      </RequestList>
     </Page>
   );
 }

@@ -1,46 +1,42 @@
-import { router, useIsFocused } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { Page } from '@/components/page';
 import { Spotlight } from '@/components/spotlight';
-import { useAppStatus } from '@/hooks/use-app-status';
 import { useTexts } from '@/i18n/use-texts';
-import { answersSeen } from '@/store/family.slice';
-import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import { usePhoneState } from '@/store/hooks';
 
-import {
-  selectAnsweredRequests,
-  selectPendingRequests,
-  selectQueuedRequests,
-  selectUnseenAnswerCount,
-} from '../request.service';
+import { statusOf } from '../describe-request';
+import { selectShownRequests } from '../shown-request';
 
 import { RequestList } from './request-list';
+import { RequestRow } from './request-row';
 
-export function MyRequestsScreen(): ReactNode {
-  const words = useTexts().requests;
-  const items = [
-    ...usePhoneState(selectQueuedRequests),
-    ...usePhoneState(selectPendingRequests),
-    ...usePhoneState(selectAnsweredRequests),
-  ];
-  const dispatch = usePhoneDispatch();
-  const unseen = usePhoneState(selectUnseenAnswerCount);
-  const { concealed } = useAppStatus();
-  const inView = useIsFocused() && !concealed;
-  useEffect(() => {
-    if (inView && unseen > 0) dispatch(answersSeen());
-  }, [dispatch, inView, unseen]);
+const MOST_SPOKEN = 3;
+
+export function MyRequestsScreen({ exit }: { exit?: 'back' }): ReactNode {
+  const t = useTexts();
+  const words = t.requests;
+  const requests = usePhoneState(selectShownRequests);
+  const spoken = requests
+    .slice(0, MOST_SPOKEN)
+    .flatMap((request) => [
+      words.says.asked(t.format.money(request.amountCents), request.reason),
+      statusOf(request, t),
+    ]);
+  const says = requests.length > 0 ? [...spoken, words.says.list] : [words.noneOfMine, words.says.noRequests];
 
   const empty = (
-    <Spotlight icon="hand" title={words.noneOfMine} detail={words.noneOfMineDetail}>
-      <Button icon="hand" label={words.ask} onPress={() => router.navigate('/ask')} />
+    <Spotlight icon="requests" title={words.noneOfMine} detail={words.noneOfMineDetail}>
+      <Button icon="hand" label={words.ask} onPress={() => router[exit ? 'dismissTo' : 'navigate']('/ask')} />
     </Spotlight>
   );
   return (
-    <Page title={words.mine} holdsList>
-      <RequestList items={items} empty={empty} withHistory />
+    <Page title={words.mine} exit={exit} says={says} holdsList>
+      <RequestList items={requests} empty={empty} withHistory>
+        {(request, onScreen) => <RequestRow request={request} onScreen={onScreen} />}
+      </RequestList>
     </Page>
   );
 }

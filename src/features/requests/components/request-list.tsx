@@ -1,6 +1,5 @@
-import type { MoneyRequest } from '@pataca/domain';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, type ViewToken } from 'react-native';
 
 import { Awaiting } from '@/components/awaiting';
 import { gaps } from '@/constants/tokens';
@@ -9,33 +8,49 @@ import { useRefresher } from '@/features/sync/use-refresher';
 import { useOnReconnect } from '@/hooks/use-on-reconnect';
 import { useTask } from '@/hooks/use-task';
 import { selectReachable } from '@/store/connection.slice';
+import { selectFeedStarts } from '@/store/family.selectors';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
-import type { QueuedItem } from '@/store/outbox.slice';
 
 import { loadOlderRequests } from '../request.service';
 
-import { QueuedRequestCard } from './queued-request-card';
-import { RequestCard } from './request-card';
+/** Wholly in view, or filling most of the list, for long enough to be taken in. */
+const ON_SCREEN = { viewAreaCoveragePercentThreshold: 80, minimumViewTime: 800 };
 
-interface Props {
-  items: (MoneyRequest | QueuedItem)[];
+interface Props<Item> {
+  items: Item[];
+  children: (item: Item, onScreen: boolean) => ReactElement;
   empty: ReactElement;
   /** Loads older requests on scroll. */
   withHistory: boolean;
 }
 
 /** Not a recycling list, because each card owns an audio player. */
-export function RequestList({ items, empty, withHistory }: Props): ReactNode {
+export function RequestList<Item extends { id: string }>({
+  items,
+  children,
+  empty,
+  withHistory,
+}: Props<Item>): ReactNode {
   const dispatch = usePhoneDispatch();
   const refresher = useRefresher();
   const reachable = usePhoneState(selectReachable);
   const everSynced = usePhoneState(({ connection }) => connection.syncedAt !== null);
   const task = useTask();
-  const [nextBefore, setNextBefore] = useState<number | null>();
+  // A phone that starts afresh drops its older requests, so paging starts over too.
+  const starts = usePhoneState(selectFeedStarts);
+  const [paging, setPaging] = useState<{ starts: number; nextBefore: number | null }>();
+  const nextBefore = paging?.starts === starts ? paging.nextBefore : undefined;
+  const [onScreen, setOnScreen] = useState<string[]>([]);
+  const noteOnScreen = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) => setOnScreen(viewableItems.map(({ key }) => key)),
+    [],
+  );
 
   function loadOlder(): void {
     if (withHistory && nextBefore !== null)
-      task.run(() => dispatch(loadOlderRequests(nextBefore)).then(setNextBefore));
+      task.run(() =>
+        dispatch(loadOlderRequests(nextBefore)).then((next) => setPaging({ starts, nextBefore: next })),
+      );
   }
   useOnReconnect(() => task.problem && loadOlder());
 
@@ -43,9 +58,9 @@ export function RequestList({ items, empty, withHistory }: Props): ReactNode {
     <FlatList
       data={items}
       tabIndex={0}
-      renderItem={({ item }) =>
-        'message' in item ? <QueuedRequestCard item={item} /> : <RequestCard request={item} />
-      }
+      renderItem={({ item }) => children(item, onScreen.includes(item.id))}
+      viewabilityConfig={ON_SCREEN}
+      onViewableItemsChanged={noteOnScreen}
       windowSize={5}
       refreshControl={refresher}
       onEndReached={reachable ? loadOlder : null}

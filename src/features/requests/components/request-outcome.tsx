@@ -6,11 +6,12 @@ import { Notice } from '@/components/notice';
 import type { Emblem } from '@/constants/icons';
 import { useTexts } from '@/i18n/use-texts';
 
-const EMBLEMS: Record<RequestStatus, Emblem> = {
+const EMBLEMS: Record<RequestStatus | 'unknown', Emblem> = {
   pending: { icon: 'clock', ink: 'waiting' },
   approved: { icon: 'check', ink: 'moneyIn' },
   declined: { icon: 'close', ink: 'danger' },
   cancelled: { icon: 'forbidden', ink: 'quiet' },
+  unknown: { icon: 'info', ink: 'quiet' },
 };
 
 export function RequestOutcome({
@@ -18,7 +19,7 @@ export function RequestOutcome({
   amountCents,
   approvedAmountCents,
   guardianReply,
-}: Partial<MoneyRequest> & { status: RequestStatus }): ReactNode {
+}: MoneyRequest): ReactNode {
   const { requests, format } = useTexts();
   const lowered = approvedAmountCents && approvedAmountCents !== amountCents;
   return (

@@ -1,31 +1,62 @@
+import type { RequestStatus } from '@pataca/domain';
+
+interface Story {
+  title: string;
+  titleNaming?: (guardian: string) => string;
+  detail: string;
+}
+
+const stories: Record<RequestStatus | 'unknown' | 'queued' | 'unsent' | 'cancelling', Story> = {
+  queued: { title: 'Waiting to send', detail: 'It goes by itself as soon as there is internet.' },
+  unsent: { title: "Your request didn't go", detail: 'Nobody has seen it yet.' },
+  pending: {
+    title: 'Request sent!',
+    titleNaming: (guardian) => `Sent to ${guardian}!`,
+    detail: 'Waiting for an answer',
+  },
+  cancelling: {
+    title: 'Not cancelled yet',
+    detail: "We'll cancel it as soon as we can. Until then it can still be answered.",
+  },
+  approved: {
+    title: 'The answer is yes!',
+    titleNaming: (guardian) => `${guardian} said yes!`,
+    detail: 'The money is already yours.',
+  },
+  declined: { title: 'Not this time', detail: 'You can talk about it together.' },
+  unknown: { title: 'There is news', detail: 'Ask a grown-up to update Pataca to see it.' },
+  cancelled: { title: 'Cancelled', detail: 'This request no longer counts.' },
+};
+
 export const requests = {
   title: 'Requests',
   mine: 'My requests',
+  mineAndMore: (count: number): string => `My requests (${count} more)`,
+  one: 'Request',
   ask: 'Ask for money',
   howMuch: 'How much?',
   otherAmount: 'Another amount',
+  clearAmount: 'Clear the amount',
+  tapNotes: 'Tap the notes and coins',
+  tray: 'Notes and coins to add',
+  laidDown: 'Tap one to take it back',
   needsAmount: 'Choose how much.',
   aboveCeiling: (ceiling: string): string => `You can ask for up to ${ceiling}.`,
   whatFor: 'What for?',
-  wishes: {
-    snack: 'Snack',
-    book: 'Book',
-    toy: 'Toy',
-    outing: 'Outing',
-    transport: 'Transport',
-    gift: 'Gift',
-  },
   reason: 'Reason',
   reasonHint: 'Or write the reason',
-  needsReason: "Tap a picture to say what it's for.",
+  needsReason: "Tap a picture, or say what it's for.",
   send: 'Send request',
   views: { pending: 'Pending', answered: 'Answered' },
   statuses: {
     queued: 'Waiting to send',
+    unsent: "Couldn't be sent",
+    cancelling: 'Not cancelled yet',
     pending: 'Waiting for an answer',
     approved: 'Approved',
     declined: 'Declined',
     cancelled: 'Cancelled',
+    unknown: 'Update Pataca to see the answer',
   },
   approvedAt: (amount: string): string => `Approved at ${amount}`,
   optionalReply: 'Reply (optional)',
@@ -33,10 +64,20 @@ export const requests = {
   noneDetail: 'When a child asks for money, it shows here.',
   noneOfMine: 'No requests yet',
   noneOfMineDetail: 'Need something? Ask with pictures or with your voice.',
-  cancel: 'Cancel request',
-  cancelQuestion: 'Cancel this request?',
-  cancelYes: 'Yes, cancel it',
-  keep: 'Keep it',
+  cancel: { label: 'Cancel request', question: 'Cancel this request?', yes: 'Yes, cancel it' },
+  isNew: 'New',
+  stories,
+  gotLess: (asked: string, paid: string): string => `You asked for ${asked} and got ${paid}.`,
+  says: {
+    howMuch: 'How much do you want to ask for? Tap the notes and coins.',
+    asking: (amount: string): string => `You are asking for ${amount}.`,
+    whatFor: "Tap a picture to say what it's for, or tap the microphone and talk.",
+    asked: (amount: string, reason: string): string => `You asked for ${amount}: ${reason}`,
+    reply: (reply: string): string => `There is a message for you: ${reply}`,
+    cancel: 'To take the request back, tap the bin.',
+    list: 'Tap a request to hear more.',
+    noRequests: 'To ask for money, tap the raised hand.',
+  },
   approve: 'Approve',
   decline: 'Decline',
   approveTitle: 'Approve request',

@@ -2,12 +2,12 @@ import type * as en from '../en';
 
 export const explanations: typeof en.explanations = {
   title: 'Explicação',
-  explain: 'Explicar',
-  change: 'Mudar explicação',
+  explain: 'Conta pra gente',
+  change: 'Mudar o que contei',
   none: (name) => `${name} ainda não explicou.`,
   text: 'Ou escreva',
-  needsContent: 'Fale, tire uma foto ou escreva alguma coisa.',
-  send: 'Enviar explicação',
+  needsContent: 'Toque numa figura, fale, tire uma foto ou escreva.',
+  send: 'Enviar',
   speak: 'Falar',
   recording: 'Gravando',
   stop: 'Parar de gravar',
@@ -15,6 +15,8 @@ export const explanations: typeof en.explanations = {
   removeClip: 'Apagar áudio',
   tooShort: 'Não ouvimos nada. Toque em Falar, fale e depois pare.',
   microphoneBusy: 'O microfone não ligou. Tente de novo.',
+  microphoneRefused:
+    'O Pataca não tem permissão para usar o microfone. Um adulto pode liberar nos ajustes do celular.',
   play: 'Ouvir áudio',
   pause: 'Pausar áudio',
   progress: 'Reprodução',
@@ -30,5 +32,29 @@ export const explanations: typeof en.explanations = {
     'Não dá para tirar foto, porque o Pataca não tem permissão para usar a câmera. Um adulto pode liberar nos ajustes do celular.',
   cameraBusy: 'A câmera não funcionou. Tente de novo.',
   notSent: 'Não deu para enviar',
-  discard: 'Descartar',
+  whatWasIt: 'O que era?',
+  left: (count) => `Faltam ${count}`,
+  undo: 'Desfazer',
+  thanks: 'Obrigado por contar!',
+  allTold: 'Você já contou tudo.',
+  saidBy: { audio: 'Contei no áudio', photo: 'Mostrei na foto' },
+  standings: {
+    queued: 'Esperando para enviar',
+
+    removing: 'Ainda não foi apagado',
+  },
+  remove: {
+    label: 'Apagar o que contei',
+    question: 'Apagar o que você contou?',
+    detail: 'Depois você pode contar de novo.',
+    yes: 'Sim, apagar',
+  },
+  says: {
+    spent: (day, amount, shop) => `${day}, você gastou ${amount} em ${shop}.`,
+    tried: (day, amount, shop) => `${day}, você tentou pagar ${amount} em ${shop}.`,
+    ways: 'Toque numa figura. Você também pode tocar no microfone e falar, ou na câmera para tirar uma foto.',
+    send: 'Para enviar, toque no botão verde grande.',
+    undone: 'Vamos contar essa de novo.',
+    thanks: 'Toque no botão verde grande para terminar.',
+  },
 };

@@ -9,6 +9,7 @@ export { format } from './format';
 export { home } from './home';
 export { lock } from './lock';
 export { notifications } from './notifications';
+export { outbox } from './outbox';
 export { pairing } from './pairing';
 export { recovery } from './recovery';
 export { pictures } from './pictures';

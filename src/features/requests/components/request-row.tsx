@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Amount } from '@/components/amount';
+import { AppText } from '@/components/app-text';
+import { Drawing } from '@/components/drawing';
+import { Column, Panel, Row } from '@/components/layout';
+import { Pill } from '@/components/pill';
+import { Touchable } from '@/components/touchable';
+import { corners, gaps, tintOf } from '@/constants/tokens';
+import { useTrouble } from '@/features/outbox/use-trouble';
+import { useNow } from '@/hooks/use-now';
+import { usePalette } from '@/hooks/use-palette';
+import { useTexts } from '@/i18n/use-texts';
+
+import { STANDING_LOOKS, statusOf } from '../describe-request';
+import type { ShownRequest } from '../shown-request';
+import { useAnswerSeen } from '../use-answer-seen';
+
+import { CancelButton } from './cancel-button';
+import { GuardianReply } from './guardian-reply';
+
+interface Props {
+  request: ShownRequest;
+  /** The whole row is in view, so its answer counts as seen. */
+  onScreen?: boolean;
+}
+
+/** One of a child's own requests in a list. */
+export function RequestRow({ request, onScreen = false }: Props): ReactNode {
+  const t = useTexts();
+  const palette = usePalette();
+  const now = useNow();
+  const trouble = useTrouble(request.id);
+  const isNews = useAnswerSeen(request.onServer, onScreen);
+  const { sign, ink } = STANDING_LOOKS[request.standing];
+  const open = (): void => router.push(`/request/${request.id}`);
+
+  return (
+    <Panel
+      role="group"
+      aria-label={request.reason}
+      gap="sm"
+      style={[styles.card, { borderColor: palette[isNews ? 'accent' : 'card'] }]}
+    >
+      <Touchable onPress={open} style={styles.line}>
+        <Drawing name={request.picture ?? 'other'} size={48} />
+        <Column grow>
+          <AppText kind="strong" numberOfLines={2}>
+            {request.reason}
+          </AppText>
+          <AppText kind="detail" ink="quiet">
+            {t.format.day(request.createdAt, now)}
+          </AppText>
+        </Column>
+        <Amount size="card">{t.format.money(request.amountCents)}</Amount>
+      </Touchable>
+      <Row gap="xs" style={[styles.standing, { backgroundColor: tintOf(palette[ink]) }]}>
+        <Touchable onPress={open} style={[styles.line, styles.status]}>
+          <Drawing name={sign} size={32} />
+          <Column grow>
+            <AppText kind="smallStrong">{trouble?.title ?? statusOf(request, t)}</AppText>
+          </Column>
+          {isNews && <Pill solid ink="accent" label={t.requests.isNew} />}
+        </Touchable>
+        <CancelButton iconOnly request={request} />
+      </Row>
+      <GuardianReply request={request} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: gaps.md - 2, borderWidth: 2, borderRadius: corners.hero },
+  line: { flexDirection: 'row', alignItems: 'center', gap: gaps.md },
+  standing: { borderRadius: corners.row },
+  status: { flex: 1, paddingHorizontal: gaps.sm },
+});

@@ -1,0 +1,46 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { isFinalRefusal } from '@/api/problem';
+import { Awaiting } from '@/components/awaiting';
+import { MissingScreen } from '@/components/missing-screen';
+import { Page } from '@/components/page';
+import { useFetched } from '@/hooks/use-fetched';
+import { useTexts } from '@/i18n/use-texts';
+import { selectFeedStarts, selectOwnAccount } from '@/store/family.selectors';
+import { usePhoneState } from '@/store/hooks';
+import { selectIsGuardian } from '@/store/session.slice';
+
+import { loadRequest, selectShownRequest } from '../shown-request';
+
+import { MyRequestPage } from './my-request-page';
+import { RequestCard } from './request-card';
+
+/** The request that the route names, for either role. A link may point past what the phone holds. */
+export function RequestScreen(): ReactNode {
+  const words = useTexts().requests;
+  const { requestId } = useLocalSearchParams<{ requestId: string }>();
+  const { problem, retry } = useFetched(loadRequest(requestId), requestId, usePhoneState(selectFeedStarts));
+  const isGuardian = usePhoneState(selectIsGuardian);
+  const child = usePhoneState(selectOwnAccount);
+  const held = usePhoneState((state) => selectShownRequest(state, requestId));
+  const [last, setLast] = useState(held);
+  if (held && held !== last) setLast(held);
+  // One that leaves the queue without reaching the server was withdrawn, and its files are gone.
+  const withdrawn = last?.id === requestId && !last.onServer;
+  const request =
+    held ?? (withdrawn ? ({ ...last, standing: 'cancelled', audio: null, photo: null } as const) : null);
+
+  if (!isGuardian && request && child)
+    return <MyRequestPage key={request.id} request={request} child={child} />;
+  if (!request && problem && isFinalRefusal(problem)) return <MissingScreen />;
+  return (
+    <Page title={words.one} exit="back">
+      {isGuardian && request?.onServer ? (
+        <RequestCard request={request.onServer} />
+      ) : (
+        <Awaiting heights={[200]} problem={problem} onRetry={retry} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,88 @@
+import type { MoneyRequest } from '@pataca/domain';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { attachmentsOf } from '@/features/outbox/attachment';
+import { enqueueCancellation, withdrawItem } from '@/features/outbox/outbox.service';
+import type { Texts } from '@/i18n/use-texts';
+import type { Attachments } from '@/store/drafts.slice';
+import { received } from '@/store/family.slice';
+import { selectQueue, selectQueuedItem, type QueuedItem } from '@/store/outbox.slice';
+import type { Thunk } from '@/store/phone-store';
+import type { PhoneState } from '@/store/root-reducer';
+
+import { selectRequests } from './request.service';
+
+export type Standing = keyof Texts['requests']['stories'];
+
+/** A request as the child knows it: the server's, the queue's, or the server's with a cancellation on its way. */
+export interface ShownRequest
+  extends
+    Attachments,
+    Pick<MoneyRequest, 'id' | 'childId' | 'amountCents' | 'reason' | 'picture' | 'createdAt'> {
+  standing: Standing;
+  onServer: MoneyRequest | null;
+}
+
+function shownFromQueue({
+  id,
+  childId,
+  createdAt,
+  message,
+  audio,
+  photo,
+  cancelled,
+  refusal,
+}: QueuedItem): ShownRequest[] {
+  if (message.kind !== 'request') return [];
+  const standing = cancelled ? 'cancelling' : refusal ? 'unsent' : 'queued';
+  return [{ ...message, id, childId, createdAt, audio, photo, standing, onServer: null }];
+}
+
+function shownFromServer(request: MoneyRequest, queue: QueuedItem[]): ShownRequest {
+  const cancelling =
+    request.status === 'pending' && queue.some(({ id, cancelled }) => id === request.id && cancelled);
+  return {
+    ...request,
+    ...attachmentsOf(request.justification),
+    standing: cancelling ? 'cancelling' : request.status,
+    onServer: request,
+  };
+}
+
+export const isOpen = ({ onServer }: ShownRequest): boolean => !onServer?.decidedAt;
+const lastChange = ({ onServer, createdAt }: ShownRequest): number =>
+  Date.parse(onServer?.decidedAt ?? createdAt);
+
+/** Those still open come first, and then the latest answers. */
+export const selectShownRequests = createSelector([selectQueue, selectRequests], (queue, requests) =>
+  [
+    ...queue.filter((item) => !requests.some(({ id }) => id === item.id)).flatMap(shownFromQueue),
+    ...requests.map((request) => shownFromServer(request, queue)),
+  ].sort((one, other) => Number(isOpen(other)) - Number(isOpen(one)) || lastChange(other) - lastChange(one)),
+);
+
+export const selectShownRequest = (state: PhoneState, id: string | undefined): ShownRequest | undefined =>
+  selectShownRequests(state).find((request) => request.id === id);
+
+export const isWaiting = ({ standing }: ShownRequest): boolean =>
+  standing === 'pending' || standing === 'queued';
+
+/** Toward the limit. Queued requests count, and one being cancelled doesn't, since its cancellation goes first. */
+export const selectWaitingCount = (state: PhoneState): number =>
+  selectShownRequests(state).filter(isWaiting).length;
+
+export function loadRequest(id: string): Thunk {
+  return async (dispatch, getState, { api }) => {
+    if (!selectShownRequest(getState(), id))
+      dispatch(received({ requests: [(await api.request(id)).request] }));
+  };
+}
+
+export function cancelRequest(id: string): Thunk {
+  return async (dispatch, getState) => {
+    await dispatch(withdrawItem(id));
+    const request = selectShownRequest(getState(), id)?.onServer;
+    if (request?.status === 'pending' && !selectQueuedItem(getState(), id))
+      await dispatch(enqueueCancellation(request));
+  };
+}
