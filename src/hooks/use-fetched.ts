@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { problemOf, type ProblemCode } from '@/api/problem';
+import { usePhone } from '@/device/use-phone';
 import { usePhoneDispatch } from '@/store/hooks';
 import type { Thunk } from '@/store/phone-store';
 
@@ -22,6 +23,7 @@ export function useFetched<Data>(
   version?: number,
 ): Fetched<Data> {
   const dispatch = usePhoneDispatch();
+  const { reportCrash } = usePhone();
   const [tries, setTries] = useState(0);
   const [result, setResult] = useState<{ subject: string; data?: Data; problem?: ProblemCode }>({ subject });
   const start = useEffectEvent(() => dispatch(fetch));
@@ -30,14 +32,16 @@ export function useFetched<Data>(
     let wanted = true;
     start().then(
       (data) => wanted && setResult({ subject, data }),
-      (error: unknown) =>
-        wanted &&
-        setResult((last) => ({ ...(last.subject === subject && last), subject, problem: problemOf(error) })),
+      (error: unknown) => {
+        const problem = problemOf(error);
+        if (problem === 'on_phone') reportCrash(error);
+        if (wanted) setResult((last) => ({ ...(last.subject === subject && last), subject, problem }));
+      },
     );
     return () => {
       wanted = false;
     };
-  }, [subject, version, tries]);
+  }, [subject, version, tries, reportCrash]);
 
   const retry = (): void => setTries(tries + 1);
   useOnReconnect(() => result.problem && retry());

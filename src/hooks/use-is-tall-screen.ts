@@ -4,6 +4,6 @@ import { Dimensions } from 'react-native';
 const TALL_SCREEN = 760;
 
 /** Read once, so that a keyboard which shrinks the window rearranges nothing. */
-export function useIsTallScreen(): boolean {
-  return useState(() => Dimensions.get('window').height >= TALL_SCREEN)[0];
+export function useIsTallScreen(leastHeight = TALL_SCREEN): boolean {
+  return useState(() => Dimensions.get('window').height >= leastHeight)[0];
 }

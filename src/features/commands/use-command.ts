@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 
 import type { ProblemCode } from '@/api/problem';
@@ -34,6 +35,7 @@ export function useCommand(): CommandSender {
   const announce = useAnnouncer();
   const dispatch = usePhoneDispatch();
   const confirmation = useConfirmation();
+  const navigation = useNavigation();
   const isMounted = useIsMounted();
   const beforeSending = useProblem();
   const underWay = useRef(false);
@@ -44,8 +46,9 @@ export function useCommand(): CommandSender {
   function dismissFailure(): void {
     if (tracked?.stage === 'failed') dispatch(commandsDismissed([tracked]));
   }
-  const onLeave = useEffectEvent(dismissFailure);
-  useEffect(() => () => onLeave(), []);
+  // A refusal came while the user waited for it. A verdict that took a minute may have been missed.
+  const onLeave = useEffectEvent(() => tracked?.problem !== 'never_arrived' && dismissFailure());
+  useEffect(() => () => void onLeave(), []);
 
   const doneLate = tracked?.stage === 'done' && !busy;
   const onDoneLate = useEffectEvent(() => {
@@ -74,7 +77,7 @@ export function useCommand(): CommandSender {
       dispatch(successSeen(command.subject));
       setSent(undefined);
       onDone?.(outcome.reply);
-    }
+    } else if (!navigation.isFocused()) announce(command.subject);
     return outcome.status === 'done';
   }
 
@@ -89,6 +92,6 @@ export function useCommand(): CommandSender {
     return done === true;
   }
 
-  const problem = (tracked && problemOfCommand(tracked)) ?? beforeSending.problem;
+  const problem = beforeSending.problem ?? (tracked && problemOfCommand(tracked)) ?? null;
   return { send, busy, problem, clearProblem, button: { busy, problem }, sheet: confirmation.sheet };
 }

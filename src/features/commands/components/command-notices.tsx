@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { Notice } from '@/components/notice';
 import { useTexts } from '@/i18n/use-texts';
@@ -17,12 +17,18 @@ export function useUnseenCommands(subjects?: string[]): TrackedCommand[] {
   );
 }
 
-/** One notice for all the commands that stand alike. */
+/** One notice for all the commands that stand alike. A success goes once its screen is left. */
 export function CommandNotices({ subjects }: { subjects?: string[] }): ReactNode {
   const t = useTexts();
   const dispatch = usePhoneDispatch();
   const commands = useUnseenCommands(subjects);
-  if (!useIsFocused()) return null;
+  const focused = useIsFocused();
+  const dismissSuccesses = useEffectEvent(() => {
+    const done = commands.filter(({ stage }) => stage === 'done');
+    if (done.length > 0) dispatch(commandsDismissed(done));
+  });
+  useEffect(() => (focused ? () => dismissSuccesses() : undefined), [focused]);
+  if (!focused) return null;
 
   return [...new Map(commands.map((command) => [fate(command), command]))].map(([key, command]) => {
     const alike = commands.filter((each) => fate(each) === key);
@@ -33,7 +39,7 @@ export function CommandNotices({ subjects }: { subjects?: string[] }): ReactNode
         icon={icon}
         ink={ink}
         title={t.commands.stage[command.stage]}
-        text={alike.map(({ label }) => label).join('\n')}
+        text={alike.map(({ label }) => (alike.length > 1 ? `• ${label}` : label)).join('\n')}
         detail={detail}
         onDismiss={command.stage === 'checking' ? undefined : () => dispatch(commandsDismissed(alike))}
       />

@@ -23,6 +23,7 @@ import { Recipient } from './recipient';
 import { TransferResult } from './transfer-result';
 
 const QUICK_CENTS = [1000, 2000, 5000, 10_000];
+const ROOM_FOR_QUICK_AMOUNTS = 640;
 const draftSchema = transferOrderInput.omit({ id: true });
 
 /** A child's earlier transfer is shown in the form's place until the guardian has seen how it ended. */
@@ -34,6 +35,7 @@ export function TransferForm({
   const t = useTexts();
   const { newId } = usePhone().crypto;
   const tall = useIsTallScreen();
+  const quickAmountsFit = useIsTallScreen(ROOM_FOR_QUICK_AMOUNTS);
   const sending = useTransferSending(choice.chosen);
   const child = choice.chosen;
   const tracked = usePhoneState(selectTrackedTransfers).find(({ order }) => order.childId === child.id);
@@ -54,8 +56,9 @@ export function TransferForm({
     return <TransferResult tracked={tracked} child={child} />;
   if (tracked) return <PendingTransfer tracked={tracked} {...choice} sending={sending} />;
 
-  // A short screen pins the amount and moves the note down, so that amount and keypad show together.
+  // A short screen pins the amount and moves the extras down, so that amount and keypad show together.
   const preview = <AmountPreview child={child} direction={direction} {...amount} />;
+  const quickAmounts = <QuickAmounts options={QUICK_CENTS} {...amount} />;
   const noteField = (
     <Field
       icon="note"
@@ -82,9 +85,10 @@ export function TransferForm({
     >
       <Recipient {...choice} />
       {tall && preview}
-      <QuickAmounts options={QUICK_CENTS} {...amount} />
+      {quickAmountsFit && quickAmounts}
       {tall && noteField}
       <AmountKeypad {...amount} />
+      {!quickAmountsFit && quickAmounts}
       {!tall && noteField}
       <DiscardGuard when={note.trim() !== ''} />
       {sending.sheet}
