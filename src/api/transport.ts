@@ -3,6 +3,7 @@ import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { failureIn } from './failure-in-reply';
 import { CallFailure } from './problem';
+import { readReply } from './read-reply';
 
 export const PATIENCE_MS = 10_000;
 const HEALTH_PATIENCE_MS = 5_000;
@@ -70,9 +71,12 @@ export function createTransport(baseURL: string, hooks: TransportHooks): Transpo
       if (showsServerWorks(outcome)) learnReachable(true);
       else void checkHealth();
 
-      if (!(outcome instanceof CallFailure)) return outcome.data as Reply;
-      if (outcome.code === 'unauthenticated') hooks.onDeadToken();
-      throw outcome;
+      if (outcome instanceof CallFailure) {
+        if (outcome.code === 'unauthenticated') hooks.onDeadToken();
+        throw outcome;
+      }
+      const isJson = request.responseType === undefined && Boolean(outcome.data);
+      return isJson ? readReply(outcome.data) : (outcome.data as Reply);
     },
     token: () => token,
     setToken(next) {

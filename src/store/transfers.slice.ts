@@ -39,6 +39,8 @@ export const transfersSlice = createSlice({
       state,
       { payload: { id, ...marks } }: PayloadAction<{ id: string } & Partial<TrackedTransfer>>,
     ) {
+      // A status that only a newer server knows is neither a success nor a failure.
+      if (marks.outcome?.status === 'unknown') return state;
       return state.map((tracked) => (tracked.order.id === id ? { ...tracked, ...marks } : tracked));
     },
     transferDismissed: (state, { payload }: PayloadAction<string>) =>

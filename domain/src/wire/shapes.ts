@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { DECLINE_REASONS } from '../authorisation';
 import { CARD_STATES } from '../card-states';
-import { CATEGORIES, CHANNELS } from '../categories';
+import { CATEGORIES, CHANNELS, switchesAllowing } from '../categories';
 
 import { pictureField } from './fields';
 
@@ -20,6 +20,16 @@ export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 
 const instant = z.iso.datetime();
 
+/**
+ * The app reads what a newer server sends through these shapes, so every list has a plain general value
+ * for what is not on it. It is `unknown` where taking it for a listed one would mislead.
+ */
+function orUnknown<const Value extends string>(values: readonly Value[]): z.ZodType<Value | 'unknown'> {
+  return z.literal([...values, 'unknown' as const]).catch('unknown');
+}
+
+const picture = pictureField.catch('other');
+
 export const guardianSchema = z.object({
   id: z.string(),
   fullName: z.string(),
@@ -31,7 +41,7 @@ export type Guardian = z.infer<typeof guardianSchema>;
 
 const cardSchema = z.object({
   id: z.string(),
-  state: z.enum(CARD_STATES),
+  state: orUnknown(CARD_STATES),
   last4: z.string().nullable(),
   nameOnCard: z.string(),
   updatedAt: instant,
@@ -42,19 +52,21 @@ export const childSchema = z.object({
   id: z.string(),
   firstName: z.string(),
   birthDate: z.iso.date(),
-  avatarColor: z.enum(AVATAR_COLORS),
-  picture: pictureField,
+  avatarColor: z.enum(AVATAR_COLORS).catch('ocean'),
+  picture: pictureField.catch(null),
   earlyReader: z.boolean().default(false),
   /** In the order that they joined. `nickname` is what this child calls each. */
   guardians: z.array(z.object({ id: z.string(), nickname: z.string(), holder: z.boolean() })).default([]),
   balanceCents: z.int(),
   currency: z.literal('BRL'),
-  status: z.enum(['active', 'closed']),
+  status: z.enum(['active', 'closed']).catch('active'),
   revision: z.int(),
   /** Rises with each accepted call on where or whether the card works. */
   rulesRevision: z.int().default(0),
   allowAbroad: z.boolean(),
-  categories: z.record(z.enum(CATEGORIES), z.boolean()),
+  categories: z
+    .record(z.string(), z.boolean())
+    .transform((sent) => switchesAllowing(CATEGORIES.filter((category) => sent[category]))),
   /** The newest, cancelled or not. */
   card: cardSchema.nullable(),
   pendingRequestCount: z.int(),
@@ -70,35 +82,42 @@ export const transferSchema = z.object({
   childId: z.string(),
   /** Null only in a cache from release 1. */
   guardianId: z.string().nullable().default(null),
-  direction: z.enum(TRANSFER_DIRECTIONS),
+  direction: orUnknown(TRANSFER_DIRECTIONS),
   amountCents: z.int(),
   note: z.string().nullable(),
   requestId: z.string().nullable(),
-  status: z.enum(['completed', 'failed']),
+  status: orUnknown(['completed', 'failed']),
   failureReason: z.string().nullable(),
   createdAt: instant,
 });
 export type Transfer = z.infer<typeof transferSchema>;
 
-const purchaseSchema = z.object({
-  id: z.string(),
-  merchantName: z.string(),
-  mcc: z.string(),
-  category: z.enum(CATEGORIES),
-  channel: z.enum(CHANNELS),
-  country: z.string(),
-  amountCents: z.int(),
-  originalAmount: z.int().nullable(),
-  originalCurrency: z.string().nullable(),
-  status: z.enum(['approved', 'declined', 'reversed']),
-  declineReason: z.enum(DECLINE_REASONS).nullable(),
-  reversedCents: z.int(),
-});
+const purchaseSchema = z
+  .object({
+    id: z.string(),
+    merchantName: z.string(),
+    mcc: z.string(),
+    category: orUnknown(CATEGORIES),
+    channel: orUnknown(CHANNELS),
+    country: z.string(),
+    amountCents: z.int(),
+    originalAmount: z.int().nullable(),
+    originalCurrency: z.string().nullable(),
+    status: orUnknown(['approved', 'declined', 'reversed']),
+    declineReason: orUnknown(DECLINE_REASONS).nullable(),
+    reversedCents: z.int(),
+  })
+  .transform(({ category, declineReason, ...purchase }) => ({
+    ...purchase,
+    category: category === 'unknown' ? 'other' : category,
+    // Allowing `other` would not lift this decline, so it must not seem to be the cause.
+    declineReason: category === 'unknown' && declineReason === 'category' ? 'unknown' : declineReason,
+  }));
 export type Purchase = z.infer<typeof purchaseSchema>;
 
 const justificationSchema = z.object({
   text: z.string().nullable(),
-  picture: pictureField,
+  picture,
   audioPath: z.string().nullable(),
   audioSeconds: z.number().nullable(),
   photoPath: z.string().nullable(),
@@ -111,7 +130,7 @@ export const entrySchema = z.object({
   childId: z.string(),
   sequence: z.int(),
   revision: z.int(),
-  kind: z.enum(['transfer_in', 'transfer_out', 'card_purchase', 'card_decline', 'reversal']),
+  kind: orUnknown(['transfer_in', 'transfer_out', 'card_purchase', 'card_decline', 'reversal']),
   refId: z.string(),
   amountCents: z.int(),
   balanceAfterCents: z.int(),
@@ -126,10 +145,12 @@ export const moneyRequestSchema = z.object({
   id: z.string(),
   childId: z.string(),
   revision: z.int(),
+  /** Without one, it asks for money. */
+  kind: orUnknown(['money']).optional(),
   amountCents: z.int(),
   reason: z.string(),
-  picture: pictureField,
-  status: z.enum(REQUEST_STATUSES),
+  picture,
+  status: orUnknown(REQUEST_STATUSES),
   approvedAmountCents: z.int().nullable(),
   guardianReply: z.string().nullable(),
   createdAt: instant,

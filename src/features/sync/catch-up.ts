@@ -2,6 +2,7 @@ import type { Child } from '@pataca/domain';
 import pLimit from 'p-limit';
 
 import { problemOf, type ProblemCode } from '@/api/problem';
+import { UnreadableReply } from '@/api/read-reply';
 import { APP_VERSION } from '@/constants/app-version';
 import { selectReachable, synced, syncStalled } from '@/store/connection.slice';
 import { selectChild } from '@/store/family.selectors';
@@ -52,7 +53,7 @@ function catchUpFamily(): Thunk<Promise<ProblemCode | undefined>> {
     const problems: ProblemCode[] = [];
     function note(error: unknown): void {
       problems.push(problemOf(error));
-      if (problemOf(error) === 'on_phone') phone.reportCrash(error);
+      if (problemOf(error) === 'on_phone' || error instanceof UnreadableReply) phone.reportCrash(error);
     }
 
     try {

@@ -54,7 +54,6 @@ export function stayLive(): Thunk<StopWatching> {
           dispatch(changesReceived(message));
           break;
       }
-      // A message of a type that this version doesn't know counts as a ping.
       return underWay === 0 && isLevel() ? dispatch(synced(Date.now())) : refreshIfNeeded();
     }
 
@@ -62,6 +61,10 @@ export function stayLive(): Thunk<StopWatching> {
       open: () => phone.openSocket(`${phone.apiUrl.replace(/^http/, 'ws')}/stream`),
       token: api.transport.token() ?? '',
       onMessage,
+      onFault(error) {
+        phone.reportCrash(error);
+        void refresh();
+      },
       onLost: () => refreshOnceConnected(FIRST_RETRY_WITHIN_MS + SOCKET_WAIT_MS),
       onFailedTry: () => waitForSocket !== undefined && void refresh(),
     });

@@ -1,5 +1,6 @@
 import { STREAM_PING_MS, type StreamMessage } from '@pataca/domain';
 
+import { readReply } from '@/api/read-reply';
 import { PATIENCE_MS } from '@/api/transport';
 
 /** Two missed pings and a margin. A phone may not report a dead socket for an hour. */
@@ -8,10 +9,26 @@ const SILENCE_MS = 2.5 * STREAM_PING_MS;
 export const FIRST_RETRY_WITHIN_MS = 5_000;
 const LONGEST_RETRY_MS = 30_000;
 
+const KNOWN_TYPES: Record<StreamMessage['type'], true> = {
+  ready: true,
+  ping: true,
+  revoked: true,
+  guardian: true,
+  changes: true,
+};
+
+/** A newer server's own messages show only that the socket works, as a ping does. */
+function readMessage(text: string): StreamMessage {
+  const message = JSON.parse(text) as { type: string };
+  return message.type in KNOWN_TYPES ? readReply(message) : { type: 'ping' };
+}
+
 interface LinkOptions {
   open: () => WebSocket;
   token: string;
   onMessage: (message: StreamMessage) => void;
+  /** A message could not be read or applied, so something was missed. */
+  onFault: (error: unknown) => void;
   /** A socket that was live is gone. */
   onLost: () => void;
   /** A socket never became live. */
@@ -35,13 +52,12 @@ export class StreamLink {
     socket.onopen = (): void => socket.send(JSON.stringify({ type: 'auth', token: this.options.token }));
     socket.onclose = (): void => this.retry();
     socket.onmessage = ({ data }): void => {
-      const message = JSON.parse(String(data)) as StreamMessage;
       this.after(SILENCE_MS, () => this.retry());
-      if (message.type === 'ready') {
-        this.live = true;
-        this.failures = 0;
+      try {
+        this.hear(readMessage(String(data)));
+      } catch (error) {
+        this.options.onFault(error);
       }
-      this.options.onMessage(message);
     };
   }
 
@@ -52,6 +68,14 @@ export class StreamLink {
     this.socket.onopen = this.socket.onclose = this.socket.onmessage = null;
     this.socket.close();
     this.socket = null;
+  }
+
+  private hear(message: StreamMessage): void {
+    if (message.type === 'ready') {
+      this.live = true;
+      this.failures = 0;
+    }
+    this.options.onMessage(message);
   }
 
   private retry(): void {

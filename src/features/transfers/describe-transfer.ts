@@ -1,3 +1,4 @@
+import { refusalCodeSchema } from '@/api/problem';
 import type { Emblem } from '@/constants/icons';
 import type { Texts } from '@/i18n/use-texts';
 import type { TrackedTransfer } from '@/store/transfers.slice';
@@ -12,7 +13,7 @@ export function describeTransfer(
   // An id that only this phone knows is taken only by this phone's own discard.
   if (refusal === 'id_reused') return { icon: 'check', ink: 'accent', ...transfers.discarded };
   if (outcome || refusal) {
-    const detail = common.problems[refusal ?? 'insufficient_balance'];
+    const detail = common.problems[refusal ?? refusalCodeSchema.parse(outcome?.failureReason)];
     return { icon: 'alert', ink: 'danger', title: transfers.refused, detail };
   }
   return { icon: 'clock', ink: 'waiting', ...transfers.pending[work ?? 'unconfirmed'] };

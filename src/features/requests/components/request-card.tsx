@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Row } from '@/components/layout';
+import { Notice } from '@/components/notice';
 import { attachmentsOf } from '@/features/outbox/attachment';
 import { useOfflineReason } from '@/features/sync/use-offline-reason';
 import { useTexts } from '@/i18n/use-texts';
@@ -14,11 +15,12 @@ import { selectIsGuardian } from '@/store/session.slice';
 import { RequestOutcome } from './request-outcome';
 import { RequestSummary } from './request-summary';
 
-function AnswerButtons({ requestId }: { requestId: string }): ReactNode {
+function AnswerButtons({ request: { id: requestId, kind } }: { request: MoneyRequest }): ReactNode {
   const { requests } = useTexts();
   const offline = useOfflineReason();
   return (
     <>
+      {kind === 'unknown' && <Notice ink="quiet" text={requests.unknownKind} />}
       <Row gap="sm" wrap>
         <Button
           grow
@@ -27,12 +29,14 @@ function AnswerButtons({ requestId }: { requestId: string }): ReactNode {
           disabled={offline !== undefined}
           onPress={() => router.navigate(`/request/${requestId}/decline`)}
         />
-        <Button
-          grow
-          label={requests.approve}
-          disabled={offline !== undefined}
-          onPress={() => router.navigate(`/request/${requestId}/approve`)}
-        />
+        {kind !== 'unknown' && (
+          <Button
+            grow
+            label={requests.approve}
+            disabled={offline !== undefined}
+            onPress={() => router.navigate(`/request/${requestId}/approve`)}
+          />
+        )}
       </Row>
       {offline && (
         <AppText kind="detail" ink="quiet" centred>
@@ -47,7 +51,7 @@ export function RequestCard({ request }: { request: MoneyRequest }): ReactNode {
   const canAnswer = usePhoneState(selectIsGuardian) && request.status === 'pending';
   return (
     <RequestSummary request={request} attachments={attachmentsOf(request.justification)}>
-      {canAnswer ? <AnswerButtons requestId={request.id} /> : <RequestOutcome {...request} />}
+      {canAnswer ? <AnswerButtons request={request} /> : <RequestOutcome {...request} />}
     </RequestSummary>
   );
 }

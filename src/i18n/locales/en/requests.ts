@@ -80,6 +80,7 @@ export const requests = {
   },
   approve: 'Approve',
   decline: 'Decline',
+  unknownKind: 'Update Pataca to approve this kind of request.',
   approveTitle: 'Approve request',
   declineTitle: 'Decline request',
   amountToSend: 'Amount to send',

@@ -72,6 +72,7 @@ export const requests: typeof en.requests = {
   },
   approve: 'Aprovar',
   decline: 'Recusar',
+  unknownKind: 'Atualize o Pataca para aprovar este tipo de pedido.',
   approveTitle: 'Aprovar pedido',
   declineTitle: 'Recusar pedido',
   amountToSend: 'Valor a enviar',
