@@ -1,5 +1,6 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 
+import { PatacaApi } from '@/api/pataca-api';
 import { selectCommands } from '@/store/commands.slice';
 
 import { newFamily, times } from '../support/api';
@@ -10,6 +11,33 @@ import { FAULTS, sceneFor } from '../support/write-faults';
 const ROWS = Object.values(import.meta.glob('./writes/*.ts', { eager: true, import: 'default' })).flat();
 
 const server = serverForFile();
+
+const NEED_NO_ROW = [
+  // Changes nothing.
+  'checkPairingCode',
+  // Never repeated by the app. Their lost replies are in codes.test.ts.
+  'mailCode',
+  'verifyCode',
+  // A token that never arrived signs nobody in.
+  'login',
+  // The app's own upkeep, of which the user is told nothing.
+  'savePushToken',
+  'setLanguage',
+];
+
+test('every write of the API client has a row', () => {
+  const call = vi.fn(() => new Promise(() => undefined));
+  const api = new PatacaApi({ call });
+  const methods = [...Object.keys(api), ...Object.getOwnPropertyNames(PatacaApi.prototype)].filter(
+    (name) => typeof api[name] === 'function' && name !== 'constructor',
+  );
+  const writes = methods.filter((name) => {
+    call.mockClear();
+    void api[name]({});
+    return ['post', 'put', 'patch', 'delete'].includes(call.mock.lastCall?.[0].method);
+  });
+  expect(new Set([...ROWS.map((row) => row.call), ...NEED_NO_ROW])).toEqual(new Set(writes));
+});
 
 describe.each(ROWS)('$says', (row) => {
   let families;

@@ -148,7 +148,7 @@ test('with the socket down Unblock shows its reply, and asks again if the card w
   await phone.page.route('**/card/unblock', (route) => block().then(() => route.continue()), { times: 1 });
   await phone.tap('Unblock');
   await phone.confirm();
-  await expect(phone.page.getByRole('alert')).toContainText(
+  await expect(phone.page.getByRole('alert').last()).toContainText(
     /Not done.*Unblock Luna's card.*Something changed/,
   );
 

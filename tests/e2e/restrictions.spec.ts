@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { newFamily } from '../support/api';
+import { inspectScreen } from '../support/inspect-screen';
 import { blockSocket, test } from '../support/phones';
 
 test('switches ask once, are marked while saving, keep the last choice across visits and rest offline', async ({
@@ -58,10 +59,12 @@ test('a lost reply leaves its switch on, and a restart names the switches that n
   await phone.page.route(address, (route) => route.abort());
   for (const name of ['Transport', 'Pharmacies']) await phone.toggle(name).click();
   await phone.sees(/Switch off “Pharmacies”/);
+  expect(await inspectScreen(phone.page)).toEqual([]);
   await phone.launch();
   await expect(phone.page.getByRole('alert')).toContainText(
     /Not done\s*Switch off “Transport” for Luna\s*Switch off “Pharmacies” for Luna/,
   );
+  expect(await inspectScreen(phone.page)).toEqual([]);
   await phone.tap('Dismiss');
   await expect(phone.page.getByRole('alert')).toBeHidden();
 });

@@ -8,7 +8,7 @@ import type { Thunk } from '@/store/phone-store';
 type Part<Whole> = Whole extends (infer Item)[] ? Part<Item>[] : { [Key in keyof Whole]?: Part<Whole[Key]> };
 
 /** Some fields of the child's state. A list is matched by any list that has an item like each of its own. */
-export type StatePattern = Part<{ child: Child; requests: MoneyRequest[]; entries: Entry[] }>;
+type StatePattern = Part<{ child: Child; requests: MoneyRequest[]; entries: Entry[] }>;
 
 interface Attempt {
   /** Empty for a command that was sent with no confirmation. */
