@@ -31,7 +31,7 @@ test.each([
   await ask('Livro');
   await untilIdle(app);
   server.clock.advanceMinutes(8 * 24 * 60);
-  await server.services.uploadService.sweep();
+  await server.services.dueWork.catchUp();
 
   const next = await relaunch();
   await expect.poll(() => [queueOf(next), next.disk.files.size]).toEqual([[], 0]);

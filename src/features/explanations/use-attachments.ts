@@ -4,8 +4,8 @@ import { Keyboard } from 'react-native';
 import { silenceClips } from '@/device/use-clip-playback';
 import { useDevicePermission } from '@/device/use-device-permission';
 import { useVoiceRecorder, type VoiceRecorder } from '@/device/use-voice-recorder';
-import type { Attachments } from '@/store/drafts.slice';
 import { useTask } from '@/hooks/use-task';
+import type { Attachments } from '@/store/drafts.slice';
 
 const SHORTEST_CLIP_SECONDS = 0.8;
 

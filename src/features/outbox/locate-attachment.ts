@@ -1,8 +1,8 @@
+import type { Attachment } from '@/store/drafts.slice';
 import type { FileKind } from '@/store/outbox.slice';
 import type { Thunk } from '@/store/phone-store';
 
 import { fileNameOf } from './attachment';
-import type { Attachment } from '@/store/drafts.slice';
 
 /** Gives an address on the phone from which to show or play the file, downloading it once if need be. */
 export function locateAttachment(kind: FileKind, attachment: Attachment): Thunk<Promise<string>> {

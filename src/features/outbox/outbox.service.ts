@@ -2,6 +2,7 @@ import type { MoneyRequest } from '@pataca/domain';
 
 import type { ProblemCode } from '@/api/problem';
 import { selectReachable } from '@/store/connection.slice';
+import type { Attachments } from '@/store/drafts.slice';
 import {
   itemMarked,
   itemQueued,
@@ -19,7 +20,6 @@ import type { Thunk } from '@/store/phone-store';
 import type { PhoneState } from '@/store/root-reducer';
 
 import { NO_ATTACHMENTS } from './attachment';
-import type { Attachments } from '@/store/drafts.slice';
 import { shareEntry } from './queue-order';
 import { keepFile, removeFilesOf, removeItem } from './queued-files';
 import { sendQueue } from './send-queue';

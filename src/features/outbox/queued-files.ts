@@ -1,3 +1,4 @@
+import type { Attachment } from '@/store/drafts.slice';
 import {
   itemRemoved,
   selectQueue,
@@ -9,7 +10,6 @@ import { readUnreadableQueue } from '@/store/persistence';
 import type { Thunk } from '@/store/phone-store';
 
 import { fileNameOf } from './attachment';
-import type { Attachment } from '@/store/drafts.slice';
 import { locateAttachment } from './locate-attachment';
 
 export function keptNamesOf({ audio, photo }: QueuedItem): string[] {

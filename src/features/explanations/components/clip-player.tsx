@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/icon-button';
 import { ProblemNotice } from '@/components/notice';
 import { useClipPlayback } from '@/device/use-clip-playback';
-import type { Attachment } from '@/store/drafts.slice';
 import { locateAttachment } from '@/features/outbox/locate-attachment';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
+import type { Attachment } from '@/store/drafts.slice';
 import { usePhoneDispatch } from '@/store/hooks';
 
 import { SoundBar } from './sound-bar';

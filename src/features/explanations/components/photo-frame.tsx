@@ -6,10 +6,10 @@ import { Awaiting } from '@/components/awaiting';
 import { Touchable } from '@/components/touchable';
 import { corners } from '@/constants/tokens';
 import { attachmentKey } from '@/features/outbox/attachment';
-import type { Attachment } from '@/store/drafts.slice';
 import { locateAttachment } from '@/features/outbox/locate-attachment';
 import { useFetched } from '@/hooks/use-fetched';
 import { useTexts } from '@/i18n/use-texts';
+import type { Attachment } from '@/store/drafts.slice';
 
 import { PhotoViewer } from './photo-viewer';
 

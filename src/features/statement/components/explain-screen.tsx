@@ -20,11 +20,11 @@ import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectQueue } from '@/store/outbox.slice';
 import type { Thunk } from '@/store/phone-store';
 
+import { findUnexplained } from '../statement.service';
 import { useEntryWords } from '../use-entry-words';
 
 import { JustExplained } from './just-explained';
 import { PurchaseInQuestion } from './purchase-in-question';
-import { findUnexplained } from '../statement.service';
 
 /** One that can't be loaded now waits for another time. */
 function findNext(childId: string): Thunk<Promise<Entry | undefined>> {
