@@ -1,6 +1,11 @@
-import { expect, test } from 'vitest';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
-import { caller, enrolGuardian, newFamily, tally, times } from '../support/api';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { caller, enrolGuardian, fixture, newFamily, tally, times } from '../support/api';
+import { unfinishedUpload } from '../support/held-calls';
 import { clusterForFile } from '../support/servers';
 
 const cluster = clusterForFile(1);
@@ -45,4 +50,17 @@ test('an address gets 300 wrong passwords whatever the e-mails, and right ones a
     rate_limited: 3,
   });
   expect((await login('203.0.113.4', guardian.email)).outcome).toBe('ok');
+});
+
+test('uploads outlive the removal of the temp folder, and a killed server leaves nothing in it', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'pataca-'));
+  const node = await cluster.spawn({ TMPDIR: folder });
+  onTestFinished(() => node.stop('SIGKILL').then(() => rmSync(folder, { recursive: true, force: true })));
+  const { child } = await newFamily(node);
+
+  rmSync(folder, { recursive: true });
+  unfinishedUpload(child);
+  expect((await child.upload(fixture('iphone.m4a'))).outcome).toBe('ok');
+  await node.stop('SIGKILL');
+  expect(readdirSync(folder)).toEqual([]);
 });

@@ -56,6 +56,9 @@ ALTER TABLE sessions ADD CONSTRAINT one_sign_in_per_push_token EXCLUDE USING has
 CREATE INDEX ON sessions ("lastUsedAt") WHERE "childId" IS NULL;
 
 ALTER TABLE uploads ADD attached boolean NOT NULL DEFAULT false;
+ALTER TABLE uploads ADD size integer;
+UPDATE uploads SET size = octet_length(content);
+ALTER TABLE uploads ALTER size SET NOT NULL;
 UPDATE uploads SET attached = true
   WHERE id IN (SELECT "audioId" FROM justifications UNION SELECT "photoId" FROM justifications);
 CREATE INDEX ON uploads ("uploadedAt") WHERE NOT attached;

@@ -4,6 +4,7 @@ import {
   choice,
   double,
   instant,
+  integer,
   key,
   nullable,
   text,
@@ -20,6 +21,7 @@ export const Uploads = defineModel('uploads', {
   /** Of the file as it was sent, to tell a retry from a reused id. */
   fingerprint: text,
   content: bytes,
+  size: integer,
   uploadedAt: instant,
   /** Until an explanation uses it, a file is no part of the account, and is swept after a week. */
   attached: boolean,

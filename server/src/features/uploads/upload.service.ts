@@ -6,6 +6,7 @@ import pLimit from 'p-limit';
 import type { Core } from '../../core/core';
 import type { Caller } from '../../core/families/access';
 import { digestOf } from '../../platform/digest';
+import type { StoredFile } from '../../platform/http/send-range';
 import { KeyedQueue } from '../../platform/keyed-queue';
 import { found, Refusal } from '../../platform/refusal';
 
@@ -27,6 +28,13 @@ export class UploadService {
     private readonly readClip: ClipReader,
   ) {}
 
+  /** Asked before the file is received. Sending a stored one again takes nothing from the day's quota. */
+  async requireRoom(childId: string, id: string | undefined): Promise<void> {
+    const { database, limits } = this.core;
+    if (id && (await database.read(Uploads.count({ id, childId }))) > 0) return;
+    await Promise.all([limits.refuseIfSpent('upload', childId), limits.refuseIfSpent('fileOpened', childId)]);
+  }
+
   store(childId: string, id: string, load: () => Promise<Buffer>): Promise<void> {
     return this.childsTurn.take(childId, () => this.inTurn(async () => this.keep(childId, id, await load())));
   }
@@ -40,15 +48,26 @@ export class UploadService {
     await limits.spend('fileOpened', childId);
     const media = await this.clean(original);
     await limits.spend('upload', childId);
-    const upload = { ...identity, ...media, uploadedAt: clock.now(), attached: false };
+    const upload = {
+      ...identity,
+      ...media,
+      size: media.content.length,
+      uploadedAt: clock.now(),
+      attached: false,
+    };
     if (!(await database.repository(Uploads).insert(upload))) await this.renewIfStored(identity);
   }
 
-  async read(caller: Caller, id: string): Promise<{ contentType: string; content: Buffer }> {
+  async open(caller: Caller, id: string): Promise<StoredFile> {
     const { database, accounts } = this.core;
     const upload = await accounts.readFor(caller, Uploads.value('childId', { id }), Uploads.one({ id }));
-    const content = await database.repository(Uploads).bytes({ id }, 'content', 0, 2 ** 30);
-    return { contentType: found(upload).contentType, content: found(content) };
+    const { contentType, size } = found(upload);
+    return {
+      contentType,
+      size,
+      read: (start, length) =>
+        database.repository(Uploads).bytes({ id }, 'content', start, length).then(found),
+    };
   }
 
   sweep(now: Date): Promise<void> {
