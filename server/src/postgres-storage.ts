@@ -8,11 +8,13 @@ import { PostgresDatabase } from './platform/database/postgres/postgres-database
 import type { Storage } from './platform/storage';
 
 const CONNECTIONS = { shared: 8, issuer: 5 };
+const HARMLESS_WRITE = `INSERT INTO rate_limits (key) VALUES ('health') ON CONFLICT (key) DO UPDATE SET points = 0`;
 
 export async function openPostgresStorage(url: string, log: Logger): Promise<Storage> {
   const shared = await connectToDatabase(url, CONNECTIONS.shared);
   await requireMigrated(shared);
   const issuers = await connectToDatabase(url, CONNECTIONS.issuer);
+  let pinging: Promise<unknown> | null = null;
   return {
     database: new PostgresDatabase(shared, CONNECTIONS.shared),
     issuerDatabase: new PostgresDatabase(issuers, CONNECTIONS.issuer),
@@ -25,7 +27,8 @@ export async function openPostgresStorage(url: string, log: Logger): Promise<Sto
         tableName: 'rate_limits',
         tableCreated: true,
       }),
-    ping: () => shared.authenticate(),
+    // Calls that come while one write is under way share it.
+    ping: async () => void (await (pinging ??= shared.query(HARMLESS_WRITE).finally(() => (pinging = null)))),
     close: async () => void (await Promise.all([shared.close(), issuers.close()])),
   };
 }

@@ -9,7 +9,7 @@ export interface Storage {
   issuerDatabase: Database;
   announcer: Announcer;
   createLimiter: LimiterFactory;
-  /** Rejects when the database does not answer. */
+  /** Rejects when a write would fail. */
   ping(): Promise<void>;
   close(): Promise<void>;
 }

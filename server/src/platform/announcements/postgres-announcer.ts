@@ -2,12 +2,21 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { QueryTypes, type Sequelize } from 'sequelize';
 
 import { DATABASE_PATIENCE_MS } from '../database/connect';
+import { requireWritable } from '../database/writable';
 
 import { ANNOUNCEMENT_CHANNEL, type AnnouncementListener, type Announcer } from './announcer';
 
 const RECONNECT_MS = 250;
+const LISTENER_NAME = 'pataca-listener';
+
+/** Each server process keeps one listening connection. */
+export async function countRunningServers(sequelize: Sequelize): Promise<number> {
+  const sql = 'SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND application_name = $1';
+  return (await sequelize.query(sql, { bind: [LISTENER_NAME], type: QueryTypes.SELECT })).length;
+}
 
 /** Listens on a connection of its own. Rejects once that is lost or `stopped` fires. */
 async function hearUntilLost(
@@ -17,7 +26,7 @@ async function hearUntilLost(
 ): Promise<never> {
   const client = new pg.Client({
     connectionString: url,
-    application_name: 'pataca-listener',
+    application_name: LISTENER_NAME,
     connectionTimeoutMillis: DATABASE_PATIENCE_MS,
     query_timeout: DATABASE_PATIENCE_MS,
   });
@@ -27,9 +36,10 @@ async function hearUntilLost(
   const signal = AbortSignal.any([stopped, lost.signal]);
   try {
     await client.connect();
-    // Repeating the command is also the heartbeat that finds a connection gone silent.
+    await client.query(`LISTEN ${ANNOUNCEMENT_CHANNEL}`);
+    // A heartbeat. It finds a connection gone silent, or one to where changes are no longer made.
     for (;;) {
-      await client.query(`LISTEN ${ANNOUNCEMENT_CHANNEL}`);
+      await requireWritable(client);
       listener.onHearing(true);
       await sleep(DATABASE_PATIENCE_MS, undefined, { signal });
     }

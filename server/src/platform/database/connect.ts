@@ -2,6 +2,7 @@ import pg from 'pg';
 import { Sequelize, type Options } from 'sequelize';
 
 import { PreparingClient } from './postgres/preparing-client';
+import { keepOnlyWhileWritable } from './writable';
 
 export const DATABASE_PATIENCE_MS = 5_000;
 
@@ -38,8 +39,10 @@ export async function connectToDatabase(url: string, servingConnections?: number
     },
   };
   const sequelize = new Sequelize(url, options);
+  if (servingConnections)
+    sequelize.addHook('afterConnect', (client) => keepOnlyWhileWritable(client as pg.Client));
   await sequelize.authenticate().catch((cause: Error) => {
-    throw new Error(`PostgreSQL did not answer at DATABASE_URL: ${cause.message || cause.name}`, { cause });
+    throw new Error(`Cannot use PostgreSQL at DATABASE_URL: ${cause.message || cause.name}`, { cause });
   });
   return sequelize;
 }
