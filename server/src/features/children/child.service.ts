@@ -1,5 +1,6 @@
 import {
   canCorrectBirthDate,
+  MAX_ACCOUNTS,
   qualifiesByAge,
   type Child,
   type ChildEditInput,
@@ -10,6 +11,7 @@ import {
 import { changeSettings } from '../../core/change-settings';
 import type { Core } from '../../core/core';
 import type { Caller } from '../../core/families/access';
+import { Children } from '../../core/families/child.model';
 import { Guardianships } from '../../core/families/guardianship.model';
 import { returnWholeBalance } from '../../core/ledger/book-transfer';
 import type { ChildAccount } from '../../core/ledger/child-account';
@@ -17,6 +19,14 @@ import type { GuardianAccount } from '../../core/ledger/guardian-account';
 import { together } from '../../platform/database/query';
 import { Refusal } from '../../platform/refusal';
 import { issuePairingCode, newestPairingCode } from '../pairing/pairing-codes';
+
+/** Closed accounts are bounded too, since every list of a guardian's children carries them. */
+function requireRoom(held: Record<keyof typeof MAX_ACCOUNTS, number>): void {
+  if (held.open >= MAX_ACCOUNTS.open)
+    throw new Refusal('too_many', `A guardian may hold ${MAX_ACCOUNTS.open} open accounts`);
+  if (held.ever >= MAX_ACCOUNTS.ever)
+    throw new Refusal('too_many', `A guardian may open ${MAX_ACCOUNTS.ever} accounts, counting closed ones`);
+}
 
 /** The card works nowhere until the guardian chooses. */
 function openAccount({ booking, guardian }: GuardianAccount, input: NewChildInput): ChildAccount {
@@ -66,9 +76,14 @@ export class ChildService {
       (booking) => ({
         holder: booking.guardian(guardianId),
         outcome: booking.outcome('child', { ...input, guardianId }),
+        open: Children.count({ holderId: guardianId, status: 'active' }),
+        ever: Children.count({ holderId: guardianId }),
       }),
-      ({ holder, outcome }) =>
-        outcome.once(() => void issuePairingCode(openAccount(holder, input), guardianId)),
+      ({ holder, outcome, ...held }) =>
+        outcome.once(() => {
+          requireRoom(held);
+          issuePairingCode(openAccount(holder, input), guardianId);
+        }),
     );
     return database.read(
       together({ child: accounts.childView(input.id), pairingCode: newestPairingCode(input.id) }),

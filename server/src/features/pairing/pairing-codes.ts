@@ -1,4 +1,5 @@
 import {
+  MAX_DEVICES,
   PAIRING_ALPHABET,
   PAIRING_CODE_LENGTH,
   PAIRING_CODE_MINUTES,
@@ -54,6 +55,7 @@ export function acceptedCode({ code, pinHash }: CodeOffer, now: Date): Query<Pai
     {
       with: ({ childId, deviceId }) => ({
         childStatus: Children.value('status', { id: childId }),
+        deviceCount: Sessions.count({ childId }),
         pinDigest: Sessions.value('pinDigest', { id: deviceId }),
       }),
     },
@@ -64,6 +66,8 @@ export function acceptedCode({ code, pinHash }: CodeOffer, now: Date): Query<Pai
       if (expired || !pinHash || record.pinDigest !== digestOf(pinHash)) throw invalidCode('used');
     } else if (record.replaced) throw invalidCode('replaced');
     if (expired) throw new Refusal('code_expired');
+    if (!record.usedAt && record.deviceCount >= MAX_DEVICES)
+      throw new Refusal('too_many', `A child may have ${MAX_DEVICES} paired devices`);
     return record;
   });
 }

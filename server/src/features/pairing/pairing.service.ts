@@ -31,7 +31,7 @@ export class PairingService {
     return this.guesses.take(address, async () => {
       await limits.refuseIfSpent('pairingCode', address);
       return database.read(acceptedCode(offer, clock.now())).catch(async (error: unknown) => {
-        if (error instanceof Refusal) await limits.spend('pairingCode', address);
+        if (error instanceof Refusal && error.code !== 'too_many') await limits.spend('pairingCode', address);
         throw error;
       });
     });

@@ -4,19 +4,25 @@ import {
   type Entry,
   type StatementPage,
   type StatementQuery,
+  type StatementTotals,
+  type TotalsQuery,
 } from '@pataca/domain';
+import { milliseconds } from 'date-fns/milliseconds';
 
 import type { Core } from '../../core/core';
 import { childFor, type Caller } from '../../core/families/access';
 import { Entries } from '../../core/ledger/entry.model';
 import { together, type Query } from '../../platform/database/query';
 import { pageOf } from '../../platform/paging';
-import { found } from '../../platform/refusal';
+import { found, invalidFields } from '../../platform/refusal';
 import { fullRequests, requestView } from '../requests/request.view';
 
 import { entryViews } from './entry.view';
+import { totalsOf } from './totals';
 
 const REVISIONS_PER_REPLY = 200;
+/** Totals read every entry of their period, so only a short history may be summed over many years. */
+const LONGEST_TOTALS = { days: 366, orEntries: 10_000 };
 
 export class StatementService {
   constructor(private readonly core: Core) {}
@@ -56,6 +62,17 @@ export class StatementService {
       entries: entries.sort((one, other) => one.sequence - other.sequence),
       requests: requests.sort((one, other) => one.position - other.position).map(requestView),
     }));
+  }
+
+  async totals(caller: Caller, period: TotalsQuery): Promise<StatementTotals> {
+    const { database, accounts } = this.core;
+    const { days, orEntries } = LONGEST_TOTALS;
+    const isLong = Number(period.to) - Number(period.from) > milliseconds({ days });
+    if (isLong && (await database.read(childFor(caller, period.childId))).lastSequence > orEntries)
+      throw invalidFields({
+        to: `Expected at most ${days} days, since the account has over ${orEntries} entries`,
+      });
+    return accounts.readFor(caller, period.childId, totalsOf(period));
   }
 
   async entry(caller: Caller, id: string): Promise<Entry> {

@@ -4,7 +4,6 @@ import { route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
 
 import { StatementService } from './statement.service';
-import { totalsOf } from './totals';
 
 export function statement(core: Core): StatementService {
   const service = new StatementService(core);
@@ -15,10 +14,9 @@ export function statement(core: Core): StatementService {
         ? service.page(caller, wanted)
         : core.accounts.readFor(caller, wanted.childId, service.changesSince(wanted.childId, wanted.since));
     }),
-    route('get', '/statement/summary', 'family', ({ caller, query }) => {
-      const period = query(totalsQuery);
-      return core.accounts.readFor(caller, period.childId, totalsOf(period));
-    }),
+    route('get', '/statement/summary', 'family', ({ caller, query }) =>
+      service.totals(caller, query(totalsQuery)),
+    ),
     route('get', '/entries/:id', 'family', async ({ caller, pathId }) => ({
       entry: await service.entry(caller, pathId()),
     })),

@@ -6,6 +6,7 @@ import { WebSocketServer } from 'ws';
 import type { Announcer } from '../../platform/announcements/announcer';
 import { MAX_BODY_BYTES } from '../../platform/http/read-body';
 
+import { StreamDoor } from './stream-door';
 import type { StreamHub } from './stream-hub';
 import { StreamSocket } from './stream-socket';
 
@@ -17,8 +18,9 @@ export async function openStream(
 ): Promise<() => Promise<void>> {
   const stopListening = await announcer.listen(hub);
   const sockets = new WebSocketServer({ noServer: true, path: '/stream', maxPayload: MAX_BODY_BYTES });
+  const door = new StreamDoor(hub);
   server.on('upgrade', (request, connection, head) =>
-    sockets.handleUpgrade(request, connection, head, (socket) => void hub.admit(new StreamSocket(socket))),
+    sockets.handleUpgrade(request, connection, head, (socket) => void door.receive(new StreamSocket(socket))),
   );
   const pings = setInterval(() => hub.ping(), STREAM_PING_MS);
 

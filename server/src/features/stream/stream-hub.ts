@@ -20,10 +20,8 @@ export class StreamHub implements AnnouncementListener {
     this.sender = new ChangeSender(core);
   }
 
-  async admit(socket: StreamSocket): Promise<void> {
+  async admit(socket: StreamSocket, token: string): Promise<void> {
     const { sessionService, log } = this.core;
-    const token = await socket.readToken();
-    if (token === null) return socket.close(STREAM_CLOSE.noToken);
     try {
       this.join(socket, await sessionService.authenticate(token));
       // A sign-in that ended before the socket joined was announced to no one.

@@ -57,6 +57,7 @@ export class StreamSocket {
   }
 
   close(code: number): void {
+    this.ready = false;
     this.socket.close(code);
   }
 

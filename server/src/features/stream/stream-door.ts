@@ -1,0 +1,37 @@
+import { STREAM_CLOSE } from '@pataca/domain';
+
+import { KeyedQueue } from '../../platform/keyed-queue';
+
+import type { StreamHub } from './stream-hub';
+import type { StreamSocket } from './stream-socket';
+
+const SOCKETS_PER_TOKEN = 10;
+
+/** Holds each token to its share of sockets, before any of them costs the database a read. */
+export class StreamDoor {
+  /** Oldest first. */
+  private readonly socketsByToken = new Map<string, Set<StreamSocket>>();
+  private readonly admissions = new KeyedQueue(1);
+
+  constructor(private readonly hub: StreamHub) {}
+
+  async receive(socket: StreamSocket): Promise<void> {
+    const token = await socket.readToken();
+    if (token === null || !socket.open) return socket.close(STREAM_CLOSE.noToken);
+    this.makeRoom(token, socket);
+    await this.admissions.take(token, async () => socket.open && this.hub.admit(socket, token));
+  }
+
+  /** The oldest gives way, since a phone that changes network leaves dead sockets behind. */
+  private makeRoom(token: string, socket: StreamSocket): void {
+    const sockets = this.socketsByToken.get(token) ?? new Set();
+    this.socketsByToken.set(token, sockets.add(socket));
+    socket.onClose(() => {
+      if (sockets.delete(socket) && sockets.size === 0) this.socketsByToken.delete(token);
+    });
+    for (const oldest of [...sockets].slice(0, -SOCKETS_PER_TOKEN)) {
+      sockets.delete(oldest);
+      oldest.close(STREAM_CLOSE.tryAgainLater);
+    }
+  }
+}
