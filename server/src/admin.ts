@@ -2,18 +2,21 @@ import { randomUUID } from 'node:crypto';
 
 import { bankEventInput, formatReais } from '@pataca/domain';
 import { Command, InvalidArgumentError } from 'commander';
+import type { Sequelize } from 'sequelize';
 
 import { findDiscrepancies } from './core/ledger/reconcile';
 import { bank } from './features/bank/bank';
+import { secureAfterRestore } from './features/restore/secure-after-restore';
 import { readAacClip } from './features/uploads/aac-clip-reader';
 import { requireMigrated } from './migrations/migrator';
+import { countRunningServers } from './platform/announcements/postgres-announcer';
 import { systemClock } from './platform/clock';
 import { connectToDatabase } from './platform/database/connect';
 import { createLog } from './platform/log';
 import { parseInput } from './platform/parse-input';
 import { runCommand } from './platform/run-command';
 import { openPostgresStorage } from './postgres-storage';
-import { createServices } from './services';
+import { createServices, type Services } from './services';
 import { databaseSettings, readSettings } from './settings';
 
 /** The mail that a command causes is stored, and a running server sends it. */
@@ -32,27 +35,40 @@ function wholeCentavos(typed: string): number {
   return Number(typed);
 }
 
-async function actAsBank(fields: object): Promise<void> {
-  const event = parseInput(bankEventInput, { id: `admin-${randomUUID()}`, ...fields });
+async function withServices<Result>(work: (services: Services) => Promise<Result>): Promise<Result> {
   const log = createLog('error');
   const storage = await openPostgresStorage(databaseUrl(), log);
-  const services = createServices({
-    storage,
-    log,
-    clock: systemClock,
-    mailer: NO_MAILER,
-    readClip: readAacClip,
-  });
-  const { fullName, email, balanceCents } = await services.serviceOf(bank).receive(event);
-  await storage.close();
+  const handedIn = { storage, log, clock: systemClock, mailer: NO_MAILER, readClip: readAacClip };
+  return work(createServices(handedIn)).finally(() => storage.close());
+}
+
+/** For a query that may take longer than a call is given. */
+async function withDatabase<Result>(work: (sequelize: Sequelize) => Promise<Result>): Promise<Result> {
+  const sequelize = await connectToDatabase(databaseUrl());
+  await requireMigrated(sequelize);
+  return work(sequelize).finally(() => sequelize.close());
+}
+
+async function actAsBank(fields: object): Promise<void> {
+  const event = parseInput(bankEventInput, { id: `admin-${randomUUID()}`, ...fields });
+  const { fullName, email, balanceCents } = await withServices((services) =>
+    services.serviceOf(bank).receive(event),
+  );
   console.log(`${fullName} <${email}> has ${formatReais(balanceCents, 'en')}`);
 }
 
+async function afterRestore(): Promise<void> {
+  const running = await withDatabase(countRunningServers);
+  if (running > 0) throw new Error(`Stop every server first. Still connected to this database: ${running}`);
+  const { guardians, children } = await withServices(secureAfterRestore);
+  console.log(
+    `Ended every sign-in, cleared every password and blocked every card. Guardians: ${guardians}. Children: ${children}.`,
+  );
+  console.log('Each guardian is told by mail once a server runs.');
+}
+
 async function reconcile(): Promise<void> {
-  const sequelize = await connectToDatabase(databaseUrl());
-  await requireMigrated(sequelize);
-  const discrepancies = await findDiscrepancies(sequelize);
-  await sequelize.close();
+  const discrepancies = await withDatabase(findDiscrepancies);
   for (const line of discrepancies) console.log(line);
   if (discrepancies.length > 0) throw new Error(`Discrepancies: ${discrepancies.length}`);
   console.log('Every balance matches its rows, and every transfer has both its sides');
@@ -78,6 +94,10 @@ program
     actAsBank({ type: 'account.moved', bankAccountId: account, amountCents: cents, ...id }),
   );
 program.command('reconcile').description('recompute every balance from its rows').action(reconcile);
+program
+  .command('after-restore')
+  .description('with the servers stopped: end sign-ins, clear passwords, block cards and tell guardians')
+  .action(afterRestore);
 
 runCommand(async () => {
   await program.parseAsync();

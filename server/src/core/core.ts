@@ -12,8 +12,11 @@ import type { Storage } from '../platform/storage';
 import type { Route } from './callers/route';
 import { FamilyAccounts } from './families/account.service';
 import type { ChildAccount } from './ledger/child-account';
+import type { GuardianAccount } from './ledger/guardian-account';
 import { Ledger } from './ledger/ledger';
 import { SessionService } from './sessions/session.service';
+
+type Step<Account> = (account: Account) => void | Promise<void>;
 
 /** What an entry point hands in. */
 export interface Surroundings {
@@ -36,7 +39,9 @@ export interface Core extends Surroundings {
   dueWork: DueWork;
   routes: Route[];
   /** Each runs in the booking that closes an account, before its balance goes back to the holder. */
-  onClosing: ((account: ChildAccount) => void | Promise<void>)[];
+  onClosing: Step<ChildAccount>[];
+  /** Each runs for every account after a backup is restored, and stops whatever may have been stopped since. */
+  onRestore: { guardian: Step<GuardianAccount>[]; child: Step<ChildAccount>[] };
   /** Wires the feature, unless that is done, and gives its service. */
   serviceOf<Service>(feature: (core: this) => Service): Service;
 }
@@ -66,6 +71,7 @@ export function createCore({ storage, clock, mailer, log }: Surroundings): Core 
     dueWork,
     routes: [],
     onClosing: [],
+    onRestore: { guardian: [], child: [] },
     serviceOf<Service>(feature: (core: Core) => Service): Service {
       if (!services.has(feature)) services.set(feature, feature(this));
       return services.get(feature) as Service;

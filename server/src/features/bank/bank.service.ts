@@ -27,6 +27,11 @@ export class BankService {
       }),
       async ({ customer, outcome }, booking) => {
         const result = await outcome.once(async () => {
+          if (!customer && event.type !== 'customer.enrolled')
+            throw new Refusal(
+              'not_found',
+              `No customer is enrolled with the bank account ${event.bankAccountId}`,
+            );
           if (event.type === 'account.moved') return moveBalance(found(customer), event);
           if (event.type === 'customer.updated') return updateCustomer(found(customer), event);
           if (customer) throw new Refusal('id_reused', 'This bank account is already enrolled');

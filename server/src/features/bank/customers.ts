@@ -6,10 +6,9 @@ import { eachChildOf } from '../../core/families/access';
 import { Guardians } from '../../core/families/guardian.model';
 import type { Booking } from '../../core/ledger/booking';
 import type { GuardianAccount } from '../../core/ledger/guardian-account';
-import { endSessions } from '../../core/sessions/session-changes';
 import { Mails } from '../../platform/mail/mail.model';
 import { Refusal } from '../../platform/refusal';
-import { SignInCodes } from '../sign-in/sign-in-code.model';
+import { shutEveryoneOut } from '../sign-in/shut-everyone-out';
 
 type CustomerEvent = Extract<BankEvent, { email: string }>;
 type UpdateEvent = Extract<BankEvent, { type: 'customer.updated' }>;
@@ -50,8 +49,7 @@ export async function updateCustomer(customer: GuardianAccount, event: UpdateEve
 
   // Whoever could read the old mailbox keeps nothing that it gave them, and gets no more.
   await requireFreeEmail(booking, event);
-  customer.change({ email: event.email, passwordHash: null });
-  booking.remove(SignInCodes, { guardianId: before.id });
+  customer.change({ email: event.email });
   booking.update(Mails, { address: before.email }, { address: event.email });
-  await endSessions(booking, { guardianId: before.id, childId: null });
+  await shutEveryoneOut(customer);
 }

@@ -27,5 +27,11 @@ export function cards(core: Core): CardService {
     const card = await newestCard(account);
     if (card) moveCard(account, card, 'lost');
   });
+  core.onRestore.child.push(async (account) => {
+    const card = await newestCard(account);
+    if (card?.state !== 'active') return;
+    account.reviseRules({});
+    moveCard(account, card, 'block');
+  });
   return service;
 }

@@ -26,6 +26,10 @@ export function pairing(core: Core): PairingService {
   );
   core.accounts.addToChildView(({ id }) => ({ deviceCount: Sessions.count({ childId: id }) }));
   core.onClosing.push(({ booking, child }) => endSessions(booking, { childId: child.id }));
+  core.onRestore.child.push(({ booking, child }) => {
+    booking.update(PairingCodes, { childId: child.id }, { expiresAt: booking.now });
+    return endSessions(booking, { childId: child.id });
+  });
   core.dueWork.add({
     name: 'sweep pairing codes',
     every: { hours: 1 },

@@ -3,6 +3,7 @@ import { codeRequestInput, codeVerifyInput, loginInput, passwordInput } from '@p
 import { route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
 
+import { shutEveryoneOut } from './shut-everyone-out';
 import { SignInService } from './sign-in.service';
 import { signedInRoutes } from './signed-in.routes';
 
@@ -25,5 +26,6 @@ export function signIn(core: Core): SignInService {
       await service.setPassword(caller, body(passwordInput).password);
     }),
   );
+  core.onRestore.guardian.push(shutEveryoneOut);
   return service;
 }

@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+
+import { addChild, askForCode, caller, mailsTo, newFamily, newPinHash, signIn } from '../support/api';
+import { runBuilt } from '../support/commands';
+import { clusterForFile } from '../support/servers';
+import { openStream } from '../support/stream';
+
+const cluster = clusterForFile(1);
+const afterRestore = () =>
+  runBuilt('admin', ['after-restore'], { DATABASE_URL: cluster.settings.DATABASE_URL });
+
+test('after a restore no earlier token, password, code or card works, and the guardian is told how to go on', async () => {
+  const server = cluster.at(0);
+  const { guardian, child } = await newFamily(server, { childCents: 5000 });
+  const unpaired = await addChild(server, guardian, { paired: false });
+  await guardian.post(`/children/${(await addChild(server, guardian)).id}/close`);
+  await guardian.put('/auth/password', { password: 'correct horse' });
+  const { email } = guardian;
+  const code = await askForCode(server, email);
+
+  expect(await afterRestore()).toMatchObject({
+    code: 1,
+    output: expect.stringContaining('Stop every server'),
+  });
+  expect((await child.get('/me')).outcome).toBe('ok');
+  await server.stop();
+  expect(await afterRestore()).toMatchObject({
+    code: 0,
+    output: expect.stringContaining('Guardians: 1. Children: 3.'),
+  });
+  cluster.nodes[0] = await cluster.spawn({ PORT: String(server.port) });
+
+  const visitor = caller(server.url);
+  const tries = [
+    await guardian.get('/me'),
+    await child.get('/me'),
+    await visitor.post('/auth/login', { email, password: 'correct horse' }),
+    await visitor.post('/auth/verify', { email, code }),
+    await visitor.post('/pair', { code: unpaired.pairingCode, deviceLabel: 'Tablet', pinHash: newPinHash() }),
+  ];
+  expect(tries.map(({ outcome }) => outcome)).toEqual([
+    'unauthenticated',
+    'unauthenticated',
+    'invalid_credentials',
+    'code_invalid',
+    'code_expired',
+  ]);
+  expect([await (await openStream(child)).closed, (await child.buy(100)).declineReason]).toEqual([
+    4401,
+    'blocked',
+  ]);
+  await expect
+    .poll(() => mailsTo(server, email).filter(({ text }) => text.includes('cópia de segurança')))
+    .toHaveLength(1);
+
+  await (await signIn(server, email)).post('/card/unblock', { cardId: child.cardId });
+  expect((await child.buy(5000)).status).toBe('approved');
+});
