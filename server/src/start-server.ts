@@ -7,6 +7,7 @@ import type { Route } from './core/callers/route';
 import { openStream } from './features/stream/open-stream';
 import { StreamHub } from './features/stream/stream-hub';
 import { createApp } from './platform/http/create-app';
+import { messageClassesOf } from './platform/http/message-classes';
 import { createServices, type HandedIn, type Services } from './services';
 
 /** Longer than a load balancer's usual 60 seconds, so that it never reuses a connection being closed. */
@@ -44,7 +45,10 @@ export async function startServer({
   const { routes, dueWork } = services;
   const api = createApp(routes, createGuards(services.sessionService, secrets), trustedProxies, log);
 
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, wrap?.(api) ?? api);
+  const server = createServer(
+    { ...messageClassesOf(api), keepAliveTimeout: KEEP_ALIVE_MS },
+    wrap?.(api) ?? api,
+  );
   const closeStream = await openStream(server, new StreamHub(services), storage.announcer);
   await once(server.listen(port, host), 'listening');
   dueWork.start();

@@ -11,11 +11,6 @@ export class KeyedQueue {
     private readonly longestWaitMs = Infinity,
   ) {}
 
-  /** Always in one order, so that two callers cannot each wait for a key that the other has. */
-  takeAll<Result>(keys: string[], work: () => Promise<Result>): Promise<Result> {
-    return keys.toSorted().reduce((inner, key) => () => this.take(key, inner), work)();
-  }
-
   async take<Result>(key: string, work: () => Promise<Result>): Promise<Result> {
     const queue = this.queues.get(key) ?? { limit: pLimit(this.atOnce), size: 0 };
     this.queues.set(key, queue);

@@ -6,6 +6,8 @@ interface Bounds {
   atOnce: number;
   mostWaiting: number;
   longestWaitMs: number;
+  /** By default, one that tells the caller to slow down. */
+  refusal?: () => Error;
 }
 
 interface Line {
@@ -39,13 +41,19 @@ export class Share {
     }
   }
 
+  /** Always in one order, so that two callers cannot each wait for a key that the other has. */
+  takeAll<Result>(keys: string[], work: () => Promise<Result>): Promise<Result> {
+    return keys.toSorted().reduce((inner, key) => () => this.take(key, inner), work)();
+  }
+
   private waitIn({ waiting }: Line): Promise<void> {
-    if (waiting.size >= this.bounds.mostWaiting) throw tooManyAtOnce();
+    const { mostWaiting, longestWaitMs, refusal = tooManyAtOnce } = this.bounds;
+    if (waiting.size >= mostWaiting) throw refusal();
     return new Promise((resolve, reject) => {
       const givingUp = setTimeout(() => {
         waiting.delete(start);
-        reject(tooManyAtOnce());
-      }, this.bounds.longestWaitMs);
+        reject(refusal());
+      }, longestWaitMs);
       function start(): void {
         waiting.delete(start);
         clearTimeout(givingUp);

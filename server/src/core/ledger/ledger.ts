@@ -2,13 +2,12 @@ import type { Clock } from '../../platform/clock';
 import type { Commit, Connection, Database, Revision } from '../../platform/database/database';
 import { together, type Queries, type Query, type ResultsOf } from '../../platform/database/query';
 import type { Deadline } from '../../platform/deadline';
-import { KeyedQueue } from '../../platform/keyed-queue';
 import { Mails } from '../../platform/mail/mail.model';
 import { Refusal } from '../../platform/refusal';
+import { Share } from '../../platform/share';
 
 import { Booking } from './booking';
 
-const LONGEST_WAIT_MS = 5_000;
 /** A try that holds its rows loses only to a race for an id, or for an account that the last try did not read. */
 const MOST_TRIES = 5;
 
@@ -24,10 +23,12 @@ interface Try<Found> {
 
 type Ending<Result> = { answer: Result | Refusal } | { lostOn: Revision[] };
 
+const busy = (): Refusal => new Refusal('unavailable', 'The account is busy. Try again');
+
 /** The one way to change an account: read, decide, commit. */
 export class Ledger {
   /** Calls about one account wait here, since all but one of them would lose if they ran at once. */
-  private readonly queues = new KeyedQueue(1, LONGEST_WAIT_MS);
+  private readonly queues = new Share({ atOnce: 1, mostWaiting: 256, longestWaitMs: 5_000, refusal: busy });
 
   constructor(
     private readonly database: Database,
@@ -54,7 +55,7 @@ export class Ledger {
     const work = this.queues.takeAll([...first.booking.subjects], async () => {
       let ending = await this.attempt(first, decide, deadline);
       for (let tries = 1; 'lostOn' in ending; tries++) {
-        if (tries === MOST_TRIES) throw new Refusal('unavailable', 'The account is busy. Try again');
+        if (tries === MOST_TRIES) throw busy();
         ending = await this.database.holding(ending.lostOn, (held) =>
           this.attempt(prepare(held), decide, deadline),
         );

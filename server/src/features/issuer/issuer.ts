@@ -1,4 +1,5 @@
-import { issuerEventInput } from '@pataca/domain';
+import { issuerEventInput, type IssuerEvent } from '@pataca/domain';
+import type { Request } from 'express';
 
 import { route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
@@ -8,23 +9,34 @@ import { purchases } from '../purchases/purchases';
 
 /** A till gives up after 2 seconds, and a decision that is on its way must still reach it. */
 const DECISION_DEADLINE_MS = 1_500;
+/** Few enough that the last of them is still decided in time, and twice what one card can have waiting. */
+const MOST_EVENTS_UNDER_WAY = 512;
 
 /** Hands each of the card issuer's calls to the feature that it is about. */
 export function issuer(core: Core): void {
+  let underWay = 0;
+
+  async function receive(event: IssuerEvent, { socket }: Request): Promise<object> {
+    switch (event.type) {
+      case 'card.issued':
+        return { card: await core.serviceOf(cards).markIssued(event) };
+      case 'purchase.requested':
+        return core
+          .serviceOf(purchases)
+          .decide(event, new Deadline(DECISION_DEADLINE_MS, () => !socket.writable));
+      case 'purchase.reversed':
+        return { creditedCents: await core.serviceOf(purchases).reverse(event) };
+    }
+  }
+
+  // Only signed calls count, so that no stranger can use the room up.
+  const events = route('post', '/issuer/events', 'issuer', ({ body, request }) => {
+    const event = body(issuerEventInput);
+    underWay += 1;
+    return receive(event, request).finally(() => (underWay -= 1));
+  });
   core.routes.push(
-    route('post', '/issuer/events', 'issuer', async ({ body, request }) => {
-      const event = body(issuerEventInput);
-      switch (event.type) {
-        case 'card.issued':
-          return { card: await core.serviceOf(cards).markIssued(event) };
-        case 'purchase.requested': {
-          const deadline = new Deadline(DECISION_DEADLINE_MS, () => !request.socket.writable);
-          return core.serviceOf(purchases).decide(event, deadline);
-        }
-        case 'purchase.reversed':
-          return { creditedCents: await core.serviceOf(purchases).reverse(event) };
-      }
-    }),
+    { ...events, isSwamped: () => underWay >= MOST_EVENTS_UNDER_WAY },
     route('get', '/issuer/card-orders', 'issuer', async () => ({
       orders: await core.serviceOf(cards).orders(),
     })),

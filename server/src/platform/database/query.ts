@@ -57,9 +57,12 @@ function conditionOf(column: string, operator: Operator, value: unknown): Condit
 }
 
 export function conditionsOf(where: object): Condition[] {
-  return Object.entries(where).flatMap(([column, wanted]: [string, unknown]) =>
-    wanted?.constructor === Object
-      ? Object.entries(wanted).map(([operator, value]) => conditionOf(column, operator as Operator, value))
-      : conditionOf(column, 'eq', wanted),
-  );
+  const conditions: Condition[] = [];
+  for (const [column, wanted] of Object.entries(where) as [string, unknown][]) {
+    if (wanted?.constructor !== Object) conditions.push(conditionOf(column, 'eq', wanted));
+    else
+      for (const [operator, value] of Object.entries(wanted))
+        conditions.push(conditionOf(column, operator as Operator, value));
+  }
+  return conditions;
 }

@@ -11,6 +11,7 @@ import { answerError } from './answer-error';
 import { isOnePrivateProxy } from './client-address';
 import type { Call, Endpoint } from './endpoint';
 import { awaitBody, jsonOf } from './read-body';
+import { shedLoad } from './shed-load';
 
 const pathParameters = z.object({ id: idField });
 
@@ -33,6 +34,8 @@ export function createApp<Guards>(
   const app = express()
     .set('trust proxy', trustedProxies ?? isOnePrivateProxy)
     .set('etag', false);
+  for (const { method, path, isSwamped } of routes)
+    if (isSwamped) app[method](path, shedLoad(isSwamped, log));
   app.use(helmet(), awaitBody, (_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();

@@ -19,5 +19,7 @@ export interface Endpoint<Guards> {
   path: string;
   /** The bank or the issuer, when the endpoint is theirs. */
   partner?: string;
+  /** While this holds, calls are refused at once. */
+  isSwamped?: () => boolean;
   answer: (call: Call, guards: Guards) => Reply;
 }

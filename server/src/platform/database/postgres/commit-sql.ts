@@ -49,6 +49,8 @@ function shapeOf({ kind, table, where, fields }: Write): string {
   return `${table.name} ${kind} ${Object.keys(where).join()} ${columns}`;
 }
 
+const writtenBefore: Record<string, string> = {};
+
 function add(parts: Map<string, Part>, shape: string, row: object, sql: Part['sql']): void {
   const part = parts.get(shape);
   if (part) part.rows.push(row);
@@ -74,7 +76,10 @@ export function commitSql(commits: readonly Commit[]): { sql: string; bind: stri
   const sqlOf = (parts: Map<string, Part>): string[] =>
     [...parts]
       .sort(([one], [other]) => (one < other ? -1 : 1))
-      .map(([, { sql, rows }]) => sql(`$${bind.push(JSON.stringify(rows))}`));
+      .map(([shape, { sql, rows }]) => {
+        const parameter = `$${bind.push(JSON.stringify(rows))}`;
+        return (writtenBefore[shape + parameter] ??= sql(parameter));
+      });
   const steps = [
     `lost AS MATERIALIZED (${['SELECT 0 AS call WHERE false', ...sqlOf(checks)].join(' UNION ALL ')})`,
     ...sqlOf(changes).map((sql, index) => `write_${index} AS (${sql})`),
