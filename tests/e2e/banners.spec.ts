@@ -29,3 +29,35 @@ test('a banner shows below the child switcher, where closed accounts look closed
   await phone.open('Send');
   await seesBannerBelow(phone.page.getByRole('radio', { name: 'Bia' }), 200);
 });
+
+test('a banner or a tapped notification opens that very request, for both roles', async ({
+  server,
+  phones,
+}) => {
+  const { guardian, child } = await newFamily(server);
+  const ask = async (cents, reason) => (await child.ask(cents, { reason })).request;
+  const older = await ask(500, 'Cinema');
+  const [hers, his] = [await phones.guardian(guardian), await phones.child(child)];
+  async function seesPageOf(phone, { id, reason }) {
+    await expect(phone.page).toHaveURL(`/request/${id}`);
+    await phone.sees(reason);
+  }
+  for (const phone of [hers, his]) {
+    await phone.page.evaluate(
+      (requestId) => postMessage({ push: { topic: { about: 'request', requestId }, tapped: true } }),
+      older.id,
+    );
+    await seesPageOf(phone, older);
+  }
+
+  const newer = await ask(1200, 'Gibi');
+  await hers.tap(/^Luna asked for R\$12/);
+  await seesPageOf(hers, newer);
+
+  await guardian.post(`/requests/${newer.id}/decision`, { decision: 'approve' });
+  await his.tap(/^You got R\$12/);
+  await seesPageOf(his, newer);
+  await guardian.post(`/requests/${older.id}/decision`, { decision: 'decline' });
+  await his.tap(/^Not this time/);
+  await seesPageOf(his, older);
+});
