@@ -1,5 +1,5 @@
 const UNTRANSPILED =
-  'react-native @react-native expo @expo @sentry @shopify standard-navigation react-redux @reduxjs immer p-limit yocto-queue';
+  'react-native @react-native expo @expo @lobehub @sentry @shopify standard-navigation react-redux @reduxjs immer p-limit yocto-queue';
 
 module.exports = {
   testTimeout: 120_000,
@@ -7,7 +7,7 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests/app'],
     testMatch: ['**/*.test.ts?(x)'],
-    setupFiles: ['<rootDir>/tests/app/native-mocks.ts'],
+    setupFiles: ['<rootDir>/tests/app/support/native-mocks.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.replaceAll(' ', '|')})`],
   })),

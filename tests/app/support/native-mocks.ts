@@ -2,6 +2,9 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { jest } from '@jest/globals';
 
+// As on a phone, and before axios loads, since it notes which class forms have.
+globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
@@ -44,6 +47,7 @@ jest.mock('expo-audio', () => {
     useAudioRecorder: () => recorder,
     setAudioModeAsync: jest.fn(),
     getRecordingPermissionsAsync: async () => ({ status: 'undetermined' }),
+    requestRecordingPermissionsAsync: async () => ({ status: 'granted', granted: true }),
   };
 });
 jest.mock('expo-camera', () => ({
