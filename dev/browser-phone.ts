@@ -29,7 +29,7 @@ export function chromiumOptions(moreArguments: string[] = []): LaunchOptions {
   };
 }
 
-interface SignIn {
+export interface SignIn {
   role: Role;
   token: string;
 }

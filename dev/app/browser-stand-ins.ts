@@ -3,7 +3,7 @@ import { Asset } from 'expo-asset';
 import qrDecoder from 'zxing-wasm/reader/zxing_reader.wasm';
 
 import { expoVoice } from '@/device/expo-speech.adapter';
-import { asSecureStore, type KeyValueStore } from '@/device/key-value.adapter';
+import { asSecureStore, underPrefix } from '@/device/key-value.adapter';
 import { createNarrator } from '@/device/narrator';
 import type { Phone } from '@/device/phone';
 import type { PushMessage } from '@/device/push.adapter';
@@ -15,14 +15,6 @@ import { emitPush } from './hand-worked-alerts';
 declare global {
   /** Set by browser tests. */
   var patacaRefusesNotifications: boolean | undefined;
-}
-
-function within(prefix: string, store: KeyValueStore): KeyValueStore {
-  return {
-    read: (key) => store.read(prefix + key),
-    write: (key, value) => store.write(prefix + key, value),
-    remove: (key) => store.remove(prefix + key),
-  };
 }
 
 /** Frames share one history, so going back on one phone would move the other. */
@@ -45,8 +37,8 @@ export function browserStandIns({ storage, alerts }: Phone): Partial<Phone> {
 
   return {
     modelName: 'Browser',
-    storage: within(`${phoneName}/`, storage),
-    secrets: asSecureStore(within(secretsPrefix, storage)),
+    storage: underPrefix(`${phoneName}/`, storage),
+    secrets: asSecureStore(underPrefix(secretsPrefix, storage)),
     async abandonSecrets() {
       for (const key of Object.keys(localStorage))
         if (key.startsWith(secretsPrefix)) localStorage.removeItem(key);

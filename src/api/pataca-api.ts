@@ -55,7 +55,7 @@ export class PatacaApi {
   setPassword = (password: string, pinHash: string): Promise<void> =>
     this.send('put', '/auth/password', { password }, pinHash);
   logout = (everywhere: boolean): Promise<void> => this.send('post', '/auth/logout', { everywhere });
-  savePushToken = (token: string): Promise<void> => this.send('put', '/push-token', { token });
+  savePushToken = (token: string | null): Promise<void> => this.send('put', '/push-token', { token });
   setLanguage = (language: Language): Promise<void> => this.send('put', '/me/language', { language });
   me = (): Promise<Me> => this.get('/me');
 

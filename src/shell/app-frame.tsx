@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 
 import { ToastClearanceProvider } from '@/components/clear-of-toasts';
 import { ToastHost } from '@/components/toasts';
-import { lockAfterAbsence } from '@/features/lock/auto-lock';
-import { UnlockScreen } from '@/features/lock/components/unlock-screen';
-import { keepEndingRetired } from '@/features/session/retired-tokens';
+import { UnlockScreen } from '@/features/people/components/unlock-screen';
 import { AppStatusContext } from '@/hooks/use-app-status';
+import { selectOwnAccount } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 import { selectSession } from '@/store/session.slice';
 
@@ -15,9 +14,6 @@ import { SignedInWork } from './signed-in-work';
 import { useHush } from './use-hush';
 import { UnreadableNotice } from './unreadable-notice';
 import { useOfflineNotice } from './use-offline-notice';
-import { useWork } from './use-work';
-
-const WORK_AT_ALL_TIMES = [lockAfterAbsence, keepEndingRetired];
 
 // A native modal would lie above the lock screen and the toasts.
 const MODAL = { animation: 'slide_from_bottom' } as const;
@@ -27,11 +23,16 @@ export function AppFrame(): ReactNode {
   const { role, hasPin, locked } = usePhoneState(selectSession);
   const offlineNotice = useOfflineNotice();
   const owner = hasPin ? role : null;
-  useWork(WORK_AT_ALL_TIMES);
+  // Until someone is in, whoever holds the device may be a child who cannot read.
+  const earlyReader = usePhoneState((state) =>
+    role === 'child' ? selectOwnAccount(state)?.earlyReader : role === null,
+  );
   useHush(owner !== null && !locked);
 
   return (
-    <AppStatusContext value={{ forChild: role !== 'guardian', concealed: locked, offlineNotice }}>
+    <AppStatusContext
+      value={{ forChild: role !== 'guardian', earlyReader, concealed: locked, offlineNotice }}
+    >
       <ToastClearanceProvider>
         <ScreenStack>
           <Stack.Protected guard={owner !== null}>

@@ -4,6 +4,7 @@ import { judgePin } from '@/features/lock/pin-tries';
 import { chooseBiometrics, choosePin } from '@/features/lock/pin.service';
 import { enqueue } from '@/features/outbox/outbox.service';
 import { sendQueue } from '@/features/outbox/send-queue';
+import { keepPushOffSharedDevice } from '@/features/people/withdraw-push';
 import { selectOwnName } from '@/features/session/person';
 import { signOut } from '@/features/session/session.service';
 import { signInWithCode } from '@/features/sign-in/sign-in.service';
@@ -155,4 +156,15 @@ test.each(['storage', 'secrets'])('with its %s lost, a shared device wipes every
   expect(namesOn(next)).toEqual([]);
   const everything = () => [...next.disk.storage, ...next.disk.secrets].join();
   await expect.poll(everything).not.toMatch(/Luna|Téo|token|retired|salt/);
+});
+
+test('a shared device takes its push token back, once', async () => {
+  const { app } = await familyTablet();
+  const api = app.dispatch((_dispatch, _getState, tools) => tools.api);
+  const saving = vi.spyOn(api, 'savePushToken');
+  app.keep(keepPushOffSharedDevice());
+  await app.dispatch(catchUp());
+  await app.dispatch(catchUp());
+  expect(saving.mock.calls).toEqual([[null]]);
+  await expect(saving.mock.results[0].value).resolves.toBeFalsy();
 });

@@ -134,6 +134,25 @@ for (const look of LOOKS) {
       await visit(await phones.child(sibling, options), ['/', '/statement', '/requests']);
     });
 
+    test('on a shared device', async ({ server, phones }, testInfo) => {
+      const { inspect } = inspector(testInfo);
+      const { guardian, child, sibling } = await busyFamily(server, narrow);
+      await guardian.patch(`/children/${sibling.id}`, { earlyReader: true });
+      const tablet = await phones.shared([child, sibling, { ...guardian, role: 'guardian' }], options);
+      await expect(tablet.page.getByRole('button', { name: /^(Luna|Maria|Téo|Marina)/ })).toHaveCount(3);
+      await inspect(tablet, 'who is there');
+      await tablet.tap(/Add someone|Adicionar alguém/);
+      await inspect(tablet, 'add someone');
+      await tablet.tap(/Back|Voltar/);
+      await tablet.tap('Téo');
+      await inspect(tablet, 'lock');
+      await tablet.keys('0000'.repeat(5));
+      await inspect(tablet, 'wait');
+      await tablet.tap(/Forgot PIN|Esqueci o PIN/);
+      await tablet.tap(/^(Use a new code|Usar um código novo)/);
+      await inspect(tablet, 'forgot PIN');
+    });
+
     test('before signing in, and while empty, loading or failing', async ({ server, phones }, testInfo) => {
       const { inspect } = inspector(testInfo);
       const guardian = await enrolGuardian(server);

@@ -109,6 +109,13 @@ export const test = base.extend({
         return phone;
       },
       child: (child, options) => signedIn('child', child, options),
+      /** A device that these children share, asking who is there. */
+      async shared(children, options) {
+        const [first, ...sharedWith] = children.map(({ token, role = 'child' }) => ({ role, token }));
+        const phone = await open({ ...options, sharedWith }, first);
+        await phone.page.goto('/');
+        return phone;
+      },
       async guardian(guardian, options) {
         const guardianId = (await guardian.get('/me')).guardian.id;
         const token = await server.signIn({ guardianId, childId: null }, testPinHash('guardian'));

@@ -4,12 +4,15 @@ import { usePhone } from '@/device/use-phone';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectSession } from '@/store/session.slice';
+import { useIsSharedDevice } from '@/store/use-household';
 
 import { forgiveWrongPins } from './pin-tries';
 import { chooseBiometrics } from './pin.service';
 
 interface BiometricsControl {
   available: boolean;
+  /** The device has them, but they cannot tell its people apart. */
+  barredBySharing: boolean;
   enabled: boolean;
   recognise: (prompt: string) => Promise<boolean>;
   choose: (enabled: boolean) => void;
@@ -20,14 +23,17 @@ export function useBiometrics(): BiometricsControl {
   const dispatch = usePhoneDispatch();
   const { biometrics, reportCrash } = usePhone();
   const { usesBiometrics } = usePhoneState(selectSession);
-  const [available, setAvailable] = useState(false);
+  const shared = useIsSharedDevice();
+  const [enrolled, setEnrolled] = useState(false);
+  const available = enrolled && !shared;
 
   useEffect(() => {
-    biometrics.isAvailable().then(setAvailable, reportCrash);
+    biometrics.isAvailable().then(setEnrolled, reportCrash);
   }, [biometrics, reportCrash]);
 
   return {
     available,
+    barredBySharing: enrolled && shared,
     enabled: available && usesBiometrics,
     async recognise(prompt) {
       const recognised = await biometrics.recognise(prompt, t.lock.usePin);

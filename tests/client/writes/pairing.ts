@@ -1,12 +1,10 @@
 import { sendCommand } from '@/features/commands/send-command';
 import { makePairingCode, pairThisPhone, unpairDevice } from '@/features/pairing/pairing-commands';
-import { findUnfinishedPairing, startPairing } from '@/features/pairing/pairing.service';
+import { findUnfinishedPairing } from '@/features/pairing/pairing.service';
 import { selectCommands } from '@/store/commands.slice';
 
 import { caller } from '../../support/api';
-
-const pairWith = async (app, attempt) =>
-  app.dispatch(sendCommand(pairThisPhone(await app.dispatch(attempt), 'Moto G')));
+import { pairApp } from '../../support/pair-app';
 
 export default [
   {
@@ -23,8 +21,9 @@ export default [
     call: 'pair',
     role: null,
     family: { paired: false },
-    act: ({ app, child }) => pairWith(app, startPairing(child.pairingCode, '1357')),
-    afterRestart: ({ app }) => pairWith(app, findUnfinishedPairing()),
+    act: ({ app, child }) => pairApp(app, child.pairingCode),
+    afterRestart: async ({ app }) =>
+      app.dispatch(sendCommand(pairThisPhone(await app.dispatch(findUnfinishedPairing()), 'Moto G'))),
     told({ app }) {
       if (app.getState().session.role === 'child') return 'done';
       return selectCommands(app.getState())[0]?.stage === 'failed' ? 'not done' : 'unsure';

@@ -1,9 +1,9 @@
 import type { Role } from '@pataca/domain';
 import { useState, type ReactNode } from 'react';
 
+import { AppText } from '@/components/app-text';
 import { Panel } from '@/components/layout';
 import { ListSwitch } from '@/components/list-item';
-import { Page } from '@/components/page';
 import { useTexts } from '@/i18n/use-texts';
 
 import { useBiometrics } from '../use-biometrics';
@@ -23,8 +23,17 @@ export function FirstPinScreen({ owner, onChosen, onBack }: Props): ReactNode {
   const [withBiometrics, setWithBiometrics] = useState(false);
 
   return (
-    <Page title={t.lock.title} exit="back" onExit={onBack}>
-      <PinChooser owner={owner} onChosen={(pin) => onChosen(pin, withBiometrics)} />
+    <PinChooser
+      title={t.lock.title}
+      onExit={onBack}
+      owner={owner}
+      onChosen={(pin) => onChosen(pin, withBiometrics)}
+    >
+      {biometrics.barredBySharing && (
+        <AppText kind="detail" ink="quiet" centred>
+          {t.lock.biometricsShared}
+        </AppText>
+      )}
       {biometrics.available && (
         <Panel>
           <ListSwitch
@@ -36,6 +45,6 @@ export function FirstPinScreen({ owner, onChosen, onBack }: Props): ReactNode {
           />
         </Panel>
       )}
-    </Page>
+    </PinChooser>
   );
 }

@@ -19,10 +19,11 @@ function ReadingCheck({ onPassed }: { onPassed: () => Promise<void> }): ReactNod
   const [digits, setDigits] = useState(newDigits);
   const [missed, setMissed] = useState(false);
 
-  async function check(typed: string): Promise<void> {
-    if (typed === digits.join('')) return onPassed();
+  async function check(typed: string): Promise<boolean> {
+    if (typed === digits.join('')) return onPassed().then(() => true);
     setMissed(true);
     setDigits(newDigits());
+    return false;
   }
 
   return (

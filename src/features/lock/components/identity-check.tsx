@@ -39,11 +39,12 @@ export function IdentityCheck({ prompt, promptAtOnce = false, onProved }: Props)
   }, [promptAtOnce, takesBiometrics]);
   useEffect(() => void dispatch(readPinTries()).then(setTries), [dispatch, clockSetBackTo]);
 
-  async function check(pin: string): Promise<void> {
+  async function check(pin: string): Promise<boolean> {
     const verdict = await dispatch(judgePin(pin));
-    if (verdict.right) return onProved();
-    setWrong(true);
-    setTries(verdict);
+    setWrong(!verdict.right);
+    if (verdict.right) onProved();
+    else setTries(verdict);
+    return verdict.right;
   }
 
   const left = triesLeft(tries);

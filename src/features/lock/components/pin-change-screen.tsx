@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import { IconTile } from '@/components/icon-tile';
 import { Page } from '@/components/page';
-import { Spotlight } from '@/components/spotlight';
 import { showToast } from '@/components/toasts';
 import { useLeave } from '@/hooks/go-back';
 import { useAppStatus } from '@/hooks/use-app-status';
@@ -13,6 +13,7 @@ import { choosePin } from '../pin.service';
 
 import { IdentityCheck } from './identity-check';
 import { PinChooser } from './pin-chooser';
+import { PinHead } from './pin-head';
 
 export function PinChangeScreen(): ReactNode {
   const t = useTexts();
@@ -29,16 +30,17 @@ export function PinChangeScreen(): ReactNode {
     leave();
   }
 
+  const { enterCurrent, thisPhoneOnly } = t.lock;
+  if (proved)
+    return <PinChooser title={t.settings.changePin} owner={owner} detail={thisPhoneOnly} onChosen={change} />;
   return (
-    <Page title={t.settings.changePin} exit="back">
-      {proved ? (
-        <PinChooser owner={owner} detail={t.lock.thisPhoneOnly} onChosen={change} />
-      ) : (
-        <>
-          <Spotlight icon="lock" title={t.lock.enterCurrent} detail={t.lock.thisPhoneOnly} />
-          <IdentityCheck onProved={() => setProved(true)} />
-        </>
-      )}
+    <Page title={t.settings.changePin} exit="back" says={[enterCurrent, thisPhoneOnly]}>
+      <PinHead
+        picture={(size) => <IconTile icon="lock" ink="accent" size={size} />}
+        title={enterCurrent}
+        detail={thisPhoneOnly}
+      />
+      <IdentityCheck onProved={() => setProved(true)} />
     </Page>
   );
 }

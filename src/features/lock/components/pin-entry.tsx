@@ -1,17 +1,21 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { ErrorLine } from '@/components/error-line';
 import { Keypad, type KeySpec } from '@/components/keypad';
-import { Column, Row } from '@/components/layout';
-import { corners } from '@/constants/tokens';
+import { Column } from '@/components/layout';
+import { corners, gaps } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 
+import { useShake } from '../use-shake';
+
 interface Props {
   digits: number;
-  onComplete: (pin: string) => Promise<void>;
+  /** Says whether the digits were accepted. */
+  onComplete: (pin: string) => Promise<boolean>;
   message?: string | null;
   disabled?: boolean;
   extra?: KeySpec;
@@ -21,6 +25,7 @@ export function PinEntry({ digits, onComplete, message, disabled = false, extra 
   const t = useTexts();
   const { accent } = usePalette();
   const task = useTask();
+  const [shaking, shake] = useShake();
   // In a ref, so that taps faster than a render lose no digit.
   const pin = useRef('');
   const [count, setCount] = useState(0);
@@ -29,19 +34,29 @@ export function PinEntry({ digits, onComplete, message, disabled = false, extra 
     if (next.length > digits) return;
     pin.current = next;
     setCount(next.length);
-    if (next.length === digits) task.run(() => onComplete(next).finally(() => type('')));
+    if (next.length === digits)
+      task.run(() =>
+        onComplete(next)
+          .then((accepted) => accepted || shake())
+          .finally(() => type('')),
+      );
   }
 
   return (
-    <Column gap="sm">
-      <Row accessible role="img" aria-label={t.lock.typed(count, digits)} style={styles.dots}>
+    <Column gap="sm" style={styles.pad}>
+      <Animated.View
+        accessible
+        role="img"
+        aria-label={t.lock.typed(count, digits)}
+        style={[styles.dots, shaking]}
+      >
         {Array.from({ length: digits }, (_, index) => (
           <View
             key={index}
             style={[styles.dot, { borderColor: accent }, index < count && { backgroundColor: accent }]}
           />
         ))}
-      </Row>
+      </Animated.View>
       <ErrorLine centred style={styles.message}>
         {task.problem ? t.common.problems[task.problem] : message}
       </ErrorLine>
@@ -56,7 +71,8 @@ export function PinEntry({ digits, onComplete, message, disabled = false, extra 
 }
 
 const styles = StyleSheet.create({
-  dots: { justifyContent: 'center', height: 24 },
-  dot: { width: 16, height: 16, borderWidth: 2, borderRadius: corners.round },
+  pad: { alignSelf: 'center', width: '100%', maxWidth: 420 },
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: gaps.md },
+  dot: { width: 20, height: 20, borderWidth: 2, borderRadius: corners.round },
   message: { minHeight: 20 },
 });

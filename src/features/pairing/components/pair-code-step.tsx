@@ -59,13 +59,14 @@ export function PairCodeStep({ earlierFault, onChecked }: Props): ReactNode {
     <Page
       title={t.pairing.pairTitle}
       exit="back"
+      says={camera.refused ? t.pairing.askToType : [!camera.granted && t.pairing.tapCamera, t.pairing.aim]}
       footer={<Button icon="check" label={t.pairing.continue} busy={checking.busy} onPress={form.submit} />}
     >
       {camera.granted && <CodeScanner onCode={takeScan} />}
       {camera.refused && <Notice icon="camera" ink="waiting" text={t.pairing.cameraRefused} />}
       {!camera.granted && !camera.refused && (
         <Panel>
-          <Spotlight icon="qr" title={t.pairing.scan} detail={t.pairing.aim}>
+          <Spotlight icon="device" title={t.pairing.scan} detail={t.pairing.aim}>
             <Button icon="camera" label={t.pairing.openCamera} onPress={() => void camera.ask()} />
           </Spotlight>
         </Panel>

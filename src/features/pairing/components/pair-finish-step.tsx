@@ -33,6 +33,7 @@ export function PairFinishStep({ attempt, resumed, onRefused }: Props): ReactNod
     <Page
       title={t.pairing.pairTitle}
       exit="back"
+      says={t.pairing.finishing}
       footer={problem && <Button icon="retry" label={t.common.retry} busy={busy} onPress={sendAgain} />}
     >
       <Spotlight icon="clock" title={t.pairing.finishing} />

@@ -15,18 +15,19 @@ type Step =
   | { name: 'pin'; code: string }
   | { name: 'finish'; attempt: PairingAttempt; resumed: boolean };
 
-/** Checks the code, then asks for the PIN, then redeems the code. */
-export function PairScreen(): ReactNode {
+/** Checks the code, then asks for the PIN, then redeems the code. A guardian on this device can hand the code in. */
+export function PairScreen({ handedCode }: { handedCode?: string }): ReactNode {
   const dispatch = usePhoneDispatch();
   const { reportCrash } = usePhone();
-  const [step, setStep] = useState<Step>({ name: 'code' });
+  const [step, setStep] = useState<Step>(handedCode ? { name: 'pin', code: handedCode } : { name: 'code' });
 
   useEffect(() => {
+    if (handedCode) return;
     dispatch(findUnfinishedPairing()).then(
       (attempt) => attempt && setStep({ name: 'finish', attempt, resumed: true }),
       reportCrash,
     );
-  }, [dispatch, reportCrash]);
+  }, [dispatch, handedCode, reportCrash]);
 
   switch (step.name) {
     case 'code':

@@ -5,7 +5,9 @@ import { AppText } from '@/components/app-text';
 import { Awaiting } from '@/components/awaiting';
 import { Button } from '@/components/button';
 import { Page } from '@/components/page';
+import { Sheet } from '@/components/sheet';
 import { showToast } from '@/components/toasts';
+import { useLeaveSeat } from '@/features/people/use-leave-seat';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { goBack } from '@/hooks/go-back';
 import { useTexts } from '@/i18n/use-texts';
@@ -17,6 +19,8 @@ import { CodePanel, type ShownCode } from './code-panel';
 
 export function PairingCodeScreen({ child }: { child: Child }): ReactNode {
   const t = useTexts();
+  const leaveSeat = useLeaveSeat();
+  const [sharing, setSharing] = useState(false);
   const [shown, setShown] = useState<ShownCode>();
   const { problem, sendAgain } = useCommandOnOpening(makePairingCode(child.id), (reply) =>
     // Counted from now, since the phone's clock may not agree with the server's.
@@ -47,6 +51,21 @@ export function PairingCodeScreen({ child }: { child: Child }): ReactNode {
         <>
           <CodePanel {...shown} />
           <OnlineButton look="tonal" icon="retry" label={t.pairing.regenerate} onPress={regenerate} />
+          <Button
+            look="tonal"
+            icon="people"
+            label={t.pairing.useThisDevice(child.firstName)}
+            onPress={() => setSharing(true)}
+          />
+          {sharing && (
+            <Sheet
+              title={t.pairing.useThisDevice(child.firstName)}
+              detail={t.pairing.useThisDeviceDetail(child.firstName)}
+              onDismiss={() => setSharing(false)}
+            >
+              <Button label={t.pairing.continue} onPress={() => leaveSeat({ pairingCode: shown.code })} />
+            </Sheet>
+          )}
         </>
       ) : (
         <Awaiting heights={[340]} problem={problem} onRetry={regenerate} />

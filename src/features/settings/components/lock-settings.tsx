@@ -13,6 +13,7 @@ export function LockSettings({ withPassword }: { withPassword: boolean }): React
   const biometrics = useBiometrics();
   // Biometrics stand in for the PIN, so only who knows the PIN may switch them on.
   const [askingPin, setAskingPin] = useState(false);
+  const whyNot = biometrics.barredBySharing ? lock.biometricsShared : settings.noBiometrics;
 
   function enable(): void {
     setAskingPin(false);
@@ -24,7 +25,7 @@ export function LockSettings({ withPassword }: { withPassword: boolean }): React
       <ListSwitch
         emblem={{ icon: 'biometrics', ink: 'accent' }}
         title={lock.biometrics}
-        detail={biometrics.available ? lock.biometricsDetail : settings.noBiometrics}
+        detail={biometrics.available ? lock.biometricsDetail : whyNot}
         on={biometrics.enabled}
         disabled={!biometrics.available}
         onFlip={(on) => (on ? setAskingPin(true) : biometrics.choose(false))}

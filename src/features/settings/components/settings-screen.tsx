@@ -12,6 +12,7 @@ import { languageChanged } from '@/store/language.slice';
 import { selectIsGuardian } from '@/store/session.slice';
 
 import { LockSettings } from './lock-settings';
+import { PeopleSettings } from './people-settings';
 import { SignOutOptions } from './sign-out-options';
 
 /** A tab for the guardian, and a pushed screen for the child. */
@@ -48,6 +49,7 @@ export function SettingsScreen(): ReactNode {
           ))}
         </Panel>
       </Section>
+      <PeopleSettings />
       <Section title={words.security}>
         <LockSettings withPassword={isGuardian} />
         {isGuardian && <SignOutOptions />}

@@ -11,6 +11,7 @@ export { lock } from './lock';
 export { notifications } from './notifications';
 export { outbox } from './outbox';
 export { pairing } from './pairing';
+export { people } from './people';
 export { recovery } from './recovery';
 export { pictures } from './pictures';
 export { requests } from './requests';

@@ -4,6 +4,7 @@ export const signIn = {
   guardianDetail: 'Sign in with the e-mail your bank has',
   child: "I'm a child",
   childDetail: "Scan the code on your guardian's phone",
+  childSpoken: 'If you are a child, tap the animals',
   farewells: {
     everywhere: 'You are signed out on all your phones.',
     elsewhere: {

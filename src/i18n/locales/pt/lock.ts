@@ -15,6 +15,7 @@ export const lock: typeof en.lock = {
   guessable: 'Esse PIN é fácil de adivinhar. Evite sequências e repetições.',
   thisPhoneOnly: 'O PIN muda só neste aparelho.',
   enter: 'Digite seu PIN',
+  enterSpoken: 'Toque nos seus quatro números secretos',
   enterToConfirm: 'Digite seu PIN para confirmar.',
   enterCurrent: 'Digite seu PIN atual',
   typed: (count, digits) => `${count} de ${digits} números digitados`,
@@ -26,6 +27,8 @@ export const lock: typeof en.lock = {
   },
   biometrics: 'Rosto ou digital',
   biometricsDetail: 'Qualquer rosto ou digital cadastrado neste celular vale no lugar do PIN',
+  biometricsShared:
+    'Rosto e digital ficam desligados em aparelho compartilhado, porque não dizem quem é quem.',
   useBiometrics: 'Usar biometria',
   usePin: 'Usar PIN',
   unlock: 'Desbloquear o Pataca',

@@ -6,6 +6,7 @@ export const signIn: typeof en.signIn = {
   guardianDetail: 'Entre com o e-mail cadastrado no banco',
   child: 'Sou criança',
   childDetail: 'Leia o código no celular do seu responsável',
+  childSpoken: 'Se você é criança, toque nos bichinhos',
   farewells: {
     everywhere: 'Você saiu de todos os seus aparelhos.',
     elsewhere: {

@@ -1,0 +1,1 @@
+export { AddSomeoneScreen as default } from '@/features/people/components/add-someone-screen';

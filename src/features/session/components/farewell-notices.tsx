@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Provider } from 'react-redux';
+
+import { Notice } from '@/components/notice';
+import { usePhone } from '@/device/use-phone';
+import { useTexts } from '@/i18n/use-texts';
+import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import { selectSession } from '@/store/session.slice';
+import { useHouseholdState } from '@/store/use-household';
+
+import { setFarewell } from '../session.service';
+
+function FarewellNotice(): ReactNode {
+  const { farewells } = useTexts().signIn;
+  const dispatch = usePhoneDispatch();
+  const { reportCrash } = usePhone();
+  const { farewell } = usePhoneState(selectSession);
+  if (!farewell) return null;
+
+  const { cause, role, name } = farewell;
+  const dismiss = (): void => void dispatch(setFarewell(null)).catch(reportCrash);
+  if (cause === 'everywhere')
+    return <Notice icon="check" title={name} text={farewells.everywhere} onDismiss={dismiss} />;
+  const why = farewells[cause][role];
+  return (
+    <Notice
+      icon="signOut"
+      ink="waiting"
+      title={name ? `${name}: ${why}` : why}
+      text={farewells.wayBack[role]}
+      onDismiss={dismiss}
+    />
+  );
+}
+
+/** Says why each person who is no longer on the device was signed out. */
+export function FarewellNotices(): ReactNode {
+  return useHouseholdState(({ seats }) => seats).map(({ number, store }) => (
+    <Provider key={number} store={store}>
+      <FarewellNotice />
+    </Provider>
+  ));
+}
