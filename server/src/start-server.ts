@@ -6,6 +6,7 @@ import { createGuards, type PartnerSecrets } from './core/callers/guards';
 import type { Route } from './core/callers/route';
 import { openStream } from './features/stream/open-stream';
 import { StreamHub } from './features/stream/stream-hub';
+import { answerAfterAccepting } from './platform/http/accept-first';
 import { createApp } from './platform/http/create-app';
 import { messageClassesOf } from './platform/http/message-classes';
 import { createServices, type HandedIn, type Services } from './services';
@@ -45,10 +46,8 @@ export async function startServer({
   const { routes, dueWork } = services;
   const api = createApp(routes, createGuards(services.sessionService, secrets), trustedProxies, log);
 
-  const server = createServer(
-    { ...messageClassesOf(api), keepAliveTimeout: KEEP_ALIVE_MS },
-    wrap?.(api) ?? api,
-  );
+  const server = createServer({ ...messageClassesOf(api), keepAliveTimeout: KEEP_ALIVE_MS });
+  answerAfterAccepting(server, wrap?.(api) ?? api);
   const closeStream = await openStream(server, new StreamHub(services), storage.announcer);
   await once(server.listen(port, host), 'listening');
   dueWork.start();

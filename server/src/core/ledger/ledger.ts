@@ -28,7 +28,7 @@ const busy = (): Refusal => new Refusal('unavailable', 'The account is busy. Try
 /** The one way to change an account: read, decide, commit. */
 export class Ledger {
   /** Calls about one account wait here, since all but one of them would lose if they ran at once. */
-  private readonly queues = new Share({ atOnce: 1, mostWaiting: 256, longestWaitMs: 5_000, refusal: busy });
+  private readonly queues = new Share({ atOnce: 1, mostWaiting: 200, longestWaitMs: 5_000, refusal: busy });
 
   constructor(
     private readonly database: Database,

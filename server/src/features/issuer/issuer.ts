@@ -4,26 +4,29 @@ import type { Request } from 'express';
 import { route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
 import { Deadline } from '../../platform/deadline';
+import { millisecondsPaused } from '../../platform/http/accept-first';
 import { cards } from '../cards/cards';
 import { purchases } from '../purchases/purchases';
 
 /** A till gives up after 2 seconds, and a decision that is on its way must still reach it. */
 const DECISION_DEADLINE_MS = 1_500;
-/** Few enough that the last of them is still decided in time, and twice what one card can have waiting. */
-const MOST_EVENTS_UNDER_WAY = 512;
+/** Few enough that the last of them is still decided in time, and well above what one card can have waiting. */
+const MOST_EVENTS_UNDER_WAY = 320;
+
+function tillsDeadline(request: Request): Deadline {
+  return new Deadline(DECISION_DEADLINE_MS - millisecondsPaused(request), () => !request.socket.writable);
+}
 
 /** Hands each of the card issuer's calls to the feature that it is about. */
 export function issuer(core: Core): void {
   let underWay = 0;
 
-  async function receive(event: IssuerEvent, { socket }: Request): Promise<object> {
+  async function receive(event: IssuerEvent, request: Request): Promise<object> {
     switch (event.type) {
       case 'card.issued':
         return { card: await core.serviceOf(cards).markIssued(event) };
       case 'purchase.requested':
-        return core
-          .serviceOf(purchases)
-          .decide(event, new Deadline(DECISION_DEADLINE_MS, () => !socket.writable));
+        return core.serviceOf(purchases).decide(event, tillsDeadline(request));
       case 'purchase.reversed':
         return { creditedCents: await core.serviceOf(purchases).reverse(event) };
     }
