@@ -16,7 +16,6 @@ export function serverForFile() {
   beforeAll(async () => {
     database = process.env.STORAGE === 'postgres' ? await newDatabase() : undefined;
     Object.assign(server, await startDevServer({ databaseUrl: database?.url }));
-    server.services.uploadService = { sweep: () => server.services.dueWork.catchUp() };
   });
   afterEach(() => server.clock.reset());
   afterAll(async () => {

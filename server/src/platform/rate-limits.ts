@@ -20,7 +20,6 @@ const LIMITS = {
   pairingCode: { points: 20, duration: QUARTER_HOUR },
   upload: { points: 100, duration: 24 * HOUR },
   fileOpened: { points: 200, duration: 24 * HOUR },
-  requestMail: { points: 1, duration: HOUR },
 } as const;
 type LimitName = keyof typeof LIMITS;
 type EmailLimitName = 'password' | 'code' | 'codeMail';
@@ -55,7 +54,7 @@ function refuse(reason: unknown): never {
   throw new Refusal('unavailable');
 }
 
-/** Counts on a connection of its own, so never call it inside a transaction. */
+/** Counts on a connection of its own, so never call it while deciding a booking. */
 export class RateLimits {
   private readonly limiters: Record<LimitName, RateLimiterAbstract>;
 

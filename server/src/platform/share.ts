@@ -63,3 +63,8 @@ export class Share {
     });
   }
 }
+
+/** For work that must keep its order, and whose amount something else bounds. */
+export function oneAtATime(): Share {
+  return new Share({ atOnce: 1, mostWaiting: Infinity, longestWaitMs: 60_000 });
+}

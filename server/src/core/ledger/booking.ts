@@ -12,7 +12,8 @@ import { Guardians, type GuardianRecord } from '../families/guardian.model';
 import type { Announcement } from './announcement';
 import { ChildAccount } from './child-account';
 import { GuardianAccount } from './guardian-account';
-import { MATCHES_NO_CALL, Outcome, Outcomes } from './outcome';
+import { Outcome } from './outcome';
+import { MATCHES_NO_CALL, Outcomes } from './outcome.model';
 
 type GuardianKey = { id: Operand<string> } | { email: string } | { bankAccountId: string };
 

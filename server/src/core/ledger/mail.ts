@@ -3,8 +3,6 @@ import { randomUUID } from 'node:crypto';
 import type { Language } from '@pataca/domain';
 import { subHours } from 'date-fns/subHours';
 
-import { choice, json, key, uuid } from '../../platform/database/columns';
-import { defineModel } from '../../platform/database/model';
 import { together } from '../../platform/database/query';
 import { Mails } from '../../platform/mail/mail.model';
 import type { Letter } from '../../platform/mail/mailer';
@@ -12,16 +10,10 @@ import { Guardians, type GuardianRecord } from '../families/guardian.model';
 
 import type { Booking } from './booking';
 import type { ChildAccount } from './child-account';
+import { RecentMails } from './recent-mail.model';
 
 /** One letter, in each language. */
 export type Letters = Record<Language, Letter>;
-
-/** When a child's guardians were last mailed on each topic, in milliseconds. */
-export const RecentMails = defineModel('recent_mails', {
-  childId: key(uuid),
-  topic: key(choice<string>()),
-  times: json<number[]>(),
-});
 
 /** The mail is sent if the booking is stored, and tried until the mail server takes it. */
 export function mailGuardian(

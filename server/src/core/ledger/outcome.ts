@@ -1,21 +1,8 @@
-import { choice, json, key, nullable, text } from '../../platform/database/columns';
-import { defineModel, type RowOf } from '../../platform/database/model';
 import type { Writes } from '../../platform/database/writes';
 import { digestOf } from '../../platform/digest';
 import { Refusal } from '../../platform/refusal';
 
-/** What each id came to. `scope` is the kind of call, such as `transfer`. */
-export const Outcomes = defineModel('outcomes', {
-  scope: key(choice<string>()),
-  id: key(text),
-  fingerprint: text,
-  result: nullable(json<unknown>()),
-});
-type OutcomeRecord = RowOf<typeof Outcomes>;
-
-/** Fingerprints for an outcome that is stored before its call comes: every call gets the result, or none may use the id. */
-export const MATCHES_ANY_CALL = 'any';
-export const MATCHES_NO_CALL = 'reserved';
+import { MATCHES_ANY_CALL, Outcomes, type OutcomeRecord } from './outcome.model';
 
 // Stored fingerprints must still match after a release reorders fields or adds an optional one.
 function canonical(value: unknown): unknown {

@@ -4,15 +4,15 @@ import type { Core } from '../../core/core';
 import type { Caller } from '../../core/families/access';
 import { endSession, offerNewToken, openSession } from '../../core/sessions/session-changes';
 import { Sessions } from '../../core/sessions/session.model';
-import { KeyedQueue } from '../../platform/keyed-queue';
 import { found, Refusal } from '../../platform/refusal';
+import { oneAtATime } from '../../platform/share';
 
 import { PairingCodes, type PairingCodeRecord } from './pairing-code.model';
 import { acceptedCode, issuePairingCode, type CodeOffer } from './pairing-codes';
 
 export class PairingService {
   /** An address guesses one code at a time, so that a burst cannot outrun the count. */
-  private readonly guesses = new KeyedQueue(1);
+  private readonly guesses = oneAtATime();
 
   constructor(private readonly core: Core) {}
 

@@ -1,7 +1,7 @@
 import type { CardDecision } from '@pataca/domain';
 
 import type { Core } from '../../core/core';
-import { Outcomes } from '../../core/ledger/outcome';
+import { Outcomes } from '../../core/ledger/outcome.model';
 import { listOf } from '../../platform/database/query';
 import type { Deadline } from '../../platform/deadline';
 import { found, Refusal } from '../../platform/refusal';

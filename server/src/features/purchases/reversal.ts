@@ -4,7 +4,7 @@ import { milliseconds } from 'date-fns/milliseconds';
 import { returnWholeBalance } from '../../core/ledger/book-transfer';
 import type { Booking } from '../../core/ledger/booking';
 import type { ChildAccount } from '../../core/ledger/child-account';
-import { MATCHES_ANY_CALL, Outcomes } from '../../core/ledger/outcome';
+import { MATCHES_ANY_CALL, Outcomes } from '../../core/ledger/outcome.model';
 import { Refusal } from '../../platform/refusal';
 import { childOfCard } from '../cards/card.model';
 

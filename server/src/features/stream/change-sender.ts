@@ -4,7 +4,7 @@ import type { Core } from '../../core/core';
 import { childFor, may, type Caller } from '../../core/families/access';
 import type { AccountAnnouncement, Announcement } from '../../core/ledger/announcement';
 import { together } from '../../platform/database/query';
-import { Share } from '../../platform/share';
+import { oneAtATime } from '../../platform/share';
 import { statement } from '../statement/statement';
 
 import type { StreamSocket } from './stream-socket';
@@ -30,7 +30,7 @@ export function topicOf(about: Announcement['about'], id: string): string {
 /** Reads each change once, and sends it to those of this process's sockets that may see it. */
 export class ChangeSender {
   /** An account's reads take turns, so that its messages leave in the order of their revisions. */
-  private readonly reads = new Share({ atOnce: 1, mostWaiting: Infinity, longestWaitMs: 10_000 });
+  private readonly reads = oneAtATime();
 
   constructor(private readonly core: Core) {}
 

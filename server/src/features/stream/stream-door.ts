@@ -1,6 +1,6 @@
 import { STREAM_CLOSE } from '@pataca/domain';
 
-import { KeyedQueue } from '../../platform/keyed-queue';
+import { oneAtATime } from '../../platform/share';
 
 import type { StreamHub } from './stream-hub';
 import type { StreamSocket } from './stream-socket';
@@ -11,7 +11,7 @@ const SOCKETS_PER_TOKEN = 10;
 export class StreamDoor {
   /** Oldest first. */
   private readonly socketsByToken = new Map<string, Set<StreamSocket>>();
-  private readonly admissions = new KeyedQueue(1);
+  private readonly admissions = oneAtATime();
 
   constructor(private readonly hub: StreamHub) {}
 

@@ -3,7 +3,7 @@ import type { Transfer, TransferOrder } from '@pataca/domain';
 import type { Core } from '../../core/core';
 import type { Caller } from '../../core/families/access';
 import { bookTransfer } from '../../core/ledger/book-transfer';
-import { Outcomes } from '../../core/ledger/outcome';
+import { Outcomes } from '../../core/ledger/outcome.model';
 import { Transfers } from '../../core/ledger/transfer.model';
 import { found, Refusal } from '../../platform/refusal';
 

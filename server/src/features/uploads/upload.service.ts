@@ -7,8 +7,8 @@ import type { Core } from '../../core/core';
 import type { Caller } from '../../core/families/access';
 import { digestOf } from '../../platform/digest';
 import type { StoredFile } from '../../platform/http/send-range';
-import { KeyedQueue } from '../../platform/keyed-queue';
 import { found, Refusal } from '../../platform/refusal';
+import { oneAtATime } from '../../platform/share';
 
 import type { CleanMedia, ClipReader } from './media';
 import { PHOTO_TYPES, readPhoto } from './photo-reader';
@@ -21,7 +21,7 @@ type UploadIdentity = Pick<UploadRecord, 'id' | 'childId' | 'fingerprint'>;
 export class UploadService {
   /** A decoded photo can take hundreds of megabytes, so files are opened one at a time. */
   private readonly inTurn = pLimit(1);
-  private readonly childsTurn = new KeyedQueue(1);
+  private readonly childsTurn = oneAtATime();
 
   constructor(
     private readonly core: Core,
