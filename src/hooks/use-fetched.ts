@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { problemOf, type ProblemCode } from '@/api/problem';
+import { isFinalRefusal, problemOf, type ProblemCode } from '@/api/problem';
 import { usePhone } from '@/device/use-phone';
 import { usePhoneDispatch } from '@/store/hooks';
 import type { Thunk } from '@/store/phone-store';
@@ -15,7 +15,7 @@ export interface Fetched<Data> {
 
 /**
  * Fetches the thing that `subject` names. It fetches again, keeping what it has on show,
- * when `version` changes and after a failure when the server comes back in reach.
+ * when `version` changes and after a failure when the server is next heard from.
  */
 export function useFetched<Data>(
   fetch: Thunk<Promise<Data>>,
@@ -44,6 +44,6 @@ export function useFetched<Data>(
   }, [subject, version, tries, reportCrash]);
 
   const retry = (): void => setTries(tries + 1);
-  useOnReconnect(() => result.problem && retry());
+  useOnReconnect(() => result.problem && !isFinalRefusal(result.problem) && retry());
   return { ...(result.subject === subject && result), retry };
 }

@@ -87,6 +87,32 @@ test('a server that hangs, or a restart with no network, leaves the cache on sho
   }
 });
 
+test('failing routes date what is on show, disable nothing, and are read again by themselves', async ({
+  server,
+  phones,
+}) => {
+  const { guardian, child } = await newFamily(server, { childCents: 5000 });
+  await child.buy(850);
+  const phone = await phones.guardian(guardian);
+  await untilCached(phone, 'transfer_in');
+  const failing = ({ origin, pathname }) => origin === server.url && /^\/(children|statement)/.test(pathname);
+  await phone.page.route(failing, (route) =>
+    route.fulfill({ status: 500, json: { error: { code: 'internal', message: '' } } }),
+  );
+
+  await phone.launch(`/child/${child.id}/card`);
+  await phone.sees(/^Last updated \d\d:\d\d$/);
+  await expect(phone.button('Block')).toBeEnabled();
+
+  await phone.launch('/statement');
+  await phone.sees(LAST_UPDATED);
+  await phone.page.unroute(failing);
+  await phone.setInFront(false);
+  await phone.setInFront(true);
+  await phone.sees(/^Most on .*R\$8\.50$/);
+  await expect(phone.text(LAST_UPDATED)).toBeHidden();
+});
+
 test('500 changes made while the phone was away are all there on its return', async ({ server, phones }) => {
   const { child } = await newFamily(server);
   await child.receive(1, { note: 'The very first' });
