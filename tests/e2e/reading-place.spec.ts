@@ -10,6 +10,17 @@ const row = (phone, words) => phone.rows.filter({ hasText: words });
 const topOf = async (locator) => Math.round((await locator.boundingBox()).y);
 const seesHead = (phone) => expect(phone.button(/^Spent in/i)).toBeInViewport({ ratio: 1 });
 
+/** Gives where on the screen it came to rest. */
+async function scrollTo({ page }, locator) {
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(locator).toBeAttached({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await locator.hover();
+  return topOf(locator);
+}
+
 async function lock({ page, setInFront, sees }) {
   await setInFront(false);
   await page.clock.fastForward('10:00');
@@ -57,13 +68,7 @@ test("Back from an entry, another tab and the lock keep the reader's place, what
     before: (page) => page.clock.install(),
   });
   const reading = row(phone, 'Shop 25.');
-  await expect(async () => {
-    await phone.page.getByTestId('statement').hover();
-    await phone.page.mouse.wheel(0, 400);
-    await expect(reading).toBeInViewport({ ratio: 1, timeout: 200 });
-  }).toPass({ intervals: [0] });
-  await reading.hover();
-  const place = await topOf(reading);
+  const place = await scrollTo(phone, reading);
 
   for (const [leave, comeBack] of [
     [() => reading.click(), () => phone.tap('Back')],
@@ -77,14 +82,23 @@ test("Back from an entry, another tab and the lock keep the reader's place, what
   }
 });
 
-test('the lock keeps how far any page was scrolled', async ({ server, phones }) => {
+test('the lock keeps how far a page or a list of requests was scrolled', async ({ server, phones }) => {
   const { guardian } = await newFamily(server);
-  for (const firstName of ['Téo', 'Bia', 'Caio', 'Davi', 'Eva', 'Gil', 'Zeca'])
-    await addChild(server, guardian, { firstName, paired: false });
+  for (const firstName of ['Téo', 'Bia', 'Caio', 'Davi', 'Eva', 'Zeca']) {
+    const child = await addChild(server, guardian, { firstName });
+    for (const wish of ['Livro', 'Gibi', 'Bola']) await child.ask(100, { reason: `${wish} de ${firstName}` });
+  }
   const phone = await phones.guardian(guardian, { before: (page) => page.clock.install() });
-  await phone.text('Zeca').hover();
-  const place = await topOf(phone.text('Zeca'));
-  await lock(phone);
-  await phone.keys('246810');
-  await expect.poll(() => topOf(phone.text('Zeca'))).toBe(place);
+
+  for (const [tab, words] of [
+    ['Home', 'Zeca'],
+    ['Requests', 'Gibi de Bia'],
+  ]) {
+    await phone.open(tab);
+    const reading = phone.text(words);
+    const place = await scrollTo(phone, reading);
+    await lock(phone);
+    await phone.keys('246810');
+    await expect.poll(() => topOf(reading)).toBe(place);
+  }
 });

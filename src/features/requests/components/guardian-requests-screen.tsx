@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { Page } from '@/components/page';
 import { Segments } from '@/components/segments';
@@ -15,14 +15,22 @@ export function GuardianRequestsScreen(): ReactNode {
   const words = useTexts().requests;
   const [view, setView] = useState<keyof typeof words.views>('pending');
   const requests = usePhoneState(view === 'pending' ? selectPendingRequests : selectAnsweredRequests);
+  const offsetRef = useRef(0);
+
+  function show(chosen: typeof view): void {
+    if (chosen !== view) offsetRef.current = 0;
+    setView(chosen);
+  }
+
   return (
     <Page
       title={words.title}
-      head={<Segments labels={words.views} chosen={view} onChoose={setView} />}
+      head={<Segments labels={words.views} chosen={view} onChoose={show} />}
       holdsList
     >
       <RequestList
         key={view}
+        offsetRef={offsetRef}
         items={requests}
         withHistory={view === 'answered'}
         empty={<Spotlight icon="hand" title={words.none[view]} detail={words.noneDetail} />}

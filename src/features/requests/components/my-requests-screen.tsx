@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { Page } from '@/components/page';
@@ -19,6 +19,7 @@ export function MyRequestsScreen({ exit }: { exit?: 'back' }): ReactNode {
   const t = useTexts();
   const words = t.requests;
   const requests = usePhoneState(selectShownRequests);
+  const offsetRef = useRef(0);
   const spoken = requests
     .slice(0, MOST_SPOKEN)
     .flatMap((request) => [
@@ -34,7 +35,7 @@ export function MyRequestsScreen({ exit }: { exit?: 'back' }): ReactNode {
   );
   return (
     <Page title={words.mine} exit={exit} says={says} holdsList>
-      <RequestList items={requests} empty={empty} withHistory>
+      <RequestList items={requests} empty={empty} offsetRef={offsetRef} withHistory>
         {(request, onScreen) => <RequestRow request={request} onScreen={onScreen} />}
       </RequestList>
     </Page>

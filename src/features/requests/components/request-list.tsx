@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { FlatList, StyleSheet, type ViewToken } from 'react-native';
 
 import { Awaiting } from '@/components/awaiting';
@@ -22,6 +22,8 @@ interface Props<Item> {
   empty: ReactElement;
   /** Loads older requests on scroll. */
   withHistory: boolean;
+  /** How far it is scrolled. The screen holds this, so that it outlasts the lock. */
+  offsetRef: RefObject<number>;
 }
 
 /** Not a recycling list, because each card owns an audio player. */
@@ -30,6 +32,7 @@ export function RequestList<Item extends { id: string }>({
   children,
   empty,
   withHistory,
+  offsetRef,
 }: Props<Item>): ReactNode {
   const dispatch = usePhoneDispatch();
   const refresher = useRefresher();
@@ -54,8 +57,22 @@ export function RequestList<Item extends { id: string }>({
   }
   useOnReconnect(() => task.problem && loadOlder());
 
+  // The list grows a few cards at a time, so it may take several steps to get back to its place.
+  const list = useRef<FlatList<Item>>(null);
+  const placed = useRef(false);
+  function noteOffset(offset: number): void {
+    placed.current ||= offset >= Math.floor(offsetRef.current);
+    if (placed.current) offsetRef.current = offset;
+  }
+
   return (
     <FlatList
+      ref={list}
+      onScroll={({ nativeEvent }) => noteOffset(nativeEvent.contentOffset.y)}
+      onScrollBeginDrag={() => (placed.current = true)}
+      onContentSizeChange={() =>
+        placed.current || list.current?.scrollToOffset({ offset: offsetRef.current, animated: false })
+      }
       data={items}
       tabIndex={0}
       renderItem={({ item }) => children(item, onScreen.includes(item.id))}
