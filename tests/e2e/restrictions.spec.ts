@@ -62,7 +62,7 @@ test('a lost reply leaves its switch on, and a restart names the switches that n
   expect(await inspectScreen(phone.page)).toEqual([]);
   await phone.launch();
   await expect(phone.page.getByRole('alert')).toContainText(
-    /Not done\s*Switch off “Transport” for Luna\s*Switch off “Pharmacies” for Luna/,
+    /Not done• Switch off “Transport” for Luna\s• Switch off “Pharmacies” for Luna/,
   );
   expect(await inspectScreen(phone.page)).toEqual([]);
   await phone.tap('Dismiss');

@@ -42,7 +42,7 @@ export function RestrictionsScreen({ child }: { child: Child }): ReactNode {
       }
       footer={
         hasNews && (
-          <ScrollView style={styles.news} contentContainerStyle={styles.notices}>
+          <ScrollView tabIndex={0} style={styles.news} contentContainerStyle={styles.notices}>
             <ProblemNotice problem={problem} />
             <CommandNotices subjects={subjects} />
           </ScrollView>
