@@ -1,20 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { newFamily, times } from '../support/api';
+import { cancelRequest, record, requestCard, takePhoto } from '../support/child-forms';
 import { test } from '../support/phones';
-
-const requestCard = (phone, reason) => phone.page.getByRole('group', { name: reason }).last();
-
-async function takePhoto(phone) {
-  await phone.tap('Take photo');
-  await phone.seesViewfinder();
-  for (const name of ['Capture', 'Retake', 'Capture', 'Use photo']) await phone.tap(name);
-}
-
-async function record(phone, until) {
-  await phone.tap('Speak');
-  await phone.sees(until, { timeout: 30_000 });
-}
 
 test('check 9: R$30.00 asked for with a photo is approved at R$20.00', async ({ server, phones }) => {
   const { guardian, child } = await newFamily(server);
@@ -46,39 +34,12 @@ test('check 9: R$30.00 asked for with a photo is approved at R$20.00', async ({ 
   await guardians.field('Amount to send').pressSequentially('20');
   await guardians.tap('Confirm');
   await guardians.confirm();
-  await expect(requestCard(childs, 'Book')).toContainText(/R\$30(?![.\d]).*Approved at R\$20(?![.\d])/);
+  await expect(requestCard(childs, 'Book')).toContainText(/said yes!You asked for R\$30 and got R\$20\./);
+  await childs.tap('Done');
+  await childs.open('Requests');
+  await expect(requestCard(childs, 'Book')).toContainText(/R\$30Approved at R\$20$/);
   await childs.open('Home');
   await expect(childs.balance).toContainText('R$20');
-});
-
-test('check 10: a 10-second voice note clears the badge and plays for the guardian', async ({
-  server,
-  phones,
-}) => {
-  const { guardian, child } = await newFamily(server, { childCents: 5000 });
-  await child.buy(850);
-  const [guardians, childs] = [
-    await phones.guardian(guardian, { path: '/statement' }),
-    await phones.child(child),
-  ];
-  await expect(childs.tab('Statement')).toHaveAccessibleName('Statement, 1');
-  await childs.tap(/^What did you buy/);
-  await childs.tap('Send explanation');
-  await childs.sees('Speak, take a photo or write something.');
-  await record(childs, /^0:1\d$/);
-  await childs.tap('Stop recording');
-  await childs.tap('Play recording');
-  await childs.sees(/^0:0[1-9]$/);
-  await childs.tap('Send explanation');
-
-  await expect(childs.tab('Statement')).toHaveAccessibleName('Statement');
-  await expect(childs.button(/^What did you buy/)).toBeHidden();
-  await guardians.rows.filter({ hasText: '· Explained' }).click();
-  await guardians.sees(/^0:1\d$/);
-  await guardians.tap('Play recording');
-  await guardians.sees(/^0:0[2-9]$/);
-  await expect(guardians.button('Pause recording')).toBeVisible();
-  await expect(guardians.button('Change explanation')).toBeHidden();
 });
 
 test('check 12: offline, the statement shows with its time and a request waits for the connection', async ({
@@ -109,7 +70,7 @@ test('check 12: offline, the statement shows with its time and a request waits f
   ]);
 });
 
-test('queued requests count toward the five, and cancelled and declined ones make room', async ({
+test('queued requests count toward the five, and making room among them keeps the draft', async ({
   server,
   phones,
 }) => {
@@ -125,25 +86,37 @@ test('queued requests count toward the five, and cancelled and declined ones mak
   await childs.choose('R$5');
   await childs.choose('Toy');
   await childs.tap('Send request');
+  await childs.tap('Done');
   await childs.open('Ask');
+  await childs.choose('R$20');
+  await childs.field('Reason').fill('Presente para a vovó');
+  await childs.choose('Book');
   await childs.sees(/^You already have 5 requests waiting/);
   await expect(childs.button('Send request')).toBeDisabled();
-  await childs.tap('Close');
-  await requestCard(childs, 'Toy').getByRole('button', { name: 'Cancel request' }).click();
-  await childs.tap('Yes, cancel it');
-
+  await childs.tap('My requests');
+  await cancelRequest(childs, 'Toy');
+  await cancelRequest(childs, 'Wish 0');
+  await expect(requestCard(childs, 'Wish 0')).toContainText('Not cancelled yet');
   await childs.setOffline(false);
-  await requestCard(childs, 'Wish 0').getByRole('button', { name: 'Cancel request' }).click();
-  await childs.tap('Yes, cancel it');
   await expect(requestCard(childs, 'Wish 0')).toContainText('Cancelled');
+  await childs.tap('Back');
+  await childs.tap('Send request');
+  await childs.sees('Waiting for an answer');
+  expect((await guardian.get('/requests')).requests[0]).toMatchObject({
+    amountCents: 2000,
+    reason: 'Presente para a vovó',
+    picture: 'book',
+  });
+  await childs.tap('Done');
+
   await requestCard(guardians, 'Wish 1').getByRole('button', { name: 'Decline' }).click();
   await guardians.field('Reply (optional)').fill('Next week');
   await guardians.tap('Decline request');
   await expect(requestCard(childs, 'Wish 1')).toContainText(/Declined.*Next week/);
-  expect((await child.state()).pendingRequestCount).toBe(2);
+  expect((await child.state()).pendingRequestCount).toBe(3);
 });
 
-test('a recording stops at 60 seconds, and one that is interrupted outlasts the lock', async ({
+test('a recording stops at 60 seconds, and one that is interrupted outlasts the lock and is enough to ask with', async ({
   server,
   phones,
 }) => {
@@ -162,28 +135,10 @@ test('a recording stops at 60 seconds, and one that is interrupted outlasts the 
   await phone.keys('1357');
   await expect(phone.button('Play recording')).toBeVisible();
   await phone.sees(/^0:\d\d$/);
-});
-
-test('with the microphone and the camera refused, both are hidden, a note says why, and text explains', async ({
-  server,
-  phones,
-}) => {
-  const { child } = await newFamily(server, { childCents: 5000 });
-  await child.buy(850);
-  const phone = await phones.child(child, {
-    permissions: [],
-    path: `/entry/${(await child.entries())[0].id}`,
-  });
-  for (const [action, text] of [
-    ['Explain', 'Bread'],
-    ['Change explanation', '<b>Cheese</b> bread'],
-  ]) {
-    await phone.tap(action);
-    await phone.sees(/^Photos are off/);
-    await expect(phone.button(/^(Speak|Take photo)$/)).toBeHidden();
-    await phone.field('Or write it').fill(text);
-    await phone.tap('Send explanation');
-    await expect.poll(async () => (await child.entries())[0].justification?.text).toBe(text);
-    await phone.sees(text);
-  }
+  await phone.choose('R$5');
+  await phone.tap('Send request');
+  await phone.sees('Waiting for an answer');
+  expect((await child.get('/requests')).requests).toMatchObject([
+    { reason: 'Said by voice', picture: 'other' },
+  ]);
 });
