@@ -93,7 +93,7 @@ test('a decline for funds offers what is missing to both, and an adult-only shop
   await childs.tap("Ask for what's missing");
   await childs.tap('Send request');
   await expect(childs.page.getByRole('group', { name: 'Cantina Bella' })).toContainText(
-    /R\$12\.10.*Waiting for an answer/,
+    /Waiting for an answer.*R\$12\.10/,
   );
 
   await pay({ mcc: '7995', merchant: 'Aposta Certa' });

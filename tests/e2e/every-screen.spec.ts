@@ -56,6 +56,7 @@ async function busyFamily(server, narrow) {
     '/',
     '/statement',
     '/requests',
+    `/request/${request.id}`,
     `/month?childId=${child.id}`,
     `/entry/${declined.id}`,
     `/entry/${explained.id}`,
