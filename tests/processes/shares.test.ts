@@ -11,7 +11,7 @@ import { clusterForFile } from '../support/servers';
 const cluster = clusterForFile(1);
 const visitor = (forwardedFor) => caller(cluster.at(0).url, { headers: { 'x-forwarded-for': forwardedFor } });
 
-test("calls past a token's share are refused at once and do nothing, while everyone else is served", async () => {
+test("calls past a token's share are refused and do nothing, while everyone else is served", async () => {
   const [stuck, other] = await times(2, () => newFamily(cluster.at(0), { childCents: 5000 }));
   const release = await cluster.holdChild(stuck.child.id);
   const answered = [];

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { RateRefusal } from './refusal';
 
 const RETRY_AFTER_SECONDS = 1;
@@ -8,6 +10,8 @@ interface Bounds {
   longestWaitMs: number;
   /** By default, one that tells the caller to slow down. */
   refusal?: () => Error;
+  /** Turned away with no pause, a caller that repeats at once would keep the process busy with refusals. */
+  refuseAfterMs?: number;
 }
 
 interface Line {
@@ -47,8 +51,8 @@ export class Share {
   }
 
   private waitIn({ waiting }: Line): Promise<void> {
-    const { mostWaiting, longestWaitMs, refusal = tooManyAtOnce } = this.bounds;
-    if (waiting.size >= mostWaiting) throw refusal();
+    const { mostWaiting, longestWaitMs, refusal = tooManyAtOnce, refuseAfterMs } = this.bounds;
+    if (waiting.size >= mostWaiting) return sleep(refuseAfterMs).then(() => Promise.reject(refusal()));
     return new Promise((resolve, reject) => {
       const givingUp = setTimeout(() => {
         waiting.delete(start);

@@ -5,6 +5,7 @@ import { Share, tooManyAtOnce } from '../../platform/share';
 
 /** A file that moves no byte for this long gives its turn up. */
 const STALL_MS = 30_000;
+const PACE = { atOnce: 4, refuseAfterMs: 250 };
 
 export function bearerToken(request: Request): string | undefined {
   return /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
@@ -16,8 +17,8 @@ function unlessHungUp<Result>(request: Request, work: () => Promise<Result>): ()
 
 /** What one caller may take of one process. The rest is left to other families, and to their cards. */
 export class Shares {
-  private readonly calls = new Share({ atOnce: 4, mostWaiting: 200, longestWaitMs: 10_000 });
-  private readonly files = new Share({ atOnce: 4, mostWaiting: 100, longestWaitMs: STALL_MS });
+  private readonly calls = new Share({ ...PACE, mostWaiting: 200, longestWaitMs: 10_000 });
+  private readonly files = new Share({ ...PACE, mostWaiting: 100, longestWaitMs: STALL_MS });
 
   /** Counted before the token is looked up, so that a refused call costs the database nothing. */
   ofToken<Result>(request: Request, work: () => Promise<Result>): Promise<Result> {

@@ -22,6 +22,8 @@ export class UploadService {
   /** A decoded photo can take hundreds of megabytes, so files are opened one at a time. */
   private readonly inTurn = pLimit(1);
   private readonly childsTurn = oneAtATime();
+  /** All downloads together get two connections, and so little of each turn of the event loop. */
+  private readonly reading = pLimit(2);
 
   constructor(
     private readonly core: Core,
@@ -66,7 +68,7 @@ export class UploadService {
       contentType,
       size,
       read: (start, length) =>
-        database.repository(Uploads).bytes({ id }, 'content', start, length).then(found),
+        this.reading(() => database.repository(Uploads).bytes({ id }, 'content', start, length)).then(found),
     };
   }
 
