@@ -1,16 +1,31 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/app-text';
+import { Drawing } from '@/components/drawing';
+import { Column } from '@/components/layout';
 import { Page } from '@/components/page';
-import { Spotlight } from '@/components/spotlight';
 import { RoleChoices } from '@/features/sign-in/components/role-choices';
+import { useIsTallScreen } from '@/hooks/use-is-tall-screen';
 import { useTexts } from '@/i18n/use-texts';
 
 export function AddSomeoneScreen(): ReactNode {
   const { people, signIn } = useTexts();
+  const tall = useIsTallScreen();
   return (
     <Page title={people.add} exit="back" says={[people.whoJoins, signIn.childSpoken]}>
-      <Spotlight icon="hello" title={people.whoJoins} detail={people.addDetail} />
+      <Column centred gap="sm" style={styles.head}>
+        {tall && <Drawing name="hello" size={112} />}
+        <AppText role="heading" kind="title" centred>
+          {people.whoJoins}
+        </AppText>
+        <AppText ink="quiet" centred>
+          {people.addDetail}
+        </AppText>
+      </Column>
       <RoleChoices />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ head: { flexGrow: 1, justifyContent: 'center' } });

@@ -14,6 +14,8 @@ import { useTexts } from '@/i18n/use-texts';
 import { selectOwnAccount } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
+const TITLE_LETTER_WIDTH = 18;
+
 export function ChildChoice({ width, onPress }: { width: number; onPress: () => void }): ReactNode {
   const t = useTexts();
   const child = usePhoneState(selectOwnAccount);
@@ -25,7 +27,11 @@ export function ChildChoice({ width, onPress }: { width: number; onPress: () => 
       style={[styles.tile, { width, backgroundColor: avatarPaints[child?.avatarColor ?? 'sun'].fill }]}
     >
       <Drawing name={child ? animalOf(child) : 'hello'} size={width * 0.62} />
-      <AppText kind="title" centred numberOfLines={2} style={styles.name}>
+      <AppText
+        kind={name.length * TITLE_LETTER_WIDTH < width ? 'title' : 'strong'}
+        centred
+        style={styles.name}
+      >
         {name}
       </AppText>
     </Touchable>
@@ -51,6 +57,7 @@ export function GuardianChoice({ onPress }: { onPress: () => void }): ReactNode 
 const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: gaps.sm,
     paddingVertical: gaps.xl,
     paddingHorizontal: gaps.sm,

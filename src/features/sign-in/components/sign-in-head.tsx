@@ -3,24 +3,22 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { CoinMark } from '@/components/coin-mark';
-import { Column, Panel, Row } from '@/components/layout';
+import { Panel, Row } from '@/components/layout';
 import { corners } from '@/constants/tokens';
 
 /** Low, so that the fields under it stay above the keyboard. */
 export function SignInHead({ title, detail }: { title: string; detail: string }): ReactNode {
   return (
-    <Panel fill="hero" style={styles.hero}>
-      <Row gap="lg">
-        <CoinMark size={56} />
-        <Column grow gap="xs">
-          <AppText role="heading" kind="title">
-            {title}
-          </AppText>
-          <AppText kind="small" ink="quiet">
-            {detail}
-          </AppText>
-        </Column>
+    <Panel gap="sm" fill="hero" style={styles.hero}>
+      <Row>
+        <CoinMark size={44} />
+        <AppText role="heading" kind="title">
+          {title}
+        </AppText>
       </Row>
+      <AppText kind="small" ink="quiet">
+        {detail}
+      </AppText>
     </Panel>
   );
 }
