@@ -13,8 +13,8 @@ import type { Phone } from '@/device/phone';
 import type { Household } from './household';
 import { loadState, removeAsides, stateSaver, type SaveState } from './persistence';
 import { rootReducer, type PhoneState } from './root-reducer';
-import { sharedRuns, type SharedRuns } from './shared-runs';
 import { sessionEnded } from './session.slice';
+import { sharedRuns, type SharedRuns } from './shared-runs';
 
 /** Gathers a burst of changes into one write, after the screen has shown them. */
 const SAVE_DELAY_MS = 200;
