@@ -25,7 +25,7 @@ export interface KeySpec {
 interface Props {
   onDigit: (digit: string) => void;
   onErase: () => void;
-  /** The key left of the zero. */
+  /** The key left of the zero. It works even while the others are disabled. */
   extra?: KeySpec;
   fill?: Ink;
   disabled?: boolean;
@@ -34,7 +34,8 @@ interface Props {
 export function Keypad({ onDigit, onErase, extra, fill = 'card', disabled }: Props): ReactNode {
   const t = useTexts();
   const minHeight = useIsTallScreen() ? ROOMY_KEY : TOUCH_TARGET;
-  const ink = disabled ? 'switchOff' : 'text';
+  const isOff = (key: KeySpec): boolean => disabled === true && key !== extra;
+  const inkOf = (key: KeySpec): Ink => (isOff(key) ? 'switchOff' : 'text');
   const digits = (row: string): KeySpec[] =>
     Array.from(row, (label) => ({ label, onPress: () => onDigit(label) }));
   const rows = [
@@ -59,14 +60,14 @@ export function Keypad({ onDigit, onErase, extra, fill = 'card', disabled }: Pro
                 key={key.label}
                 aria-label={key.label}
                 fill={fill}
-                disabled={disabled}
+                disabled={isOff(key)}
                 onPress={() => press(key)}
                 style={[styles.key, { minHeight }]}
               >
                 {key.icon ? (
-                  <Icon name={key.icon} ink={ink} />
+                  <Icon name={key.icon} ink={inkOf(key)} />
                 ) : (
-                  <AppText kind="key" ink={ink} maxFontSizeMultiplier={1.3}>
+                  <AppText kind="key" ink={inkOf(key)} maxFontSizeMultiplier={1.3}>
                     {key.face ?? key.label}
                   </AppText>
                 )}
