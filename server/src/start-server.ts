@@ -14,6 +14,8 @@ import { createServices, type HandedIn, type Services } from './services';
 /** Longer than a load balancer's usual 60 seconds, so that it never reuses a connection being closed. */
 const KEEP_ALIVE_MS = 65_000;
 const CLOSE_IDLE_EVERY_MS = 50;
+/** A connection that finds this queue full tries again only a second later, which is half of a till's patience. */
+const MOST_UNACCEPTED = 4096;
 
 interface ServerOptions extends HandedIn {
   secrets: PartnerSecrets;
@@ -49,7 +51,7 @@ export async function startServer({
   const server = createServer({ ...messageClassesOf(api), keepAliveTimeout: KEEP_ALIVE_MS });
   answerAfterAccepting(server, wrap?.(api) ?? api);
   const closeStream = await openStream(server, new StreamHub(services), storage.announcer);
-  await once(server.listen(port, host), 'listening');
+  await once(server.listen({ port, host, backlog: MOST_UNACCEPTED }), 'listening');
   dueWork.start();
 
   return {

@@ -12,7 +12,7 @@ export function bearerToken(request: Request): string | undefined {
 }
 
 function unlessHungUp<Result>(request: Request, work: () => Promise<Result>): () => Promise<Result> {
-  return () => (request.socket.destroyed ? Promise.reject(tooManyAtOnce()) : work());
+  return () => (request.socket.writable ? work() : Promise.reject(tooManyAtOnce()));
 }
 
 /** What one caller may take of one process. The rest is left to other families, and to their cards. */

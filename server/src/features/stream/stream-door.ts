@@ -1,4 +1,5 @@
 import { STREAM_CLOSE } from '@pataca/domain';
+import pLimit from 'p-limit';
 
 import { oneAtATime } from '../../platform/share';
 
@@ -12,6 +13,8 @@ export class StreamDoor {
   /** Oldest first. */
   private readonly socketsByToken = new Map<string, Set<StreamSocket>>();
   private readonly admissions = oneAtATime();
+  /** A phone catches up once it is admitted. With few at a time, a busy process lets a crowd in more slowly. */
+  private readonly withRoom = pLimit(8);
 
   constructor(private readonly hub: StreamHub) {}
 
@@ -19,7 +22,9 @@ export class StreamDoor {
     const token = await socket.readToken();
     if (token === null || !socket.open) return socket.close(STREAM_CLOSE.noToken);
     this.makeRoom(token, socket);
-    await this.admissions.take(token, async () => socket.open && this.hub.admit(socket, token));
+    await this.admissions.take(token, () =>
+      this.withRoom(async () => socket.open && this.hub.admit(socket, token)),
+    );
   }
 
   /** The oldest gives way, since a phone that changes network leaves dead sockets behind. */

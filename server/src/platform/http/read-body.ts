@@ -22,6 +22,9 @@ export const awaitBody: RequestHandler = (request, response, next) =>
         error.status === 413
           ? new Refusal('too_large', 'The body is larger than 16 KB')
           : invalidFields({ body: error.message });
+    // The parser skips the body of a caller that has gone, which must not pass for an empty one.
+    if (!request.socket.readable)
+      request.body = invalidFields({ body: 'The caller hung up before it was read' });
     next();
   });
 
