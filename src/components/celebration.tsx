@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
@@ -47,11 +47,12 @@ function Confetto({ index, progress }: { index: number; progress: SharedValue<nu
 }
 
 /** A burst of coins and confetti over its parent, with a haptic tap, once as it appears. Not under reduced motion. */
-export function Celebration(): ReactNode {
+export function Celebration({ onEnd }: { onEnd?: () => void }): ReactNode {
   const [playing, setPlaying] = useState(!useReducedMotion());
   const progress = useSharedValue(0);
+  const end = useEffectEvent(() => onEnd?.());
   useEffect(() => {
-    if (!playing) return;
+    if (!playing) return end();
     void notificationAsync(NotificationFeedbackType.Success);
     progress.set(withTiming(1, { duration: LASTS_MS, easing: Easing.linear }));
     const timer = setTimeout(() => setPlaying(false), LASTS_MS);

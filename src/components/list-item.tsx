@@ -43,7 +43,7 @@ export function ListAction({
   ...pressable
 }: Props & Omit<PressableProps, 'style'>): ReactNode {
   return (
-    <Touchable aria-label={detail ? `${title}. ${detail}` : title} {...pressable}>
+    <Touchable aria-label={detail ? `${title}. ${detail}` : title} says={title} {...pressable}>
       <ListItem title={title} detail={detail} emblem={emblem} trailing={trailing} />
     </Touchable>
   );

@@ -11,7 +11,7 @@ export function MissingScreen(): ReactNode {
   const { appName, notFound } = useTexts().common;
   return (
     <Page title={appName} exit="back">
-      <Spotlight icon="shapes" title={notFound.title}>
+      <Spotlight icon="search" title={notFound.title}>
         <Button icon="home" label={notFound.action} onPress={() => router.dismissTo('/')} />
       </Spotlight>
     </Page>

@@ -20,6 +20,8 @@ export interface Shortcut {
   label: string;
   icon: Glyph;
   onPress: () => void;
+  /** What an early reader hears on tapping it. */
+  says?: string;
   look?: 'coin' | 'danger';
   /** Why it can't be used now. It stays in view, with the reason under the row. */
   unavailable?: string;
@@ -30,7 +32,7 @@ export function Shortcuts({ items }: { items: Shortcut[] }): ReactNode {
   const reasons = [...new Set(items.flatMap(({ unavailable }) => unavailable ?? []))];
   return (
     <View style={styles.grid}>
-      {items.map(({ label, icon, onPress, look, unavailable }) => {
+      {items.map(({ label, icon, onPress, says, look, unavailable }) => {
         const inks = LOOKS[unavailable ? 'disabled' : (look ?? 'usual')];
         return (
           <Touchable
@@ -38,6 +40,7 @@ export function Shortcuts({ items }: { items: Shortcut[] }): ReactNode {
             aria-label={label}
             fill={inks.fill}
             disabled={unavailable !== undefined}
+            says={says}
             onPress={onPress}
             style={[styles.tile, { flexBasis }]}
           >

@@ -7,8 +7,10 @@ import type { Glyph } from '@/constants/icons';
 import { corners, gaps, textStyles } from '@/constants/tokens';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
+import { useSideMargin } from '@/hooks/use-side-margin';
 
 import { AppText } from './app-text';
+import { CountBadge } from './count-badge';
 import { Icon } from './icon';
 import { TapShield } from './tap-shield';
 import { Touchable } from './touchable';
@@ -24,7 +26,7 @@ export interface TabSpec {
 }
 
 function Tab({ label, icon, onPress, selected = false, count = 0, main }: TabSpec): ReactNode {
-  const palette = usePalette();
+  const { forChild } = useAppStatus();
   const ink = main ? 'onAccent' : selected ? 'accent' : 'quiet';
   return (
     <Touchable
@@ -32,18 +34,13 @@ function Tab({ label, icon, onPress, selected = false, count = 0, main }: TabSpe
       aria-selected={selected}
       aria-label={count > 0 ? `${label}, ${count}` : label}
       onPress={onPress}
-      fill={main ? 'accent' : undefined}
-      style={styles.tab}
+      says={label}
+      fill={main ? 'accent' : forChild && selected ? 'hero' : undefined}
+      style={[styles.tab, forChild && styles.forChild]}
     >
       <View>
         <Icon name={icon} ink={ink} />
-        {count > 0 && (
-          <View style={[styles.count, { backgroundColor: palette.coin }]}>
-            <AppText kind="tag" ink="onCoin" allowFontScaling={false} style={styles.label}>
-              {count > 9 ? '9+' : count}
-            </AppText>
-          </View>
-        )}
+        <View style={styles.count}>{count > 0 && <CountBadge count={count} />}</View>
       </View>
       <AppText kind="tag" ink={ink} maxFontSizeMultiplier={1.2} style={styles.label}>
         {label}
@@ -55,12 +52,16 @@ function Tab({ label, icon, onPress, selected = false, count = 0, main }: TabSpe
 export function TabStrip({ tabs }: { tabs: TabSpec[] }): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const paddingHorizontal = useSideMargin() + gaps.xs;
   const focused = useIsFocused();
   if (useAppStatus().concealed) return null;
   return (
     <View
       role="tablist"
-      style={[styles.strip, { backgroundColor: palette.card, paddingBottom: gaps.sm + insets.bottom }]}
+      style={[
+        styles.strip,
+        { backgroundColor: palette.card, paddingHorizontal, paddingBottom: gaps.sm + insets.bottom },
+      ]}
     >
       {tabs.map((tab) => (
         <Tab key={tab.label} {...tab} />
@@ -71,17 +72,9 @@ export function TabStrip({ tabs }: { tabs: TabSpec[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', paddingTop: gaps.sm, paddingHorizontal: gaps.xs },
+  strip: { flexDirection: 'row', paddingTop: gaps.sm },
   tab: { flex: 1, alignItems: 'center', minHeight: 56, borderRadius: corners.card },
+  forChild: { minHeight: 62, marginHorizontal: 2, borderRadius: corners.hero },
   label: { fontSize: textStyles.tag.fontSize },
-  count: {
-    position: 'absolute',
-    top: -6,
-    left: 15,
-    width: 20,
-    height: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: corners.round,
-  },
+  count: { position: 'absolute', top: -gaps.xs, right: -gaps.md },
 });

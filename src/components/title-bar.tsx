@@ -24,7 +24,7 @@ export interface TitleBarProps {
   says?: Sentences;
 }
 
-export function TitleBar({ title, exit, onExit, mark, action, says }: TitleBarProps): ReactNode {
+export function TitleBar({ title, exit, onExit, mark, action, says = title }: TitleBarProps): ReactNode {
   const t = useTexts();
   const { offlineNotice } = useAppStatus();
   useHardwareBack(onExit);
@@ -32,7 +32,7 @@ export function TitleBar({ title, exit, onExit, mark, action, says }: TitleBarPr
     <Row gap="sm" style={[styles.bar, !exit && styles.tab]}>
       {exit ? <IconButton icon={exit} label={t.common[exit]} onPress={onExit ?? goBack} /> : mark}
       <AppText
-        role="heading"
+        role={title ? 'heading' : undefined}
         kind={exit ? 'heading' : 'title'}
         centred={exit !== undefined}
         numberOfLines={2}
@@ -43,13 +43,13 @@ export function TitleBar({ title, exit, onExit, mark, action, says }: TitleBarPr
       </AppText>
       <Row gap="xs" style={styles.action}>
         {action}
-        {says && (
+        {says ? (
           <SpeakerButton
             ofScreen
             says={[says, offlineNotice && t.pictures.offline].flat()}
             style={styles.speaker}
           />
-        )}
+        ) : null}
       </Row>
     </Row>
   );

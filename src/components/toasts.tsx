@@ -44,7 +44,7 @@ function ToastBody({ isVisible, text1, text2, onPress, props }: ToastProps): Rea
   if (!isVisible) return null;
   return (
     <View style={[styles.frame, { marginTop }, !onTab && clearance === 0 && styles.clearOfExit]}>
-      <Touchable fill="text" onPress={onPress} style={styles.toast}>
+      <Touchable fill="text" says={[text1, text2]} onPress={onPress} style={styles.toast}>
         <Icon name={props.icon} ink="background" />
         <Column grow>
           <AppText kind="smallStrong" ink="background">

@@ -1,5 +1,3 @@
-import type { Category, Picture } from '@pataca/domain';
-
 import { DRAWINGS, type DrawingName } from './drawings';
 import { GLYPHS, type Glyph } from './icons';
 
@@ -17,20 +15,6 @@ const PICTURED_AS: Partial<Record<Glyph, DrawingName>> = {
   keypad: 'key',
   shapes: 'other',
   undo: 'moneyBack',
-};
-
-/** A child knows a kind of shop by its picture, and by that picture's name. */
-export const CATEGORY_PICTURES: Record<Category, Picture> = {
-  restaurants: 'meal',
-  snack_bars: 'snack',
-  entertainment: 'outing',
-  stationery_books: 'book',
-  supermarkets: 'market',
-  transport: 'transport',
-  pharmacies: 'pharmacy',
-  toys_games: 'toy',
-  online: 'internet',
-  other: 'other',
 };
 
 const isDrawing = (name: Glyph): name is DrawingName => name in DRAWINGS;

@@ -9,7 +9,7 @@ import microphone from '@lobehub/fluent-emoji-3d/assets/1f3a4.webp';
 import making from '@lobehub/fluent-emoji-3d/assets/1f3a8.webp';
 import game from '@lobehub/fluent-emoji-3d/assets/1f3ae.webp';
 import home from '@lobehub/fluent-emoji-3d/assets/1f3e0.webp';
-import moneyOut from '@lobehub/fluent-emoji-3d/assets/1f3e6.webp';
+import moneyOut from '@lobehub/fluent-emoji-3d/assets/1f4b8.webp';
 import penguin from '@lobehub/fluent-emoji-3d/assets/1f427.webp';
 import rabbit from '@lobehub/fluent-emoji-3d/assets/1f430.webp';
 import cat from '@lobehub/fluent-emoji-3d/assets/1f431.webp';
@@ -62,6 +62,7 @@ import sport from '@lobehub/fluent-emoji-3d/assets/26bd.webp';
 import abroad from '@lobehub/fluent-emoji-3d/assets/2708-fe0f.webp';
 import no from '@lobehub/fluent-emoji-3d/assets/270b.webp';
 import edit from '@lobehub/fluent-emoji-3d/assets/270f-fe0f.webp';
+import people from '@lobehub/fluent-emoji-3d/assets/1f6aa.webp';
 import type { Picture } from '@pataca/domain';
 
 // The pictures are Microsoft's Fluent Emoji (MIT). Each has one meaning, and one name in the catalogues.
@@ -132,6 +133,7 @@ const SIGNS = {
   hello,
   device,
   search,
+  people,
   trash,
   send,
   edit,

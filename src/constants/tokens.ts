@@ -70,10 +70,25 @@ export const childPalettes: typeof palettes = {
   dark: { ...dark, moneyOut: dark.text },
 };
 
+/** The light palette's deep colours wash out to mud, so each has a clear tint of its own. */
+const LIGHT_TINTS: Record<string, string> = {
+  [light.accent]: light.hero,
+  [light.green]: light.hero,
+  [light.waiting]: '#FFEFC6',
+  [light.danger]: '#FDE6E6',
+  [light.red]: '#FFE7E2',
+  [light.orange]: '#FFE9D0',
+  [light.pink]: '#FFE4EE',
+  [light.blue]: '#DFEBFF',
+  [light.lime]: '#E9F5CE',
+  [light.teal]: '#D7F2F5',
+  [light.magenta]: '#F6E2FA',
+  [light.violet]: '#EAE4FF',
+};
+
 /** A wash of a colour, to stand behind text or an icon in that colour. */
 export function tintOf(color: string): string {
-  // Dark amber washes out to mud, so it takes the coin's gold.
-  return color === light.waiting ? `${light.coin}30` : `${color}1C`;
+  return LIGHT_TINTS[color] ?? `${color}1C`;
 }
 
 /** A child's colour, the same in light and dark: `fill` for their balance and card, `soft` behind their animal. */
@@ -89,6 +104,8 @@ export const avatarPaints: Record<AvatarColor, { fill: string; soft: string; bol
 };
 /** Text on a child's colour, a note or a coin. */
 export const ON_PAINT = light.text;
+/** A lighter patch on a child's colour. */
+export const GLEAM = '#FFFFFF59';
 
 export const gaps = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;
 export const corners = { row: 12, card: 16, hero: 20, round: 999 } as const;
@@ -108,6 +125,7 @@ export const textStyles = {
   display: { fontFamily: typefaces.bold, fontSize: 40, lineHeight: 48 },
   title: { fontFamily: typefaces.bold, fontSize: 24, lineHeight: 32 },
   heading: { fontFamily: typefaces.bold, fontSize: 18, lineHeight: 24 },
+  lead: { fontFamily: typefaces.medium, fontSize: 18, lineHeight: 26 },
   strong: { fontFamily: typefaces.bold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: typefaces.medium, fontSize: 16, lineHeight: 22 },
   smallStrong: { fontFamily: typefaces.bold, fontSize: 14, lineHeight: 20 },
@@ -129,7 +147,7 @@ export const textStyles = {
 export const childTextStyles: Record<keyof typeof textStyles, TextStyle> = {
   ...textStyles,
   display: { ...textStyles.display, fontFamily: typefaces.extraBold },
-  title: { ...textStyles.title, fontFamily: typefaces.extraBold },
+  title: { fontFamily: typefaces.extraBold, fontSize: 26, lineHeight: 34 },
   detail: textStyles.small,
   tag: textStyles.smallStrong,
   eyebrow: textStyles.smallStrong,

@@ -44,12 +44,6 @@ export interface Formats {
   country: (code: string) => string;
 }
 
-/** A child's amounts have no zero centavos. */
-export function forChildren(formats: Formats): Formats {
-  const money = formats.roundMoney;
-  return { ...formats, money, signedMoney: (cents) => `${cents > 0 ? '+' : ''}${money(cents)}` };
-}
-
 export function createFormats({
   language,
   locale,

@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 
 import { useAppStatus } from '@/hooks/use-app-status';
 
-import { forChildren } from './formats';
+import { forChildren } from './child-texts';
 import * as en from './locales/en';
 import * as pt from './locales/pt';
 
@@ -12,8 +12,8 @@ export type Texts = typeof en;
 export const CATALOGUES: Record<Language, Texts> = { en, pt };
 
 const CHILD_CATALOGUES: typeof CATALOGUES = {
-  en: { ...en, format: forChildren(en.format) },
-  pt: { ...pt, format: forChildren(pt.format) },
+  en: forChildren(en),
+  pt: forChildren(pt),
 };
 
 export const SpokenLanguage = createContext<Language>('pt');

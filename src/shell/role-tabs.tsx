@@ -33,13 +33,13 @@ function RoleTabStrip({ current }: { current: string | undefined }): ReactNode {
     ? [
         tab('statement', 'statement', '/statement'),
         tab('send', 'send', '/send', { main: true }),
-        tab('requests', 'hand', '/requests', { count: pending }),
+        tab('requests', 'requests', '/requests', { count: pending }),
         tab('settings', 'settings', '/settings'),
       ]
     : [
         tab('statement', 'statement', '/statement', { count: unexplained }),
-        tab('ask', 'plus', '/ask', { main: true }),
-        tab('requests', 'hand', '/requests', { count: unseenAnswers }),
+        tab('ask', 'ask', '/ask', { main: true }),
+        tab('requests', 'requests', '/requests', { count: unseenAnswers }),
         tab('card', 'card', '/my-card'),
       ];
   return <TabStrip tabs={[tab('home', 'home', '/'), ...tabs]} />;

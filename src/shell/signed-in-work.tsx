@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { ArrivalCelebration } from '@/features/notifications/arrival-celebration';
 import { useNews } from '@/features/notifications/use-news';
+import { useAppStatus } from '@/hooks/use-app-status';
 
 /** What tells the person who is in of things. Silent work belongs in `SeatWork`. */
 export function SignedInWork(): ReactNode {
   useNews();
-  return null;
+  return useAppStatus().forChild && <ArrivalCelebration />;
 }

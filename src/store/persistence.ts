@@ -10,6 +10,7 @@ import { CACHE_UPGRADES } from './cache-upgrades';
 import { afterRestart, keptCommandsSchema } from './commands.slice';
 import { familySchema } from './family.slice';
 import { queueSchema } from './outbox.slice';
+import { preferencesSchema } from './preferences.slice';
 import { rootReducer, type PhoneState } from './root-reducer';
 import { storedValue, type StoredValue } from './stored-value';
 import { trackedTransfersSchema } from './transfers.slice';
@@ -23,6 +24,7 @@ const KEPT = {
   cache: storedValue('cache', familySchema, CACHE_UPGRADES),
   syncedAt: storedValue('synced-at', z.number().nullable()),
   language: storedValue('language', z.enum(LANGUAGES).nullable()),
+  preferences: storedValue('preferences', preferencesSchema),
   unreadable: storedValue('unreadable', unreadableSchema),
 };
 type KeptPart = keyof typeof KEPT;
@@ -36,13 +38,14 @@ export async function loadState({ storage, reportCrash }: Phone): Promise<PhoneS
     });
 
   const blank = rootReducer(undefined, { type: 'blank' });
-  const [queue, transfers, commands, cache, syncedAt, chosen, untold] = await Promise.all([
+  const [queue, transfers, commands, cache, syncedAt, chosen, preferences, untold] = await Promise.all([
     read(KEPT.queue),
     read(KEPT.transfers),
     read(KEPT.commands),
     read(KEPT.cache).catch(reportCrash),
     read(KEPT.syncedAt),
     read(KEPT.language),
+    read(KEPT.preferences),
     read(KEPT.unreadable),
   ]);
   return {
@@ -53,6 +56,7 @@ export async function loadState({ storage, reportCrash }: Phone): Promise<PhoneS
     outbox: { ...blank.outbox, items: queue ?? [] },
     connection: { ...blank.connection, syncedAt: cache ? syncedAt : null },
     language: { ...blank.language, chosen },
+    preferences: preferences ?? blank.preferences,
     unreadable: OWN_PARTS.filter((part) => failed.has(KEPT[part]) || untold?.includes(part)),
   };
 }
@@ -92,6 +96,7 @@ export function stateSaver(storage: KeyValueStore, getState: () => PhoneState): 
     cache: writerOf(KEPT.cache, ({ family }) => family, boundedCache),
     syncedAt: writerOf(KEPT.syncedAt, ({ connection }) => connection.syncedAt),
     language: writerOf(KEPT.language, ({ language }) => language.chosen),
+    preferences: writerOf(KEPT.preferences, ({ preferences }) => preferences),
     unreadable: writerOf(KEPT.unreadable, ({ unreadable }) => unreadable),
   };
   return async (part) => {

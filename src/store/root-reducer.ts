@@ -6,6 +6,7 @@ import { draftsSlice } from './drafts.slice';
 import { familySlice } from './family.slice';
 import { languageSlice } from './language.slice';
 import { outboxSlice } from './outbox.slice';
+import { preferencesSlice } from './preferences.slice';
 import { sessionSlice } from './session.slice';
 import { transfersSlice } from './transfers.slice';
 import { unreadableSlice } from './unreadable.slice';
@@ -13,6 +14,7 @@ import { unreadableSlice } from './unreadable.slice';
 export const rootReducer = combineSlices(
   sessionSlice,
   languageSlice,
+  preferencesSlice,
   connectionSlice,
   familySlice,
   outboxSlice,

@@ -69,7 +69,7 @@ test('check 11: three taps block the card, the child sees it, and a purchase is 
   phones,
 }) => {
   const { guardians, childs, pay } = await familyAtTheTill({ server, phones });
-  for (const name of [/Luna/, 'Card', 'Block']) await guardians.tap(name);
+  for (const name of [/^Luna 9 years/, 'Card', 'Block']) await guardians.tap(name);
   await guardians.confirm();
   await expect(childs.balance).toContainText('Card blocked');
   await expect(childs.heading('Where I can use it')).toBeHidden();
@@ -125,7 +125,7 @@ test('a card is requested, issued, activated into Restrictions, lost and request
 
   await phone.toggle('Toys and games').click();
   await phone.confirm();
-  await childs.sees('Toys');
+  await childs.sees('Toy');
   await phone.tap('Back');
   await phone.tap('Report lost');
   await phone.sees(/^This is final/);

@@ -1,6 +1,6 @@
 import type { Category, Picture } from '@pataca/domain';
 
-import { CATEGORY_PICTURES } from '@/constants/child-icons';
+import { CATEGORY_PICTURES } from '@/constants/category-pictures';
 
 /** Most wanted first, since a small screen shows only the first few. */
 const USUAL: Picture[] = [

@@ -17,7 +17,10 @@ function forGuardian({ child: { firstName }, entries, requests }: Changes, t: Te
   if (asked)
     return {
       icon: 'hand',
-      title: t.notifications.asked(firstName, t.format.money(asked.amountCents)),
+      title:
+        asked.kind === 'unknown'
+          ? t.notifications.sentRequest(firstName)
+          : t.notifications.asked(firstName, t.format.money(asked.amountCents)),
       detail: asked.reason,
       href: `/request/${asked.id}`,
     };
@@ -31,20 +34,29 @@ function forGuardian({ child: { firstName }, entries, requests }: Changes, t: Te
   return { icon: 'card', title, detail: entry.purchase?.merchantName, href: `/entry/${entry.id}` };
 }
 
-function forChild({ entries, requests }: Changes, t: Texts): News | null {
+function forChild({ child, entries, requests }: Changes, t: Texts): News | null {
   const entry = entries.find(({ kind }) => kind === 'transfer_in');
   if (entry)
     return {
-      icon: 'gift',
+      icon: 'moneyIn',
       title: t.notifications.moneyArrived(t.format.money(entry.amountCents)),
-      detail: describeEntry(entry, t).detail,
+      detail: entry.transfer?.note ?? describeEntry(entry, t, child).title,
       href: entry.transfer?.requestId ? `/request/${entry.transfer.requestId}` : `/entry/${entry.id}`,
+    };
+
+  const refused = entries.find(({ kind }) => kind === 'card_decline');
+  if (refused)
+    return {
+      icon: 'no',
+      title: t.statement.notThisTime,
+      detail: t.statement.moneyIsSafe,
+      href: `/entry/${refused.id}`,
     };
 
   const declined = requests.find(({ status }) => status === 'declined');
   return declined
     ? {
-        icon: 'hand',
+        icon: 'no',
         title: t.notifications.requestDeclined,
         detail: declined.guardianReply,
         href: `/request/${declined.id}`,

@@ -1,7 +1,8 @@
-import type { Entry, Purchase } from '@pataca/domain';
+import type { Child, Entry, Purchase } from '@pataca/domain';
 
 import { CATEGORY_EMBLEMS, type Emblem } from '@/constants/icons';
 import type { Ink } from '@/constants/tokens';
+import { nicknameOf } from '@/features/children/nickname-of';
 import { explanationOf, type ShownExplanation } from '@/features/explanations/explanation.selectors';
 import { gistOf } from '@/features/explanations/gist';
 import type { Texts } from '@/i18n/use-texts';
@@ -11,9 +12,14 @@ export interface EntryWords {
   emblem: Emblem;
   title: string;
   detail: string | null;
+  /** Empty when this version of the app doesn't know it. */
   status: string;
   /** Set when the status calls for attention. */
   statusInk?: Ink;
+  /** How a child is shown that status. */
+  statusSign?: Emblem;
+  /** The detail is what the child said. */
+  explained?: boolean;
   amount: { children: string; ink: Ink; struck: boolean };
 }
 
@@ -38,32 +44,53 @@ function describePurchase(
       detail: declineReasons[purchase.declineReason],
       status: statuses.declined,
       statusInk: 'danger',
+      statusSign: { icon: 'no', ink: 'violet' },
     };
 
-  const detail = said ? gistOf(said, t) : t.restrictions.categories[purchase.category].name;
-  if (standing === 'unsent') return { ...shop, detail, status: t.explanations.notSent, statusInk: 'danger' };
+  const bought = {
+    ...shop,
+    explained: said !== null,
+    detail: said ? gistOf(said, t) : t.restrictions.categories[purchase.category].name,
+  };
+  if (purchase.status === 'unknown' || entry.kind === 'unknown') return { ...bought, status: '' };
+  if (standing === 'unsent') return { ...bought, status: t.explanations.notSent, statusInk: 'danger' };
   if (standing === 'queued' || standing === 'removing')
-    return { ...shop, detail, status: t.explanations.standings[standing], statusInk: 'quiet' };
-  if (purchase.status === 'reversed') return { ...shop, detail, status: statuses.reversed };
+    return { ...bought, status: t.explanations.standings[standing], statusInk: 'quiet' };
+  if (purchase.status === 'reversed') return { ...bought, status: statuses.reversed };
   const partly = purchase.reversedCents > 0 ? statuses.partlyReversed : null;
   if (standing === 'none')
-    return { ...shop, detail: partly, status: statuses.unexplained, statusInk: 'waiting' };
-  return { ...shop, detail, status: partly ?? statuses.approved };
+    return {
+      ...shop,
+      detail: partly,
+      status: statuses.unexplained,
+      statusInk: 'waiting',
+      statusSign: { icon: 'tell', ink: 'waiting' },
+    };
+  return { ...bought, status: partly ?? statuses.approved };
 }
 
 /** How an entry reads, the same in its row, its page and its toast. */
-export function describeEntry(entry: Entry, t: Texts, queue: QueuedItem[] = []): EntryWords {
+export function describeEntry(
+  entry: Entry,
+  t: Texts,
+  child: Child | undefined,
+  queue: QueuedItem[] = [],
+): EntryWords {
   const { purchase, transfer, amountCents } = entry;
   const ink = amountCents > 0 ? 'moneyIn' : 'moneyOut';
   const amount: EntryWords['amount'] = purchase?.declineReason
     ? { children: t.format.money(purchase.amountCents), ink: 'quiet', struck: true }
     : { children: t.format.signedMoney(amountCents), ink, struck: false };
   if (purchase) return { ...describePurchase(entry, purchase, explanationOf(entry, queue), t), amount };
+  const { kinds, statuses } = t.statement;
+  const known = entry.kind !== 'unknown';
   return {
     emblem: { icon: ink, ink },
-    title: t.statement.kinds[amountCents > 0 ? 'transfer_in' : 'transfer_out'],
+    title: known
+      ? kinds[amountCents > 0 ? 'transfer_in' : 'transfer_out'](nicknameOf(child, t, transfer?.guardianId))
+      : kinds.unknown,
     detail: transfer?.requestId ? t.statement.approvedRequest : (transfer?.note ?? null),
-    status: t.statement.statuses.completed,
+    status: known && transfer?.status !== 'unknown' ? statuses.completed : '',
     amount,
   };
 }

@@ -4,24 +4,30 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { CoinMark } from '@/components/coin-mark';
+import { Drawing } from '@/components/drawing';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Pill } from '@/components/pill';
 import { Spotlight } from '@/components/spotlight';
-import { avatarPaints, corners, gaps, ON_PAINT, tintOf } from '@/constants/tokens';
+import { avatarPaints, corners, gaps, GLEAM, ON_PAINT } from '@/constants/tokens';
+import { animalOf } from '@/features/children/animal-of';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 
 import { CARD_EMBLEMS } from '../card-emblems';
+import { cardStory } from '../card-story';
 
 /** The card drawn in the child's colour, over a line on what its state means. */
-export function CardFace({ child: { card, avatarColor } }: { child: Child }): ReactNode {
+export function CardFace({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const palette = usePalette();
-  const meanings = useAppStatus().forChild ? t.card.forChild : t.card.forGuardian;
-  if (!card) return <Spotlight icon="card" title={t.card.status.none} detail={meanings.none} />;
+  const { forChild } = useAppStatus();
+  const { card, avatarColor } = child;
+  const meaningOf = (state: keyof typeof t.card.forGuardian): string =>
+    forChild ? cardStory(child, t) : t.card.forGuardian[state];
+  if (!card) return <Spotlight icon="card" title={t.card.status.none} detail={meaningOf('none')} />;
 
   const { state, last4, nameOnCard } = card;
   const [fill, color] =
@@ -32,15 +38,15 @@ export function CardFace({ child: { card, avatarColor } }: { child: Child }): Re
   return (
     <>
       <View accessible role="img" aria-label={sentence} style={[styles.face, { backgroundColor: fill }]}>
-        <View style={[styles.sun, { backgroundColor: tintOf(color) }]} />
-        <Row spread>
-          <Row gap="sm">
-            <CoinMark />
-            <AppText kind="heading" style={{ color }}>
-              {t.common.appName}
-            </AppText>
-          </Row>
-          <Icon name="contactless" color={color} size={30} />
+        <View style={[styles.sun, state !== 'active' && styles.faded]}>
+          <Drawing name={animalOf(child)} size={92} />
+        </View>
+        <Row gap="sm">
+          <CoinMark />
+          <AppText kind="heading" style={{ color }}>
+            {t.common.appName}
+          </AppText>
+          <Icon name="contactless" color={color} />
         </Row>
         <Column gap="sm">
           <AppText kind="key" style={{ color }}>
@@ -54,7 +60,7 @@ export function CardFace({ child: { card, avatarColor } }: { child: Child }): Re
           </Row>
         </Column>
       </View>
-      {state !== 'active' && <Notice {...CARD_EMBLEMS[state]} text={meanings[state]} />}
+      {state !== 'active' && <Notice {...CARD_EMBLEMS[state]} text={meaningOf(state)} />}
     </>
   );
 }
@@ -68,12 +74,15 @@ const styles = StyleSheet.create({
     borderRadius: corners.hero,
     overflow: 'hidden',
   },
+  faded: { opacity: 0.5 },
   sun: {
     position: 'absolute',
-    right: -150,
-    bottom: -170,
-    width: 300,
-    height: 300,
+    top: -56,
+    right: -56,
+    paddingTop: 70,
+    paddingRight: 70,
+    padding: 36,
+    backgroundColor: GLEAM,
     borderRadius: corners.round,
   },
 });

@@ -46,7 +46,7 @@ export function ExplanationSection({ entry, childName }: { entry: Entry; childNa
       {canWrite && (
         <Button
           look={said ? 'tonal' : 'filled'}
-          icon="microphone"
+          icon="tell"
           label={said ? words.change : words.explain}
           onPress={openForm}
         />

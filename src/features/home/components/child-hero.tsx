@@ -1,34 +1,59 @@
 import type { Child } from '@pataca/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/amount';
 import { AppText } from '@/components/app-text';
+import { Cash } from '@/components/cash';
+import { Drawing } from '@/components/drawing';
 import { Column, Row } from '@/components/layout';
+import { Sayable } from '@/components/sayable';
 import { avatarPaints, corners, gaps, ON_PAINT } from '@/constants/tokens';
 import { CardStatus } from '@/features/card/components/card-status';
+import { animalOf } from '@/features/children/animal-of';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { useCounting } from '@/hooks/use-counting';
 import { useTexts } from '@/i18n/use-texts';
 
-export function ChildHero({ child, label }: { child: Child; label: string }): ReactNode {
-  const { format } = useTexts();
-  const { fill } = avatarPaints[child.avatarColor];
+/** The balance on the child's colour. Under it stand their animal or, for an early reader, the notes and coins. */
+export function ChildHero({ child }: { child: Child }): ReactNode {
+  const { home, format } = useTexts();
   const cents = useCounting(child.balanceCents);
+  const showsCash = useAppStatus().earlyReader && child.balanceCents > 0;
+  const status = <CardStatus card={child.card} solid />;
+
   return (
-    <Column testID="balance" accessible gap="xs" style={[styles.hero, { backgroundColor: fill }]}>
-      <AppText kind="strong" style={{ color: ON_PAINT }}>
-        {label}
-      </AppText>
-      <Amount size="giant" style={{ color: ON_PAINT }}>
-        {format.money(cents)}
-      </Amount>
-      <Row>
-        <CardStatus card={child.card} solid />
+    <Column testID="balance" style={[styles.hero, { backgroundColor: avatarPaints[child.avatarColor].fill }]}>
+      <Row spread gap="sm">
+        <AppText aria-hidden kind="strong" style={styles.ink}>
+          {home.balance}
+        </AppText>
+        {showsCash && status}
       </Row>
+      <Sayable says={`${home.balance}: ${format.money(child.balanceCents)}`}>
+        <Amount size="giant" style={styles.ink}>
+          {format.money(cents)}
+        </Amount>
+      </Sayable>
+      {showsCash ? (
+        <Cash cents={child.balanceCents} />
+      ) : (
+        <Row style={styles.foot}>
+          {status}
+          <View style={styles.animal}>
+            <Drawing name={animalOf(child)} size={ANIMAL} />
+          </View>
+        </Row>
+      )}
     </Column>
   );
 }
 
+const ANIMAL = 72;
+
 const styles = StyleSheet.create({
-  hero: { paddingVertical: gaps.xl, paddingHorizontal: gaps.lg + gaps.xs, borderRadius: corners.hero },
+  hero: { padding: gaps.lg + 2, borderRadius: corners.hero + gaps.xs },
+  ink: { color: ON_PAINT },
+  foot: { marginTop: gaps.lg, paddingRight: ANIMAL },
+  animal: { position: 'absolute', right: -gaps.xs, bottom: -gaps.sm },
 });

@@ -2,46 +2,59 @@ import type { Child } from '@pataca/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { IconButton } from '@/components/icon-button';
 import { Page } from '@/components/page';
-import { Shortcuts } from '@/components/shortcuts';
+import { Shortcuts, type Shortcut } from '@/components/shortcuts';
+import { cardStory } from '@/features/card/card-story';
 import { CommandNotices } from '@/features/commands/components/command-notices';
+import { selectUnexplainedCount } from '@/features/explanations/explanation.selectors';
+import { SwitchPersonButton } from '@/features/people/components/switch-person-button';
+import { RequestsGlance } from '@/features/requests/components/requests-glance';
+import { selectUnseenAnswers } from '@/features/requests/request.service';
 import { PlaceGrid } from '@/features/restrictions/components/place-grid';
 import { LatestEntries } from '@/features/statement/components/latest-entries';
 import { useRefresher } from '@/features/sync/use-refresher';
 import { useTexts } from '@/i18n/use-texts';
+import { usePhoneState } from '@/store/hooks';
 
 import { ChildHero } from './child-hero';
 import { ExplainPrompt } from './explain-prompt';
+import { OwnAvatar } from './own-avatar';
 
 const LATEST_ENTRIES = 3;
 
 export function ChildHome({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const refresher = useRefresher();
+  const says = [
+    t.home.greeting(child.firstName),
+    child.balanceCents > 0 ? t.spoken.youHave(t.format.money(child.balanceCents)) : t.spoken.noMoney,
+    child.card && child.card.state !== 'active' && cardStory(child, t),
+    usePhoneState(selectUnseenAnswers).length > 0 && t.spoken.newAnswer,
+    usePhoneState((state) => selectUnexplainedCount(state, child)) > 0 && t.spoken.toExplain,
+    t.spoken.homeActions,
+  ];
+  const shortcut = (icon: 'ask' | 'statement', label: string): Shortcut => ({
+    icon,
+    label,
+    says: label,
+    onPress: () => router.navigate(`/${icon}`),
+  });
+
   return (
     <Page
       title={t.home.greeting(child.firstName)}
-      action={
-        <IconButton
-          icon="settings"
-          label={t.settings.title}
-          onPress={() => router.navigate('/my-settings')}
-        />
-      }
+      mark={<OwnAvatar child={child} />}
+      action={<SwitchPersonButton />}
+      says={says}
       refreshControl={refresher}
     >
       <CommandNotices />
-      <ChildHero child={child} label={t.home.youHave} />
-      <Shortcuts
-        items={[
-          { icon: 'hand', look: 'coin', label: t.requests.ask, onPress: () => router.navigate('/ask') },
-          { icon: 'statement', label: t.statement.title, onPress: () => router.navigate('/statement') },
-        ]}
-      />
+      <ChildHero child={child} />
+      <Shortcuts items={[shortcut('ask', t.requests.ask), shortcut('statement', t.statement.title)]} />
       <ExplainPrompt child={child} />
+      <RequestsGlance />
       <PlaceGrid child={child} allowed />
-      <LatestEntries childId={child.id} count={LATEST_ENTRIES} />
+      <LatestEntries accounts={[child]} count={LATEST_ENTRIES} />
     </Page>
   );
 }

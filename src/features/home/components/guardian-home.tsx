@@ -7,6 +7,8 @@ import { Page } from '@/components/page';
 import { Section } from '@/components/section';
 import { NoChildren } from '@/features/children/components/no-children';
 import { CommandNotices } from '@/features/commands/components/command-notices';
+import { SwitchPersonButton } from '@/features/people/components/switch-person-button';
+import { LatestEntries } from '@/features/statement/components/latest-entries';
 import { useRefresher } from '@/features/sync/use-refresher';
 import { TransferNotices } from '@/features/transfers/components/transfer-notices';
 import { useTexts } from '@/i18n/use-texts';
@@ -15,24 +17,36 @@ import { usePhoneState } from '@/store/hooks';
 
 import { BankHero } from './bank-hero';
 import { ChildTile } from './child-tile';
+import { NeedsYou } from './needs-you';
+
+const LATEST_ENTRIES = 5;
 
 export function GuardianHome(): ReactNode {
   const t = useTexts();
   const refresher = useRefresher();
   const guardian = usePhoneState(({ family }) => family.guardian);
-  const children = [
-    ...usePhoneState(selectOpenChildren),
-    ...usePhoneState(selectChildren).filter(({ status }) => status === 'closed'),
-  ];
+  const open = usePhoneState(selectOpenChildren);
+  const children = [...open, ...usePhoneState(selectChildren).filter(({ status }) => status === 'closed')];
   const add = children.length > 0 && (
     <IconButton icon="plus" label={t.children.add} onPress={() => router.navigate('/add-child')} />
   );
 
   return (
-    <Page title={t.common.appName} mark={<CoinMark />} action={add} refreshControl={refresher}>
+    <Page
+      title={t.common.appName}
+      mark={<CoinMark />}
+      action={
+        <>
+          <SwitchPersonButton />
+          {add}
+        </>
+      }
+      refreshControl={refresher}
+    >
       <TransferNotices />
       <CommandNotices />
       {guardian && <BankHero guardian={guardian} accounts={children} />}
+      <NeedsYou />
       {children.length === 0 ? (
         <NoChildren />
       ) : (
@@ -42,6 +56,7 @@ export function GuardianHome(): ReactNode {
           ))}
         </Section>
       )}
+      {open.length > 0 && <LatestEntries accounts={open} count={LATEST_ENTRIES} />}
     </Page>
   );
 }

@@ -1,68 +1,60 @@
-import { CATEGORIES, type Child } from '@pataca/domain';
+import type { Child } from '@pataca/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Icon } from '@/components/icon';
-import { IconTile } from '@/components/icon-tile';
-import { Column, Panel } from '@/components/layout';
+import { Drawing } from '@/components/drawing';
+import { Panel } from '@/components/layout';
+import { Notice } from '@/components/notice';
+import { TileGrid } from '@/components/picture-tile';
+import { Sayable } from '@/components/sayable';
 import { Section } from '@/components/section';
-import { ABROAD_EMBLEM, CATEGORY_EMBLEMS } from '@/constants/icons';
 import { corners, gaps } from '@/constants/tokens';
-import { usePalette } from '@/hooks/use-palette';
+import { nicknameOf } from '@/features/children/nickname-of';
 import { useTexts } from '@/i18n/use-texts';
 
-const PLACE_WIDTH = 96;
+import { placesOf } from '../places-of';
+
+const PLACE_WIDTH = 78;
 
 /** In pictures, for the child: where an active card works, or with `allowed` false where it doesn't. */
 export function PlaceGrid({ child, allowed }: { child: Child; allowed: boolean }): ReactNode {
   const t = useTexts();
-  const backgroundColor = usePalette().card;
-  const { width, fontScale } = useWindowDimensions();
-  const columns = Math.max(1, Math.floor(width / (PLACE_WIDTH * fontScale)));
-  const places = CATEGORIES.filter((category) => child.categories[category] === allowed).map((category) => ({
-    ...CATEGORY_EMBLEMS[category],
-    label: t.restrictions.categories[category].short,
-  }));
-  if (child.allowAbroad === allowed) places.push({ ...ABROAD_EMBLEM, label: t.card.otherCountries });
-  if (child.card?.state !== 'active' || (places.length === 0 && !allowed)) return null;
+  const places = placesOf(child, allowed);
+  if (child.card?.state !== 'active') return null;
+  if (places.length === 0)
+    return allowed && <Notice icon="waiting" text={t.card.nowhereForChild(nicknameOf(child, t))} />;
 
   return (
     <Section title={allowed ? t.card.whereICanUse : t.card.whereICannot}>
-      <Panel gap="none" style={styles.grid}>
-        {places.length === 0 && (
-          <AppText ink="quiet" style={styles.nowhere}>
-            {t.card.nowhereForChild}
-          </AppText>
-        )}
-        {places.map(({ label, icon, ink }) => (
-          <Column
-            key={label}
-            accessible
-            centred
-            gap="xs"
-            style={{ paddingVertical: gaps.sm, width: `${Math.floor(100 / columns)}%` }}
-          >
-            <View>
-              <IconTile icon={icon} ink={allowed ? ink : 'switchOff'} size={52} />
-              {!allowed && (
-                <View style={[styles.sign, { backgroundColor }]}>
-                  <Icon name="forbidden" ink="danger" size={20} />
+      <Panel style={styles.panel}>
+        <TileGrid narrowest={PLACE_WIDTH}>
+          {places.map((place) => (
+            <Sayable
+              key={place}
+              says={[t.pictures.names[place], allowed ? t.spoken.allowed : t.spoken.notAllowed]}
+              style={styles.place}
+            >
+              <View>
+                <View style={!allowed && styles.faded}>
+                  <Drawing name={place} size={44} />
                 </View>
-              )}
-            </View>
-            <AppText kind="smallStrong" ink={allowed ? 'text' : 'quiet'} centred>
-              {label}
-            </AppText>
-          </Column>
-        ))}
+                <View style={styles.sign}>{!allowed && <Drawing name="forbidden" size={24} />}</View>
+              </View>
+              <AppText kind="smallStrong" ink={allowed ? 'text' : 'quiet'} centred>
+                {t.pictures.names[place]}
+              </AppText>
+            </Sayable>
+          ))}
+        </TileGrid>
       </Panel>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: gaps.xs, paddingVertical: gaps.sm },
-  nowhere: { paddingHorizontal: gaps.md, paddingVertical: gaps.sm },
-  sign: { position: 'absolute', right: -gaps.xs, bottom: -gaps.xs, borderRadius: corners.round },
+  panel: { paddingHorizontal: gaps.sm, paddingVertical: gaps.sm, borderRadius: corners.hero },
+  place: { alignItems: 'center', gap: gaps.xs, paddingVertical: gaps.xs },
+  faded: { opacity: 0.5 },
+  sign: { position: 'absolute', right: -gaps.sm, bottom: -2 },
 });

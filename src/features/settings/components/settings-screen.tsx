@@ -6,7 +6,9 @@ import { Panel } from '@/components/layout';
 import { ListAction, ListItem } from '@/components/list-item';
 import { Page } from '@/components/page';
 import { Section } from '@/components/section';
+import { Portrait } from '@/features/children/components/portrait';
 import { useTexts } from '@/i18n/use-texts';
+import { selectOwnAccount } from '@/store/family.selectors';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { languageChanged } from '@/store/language.slice';
 import { selectIsGuardian } from '@/store/session.slice';
@@ -17,14 +19,15 @@ import { SignOutOptions } from './sign-out-options';
 
 /** A tab for the guardian, and a pushed screen for the child. */
 export function SettingsScreen(): ReactNode {
-  const words = useTexts().settings;
+  const { settings: words, spoken } = useTexts();
   const dispatch = usePhoneDispatch();
   const isGuardian = usePhoneState(selectIsGuardian);
   const guardian = usePhoneState(({ family }) => family.guardian);
+  const child = usePhoneState(selectOwnAccount);
   const current = usePhoneState(({ language }) => language.chosen);
 
   return (
-    <Page title={words.title} exit={isGuardian ? undefined : 'back'}>
+    <Page title={words.title} says={spoken.settings} exit={isGuardian ? undefined : 'back'}>
       {guardian && (
         <Panel fill="hero">
           <ListItem
@@ -34,6 +37,7 @@ export function SettingsScreen(): ReactNode {
           />
         </Panel>
       )}
+      {!isGuardian && child && <Portrait child={child} />}
       <Section title={words.language}>
         <Panel role="radiogroup" aria-label={words.language} gap="xs">
           {[null, ...LANGUAGES].map((chosen) => (
@@ -41,7 +45,7 @@ export function SettingsScreen(): ReactNode {
               key={chosen}
               role="radio"
               aria-checked={chosen === current}
-              emblem={{ icon: chosen ? 'globe' : 'device', ink: 'blue' }}
+              emblem={{ icon: chosen ? 'language' : 'device', ink: 'blue' }}
               title={words.languages[chosen ?? 'phone']}
               trailing={chosen === current && <Icon name="check" ink="accent" />}
               onPress={() => dispatch(languageChanged({ chosen }))}

@@ -75,7 +75,7 @@ export function DeclineRemedy({ purchase, child }: { purchase: Purchase; child: 
   const t = useTexts();
   const isGuardian = usePhoneState(selectIsGuardian);
   const { declineReason, category, merchantName } = purchase;
-  if (isAdultOnly(purchase.mcc) || child.status === 'closed') return null;
+  if (declineReason === 'unknown' || isAdultOnly(purchase.mcc) || child.status === 'closed') return null;
 
   if (declineReason === 'funds') {
     const cents = purchase.amountCents - child.balanceCents;

@@ -1,7 +1,7 @@
-import type { Entry } from '@pataca/domain';
+import type { Child, Entry } from '@pataca/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/amount';
 import { AppText } from '@/components/app-text';
@@ -10,6 +10,9 @@ import { Column, Row } from '@/components/layout';
 import { Pill } from '@/components/pill';
 import { Touchable } from '@/components/touchable';
 import { corners, gaps } from '@/constants/tokens';
+import { Avatar } from '@/features/children/components/avatar';
+import { ExplanationGist } from '@/features/explanations/components/explanation-gist';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { useTexts } from '@/i18n/use-texts';
 
 import { useEntryWords } from '../use-entry-words';
@@ -18,22 +21,31 @@ interface Props {
   entry: Entry;
   /** In place of the time, where no heading names the day. */
   day?: string;
+  /** Among several children's entries, whose it is. */
+  owner?: Child;
 }
 
-export function EntryRow({ entry, day }: Props): ReactNode {
+export function EntryRow({ entry, day, owner }: Props): ReactNode {
   const t = useTexts();
-  const { emblem, title, detail, status, statusInk, amount } = useEntryWords(entry);
-  const details = [day ?? t.format.time(entry.occurredAt), detail].filter(Boolean);
+  const { emblem, title, detail, status, statusInk, statusSign, explained, amount } = useEntryWords(entry);
+  const { forChild } = useAppStatus();
+  const when = [owner?.firstName, day ?? t.format.time(entry.occurredAt)];
+  const particulars = [...when, !explained && detail].filter(Boolean).join(' · ');
+  const gist = explained && <ExplanationGist entry={entry} />;
 
   return (
     <Touchable
       testID="entry-row"
-      aria-label={[title, amount.children, status, ...details].join(', ')}
+      aria-label={[title, amount.children, status, ...when, detail].filter(Boolean).join(', ')}
+      says={title}
       fill="card"
       onPress={() => router.navigate(`/entry/${entry.id}`)}
-      style={styles.row}
+      style={[styles.row, forChild && styles.round]}
     >
-      <IconTile {...emblem} />
+      <View>
+        <IconTile {...emblem} size={forChild ? 54 : 42} />
+        <View style={styles.owner}>{owner && <Avatar child={owner} size={24} />}</View>
+      </View>
       <Column grow>
         <Row gap="sm" style={styles.line}>
           <AppText kind="strong" numberOfLines={2} style={styles.words}>
@@ -41,18 +53,31 @@ export function EntryRow({ entry, day }: Props): ReactNode {
           </AppText>
           <Amount {...amount} />
         </Row>
-        <Row gap="sm" style={styles.line}>
-          <AppText kind="detail" ink="quiet" numberOfLines={3} style={styles.words}>
-            {details.join(' · ')}
-          </AppText>
-          {statusInk ? (
-            <Pill ink={statusInk} label={status} />
-          ) : (
-            <AppText kind="detail" ink="quiet">
-              {status}
+        {forChild ? (
+          <Row gap="sm" wrap style={styles.remarks}>
+            {statusInk && <Pill ink={statusInk} label={status} {...statusSign} />}
+            {gist}
+            <AppText kind="detail" ink="quiet" numberOfLines={3}>
+              {particulars}
             </AppText>
-          )}
-        </Row>
+          </Row>
+        ) : (
+          <>
+            <Row gap="sm" style={styles.line}>
+              <AppText kind="detail" ink="quiet" numberOfLines={3} style={styles.words}>
+                {particulars}
+              </AppText>
+              {statusInk ? (
+                <Pill ink={statusInk} label={status} />
+              ) : (
+                <AppText kind="detail" ink="quiet">
+                  {status}
+                </AppText>
+              )}
+            </Row>
+            {gist}
+          </>
+        )}
       </Column>
     </Touchable>
   );
@@ -66,6 +91,9 @@ const styles = StyleSheet.create({
     padding: gaps.md,
     borderRadius: corners.row,
   },
+  round: { borderRadius: corners.hero },
+  owner: { position: 'absolute', right: -6, bottom: -6 },
   line: { flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'flex-end' },
+  remarks: { marginTop: 2, rowGap: 2 },
   words: { flexGrow: 1, flexBasis: 88 },
 });

@@ -1,8 +1,10 @@
+import type { Child } from '@pataca/domain';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 
-import { AppText } from '@/components/app-text';
 import { Panel } from '@/components/layout';
+import { ListItem } from '@/components/list-item';
 import { Section } from '@/components/section';
 import { AwaitingSync } from '@/features/sync/components/awaiting-sync';
 import { useNow } from '@/hooks/use-now';
@@ -13,26 +15,42 @@ import { selectStatement, selectCompleteFrom } from '../statement.service';
 
 import { EntryRow } from './entry-row';
 
-export function LatestEntries({ childId, count }: { childId: string; count: number }): ReactNode {
+/** The newest entries of one child, or of several, when each row also says whose it is. */
+export function LatestEntries({ accounts, count }: { accounts: Child[]; count: number }): ReactNode {
   const t = useTexts();
   const now = useNow();
-  const entries = usePhoneState((state) => selectStatement(state, childId, 'all')).slice(0, count);
-  const loaded = usePhoneState((state) => selectCompleteFrom(state, childId, 'all') !== undefined);
+  const mixed = accounts.length > 1;
+  const newest = usePhoneState(
+    (state) => accounts.flatMap(({ id }) => selectStatement(state, id, 'all').slice(0, count)),
+    shallowEqual,
+  );
+  const entries = mixed
+    ? [...newest].sort((one, other) => other.occurredAt.localeCompare(one.occurredAt)).slice(0, count)
+    : newest;
+  const loaded = usePhoneState((state) =>
+    accounts.every(({ id }) => selectCompleteFrom(state, id, 'all') !== undefined),
+  );
+
   return (
     <Section title={t.home.latest}>
-      {!loaded && <AwaitingSync />}
-      {loaded && entries.length === 0 && (
-        <Panel>
-          <AppText ink="quiet">{t.statement.empty.all}</AppText>
-        </Panel>
-      )}
       {entries.map((entry) => (
         <EntryRow
           key={entry.id}
           entry={entry}
+          owner={mixed ? accounts.find(({ id }) => id === entry.childId) : undefined}
           day={isSameDay(entry.occurredAt, now) ? undefined : t.format.day(entry.occurredAt, now)}
         />
       ))}
+      {!loaded && <AwaitingSync />}
+      {loaded && entries.length === 0 && (
+        <Panel>
+          <ListItem
+            emblem={{ icon: 'statement', ink: 'accent' }}
+            title={t.statement.empty.all}
+            detail={t.statement.emptyDetail}
+          />
+        </Panel>
+      )}
     </Section>
   );
 }

@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/amount';
 import { AppText } from '@/components/app-text';
+import { Drawing } from '@/components/drawing';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Touchable } from '@/components/touchable';
 import { CATEGORY_EMBLEMS } from '@/constants/icons';
 import { corners, gaps } from '@/constants/tokens';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -17,8 +19,9 @@ import { useMonthSpending } from '../use-month-spending';
 
 /** This month's spending in brief. It opens the month's page. */
 export function MonthGlance({ childId, now }: { childId: string; now: Date }): ReactNode {
-  const { statement, restrictions, common, format } = useTexts();
+  const { statement, restrictions, common, pictures, format } = useTexts();
   const palette = usePalette();
+  const { forChild } = useAppStatus();
   const { data, problem, slices, spentCents } = useMonthSpending(childId, startOfMonth(now));
 
   function remark(): string {
@@ -35,13 +38,17 @@ export function MonthGlance({ childId, now }: { childId: string; now: Date }): R
   return (
     <Touchable
       fill="card"
+      says={pictures.names.month}
       onPress={() => router.navigate({ pathname: '/month', params: { childId } })}
       style={styles.card}
     >
       <Row spread>
-        <AppText kind="eyebrow" ink="quiet">
-          {statement.month.spentIn(format.month(now))}
-        </AppText>
+        <Row gap="sm">
+          {forChild && <Drawing name="month" size={36} />}
+          <AppText kind="eyebrow" ink={forChild ? 'text' : 'quiet'}>
+            {statement.month.spentIn(format.month(now))}
+          </AppText>
+        </Row>
         <Amount>{data ? format.money(spentCents) : '–'}</Amount>
       </Row>
       <View style={styles.bar}>

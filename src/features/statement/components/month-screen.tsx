@@ -12,6 +12,7 @@ import { Column, Panel, Row } from '@/components/layout';
 import { Meter } from '@/components/meter';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
+import { Sayable } from '@/components/sayable';
 import { Section } from '@/components/section';
 import { Spotlight } from '@/components/spotlight';
 import { CATEGORY_EMBLEMS, type Emblem } from '@/constants/icons';
@@ -36,16 +37,18 @@ function MoneyBar({
 }): ReactNode {
   const { format } = useTexts();
   return (
-    <Row accessible>
-      <IconTile {...emblem} />
-      <Column grow gap="xs">
-        <Row spread>
-          <AppText kind="smallStrong">{name}</AppText>
-          <Amount>{format.money(cents)}</Amount>
-        </Row>
-        <Meter label={name} share={cents / Math.max(1, ofCents)} ink={emblem.ink} height={14} />
-      </Column>
-    </Row>
+    <Sayable says={`${name}: ${format.money(cents)}`}>
+      <Row>
+        <IconTile {...emblem} />
+        <Column grow gap="xs">
+          <Row spread>
+            <AppText kind="smallStrong">{name}</AppText>
+            <Amount>{format.money(cents)}</Amount>
+          </Row>
+          <Meter label={name} share={cents / Math.max(1, ofCents)} ink={emblem.ink} height={14} />
+        </Column>
+      </Row>
+    </Sayable>
   );
 }
 
@@ -54,6 +57,7 @@ function InAndOut({ inCents, outCents }: StatementTotals): ReactNode {
     statement: { month },
     format,
   } = useTexts();
+  const isGuardian = usePhoneState(selectIsGuardian);
   const ofCents = Math.max(inCents, outCents);
   const difference = format.money(Math.abs(inCents - outCents));
   return (
@@ -65,7 +69,7 @@ function InAndOut({ inCents, outCents }: StatementTotals): ReactNode {
         ofCents={ofCents}
       />
       <MoneyBar
-        emblem={{ icon: 'moneyOut', ink: 'moneyOut' }}
+        emblem={{ icon: 'moneyOut', ink: isGuardian ? 'moneyOut' : 'violet' }}
         name={month.wentOut}
         cents={outCents}
         ofCents={ofCents}
@@ -87,9 +91,24 @@ export function MonthScreen({ child }: { child: Child }): ReactNode {
   const [monthsAgo, setMonthsAgo] = useState(0);
   const monthStart = subMonths(startOfMonth(useNow()), monthsAgo);
   const { data, problem, retry, slices, spentCents } = useMonthSpending(child.id, monthStart);
+  const says = [
+    data
+      ? t.spoken.month(
+          t.format.month(monthStart),
+          t.format.money(data.inCents),
+          t.format.money(data.outCents),
+        )
+      : problem
+        ? t.common.problems[problem]
+        : t.common.loading,
+    ...slices.map(
+      ({ category, cents }) => `${t.restrictions.categories[category].name}: ${t.format.money(cents)}`,
+    ),
+    t.spoken.monthActions,
+  ];
 
   return (
-    <Page title={isGuardian ? words.titleOf(child.firstName) : words.title} exit="back">
+    <Page says={says} title={isGuardian ? words.titleOf(child.firstName) : words.title} exit="back">
       <Row>
         <IconButton
           icon="previous"

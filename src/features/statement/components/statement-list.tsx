@@ -28,6 +28,7 @@ import { ArrivingRow } from './arriving-row';
 import { MonthGlance } from './month-glance';
 
 const ROWS_PER_SCREEN = 15;
+const FILTER_PICTURES = { all: 'statement', in: 'moneyIn', out: 'moneyOut' } as const;
 
 interface Props {
   childId: string;
@@ -75,7 +76,12 @@ export function StatementList({ childId, filter, onFilter, readingPlace }: Props
     return (
       <Column gap="md">
         <MonthGlance childId={childId} now={now} />
-        <Segments labels={t.statement.filters} chosen={filter} onChoose={onFilter} />
+        <Segments
+          labels={t.statement.filters}
+          pictures={FILTER_PICTURES}
+          chosen={filter}
+          onChoose={onFilter}
+        />
       </Column>
     );
   }
@@ -87,7 +93,7 @@ export function StatementList({ childId, filter, onFilter, readingPlace }: Props
       return <Spotlight icon="statement" title={t.statement.empty.all} detail={t.statement.emptyDetail} />;
     return (
       entries.length === 0 && (
-        <Spotlight icon="switches" title={t.statement.empty[filter]}>
+        <Spotlight icon={FILTER_PICTURES[filter]} title={t.statement.empty[filter]}>
           <Button look="tonal" label={t.statement.showAll} onPress={() => onFilter('all')} />
         </Spotlight>
       )

@@ -11,6 +11,7 @@ import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectIsGuardian, selectSession, sessionChanged } from '@/store/session.slice';
 
 import { useReadingPlace } from '../use-reading-place';
+import { useSpokenStatement } from '../use-spoken-statement';
 
 import { StatementList } from './statement-list';
 
@@ -28,12 +29,19 @@ export function StatementScreen({ child }: { child?: Child }): ReactNode {
   const chosen =
     usePhoneState((state) => selectChild(state, chosenId) ?? selectUsualChild(state)) ?? children[0];
   const readingPlace = useReadingPlace(chosen?.id);
+  const says = useSpokenStatement(chosen, filter);
   const switcher = isGuardian && chosen && (
     <ChildSwitcher options={children} chosen={chosen} onChoose={choose} />
   );
 
   return (
-    <Page title={t.statement.title} exit={child && 'back'} action={switcher} holdsList={chosen !== undefined}>
+    <Page
+      title={t.statement.title}
+      exit={child && 'back'}
+      action={switcher}
+      says={says}
+      holdsList={chosen !== undefined}
+    >
       {chosen ? (
         <StatementList
           key={chosen.id}

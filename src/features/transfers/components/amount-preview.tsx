@@ -9,6 +9,8 @@ import type { Ink } from '@/constants/tokens';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
+import { useBankMoney } from '../use-bank-money';
+
 interface Props extends TypedAmount {
   child: Child;
   direction: TransferDirection;
@@ -21,13 +23,14 @@ export function AmountPreview({ child, direction, ...amount }: Props): ReactNode
   const amountCents = format.centsOf(amount.value);
   const toChild = direction === 'to_child';
   const availableCents = toChild ? bankCents : child.balanceCents;
+  const bankMoney = useBankMoney();
+  const available = (toChild ? bankMoney : format.money)(availableCents);
 
   function remark(): [text: string, ink: Ink] {
-    if (amountCents === 0) return [transfers.needsAmount(format.money(availableCents)), 'quiet'];
+    if (amountCents === 0) return [transfers.needsAmount(available), 'quiet'];
     if (amountCents > MAX_AMOUNT_CENTS)
       return [transfers.aboveCeiling(format.money(MAX_AMOUNT_CENTS)), 'danger'];
-    if (amountCents > availableCents)
-      return [transfers.aboveBalance(format.money(availableCents)), 'waiting'];
+    if (amountCents > availableCents) return [transfers.aboveBalance(available), 'waiting'];
     return [
       transfers.afterwards(
         child.firstName,

@@ -15,6 +15,7 @@ import { transferDismissed, type TrackedTransfer } from '@/store/transfers.slice
 
 import { describeTransfer } from '../describe-transfer';
 import { acknowledgeTransfer, refreshBalances } from '../transfer.service';
+import { useBankMoney } from '../use-bank-money';
 
 export function TransferResult({ tracked, child }: { tracked: TrackedTransfer; child: Child }): ReactNode {
   const t = useTexts();
@@ -23,6 +24,7 @@ export function TransferResult({ tracked, child }: { tracked: TrackedTransfer; c
   const dispatch = usePhoneDispatch();
   const { concealed } = useAppStatus();
   const guardian = usePhoneState(({ family }) => family.guardian);
+  const bankMoney = useBankMoney();
   // Until then the phone may still hold the balances from before the transfer.
   const balancesAreNew = useFetched(refreshBalances(), order.id).data;
   const completed = outcome?.status === 'completed';
@@ -55,7 +57,7 @@ export function TransferResult({ tracked, child }: { tracked: TrackedTransfer; c
         <Facts
           facts={[
             [transfers.balanceOf(child.firstName), format.money(child.balanceCents)],
-            [transfers.yourBalance, format.money(guardian.balanceCents)],
+            [transfers.yourBalance, bankMoney(guardian.balanceCents)],
           ]}
         />
       )}

@@ -29,12 +29,12 @@ export const card = {
     unknown: "Update Pataca to see this card's state. You can still block it.",
   },
   forChild: {
-    none: 'Your guardian can get a card for you.',
-    requested: 'Your card is being made.',
-    issued: 'Your card is coming! Your guardian will switch it on.',
-    blocked: 'Your card is taking a break. Talk to your guardian.',
-    cancelled: "This card doesn't work any more. Your money is safe.",
-    unknown: 'Something changed on your card. Ask your guardian to update Pataca.',
+    none: (guardian: string): string => `${guardian} can get a card for you.`,
+    requested: (): string => 'Your card is being made.',
+    issued: (guardian: string): string => `Your card is coming! ${guardian} will switch it on.`,
+    blocked: (guardian: string): string => `Your card is taking a break. ${guardian} can switch it back on.`,
+    cancelled: (): string => "This card doesn't work any more. Your money is safe.",
+    unknown: (): string => 'Something changed on your card. Ask your guardian to update Pataca.',
   },
   action: {
     request: 'Request card',
@@ -70,8 +70,7 @@ export const card = {
   whereICanUse: 'Where I can use it',
   whereICannot: "Where it doesn't work",
   nowhere: 'Nowhere yet. Choose places in Restrictions.',
-  nowhereForChild: 'Your guardian is still choosing the places.',
+  nowhereForChild: (guardian: string): string => `${guardian} is still choosing the places.`,
   onlyBrazil: 'Only in Brazil',
   alsoAbroad: 'In Brazil and abroad',
-  otherCountries: 'Other countries',
 };

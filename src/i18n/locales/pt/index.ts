@@ -1,6 +1,7 @@
 export { amounts } from './amounts';
 export { answers } from './answers';
 export { card } from './card';
+export { childWords } from './child-words';
 export { children } from './children';
 export { commands } from './commands';
 export { common } from './common';
@@ -18,5 +19,6 @@ export { requests } from './requests';
 export { restrictions } from './restrictions';
 export { settings } from './settings';
 export { signIn } from './sign-in';
+export { spoken } from './spoken';
 export { statement } from './statement';
 export { transfers } from './transfers';

@@ -1,7 +1,7 @@
 import type * as en from '../en';
 
 export const restrictions: typeof en.restrictions = {
-  title: 'Restrições',
+  title: 'Onde pode usar',
   intro: (name) => `O cartão de ${name} só funciona onde você liberar. As mudanças valem na hora.`,
   question: (name) => `Mudar onde o cartão de ${name} funciona?`,
   allowAbroad: 'Permitir compras no exterior',
@@ -11,27 +11,24 @@ export const restrictions: typeof en.restrictions = {
   switchOn: (what, name) => `Ligar “${what}” para ${name}`,
   switchOff: (what, name) => `Desligar “${what}” para ${name}`,
   categories: {
-    restaurants: { name: 'Restaurantes', short: 'Refeições', examples: 'Restaurantes, pizzarias, bufês' },
-    snack_bars: { name: 'Lanchonetes', short: 'Lanches', examples: 'Cantinas, padarias, sorveterias' },
-    entertainment: { name: 'Cinema e diversão', short: 'Cinema', examples: 'Cinemas, parques, museus' },
+    restaurants: { name: 'Restaurantes', examples: 'Restaurantes, pizzarias, bufês' },
+    snack_bars: { name: 'Lanchonetes', examples: 'Cantinas, padarias, sorveterias' },
+    entertainment: { name: 'Cinema e diversão', examples: 'Cinemas, parques, museus' },
     stationery_books: {
       name: 'Papelaria e livros',
-      short: 'Livros',
       examples: 'Papelarias, livrarias, bancas',
     },
-    supermarkets: { name: 'Supermercados', short: 'Mercado', examples: 'Mercados, mercearias, açougues' },
-    transport: { name: 'Transporte', short: 'Transporte', examples: 'Ônibus, metrô, táxis' },
-    pharmacies: { name: 'Farmácias', short: 'Farmácia', examples: 'Farmácias e drogarias' },
+    supermarkets: { name: 'Supermercados', examples: 'Mercados, mercearias, açougues' },
+    transport: { name: 'Transporte', examples: 'Ônibus, metrô, táxis' },
+    pharmacies: { name: 'Farmácias', examples: 'Farmácias e drogarias' },
     toys_games: {
       name: 'Brinquedos e jogos',
-      short: 'Brinquedos',
       examples: 'Lojas de brinquedos e de jogos',
     },
     online: {
       name: 'Compras on-line',
-      short: 'Internet',
       examples: 'Qualquer site ou app, seja qual for o produto',
     },
-    other: { name: 'Outros', short: 'Outros', examples: 'Roupas, pet shops e todo o resto' },
+    other: { name: 'Outros', examples: 'Roupas, pet shops e todo o resto' },
   },
 };

@@ -1,0 +1,105 @@
+import { allowedCategories, type Child } from '@pataca/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Panel } from '@/components/layout';
+import { ListAction } from '@/components/list-item';
+import { Section } from '@/components/section';
+import type { Emblem } from '@/constants/icons';
+import { gaps } from '@/constants/tokens';
+import { CARD_EMBLEMS } from '@/features/card/card-emblems';
+import { useOfflineReason } from '@/features/sync/use-offline-reason';
+import { useTexts } from '@/i18n/use-texts';
+
+interface Link {
+  emblem: Emblem;
+  title: string;
+  detail?: string;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+function Group({ title, links }: { title: string; links: Link[] }): ReactNode {
+  return (
+    <Section title={title}>
+      <Panel gap="sm" style={{ paddingVertical: gaps.md }}>
+        {links.map((link) => (
+          <ListAction key={link.title} aria-label={link.title} accessibilityHint={link.detail} {...link} />
+        ))}
+      </Panel>
+    </Section>
+  );
+}
+
+/** All that a guardian can open about one child, by subject. A closed account keeps only its statement. */
+export function ChildGroups({ child }: { child: Child }): ReactNode {
+  const t = useTexts();
+  const offline = useOfflineReason();
+  const cardState = child.card?.state ?? 'none';
+  const open = (page: 'card' | 'restrictions' | 'statement' | 'devices' | 'edit') => (): void =>
+    router.navigate(`/child/${child.id}/${page}`);
+
+  const statement: Link = {
+    emblem: { icon: 'statement', ink: 'accent' },
+    title: t.statement.title,
+    onPress: open('statement'),
+  };
+  if (child.status !== 'active') return <Group title={t.home.groups.money} links={[statement]} />;
+
+  return (
+    <>
+      <Group
+        title={t.home.groups.money}
+        links={[
+          statement,
+          {
+            emblem: { icon: 'undo', ink: offline ? 'switchOff' : 'accent' },
+            title: t.transfers.takeBack,
+            disabled: offline !== undefined,
+            onPress: () =>
+              router.navigate({ pathname: '/send', params: { childId: child.id, direction: 'to_guardian' } }),
+          },
+        ]}
+      />
+      <Group
+        title={t.home.groups.card}
+        links={[
+          {
+            emblem: CARD_EMBLEMS[cardState],
+            title: t.card.title,
+            detail: [
+              child.card ? t.card.state[child.card.state] : t.card.action.request,
+              child.card?.last4 && t.card.endingIn(child.card.last4),
+            ]
+              .filter(Boolean)
+              .join(' · '),
+            onPress: open('card'),
+          },
+          {
+            emblem: { icon: 'switches', ink: 'accent' },
+            title: t.restrictions.title,
+            detail: t.home.placeCount(allowedCategories(child.categories).length),
+            onPress: open('restrictions'),
+          },
+        ]}
+      />
+      <Group
+        title={t.home.groups.account}
+        links={[
+          {
+            emblem: { icon: 'device', ink: 'accent' },
+            title: t.pairing.devices,
+            detail: t.home.deviceCount(child.deviceCount),
+            onPress: open('devices'),
+          },
+          {
+            emblem: { icon: 'edit', ink: 'accent' },
+            title: t.children.edit,
+            detail: t.home.profileDetail,
+            onPress: open('edit'),
+          },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type * as en from '../en';
+
+import { home } from './home';
+import { statement } from './statement';
+
+export const childWords: typeof en.childWords = {
+  home: { ...home, balance: 'Para gastar', latest: 'O que aconteceu' },
+  statement: {
+    ...statement,
+    filters: { all: 'Tudo', in: 'Chegou', out: 'Saiu' },
+    empty: {
+      all: 'Ainda não aconteceu nada',
+      in: 'Ainda não chegou dinheiro',
+      out: 'Ainda não saiu dinheiro',
+    },
+    emptyDetail: 'O dinheiro que chega e que sai aparece aqui na hora.',
+    kinds: {
+      ...statement.kinds,
+      transfer_in: (guardian) => `${guardian} mandou`,
+      transfer_out: (guardian) => `${guardian} pegou de volta`,
+      reversal: 'O dinheiro voltou',
+    },
+    approvedRequest: 'Do seu pedido',
+    statuses: {
+      ...statement.statuses,
+      completed: 'Deu certo',
+      approved: 'Deu certo',
+      declined: 'Não passou',
+      reversed: 'Voltou',
+      partlyReversed: 'Voltou uma parte',
+      unexplained: 'Conta pra gente',
+    },
+    declineReasons: {
+      ...statement.declineReasons,
+      category: 'Loja não liberada',
+      abroad: 'Loja de outro país',
+      funds: 'Faltou dinheiro',
+    },
+    enoughNow: 'Agora seu dinheiro dá para essa compra.',
+    detail: {
+      ...statement.detail,
+      category: 'Loja de',
+      originalAmount: 'Preço lá',
+      purchaseAmount: 'Custou',
+      reversed: 'Já voltou',
+      balanceAfter: 'Você ficou com',
+    },
+    month: {
+      ...statement.month,
+      title: 'Meu mês',
+      netOfRefunds: 'Só as compras, sem o dinheiro que voltou.',
+      cameIn: 'Chegou',
+      saved: (amount) => `Você juntou ${amount} neste mês!`,
+      usedSavings: (amount) => `Você usou ${amount} do que já tinha.`,
+      byCategory: 'Você gastou com',
+    },
+  },
+};
