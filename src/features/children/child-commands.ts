@@ -15,12 +15,19 @@ export function editChild(childId: string, shown: ChildEditInput, typed: ChildEd
   const edits: ChildEditInput = Object.fromEntries(
     Object.entries(typed).filter(([field, value]) => value !== shown[field as keyof ChildEditInput]),
   );
+  const { nickname, earlyReader, ...profile } = edits;
+  const child = {
+    ...profile,
+    ...(nickname && { guardians: [{ nickname }] }),
+    ...(typeof earlyReader === 'boolean' && { earlyReader }),
+  };
   return {
     subject: `profile:${childId}`,
     childId,
     label: (t, name) => t.children.command.edit(name),
     send: (api) => api.editChild(childId, edits),
-    leaves: { child: edits },
+    // The server picks what stands in for a cleared nickname, so only its reply settles that.
+    leaves: nickname === null ? undefined : { child },
   };
 }
 

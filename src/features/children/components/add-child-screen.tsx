@@ -1,4 +1,4 @@
-import { AVATAR_COLORS, childProfileInput } from '@pataca/domain';
+import { AVATAR_COLORS } from '@pataca/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
@@ -15,6 +15,8 @@ import { usePhoneState } from '@/store/hooks';
 
 import { qualifyingBirthDateField } from '../birth-date';
 import { addChild } from '../child-commands';
+import { selectOwnNickname } from '../nickname-of';
+import { profileSchema } from '../profile-form';
 
 import { ProfileFields } from './profile-fields';
 
@@ -22,6 +24,7 @@ export function AddChildScreen(): ReactNode {
   const t = useTexts();
   const command = useCommand();
   const siblings = usePhoneState(selectChildren);
+  const nickname = usePhoneState((state) => selectOwnNickname(state, siblings.at(-1)));
   // One id for the whole visit, so that saving again after a lost reply opens no second account.
   const [id] = useState(usePhone().crypto.newId);
   const freeColour = AVATAR_COLORS.find((colour) =>
@@ -29,8 +32,15 @@ export function AddChildScreen(): ReactNode {
   );
   const showPairingCode = useLeave(() => router.replace(`/child/${id}/pairing-code`));
   const form = useCheckedForm({
-    initialValues: { firstName: '', birthDate: '', avatarColor: freeColour ?? AVATAR_COLORS[0] },
-    schema: childProfileInput.extend({ birthDate: qualifyingBirthDateField(t) }),
+    initialValues: {
+      firstName: '',
+      birthDate: '',
+      avatarColor: freeColour ?? AVATAR_COLORS[0],
+      picture: '',
+      nickname,
+      earlyReader: '',
+    },
+    schema: profileSchema(qualifyingBirthDateField(t)),
     command,
     onSubmit: (input) => command.send(addChild({ id, ...input }), { onDone: showPairingCode }),
   });

@@ -1,4 +1,4 @@
-import { childProfileInput, type Child } from '@pataca/domain';
+import type { Child } from '@pataca/domain';
 import { useState, type ReactNode } from 'react';
 
 import { DiscardGuard } from '@/components/discard-guard';
@@ -9,9 +9,12 @@ import { OnlineButton } from '@/features/sync/components/online-button';
 import { useLeave } from '@/hooks/go-back';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useTexts } from '@/i18n/use-texts';
+import { usePhoneState } from '@/store/hooks';
 
 import { birthDateField, maskBirthDate } from '../birth-date';
 import { closeChild, editChild } from '../child-commands';
+import { selectOwnNickname } from '../nickname-of';
+import { profileSchema } from '../profile-form';
 
 import { ProfileFields } from './profile-fields';
 
@@ -20,14 +23,17 @@ export function EditChildScreen({ child }: { child: Child }): ReactNode {
   const command = useCommand();
   const leave = useLeave();
   const closing = useCommand();
-  const [shown] = useState(child);
+  const [shown] = useState({ ...child, nickname: usePhoneState((state) => selectOwnNickname(state, child)) });
   const form = useCheckedForm({
     initialValues: {
       firstName: shown.firstName,
       birthDate: maskBirthDate(shown.birthDate),
       avatarColor: shown.avatarColor,
+      picture: shown.picture ?? '',
+      nickname: shown.nickname,
+      earlyReader: String(shown.earlyReader),
     },
-    schema: childProfileInput.extend({ birthDate: birthDateField(t) }),
+    schema: profileSchema(birthDateField(t)),
     command,
     onSubmit: (typed) => command.send(editChild(child.id, shown, typed), { onDone: leave }),
   });

@@ -1,23 +1,30 @@
+import { isEarlyReaderByAge } from '@pataca/domain';
 import type { ReactNode } from 'react';
 
+import { AppText } from '@/components/app-text';
+import { Choice } from '@/components/choice';
 import { Field } from '@/components/field';
+import { Panel, Row } from '@/components/layout';
+import { ListSwitch } from '@/components/list-item';
 import type { FieldBinding } from '@/hooks/use-checked-form';
+import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
 
-import { maskBirthDate } from '../birth-date';
+import { birthDateField, maskBirthDate } from '../birth-date';
+import type { ProfileValues } from '../profile-form';
 
-import { ColourPicker } from './colour-picker';
+import { LikenessPicker } from './likeness-picker';
 
-interface Props {
-  field: (name: 'firstName' | 'birthDate' | 'avatarColor') => FieldBinding;
-}
-
-export function ProfileFields({ field }: Props): ReactNode {
+export function ProfileFields({ field }: { field: (name: keyof ProfileValues) => FieldBinding }): ReactNode {
   const t = useTexts();
-  const [firstName, birthDate] = [field('firstName'), field('birthDate')];
+  const now = useNow();
+  const [birthDate, nickname, earlyReader] = [field('birthDate'), field('nickname'), field('earlyReader')];
+  const born = birthDateField(t).safeParse(birthDate.value).data;
+  const byAge = born !== undefined && isEarlyReaderByAge(born, now);
+
   return (
     <>
-      <Field label={t.children.firstName} autoCapitalize="words" autoComplete="off" {...firstName} />
+      <Field label={t.children.firstName} autoCapitalize="words" autoComplete="off" {...field('firstName')} />
       <Field
         label={t.children.birthDate}
         placeholder={t.children.datePattern}
@@ -25,7 +32,36 @@ export function ProfileFields({ field }: Props): ReactNode {
         {...birthDate}
         onChangeText={(typed) => birthDate.onChangeText(maskBirthDate(typed))}
       />
-      <ColourPicker {...field('avatarColor')} />
+      <Panel>
+        <ListSwitch
+          emblem={{ icon: 'speaker', ink: 'accent' }}
+          title={t.children.earlyReader}
+          detail={t.children.earlyReaderDetail}
+          on={earlyReader.value ? earlyReader.value === 'true' : byAge}
+          onFlip={(on) => earlyReader.onChangeText(String(on))}
+        />
+      </Panel>
+      <Field
+        label={t.children.nickname}
+        placeholder={t.children.nicknameDefault}
+        autoCapitalize="words"
+        autoComplete="off"
+        {...nickname}
+      />
+      <Row role="radiogroup" aria-label={t.children.usualNicknames} gap="sm" wrap>
+        {t.children.nicknames.map((usual) => (
+          <Choice
+            key={usual}
+            label={usual}
+            chosen={usual === nickname.value}
+            onPress={() => nickname.onChangeText(usual)}
+            style={{ flexGrow: 1 }}
+          >
+            <AppText kind="smallStrong">{usual}</AppText>
+          </Choice>
+        ))}
+      </Row>
+      <LikenessPicker colour={field('avatarColor')} picture={field('picture')} />
     </>
   );
 }
