@@ -1,4 +1,4 @@
-import type { Role } from '@pataca/domain';
+import type { Child } from '@pataca/domain';
 import { chromium } from '@playwright/test';
 
 import { chromiumOptions, newBrowserPhone, tapKeys, TEST_PINS } from './browser-phone';
@@ -14,20 +14,21 @@ const [site, server, browser] = await Promise.all([
   chromium.launch(chromiumOptions()),
 ]);
 const guardianId = await seedDemoFamily(server);
-const [luna] = await server.services.accounts.children({ guardianId, childId: null });
+const [luna, teo] = await server.services.accounts.children({ guardianId, childId: null });
 
-const PICTURES: [name: string, role: Role, path: string, colorScheme: 'light' | 'dark'][] = [
-  ['guardian-home', 'guardian', '/', 'light'],
-  ['statement', 'guardian', '/statement', 'dark'],
-  ['card', 'guardian', `/child/${luna?.id}/card`, 'light'],
-  ['child-home', 'child', '/', 'dark'],
-  ['ask', 'child', '/ask?cents=2000&reason=Livro', 'light'],
+const PICTURES: [name: string, child: Child | undefined, path: string, colorScheme: 'light' | 'dark'][] = [
+  ['child-home', teo, '/', 'light'],
+  ['ask', teo, '/ask?cents=1200', 'light'],
+  ['statement', luna, '/statement', 'dark'],
+  ['card', luna, '/my-card', 'light'],
+  ['guardian-home', undefined, '/', 'light'],
 ];
 
-for (const [name, role, path, colorScheme] of PICTURES) {
+for (const [name, child, path, colorScheme] of PICTURES) {
+  const role = child ? 'child' : 'guardian';
   const token = await server.signIn({
     guardianId,
-    childId: role === 'child' && luna ? luna.id : null,
+    childId: child?.id ?? null,
   });
   const page = await newBrowserPhone(browser, {
     baseURL: site.url,

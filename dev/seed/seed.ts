@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { saoPauloDate, switchesAllowing, type AvatarColor } from '@pataca/domain';
+import { saoPauloDate, switchesAllowing } from '@pataca/domain';
 import type { Caller } from '@pataca/server/core/families/access';
 import { bank } from '@pataca/server/features/bank/bank';
 import { cards } from '@pataca/server/features/cards/cards';
@@ -17,57 +17,10 @@ import { set, subDays, subMonths } from 'date-fns';
 
 import type { DevServer } from '../server/dev-server';
 
-import { DEMO_GUARDIAN, DEMO_SHOPS, type DemoShop } from './demo-family';
+import { DEMO_CHILDREN, type DemoChild } from './demo-children';
+import { DEMO_GUARDIAN } from './demo-family';
 
 const HISTORY_DAYS = 92;
-
-interface DemoChild {
-  firstName: string;
-  age: number;
-  avatarColor: AvatarColor;
-  last4: string;
-  weeklyCents: number;
-  habits: { everyDays: number; hours: number; shop: DemoShop; says?: string; reversed?: true }[];
-  wishes: { daysAgo: number; amountCents: number; reason: string; approvedCents?: number; reply?: string }[];
-}
-
-const CHILDREN: DemoChild[] = [
-  {
-    firstName: 'Luna',
-    age: 9,
-    avatarColor: 'grape',
-    last4: '4821',
-    weeklyCents: 6000,
-    habits: [
-      { everyDays: 5, hours: 8, shop: DEMO_SHOPS.metro, says: 'Fui para a natação com a vovó' },
-      { everyDays: 3, hours: 10, shop: DEMO_SHOPS.canteen, says: 'Pão de queijo e suco' },
-      { everyDays: 29, hours: 12, shop: DEMO_SHOPS.restaurant },
-      { everyDays: 13, hours: 14, shop: DEMO_SHOPS.stationer, says: 'Canetinhas para o trabalho de artes' },
-      { everyDays: 41, hours: 15, shop: DEMO_SHOPS.cinema, reversed: true },
-      { everyDays: 22, hours: 16, shop: DEMO_SHOPS.cinema, says: 'Filme com a Bia' },
-      { everyDays: 9, hours: 17, shop: DEMO_SHOPS.bakery, says: 'Sonho de goiabada' },
-      { everyDays: 37, hours: 19, shop: DEMO_SHOPS.online },
-    ],
-    wishes: [
-      { daysAgo: 40, amountCents: 8000, reason: 'Patins novos', reply: 'Vamos juntar um pouco toda semana?' },
-      { daysAgo: 12, amountCents: 4000, reason: 'Presente de aniversário da Bia', approvedCents: 3000 },
-      { daysAgo: 1, amountCents: 3000, reason: 'Livro de dinossauros na feira da escola' },
-    ],
-  },
-  {
-    firstName: 'Téo',
-    age: 6,
-    avatarColor: 'orange',
-    last4: '7305',
-    weeklyCents: 2000,
-    habits: [
-      { everyDays: 4, hours: 10, shop: DEMO_SHOPS.canteen, says: 'Lanche' },
-      { everyDays: 31, hours: 15, shop: DEMO_SHOPS.toyShop },
-      { everyDays: 15, hours: 17, shop: DEMO_SHOPS.bakery, says: 'Picolé' },
-    ],
-    wishes: [{ daysAgo: 20, amountCents: 1000, reason: 'Figurinhas', approvedCents: 1000 }],
-  },
-];
 
 async function openAccount(
   services: Services,
@@ -79,6 +32,7 @@ async function openAccount(
     id: childId,
     firstName,
     avatarColor,
+    nickname: 'Mamãe',
     birthDate: saoPauloDate(subMonths(new Date(), age * 12 + 5)),
   });
   await services.serviceOf(restrictions).restrict(guardian, {
@@ -101,7 +55,7 @@ async function liveThreeMonths(
   const guardian = { guardianId, childId: null };
   const { childId, cardId } = await openAccount(services, guardian, child);
   const device = { guardianId, childId };
-  const noFiles = { picture: null, audioPath: null, photoPath: null };
+  const noFiles = { audioPath: null, photoPath: null };
 
   for (let day = 1; day <= HISTORY_DAYS; day++) {
     const daysAgo = HISTORY_DAYS - day;
@@ -119,7 +73,7 @@ async function liveThreeMonths(
         direction: 'to_child',
       });
     }
-    for (const { everyDays, hours, shop, says, reversed } of child.habits) {
+    for (const { everyDays, hours, shop, says = null, picture = null, reversed } of child.habits) {
       if (day % everyDays !== 0 || !hasComeTo(hours)) continue;
       const id = randomUUID();
       await services.serviceOf(purchases).decide({
@@ -134,12 +88,13 @@ async function liveThreeMonths(
       const [entry] = (
         await services.serviceOf(statement).page(guardian, { childId, filter: 'all', limit: 1 })
       ).entries;
-      if (entry && says && daysAgo > 1)
+      if (entry && (says ?? picture) && daysAgo > 1)
         await services.serviceOf(explanations).explain(device, {
           id: randomUUID(),
           targetType: 'entry',
           targetId: entry.id,
           text: says,
+          picture,
           ...noFiles,
         });
       if (reversed)
@@ -151,12 +106,12 @@ async function liveThreeMonths(
           amountCents: null,
         });
     }
-    for (const { amountCents, reason, approvedCents, reply } of child.wishes.filter(
+    for (const { amountCents, reason, picture, approvedCents, reply } of child.wishes.filter(
       (wish) => wish.daysAgo === daysAgo && hasComeTo(20),
     )) {
       const { id } = await services
         .serviceOf(requests)
-        .ask(device, { id: randomUUID(), amountCents, reason, ...noFiles });
+        .ask(device, { id: randomUUID(), amountCents, reason, picture, ...noFiles });
       if (approvedCents) await services.serviceOf(requests).approve(guardian, id, approvedCents, null);
       if (reply) await services.serviceOf(requests).decline(guardian, id, reply);
     }
@@ -186,6 +141,6 @@ export async function seedDemoFamily(server: DevServer): Promise<string> {
     bankAccountId: customer.bankAccountId,
     amountCents: 598_035,
   });
-  for (const child of CHILDREN) await liveThreeMonths(server, guardianId, child);
+  for (const child of DEMO_CHILDREN) await liveThreeMonths(server, guardianId, child);
   return guardianId;
 }

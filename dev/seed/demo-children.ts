@@ -1,0 +1,90 @@
+import type { AvatarColor, Picture } from '@pataca/domain';
+
+import { DEMO_SHOPS, type DemoShop } from './demo-family';
+
+export interface DemoChild {
+  firstName: string;
+  age: number;
+  avatarColor: AvatarColor;
+  last4: string;
+  weeklyCents: number;
+  habits: {
+    everyDays: number;
+    hours: number;
+    shop: DemoShop;
+    says?: string;
+    picture?: Picture;
+    reversed?: true;
+  }[];
+  wishes: {
+    daysAgo: number;
+    amountCents: number;
+    reason: string;
+    picture: Picture;
+    approvedCents?: number;
+    reply?: string;
+  }[];
+}
+
+/** Téo, at six, is an early reader. */
+export const DEMO_CHILDREN: DemoChild[] = [
+  {
+    firstName: 'Luna',
+    age: 9,
+    avatarColor: 'grape',
+    last4: '4821',
+    weeklyCents: 6000,
+    habits: [
+      {
+        everyDays: 5,
+        hours: 8,
+        shop: DEMO_SHOPS.metro,
+        says: 'Fui para a natação com a vovó',
+        picture: 'transport',
+      },
+      { everyDays: 3, hours: 10, shop: DEMO_SHOPS.canteen, says: 'Pão de queijo e suco', picture: 'snack' },
+      { everyDays: 29, hours: 12, shop: DEMO_SHOPS.restaurant },
+      {
+        everyDays: 13,
+        hours: 14,
+        shop: DEMO_SHOPS.stationer,
+        says: 'Canetinhas para o trabalho de artes',
+        picture: 'school',
+      },
+      { everyDays: 41, hours: 15, shop: DEMO_SHOPS.cinema, reversed: true },
+      { everyDays: 22, hours: 16, shop: DEMO_SHOPS.cinema, says: 'Filme com a Bia' },
+      { everyDays: 9, hours: 17, shop: DEMO_SHOPS.bakery, says: 'Sonho de goiabada' },
+      { everyDays: 37, hours: 19, shop: DEMO_SHOPS.online },
+    ],
+    wishes: [
+      {
+        daysAgo: 40,
+        amountCents: 8000,
+        reason: 'Patins novos',
+        picture: 'sport',
+        reply: 'Vamos juntar um pouco toda semana?',
+      },
+      {
+        daysAgo: 12,
+        amountCents: 4000,
+        reason: 'Presente de aniversário da Bia',
+        picture: 'gift',
+        approvedCents: 3000,
+      },
+      { daysAgo: 1, amountCents: 3000, reason: 'Livro de dinossauros na feira da escola', picture: 'book' },
+    ],
+  },
+  {
+    firstName: 'Téo',
+    age: 6,
+    avatarColor: 'orange',
+    last4: '7305',
+    weeklyCents: 2000,
+    habits: [
+      { everyDays: 4, hours: 10, shop: DEMO_SHOPS.canteen, picture: 'snack' },
+      { everyDays: 31, hours: 15, shop: DEMO_SHOPS.toyShop },
+      { everyDays: 15, hours: 17, shop: DEMO_SHOPS.bakery, picture: 'ice_cream' },
+    ],
+    wishes: [{ daysAgo: 20, amountCents: 1000, reason: 'Figurinhas', picture: 'toy', approvedCents: 1000 }],
+  },
+];
