@@ -29,14 +29,14 @@ test('an approval loses "Insufficient balance" with the deposit, and survives a 
   const { guardian, child } = await newFamily(server, { bankCents: 1000 });
   const { request } = await child.ask(3000);
   const phone = await phones.guardian(guardian, { path: `/request/${request.id}/approve` });
-  await phone.tap('Confirm');
+  await phone.tap(/^Approve and send/);
   await phone.confirm();
   await phone.sees('Insufficient balance');
   await guardian.deposit(5000);
   await expect(phone.text('Insufficient balance')).toBeHidden();
 
   await phone.page.route('**/decision', (route) => route.fetch().then(() => route.abort()));
-  await phone.tap('Confirm');
+  await phone.tap(/^Approve and send/);
   await phone.confirm();
   await phone.sees('Money sent');
   expect(await child.entries()).toHaveLength(1);
@@ -51,7 +51,7 @@ test('a late reply to an approval leaves alone the screen that is open by then',
   const phone = await phones.guardian(guardian, { path: '/requests' });
   const held = holdCall(phone, '**/decision');
   await phone.tap('Approve');
-  await phone.tap('Confirm');
+  await phone.tap(/^Approve and send/);
   await phone.confirm();
   await phone.tap('Close');
   await phone.open('Send');
@@ -72,7 +72,7 @@ test('a request cancelled while the guardian is at the PIN shows as cancelled, a
     await phones.guardian(guardian, { path: `/request/${request.id}/approve` }),
     await phones.child(child),
   ];
-  await phone.tap('Confirm');
+  await phone.tap(/^Approve and send/);
   await child.post(`/requests/${request.id}/cancel`);
   await phone.sees('Cancelled');
   await expect(phone.page.getByRole('dialog')).toBeHidden();

@@ -1,13 +1,17 @@
-import type { MoneyRequest } from '@pataca/domain';
+import { optionalText, TEXT_LIMITS, type MoneyRequest } from '@pataca/domain';
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { AmountInput } from '@/components/amount-input';
 import { AppText } from '@/components/app-text';
+import { DiscardGuard } from '@/components/discard-guard';
 import { Facts } from '@/components/facts';
+import { Field } from '@/components/field';
 import { Panel } from '@/components/layout';
 import { showToast } from '@/components/toasts';
 import { useCommand } from '@/features/commands/use-command';
+import { useBankMoney } from '@/features/transfers/use-bank-money';
 import { useLeave } from '@/hooks/go-back';
 import { useAmountRule } from '@/hooks/use-amount-rule';
 import { useCheckedForm } from '@/hooks/use-checked-form';
@@ -20,19 +24,22 @@ import { approveRequest } from '../answer-commands';
 import { AnswerPage } from './answer-page';
 
 export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode {
-  const { requests, transfers, common, format } = useTexts();
+  const { requests, answers, transfers, common, format } = useTexts();
   const leave = useLeave();
-  const name = usePhoneState((state) => selectChild(state, request.childId)?.firstName ?? '');
+  const child = usePhoneState((state) => selectChild(state, request.childId));
+  const name = child?.firstName ?? '';
+  const bankMoney = useBankMoney();
   const guardian = usePhoneState(({ family }) => family.guardian);
   const command = useCommand();
   const form = useCheckedForm({
-    initialValues: { cents: format.money(request.amountCents) },
+    initialValues: { cents: format.money(request.amountCents), reply: '' },
     schema: z.object({
       cents: useAmountRule({ mostCents: request.amountCents, tooMuch: common.problems.amount_above_request }),
+      reply: optionalText(TEXT_LIMITS.reply),
     }),
     command,
-    onSubmit: ({ cents }) =>
-      command.send(approveRequest(request, cents), {
+    onSubmit: ({ cents, reply }) =>
+      command.send(approveRequest(request, cents, reply), {
         confirm: { title: transfers.question.to_child(format.money(cents), name) },
         onDone() {
           showToast({
@@ -43,12 +50,16 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
         },
       }),
   });
+  const typedCents = format.centsOf(form.values.cents);
+  const sendable = typedCents > 0 && typedCents <= request.amountCents;
+  const label = sendable ? answers.approveAndSend(format.money(typedCents)) : requests.approve;
+  if (request.kind === 'unknown') return <Redirect href={`/request/${request.id}`} />;
 
   return (
     <AnswerPage
       title={requests.approveTitle}
       request={request}
-      button={{ icon: 'biometrics', label: transfers.confirm, ...form.button }}
+      button={{ icon: 'biometrics', label, ...form.button }}
     >
       <Panel gap="xs">
         <AppText kind="eyebrow" ink="quiet" centred>
@@ -60,7 +71,15 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
           </AppText>
         </AmountInput>
       </Panel>
-      <Facts facts={[[transfers.yourBalance, guardian && format.money(guardian.balanceCents)]]} />
+      <Facts
+        facts={[
+          [transfers.balanceOf(name), child && format.money(child.balanceCents)],
+          [answers.afterwards, child && sendable && format.money(child.balanceCents + typedCents)],
+          [transfers.yourBalance, guardian && bankMoney(guardian.balanceCents)],
+        ]}
+      />
+      <Field label={requests.optionalReply} limit={TEXT_LIMITS.reply} {...form.field('reply')} />
+      <DiscardGuard when={form.unsaved && form.values.reply.trim() !== ''} />
       {command.sheet}
     </AnswerPage>
   );
