@@ -15,7 +15,9 @@ export function serverForFile() {
   let database;
   beforeAll(async () => {
     database = process.env.STORAGE === 'postgres' ? await newDatabase() : undefined;
-    Object.assign(server, await startDevServer({ databaseUrl: database?.url }));
+    Object.assign(server, await startDevServer({ databaseUrl: database?.url }), {
+      databaseUrl: database?.url,
+    });
   });
   afterEach(() => server.clock.reset());
   afterAll(async () => {
@@ -38,6 +40,9 @@ function databaseControls({ name, url, serverUrl }) {
   return {
     sql,
     cutConnections,
+    /** Every row of every table, as text. */
+    everythingStored: async () =>
+      (await sql("SELECT schema_to_xml('public', false, false, '') AS rows"))[0].rows,
     callsWaiting: async () =>
       (await sql("SELECT FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'", [name]))
         .length,

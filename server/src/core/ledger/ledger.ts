@@ -21,7 +21,7 @@ interface Try<Found> {
   query: Query<Found>;
 }
 
-type Ending<Result> = { answer: Result | Refusal } | { lostOn: Revision[] };
+type Ending<Result> = { answer: Result | Refusal; wroteMail: boolean } | { lostOn: Revision[] };
 
 const busy = (): Refusal => new Refusal('unavailable', 'The account is busy. Try again');
 
@@ -60,6 +60,7 @@ export class Ledger {
           this.attempt(prepare(held), decide, deadline),
         );
       }
+      if (ending.wroteMail) this.onMail();
       if (ending.answer instanceof Refusal) throw ending.answer;
       return ending.answer;
     });
@@ -83,13 +84,12 @@ export class Ledger {
       commit = booking.toCheck();
     }
     if (commit && !(await this.store(connection, commit, deadline))) return { lostOn: commit.restsOn };
-    return { answer };
+    return { answer, wroteMail: commit?.writes.some(({ table }) => table === Mails) ?? false };
   }
 
   private async store(connection: Connection, commit: Commit, deadline?: Deadline): Promise<boolean> {
     const stored = await connection.commit({ ...commit, beforeSending: () => deadline?.beginCommit() });
     if (!stored) deadline?.undoCommit();
-    else if (commit.writes.some(({ table }) => table === Mails)) this.onMail();
     return stored;
   }
 }

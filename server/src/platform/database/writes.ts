@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import type { Model } from './model';
 import type { Table } from './plan';
 
@@ -20,9 +18,10 @@ export interface Write {
  */
 export class Writes {
   protected readonly writes: Write[] = [];
+  private readonly byTarget = new Map<string, Write>();
 
   insert<Row extends object, NewRow extends object>(model: Model<Row, NewRow>, row: NoInfer<NewRow>): void {
-    this.writes.push(wholeRow('insert', model, row));
+    this.add(wholeRow('insert', model, row));
   }
 
   /** Inserts the row, or replaces the one with its key. */
@@ -43,14 +42,15 @@ export class Writes {
   }
 
   private add(write: Write): void {
-    const earlier = this.writes.find(
-      ({ table, where }) => table === write.table && isDeepStrictEqual(where, write.where),
-    );
-    if (write.kind !== 'update')
-      return void (earlier ? Object.assign(earlier, write) : this.writes.push(write));
-    if (earlier?.kind === 'remove' || Object.keys(write.fields).length === 0) return;
-    if (earlier) earlier.fields = { ...earlier.fields, ...write.fields };
-    else this.writes.push(write);
+    const { kind, table, where, fields } = write;
+    if (kind === 'update' && Object.keys(fields).length === 0) return;
+    const target = table.name + JSON.stringify(where, Object.keys(where).sort());
+    const earlier = this.byTarget.get(target);
+    if (!earlier || kind === 'insert') {
+      this.writes.push(write);
+      this.byTarget.set(target, write);
+    } else if (kind !== 'update') Object.assign(earlier, write);
+    else if (earlier.kind !== 'remove') earlier.fields = { ...earlier.fields, ...fields };
   }
 }
 

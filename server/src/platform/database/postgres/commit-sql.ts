@@ -37,7 +37,9 @@ function writeSql({ kind, table, where, fields }: Write, parameter: string): str
   }
 
   const [wanted, changed] = [Object.keys(where), Object.keys(fields)];
-  const matches = wanted.map((column) => `t."${column}" = wanted."${column}"`).join(' AND ');
+  const matches = wanted
+    .map((column) => `t."${column}" ${where[column] === null ? 'IS NULL' : `= wanted."${column}"`}`)
+    .join(' AND ');
   const found = `${record('wanted', wanted)} WHERE ${matches} AND ${WON}`;
   return kind === 'remove'
     ? `DELETE FROM ${name} t USING ${rows}, ${found}`
@@ -46,7 +48,8 @@ function writeSql({ kind, table, where, fields }: Write, parameter: string): str
 
 function shapeOf({ kind, table, where, fields }: Write): string {
   const columns = kind === 'update' ? Object.keys(fields).join() : '';
-  return `${table.name} ${kind} ${Object.keys(where).join()} ${columns}`;
+  const wanted = Object.keys(where).map((column) => (where[column] === null ? `no ${column}` : column));
+  return `${table.name} ${kind} ${wanted.join()} ${columns}`;
 }
 
 const writtenBefore: Record<string, string> = {};
@@ -58,7 +61,7 @@ function add(parts: Map<string, Part>, shape: string, row: object, sql: Part['sq
 }
 
 /** One statement for several commits. It gives `lost`: the places in the list of those that it did not store. */
-export function commitSql(commits: readonly Commit[]): { sql: string; bind: string[] } {
+export function commitSql(commits: readonly Commit[], lockWaitMs: number): { sql: string; bind: string[] } {
   const [checks, changes] = [new Map<string, Part>(), new Map<string, Part>()];
   const announced: object[] = [];
   commits.forEach(({ restsOn, writes, announcements }, call) => {
@@ -80,8 +83,10 @@ export function commitSql(commits: readonly Commit[]): { sql: string; bind: stri
         const parameter = `$${bind.push(JSON.stringify(rows))}`;
         return (writtenBefore[shape + parameter] ??= sql(parameter));
       });
+  // It finds no loser, but every write waits for `lost`, so the limit is set before any of them runs.
+  const limitLockWaits = `SELECT 0 AS call WHERE set_config('lock_timeout', '${lockWaitMs}', true) IS NULL`;
   const steps = [
-    `lost AS MATERIALIZED (${['SELECT 0 AS call WHERE false', ...sqlOf(checks)].join(' UNION ALL ')})`,
+    `lost AS MATERIALIZED (${[limitLockWaits, ...sqlOf(checks)].join(' UNION ALL ')})`,
     ...sqlOf(changes).map((sql, index) => `write_${index} AS (${sql})`),
   ];
   const sql = `WITH ${steps.join(',\n')}

@@ -1,6 +1,7 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
 
+import { DATABASE_PATIENCE_MS } from '../connect';
 import type { Commit, Connection, Database, Repository, Revision } from '../database';
 import { isRejection, lostARace } from '../faults';
 import type { Model } from '../model';
@@ -11,6 +12,9 @@ import { grouped } from './grouped';
 import { PREPARE } from './preparing-client';
 import { ReadSql } from './read-sql';
 import { sequelizeRepository } from './sequelize-repository';
+
+/** One commit that waits for a row keeps its whole group waiting, so a group soon gives up. */
+const GROUP_LOCK_WAIT_MS = 300;
 
 export class PostgresDatabase implements Database {
   private readonly readers = new Map<string, (values: object) => Promise<unknown>>();
@@ -54,7 +58,7 @@ export class PostgresDatabase implements Database {
           commit: async (commit) => {
             commit.beforeSending?.();
             // After a lost race the transaction has failed, and its COMMIT rolls it back.
-            return (await this.store([commit], lostARace, transaction)).has(commit);
+            return (await this.store([commit], transaction)).has(commit);
           },
         });
       }),
@@ -92,24 +96,20 @@ export class PostgresDatabase implements Database {
       rows.forEach((row) => claimed.add(row));
       return true;
     });
-    // When one commit spoils the statement all are told that they lost, and each then tries alone.
-    const stored = await this.store(sent, isRejection);
+    const stored = await this.store(sent);
     return group.map((commit) => withdrawn.get(commit) ?? stored.has(commit));
   }
 
   /** Gives the commits that were stored. */
-  private async store(
-    commits: Commit[],
-    countsAsLost: (error: unknown) => boolean,
-    transaction?: Transaction,
-  ): Promise<Set<Commit>> {
+  private async store(commits: Commit[], transaction?: Transaction): Promise<Set<Commit>> {
     if (commits.length === 0) return new Set();
     try {
-      const { sql, bind } = commitSql(commits);
+      const { sql, bind } = commitSql(commits, transaction ? DATABASE_PATIENCE_MS : GROUP_LOCK_WAIT_MS);
       const [reply] = await this.run<{ lost: number[] }>(sql, bind, transaction);
       return new Set(commits.filter((_commit, call) => reply?.lost.includes(call) === false));
     } catch (error) {
-      if (countsAsLost(error)) return new Set();
+      // When one commit spoils a group's statement all are told that they lost, and each then tries alone.
+      if (transaction ? lostARace(error) : isRejection(error)) return new Set();
       throw error;
     }
   }
