@@ -39,14 +39,17 @@ export async function startDevServer({
   databaseUrl,
   host = '127.0.0.1',
   port = 0,
+  now,
 }: {
   databaseUrl?: string;
   host?: string;
   port?: number;
+  now?: Date;
 }): Promise<DevServer> {
   const log = createLog('error');
   const inbox = await startInbox();
   const clock = new SettableClock();
+  if (now) clock.set(now);
   const secrets = newPartnerSecrets();
   const devRoutes = Router().use(json());
   const server = await startServer({

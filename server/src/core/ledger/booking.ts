@@ -74,9 +74,11 @@ export class Booking extends Writes {
     });
   }
 
-  /** `call` is all that a repeat must carry unchanged. */
-  outcome<Call extends { id: string }>(scope: string, call: Call): Query<Outcome> {
-    return Outcomes.one({ scope, id: call.id }).map((stored) => new Outcome(this, scope, call, stored));
+  /** `call` is all that a repeat must carry unchanged. Give `asFormerlyRead` if an earlier release read it otherwise. */
+  outcome<Call extends { id: string }>(scope: string, call: Call, asFormerlyRead?: Call): Query<Outcome> {
+    return Outcomes.one({ scope, id: call.id }).map(
+      (stored) => new Outcome(this, scope, call, stored, asFormerlyRead),
+    );
   }
 
   addChild(child: ChildRecord): ChildAccount {

@@ -15,6 +15,10 @@ function canonical(value: unknown): unknown {
   return given;
 }
 
+function fingerprintOf(call: object): string {
+  return digestOf(JSON.stringify(canonical(call)));
+}
+
 /** Makes a call safe to repeat. */
 export class Outcome {
   private readonly fingerprint: string;
@@ -24,10 +28,11 @@ export class Outcome {
     private readonly scope: string,
     private readonly call: { id: string },
     private readonly stored: OutcomeRecord | null,
+    asFormerlyRead?: object,
   ) {
-    this.fingerprint = digestOf(JSON.stringify(canonical(call)));
-    if (stored && ![this.fingerprint, MATCHES_ANY_CALL].includes(stored.fingerprint))
-      throw new Refusal('id_reused');
+    this.fingerprint = fingerprintOf(call);
+    const matching = [this.fingerprint, MATCHES_ANY_CALL, asFormerlyRead && fingerprintOf(asFormerlyRead)];
+    if (stored && !matching.includes(stored.fingerprint)) throw new Refusal('id_reused');
   }
 
   get isRepeat(): boolean {

@@ -70,12 +70,17 @@ export class ChildService {
   async open(
     { guardianId }: Caller,
     input: NewChildInput,
+    nameAsTyped = input.firstName,
   ): Promise<{ child: Child; pairingCode: PairingCode }> {
     const { ledger, database, accounts } = this.core;
     await ledger.book(
       (booking) => ({
         holder: booking.guardian(guardianId),
-        outcome: booking.outcome('child', { ...input, guardianId }),
+        outcome: booking.outcome(
+          'child',
+          { ...input, guardianId },
+          { ...input, guardianId, firstName: nameAsTyped },
+        ),
         open: Children.count({ holderId: guardianId, status: 'active' }),
         ever: Children.count({ holderId: guardianId }),
       }),

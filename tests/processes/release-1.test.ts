@@ -1,0 +1,66 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { startDevServer } from '../../dev/server/dev-server';
+import { runSql } from '../../dev/server/local-database';
+import { caller, fixture, newPinHash, read } from '../support/api';
+import { runBuilt } from '../support/commands';
+import { newEmptyDatabase } from '../support/database';
+
+/** Calls that were made to release 1, with its answers. */
+const { facts, writes, reads } = JSON.parse(fixture('release-1/calls.json'));
+let database, server;
+
+const as = (token) => caller(server.url, { token, pinHash: facts.pinHashes[token] });
+const readEverything = () => Promise.all(reads.map(({ token, path }) => as(token).get(path)));
+const command = (entry, ...args) => runBuilt(entry, args, { DATABASE_URL: database.url });
+
+beforeAll(async () => {
+  database = await newEmptyDatabase();
+  await runSql(database.url, String(fixture('release-1/database.sql')));
+  await command('migrate');
+  server = await startDevServer({ databaseUrl: database.url, now: new Date(facts.recordedAt) });
+});
+afterAll(() => server?.stop().finally(database.drop));
+
+test('a migrated database of release 1 gives the answers that release 1 gave', async () => {
+  expect(await readEverything()).toMatchObject(reads.map(({ reply }) => reply));
+});
+
+test('each of its ids can still be repeated, with the same answer and no second effect', async () => {
+  for (const { token, path, body, http, reply } of writes) {
+    const partner = server.partners[path.split('/')[1]];
+    const repeat = await (partner ? read(partner(body)) : as(token).post(path, body));
+    expect.soft(repeat, `${path} ${JSON.stringify(body)}`).toMatchObject({ http, ...reply });
+  }
+  expect(await readEverything()).toMatchObject(reads.map(({ reply }) => reply));
+});
+
+test('its accounts and transfers gain their guardian, and its books still balance', async () => {
+  const { child } = await as(facts.childToken).get('/me');
+  const { entries } = await as(facts.childToken).get(`/statement?childId=${child.id}&filter=in`);
+  expect(child.guardians).toEqual([{ id: entries[0].transfer.guardianId, nickname: 'Marina', holder: true }]);
+
+  const purchase = { cardId: facts.cardId, merchant: 'Cantina', mcc: '5814', country: 'BR', amountCents: 1 };
+  expect((await read(server.partners.issuer({ type: 'purchase.requested', ...purchase }))).status).toBe(
+    'approved',
+  );
+  expect((await command('admin', 'reconcile')).code).toBe(0);
+});
+
+test.each(['NFC', 'NFD'])('a password that it stored in NFD signs in typed in %s', async (form) => {
+  const login = { email: facts.email, password: 'maçã verde'.normalize(form) };
+  expect((await as().post('/auth/login', login)).outcome).toBe('ok');
+});
+
+test('its unused pairing code still pairs, and a name with a line break and an override is tidied', async () => {
+  const device = { code: facts.oddlyNamed.pairingCode, deviceLabel: 'Moto', pinHash: newPinHash() };
+  expect((await as().post('/pair', device)).child.firstName).toBe('Ana Bia');
+  expect((await read(server.partners.cardOrders())).orders).toMatchObject([{ nameOnCard: 'ANA BIA' }]);
+});
+
+test('the sweep keeps the photo that an explanation uses, and takes the one that none does', async () => {
+  server.clock.advanceMinutes(8 * 24 * 60);
+  await server.services.dueWork.catchUp();
+  const statusOf = async (path) => (await as(facts.childToken).get(path)).http;
+  expect([await statusOf(facts.photos.attached), await statusOf(facts.photos.loose)]).toEqual([200, 404]);
+});
