@@ -129,10 +129,17 @@ test('closing returns a balance above the ceiling and ends the card, the request
   const { guardian, child } = await newFamily(server, { bankCents: 3_000_000, childCents: 1_000_000 });
   await child.receive(1_000_000);
   const purchase = await child.buy(800);
-  await child.ask(500);
+  const { request } = await child.ask(500);
   const { pairingCode } = await guardian.post(`/children/${child.id}/pairing-code`);
+  expect(await child.state()).toMatchObject({
+    balanceCents: 1_999_200,
+    card: { state: 'active' },
+    pendingRequestCount: 1,
+    deviceCount: 1,
+  });
+  expect((await check(pairingCode.code)).http).toBe(204);
 
-  const [closed] = await times(2, () => guardian.post(`/children/${child.id}/close`));
+  const [closed, again] = await times(2, () => guardian.post(`/children/${child.id}/close`));
   expect(closed.child).toMatchObject({
     status: 'closed',
     balanceCents: 0,
@@ -140,6 +147,8 @@ test('closing returns a balance above the ceiling and ends the card, the request
     pendingRequestCount: 0,
     deviceCount: 0,
   });
+  expect(again.child).toEqual(closed.child);
+  expect((await guardian.get(`/requests/${request.id}`)).request.status).toBe('cancelled');
   expect(await guardian.balance()).toBe(2_999_200);
   expect([
     (await child.get('/me')).outcome,
@@ -160,6 +169,6 @@ test('closing returns a balance above the ceiling and ends the card, the request
 
 test('closing an empty account writes no entry', async () => {
   const { guardian, child } = await newFamily(server);
-  await guardian.post(`/children/${child.id}/close`);
+  expect((await guardian.post(`/children/${child.id}/close`)).child.status).toBe('closed');
   expect(await child.entries()).toEqual([]);
 });

@@ -5,7 +5,7 @@ import { dirname, join, resolve } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { startInbox } from '../../dev/server/inbox';
-import { addChild, caller, codesSentTo, newFamily, signIn, tally, times } from '../support/api';
+import { addChild, askForCode, caller, codesSentTo, newFamily, signIn, tally, times } from '../support/api';
 import { runBuilt } from '../support/commands';
 import { clusterForFile } from '../support/servers';
 import { openStream } from '../support/stream';
@@ -18,6 +18,8 @@ async function extraServer(settings, cwd) {
   onTestFinished(() => node.stop('SIGKILL'));
   return node;
 }
+
+const withoutProcessId = (logLine) => logLine.replace(/"pid":\d+/, '');
 
 /** A folder with the built server and only the packages that it declares. */
 function deployment() {
@@ -52,19 +54,14 @@ test('the built server, with no dev/ present, goes from enrolment through an e-m
   ]).toEqual([15_000, 5000]);
   expect((await caller(node.url).post('/dev/card-auth', {})).http).toBe(404);
 
-  const rows = await cluster.sql(
-    'SELECT to_json(sessions) FROM sessions UNION ALL SELECT to_json(guardians) FROM guardians',
-  );
-  const kept = JSON.stringify([rows, node.logLines]);
-  expect(kept).toContain('$argon2id$');
-  for (const secret of [
-    guardian.token,
-    guardian.pinHash,
-    child.token,
-    'correct horse',
-    `"${codesSentTo(node, 'ana@example.com')[0]}`,
-  ])
+  // A used code is deleted, so the search needs one that is still waiting.
+  await askForCode(node, 'ana@example.com');
+  const kept = [await cluster.everythingStored(), ...node.logLines.map(withoutProcessId)].join('\n');
+  for (const searched of ['$argon2id$', 'codeDigest', '/auth/verify']) expect(kept).toContain(searched);
+  for (const secret of [guardian.token, guardian.pinHash, child.token, child.ownPinHash, 'correct horse'])
     expect(kept).not.toContain(secret);
+  for (const code of codesSentTo(node, 'ana@example.com'))
+    expect(kept).not.toMatch(new RegExp(`\\b${code}\\b`));
 });
 
 test('a deposit typed in reais is refused by name', async () => {
@@ -84,6 +81,27 @@ test('reconcile passes on true balances, and lists each false one and fails', as
   expect(code).toBe(1);
   expect(output).toContain(`child ${child.id}: stored R$50.01, recomputed R$50.00`);
   expect(output).toContain('stored R$0.00, recomputed R$950.00');
+});
+
+test('reconcile finds a transfer whose sides disagree, though every balance matches its rows', async () => {
+  const { child } = await newFamily(cluster.at(0));
+  const [changed, failed, whole] = (await times(3, () => child.receive(700))).map(
+    ({ transfer }) => transfer.id,
+  );
+  const takenBack = (await child.receive(1, { direction: 'to_guardian' })).transfer.id;
+  await cluster.sql('UPDATE transfers SET "guardianId" = gen_random_uuid() WHERE id = $1', [changed]);
+  await cluster.sql(`UPDATE transfers SET status = 'failed' WHERE id = $1`, [failed]);
+
+  const { output } = await admin(['reconcile']);
+  const sidesOf = (id) =>
+    [...output.matchAll(new RegExp(`${id}: the (\\w+)'s side`, 'g'))].map(([, side]) => side);
+  expect([changed, failed, whole, takenBack].map(sidesOf)).toEqual([
+    ['guardian'],
+    ['child', 'guardian'],
+    [],
+    [],
+  ]);
+  expect(output).not.toContain(child.id);
 });
 
 test('each missing or malformed setting is named, without its value', async () => {

@@ -1,0 +1,172 @@
+import { askForCode, bornYearsAgo, newFamily, newId, newPinHash } from './api';
+import { smallJpeg } from './photos';
+
+/**
+ * A valid call to each route, with who may make it and whether it names something of one family's.
+ * `also` has its other forms. `renew` undoes what a success used up, and gives any fields that must change.
+ */
+export async function validCalls(server) {
+  const { guardian, child } = await newFamily(server, { childCents: 5000 });
+  const { cardId, id: childId } = child;
+  const { email, bankAccountId } = guardian;
+  await child.buy(1000, { id: childId });
+  const [entry, { transfer }] = await child.entries();
+  const { path: photoPath } = await child.upload(await smallJpeg());
+  const { request } = await child.ask(100, { photoPath });
+  const [device] = (await guardian.get(`/devices?childId=${childId}`)).devices;
+  await guardian.put('/auth/password', { password: 'correct horse' });
+  const newPairingCode = async () => ({
+    body: { code: (await guardian.post(`/children/${childId}/pairing-code`)).pairingCode.code },
+  });
+  const childsSide = { picture: 'toy', earlyReader: true, nickname: 'Mamãe' };
+  const cardAction = { who: 'confirmed', owned: true, body: { cardId, rulesRevision: null } };
+  const calls = {
+    'get /health': { who: 'anyone' },
+    'post /auth/login': { who: 'anyone', body: { email, password: 'correct horse' } },
+    'post /auth/code': { who: 'anyone', body: { email } },
+    'post /auth/verify': {
+      who: 'anyone',
+      body: { email, code: '123456' },
+      renew: async () => ({ body: { code: await askForCode(server, email) } }),
+    },
+    'post /pair/check': { who: 'anyone', body: { code: '22222222' }, renew: newPairingCode },
+    'post /pair': {
+      who: 'anyone',
+      body: { code: '22222222', deviceLabel: 'Moto', pinHash: newPinHash() },
+      async renew() {
+        const [, paired] = (await guardian.get(`/devices?childId=${childId}`)).devices;
+        if (paired) await guardian.delete(`/devices/${paired.id}`);
+        return newPairingCode();
+      },
+    },
+    'get /me': { who: 'both' },
+    'put /me/language': { who: 'guardian', body: { language: 'en' } },
+    'get /children': { who: 'both' },
+    'put /auth/pin': { who: 'both, confirmed', body: { pinHash: guardian.pinHash } },
+    'put /push-token': { who: 'both', body: { token: 'abc' } },
+    'get /statement': {
+      who: 'both',
+      owned: true,
+      query: { childId, filter: 'in', before: 9, limit: 5 },
+      also: [{ childId, since: 0 }],
+    },
+    'get /statement/summary': {
+      who: 'both',
+      owned: true,
+      query: { childId, from: '2020-01-01T00:00:00Z', to: '2020-02-01T00:00:00Z' },
+    },
+    'get /entries/:id': { who: 'both', owned: true, id: entry.id },
+    'get /requests': { who: 'both', owned: true, query: { childId, status: 'pending', before: 9, limit: 5 } },
+    'get /requests/:id': { who: 'both', owned: true, id: request.id },
+    'get /uploads/:id': { who: 'both', owned: true, id: photoPath.split('/').at(-1) },
+    'post /uploads': { who: 'child', body: { id: newId() } },
+    'post /requests': {
+      who: 'child',
+      owned: true,
+      body: { id: newId(), amountCents: 1, reason: 'Livro', picture: 'book', photoPath, audioPath: null },
+      renew: async (last) => void (last && (await child.post(`/requests/${last.request.id}/cancel`))),
+    },
+    'post /justifications': {
+      who: 'child',
+      owned: true,
+      body: { id: newId(), targetType: 'entry', targetId: entry.id, text: 'Pão', photoPath, audioPath: null },
+    },
+    'post /justifications/remove': {
+      who: 'child',
+      owned: true,
+      body: { id: newId(), targetType: 'entry', targetId: entry.id },
+    },
+    'post /requests/:id/cancel': { who: 'child', owned: true, id: request.id },
+    'post /children': {
+      who: 'guardian',
+      body: { id: newId(), firstName: 'Bia', birthDate: bornYearsAgo(7), avatarColor: 'sky', ...childsSide },
+      renew: async (last) => void (last && (await guardian.post(`/children/${last.child.id}/close`))),
+    },
+    'patch /children/:id': {
+      who: 'guardian',
+      owned: true,
+      id: childId,
+      body: { firstName: 'Lu', birthDate: bornYearsAgo(8), avatarColor: 'sun', ...childsSide },
+    },
+    'post /children/:id/pairing-code': { who: 'guardian', owned: true, id: childId },
+    'get /devices': { who: 'guardian', owned: true, query: { childId } },
+    'get /transfers/:id': { who: 'guardian', owned: true, id: transfer.id },
+    'post /transfers/:id/cancel': { who: 'guardian', id: transfer.id },
+    'post /transfers': {
+      who: 'confirmed',
+      owned: true,
+      body: { id: newId(), childId, amountCents: 1, note: 'Oi', direction: 'to_child' },
+    },
+    'post /requests/:id/decision': {
+      who: 'confirmed',
+      owned: true,
+      id: request.id,
+      body: { decision: 'approve', amountCents: 1 },
+      also: [{ decision: 'decline', reply: 'Não' }],
+      renew: async () => ({ id: (await child.ask(100)).request.id }),
+    },
+    'put /restrictions': {
+      who: 'confirmed',
+      owned: true,
+      body: { childId, categories: { online: true }, allowAbroad: true, rulesRevision: null },
+    },
+    'post /card/request': {
+      who: 'confirmed',
+      owned: true,
+      body: { id: newId(), childId },
+      renew: async () => void (await guardian.post('/card/lost', { cardId: (await child.state()).card.id })),
+    },
+    'post /card/activate': cardAction,
+    'post /card/block': cardAction,
+    'post /card/unblock': cardAction,
+    'post /card/lost': cardAction,
+    'post /children/:id/close': { who: 'confirmed', owned: true, id: childId },
+    'put /auth/password': { who: 'confirmed', body: { password: 'correct horse' } },
+    'get /issuer/card-orders': { who: 'issuer' },
+    'post /issuer/events': {
+      who: 'issuer',
+      body: child.purchase(1, { channel: 'online', originalAmount: 1, originalCurrency: 'USD' }),
+      also: [
+        { id: '', type: 'card.issued', cardId, last4: '4821' },
+        { id: '', type: 'purchase.reversed', purchaseId: childId, amountCents: 1 },
+        { id: '', type: 'purchase.reversed', purchaseId: 'yet to come', cardId },
+      ],
+      async renew(_last, { type, amountCents }) {
+        if (type !== 'purchase.reversed' || !amountCents) return;
+        const purchaseId = newId();
+        await child.buy(1, { id: purchaseId });
+        return { body: { purchaseId } };
+      },
+    },
+    'post /bank/events': {
+      who: 'bank',
+      body: { id: newId(), type: 'account.moved', bankAccountId, amountCents: 1 },
+      also: [
+        { id: '', type: 'customer.enrolled', bankAccountId, fullName: 'Ana', email },
+        {
+          id: '',
+          type: 'customer.updated',
+          bankAccountId,
+          fullName: 'Ana',
+          email,
+          occurredAt: '2027-01-01T00:00:00Z',
+        },
+      ],
+      renew: (_last, { type }) =>
+        type === 'customer.enrolled' && { body: { bankAccountId: newId(), email: `${newId()}@example.com` } },
+    },
+    'delete /devices/:id': { who: 'guardian', owned: true, id: device.id },
+    'post /auth/logout': {
+      who: 'both',
+      body: { everywhere: false },
+      renew: async () => ({ token: await server.signIn({ guardianId: transfer.guardianId, childId: null }) }),
+    },
+  };
+  return { guardian, child, calls };
+}
+
+export function make(who, name, { id, query, body }) {
+  const [method, path] = name.split(' ');
+  const search = query ? `?${new URLSearchParams(query)}` : '';
+  return who[method](path.replace(':id', id) + search, body);
+}
