@@ -1,0 +1,74 @@
+import { expect, test } from 'vitest';
+
+import { newFamily, newId, read, times } from '../support/api';
+import { serverForFile } from '../support/servers';
+
+const server = serverForFile();
+const issuer = (event) => read(server.partners.issuer(event));
+const reversalOf = ({ id: purchaseId }, more) => ({
+  id: newId(),
+  type: 'purchase.reversed',
+  purchaseId,
+  ...more,
+});
+const newCardHolder = async () => (await newFamily(server, { childCents: 5000 })).child;
+
+test('a whole reversal that names its card is remembered, and its purchase is then late and leaves no entry', async () => {
+  const child = await newCardHolder();
+  const purchase = child.purchase(2000);
+  const reversal = reversalOf(purchase, { cardId: child.cardId });
+
+  expect(await times(2, () => issuer(reversal))).toMatchObject([{ creditedCents: 0 }, { creditedCents: 0 }]);
+  for (const reply of await times(2, () => issuer(purchase)))
+    expect(reply).toMatchObject({ status: 'declined', declineReason: 'late' });
+  expect((await issuer(reversalOf(purchase, { amountCents: 5 }))).creditedCents).toBe(0);
+  expect(await child.entries()).toMatchObject([{ balanceAfterCents: 5000 }]);
+});
+
+test.each([
+  ['no card', undefined],
+  ['an unknown card', newId()],
+])(
+  'one that names %s is 404 for a minute from its first delivery, and is then remembered',
+  async (_what, cardId) => {
+    const purchase = (await newCardHolder()).purchase(2000);
+    const reversal = reversalOf(purchase, { cardId });
+    const outcomeAfterSeconds = async (seconds) => {
+      server.clock.advanceMinutes(seconds / 60);
+      return (await issuer(reversal)).outcome;
+    };
+
+    expect([
+      await outcomeAfterSeconds(600),
+      await outcomeAfterSeconds(40),
+      await outcomeAfterSeconds(20),
+    ]).toEqual(['not_found', 'not_found', 'ok']);
+    expect((await issuer(purchase)).declineReason).toBe('late');
+  },
+);
+
+test('a partial reversal waits for its purchase however long that takes', async () => {
+  const child = await newCardHolder();
+  const purchase = child.purchase(2000);
+  const reversal = reversalOf(purchase, { cardId: child.cardId, amountCents: 500 });
+  await issuer(reversal);
+  server.clock.advanceMinutes(5);
+
+  expect((await issuer(reversal)).outcome).toBe('not_found');
+  expect([(await issuer(purchase)).status, (await issuer(reversal)).creditedCents]).toEqual([
+    'approved',
+    500,
+  ]);
+});
+
+test('a purchase and its reversal at the same moment never leave the child debited', async () => {
+  const child = await newCardHolder();
+  for (let round = 0; round < 20; round++) {
+    const purchase = child.purchase(100);
+    const events = [purchase, reversalOf(purchase, { cardId: child.cardId })];
+    const replies = await Promise.all((round % 2 ? events : events.reverse()).map(issuer));
+    const { status, creditedCents } = Object.assign({}, ...replies);
+    expect(`${status} ${creditedCents}`).toMatch(/^(approved 100|declined 0)$/);
+  }
+  expect((await child.state()).balanceCents).toBe(5000);
+});

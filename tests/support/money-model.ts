@@ -1,0 +1,93 @@
+import * as fc from 'fast-check';
+import { expect } from 'vitest';
+
+import { newFamily, newId } from './api';
+
+/** Each operation acts on the server, and then on a model made of plain numbers. */
+const OPERATIONS = {
+  async deposit({ guardian }, model, cents, twice) {
+    await twice((id) => guardian.deposit(cents, id));
+    model.bank += cents;
+  },
+  async withdraw({ guardian }, model, cents, twice) {
+    await twice((id) => guardian.deposit(-cents, id));
+    if (cents <= model.bank) model.bank -= cents;
+  },
+  async send({ child }, model, cents, twice) {
+    await twice((id) => child.receive(cents, { id }));
+    if (!model.closed && cents <= model.bank) model.move(cents);
+  },
+  async takeBack({ child }, model, cents, twice) {
+    await twice((id) => child.receive(cents, { id, direction: 'to_guardian' }));
+    if (cents <= model.child) model.move(-cents);
+  },
+  async buy({ child }, model, cents, twice) {
+    const purchase = await twice((id) => child.buy(cents, { id }));
+    if (model.blocked || cents > model.child) return;
+    model.child -= cents;
+    model.purchases.push({ purchase, remaining: cents });
+  },
+  async reverse(_family, model, cents, twice) {
+    const bought = model.purchases[cents % model.purchases.length];
+    if (!bought) return;
+    const amount = cents % 2 ? cents : undefined;
+    await twice((id) => bought.purchase.reverse(amount, { id }));
+    if (amount > bought.remaining) return;
+    model[model.closed ? 'bank' : 'child'] += amount ?? bought.remaining;
+    bought.remaining -= amount ?? bought.remaining;
+  },
+  async approve({ guardian, child }, model, cents, twice) {
+    const { request } = await twice((id) => child.ask(cents + 1, { id }));
+    if (model.closed) return;
+    await twice(() =>
+      guardian.post(`/requests/${request.id}/decision`, { decision: 'approve', amountCents: cents }),
+    );
+    if (cents <= model.bank) model.move(cents);
+    else await child.post(`/requests/${request.id}/cancel`);
+  },
+  async flipBlock({ guardian, child }, model, _cents, twice) {
+    model.blocked = !model.blocked;
+    await twice(() =>
+      guardian.post(model.blocked ? '/card/block' : '/card/unblock', { cardId: child.cardId }),
+    );
+  },
+  async close({ guardian, child }, model, cents, twice) {
+    if (cents % 5 > 0) return;
+    await twice(() => guardian.post(`/children/${child.id}/close`));
+    model.move(-model.child);
+    model.closed = true;
+  },
+};
+
+export async function checkAgainstMoneyModel(server, runs) {
+  const operations = fc.array(
+    fc.tuple(fc.constantFrom(...Object.keys(OPERATIONS), 'send', 'buy'), fc.integer({ min: 1, max: 6000 })),
+    { minLength: 15, maxLength: 40 },
+  );
+  await fc.assert(
+    fc.asyncProperty(operations, async (steps) => {
+      const family = await newFamily(server, { bankCents: 12_000, childCents: 4000 });
+      const model = {
+        bank: 8000,
+        child: 4000,
+        purchases: [],
+        move: (cents) => Object.assign(model, { bank: model.bank - cents, child: model.child + cents }),
+      };
+      const twice = async (call, id = newId()) => (await Promise.all([call(id), call(id)]))[0];
+      for (const [name, cents] of steps) await OPERATIONS[name](family, model, cents, twice);
+
+      expect(await family.guardian.balance()).toBe(model.bank);
+      expect(await family.child.state()).toMatchObject({
+        balanceCents: model.child,
+        unexplainedCount: model.purchases.filter(({ remaining }) => remaining > 0).length,
+      });
+      let balance = 0;
+      for (const [index, entry] of (await family.child.entries()).reverse().entries()) {
+        balance += entry.amountCents;
+        expect(entry).toMatchObject({ sequence: index + 1, balanceAfterCents: balance });
+      }
+      expect(balance).toBe(model.child);
+    }),
+    runs,
+  );
+}
