@@ -17,6 +17,7 @@ export function UnreadableNotice({ owner }: { owner: Role }): ReactNode {
   return (
     <Sheet
       title={title}
+      says={[title, detail]}
 
       dismissLabel={recovery.understood}
       onDismiss={() => dispatch(unreadableTold())}
