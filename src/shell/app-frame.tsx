@@ -11,8 +11,8 @@ import { selectSession } from '@/store/session.slice';
 
 import { ScreenStack } from './screen-stack';
 import { SignedInWork } from './signed-in-work';
-import { useHush } from './use-hush';
 import { UnreadableNotice } from './unreadable-notice';
+import { useHush } from './use-hush';
 import { useOfflineNotice } from './use-offline-notice';
 
 // A native modal would lie above the lock screen and the toasts.
