@@ -7,6 +7,7 @@ export * from './language';
 export * from './limits';
 export * from './money';
 export * from './pictures';
+export * from './shops';
 export * from './spoken-money';
 export * from './statement';
 export * from './text';
