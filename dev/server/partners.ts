@@ -22,6 +22,7 @@ export interface Partners {
   bank: (event: object) => Promise<Response>;
   issuer: (event: object) => Promise<Response>;
   cardOrders: () => Promise<Response>;
+  notices: () => Promise<Response>;
 }
 
 /** The bank and the card issuer, calling the real signed routes. An event with no id gets a new one. */
@@ -34,10 +35,12 @@ export function simulatePartners(apiUrl: string, secrets: PartnerSecrets): Partn
       headers: signatureHeaders(secrets[partner], body),
     });
   }
+  const issuersList = (name: string): Promise<Response> =>
+    fetch(`${apiUrl}/issuer/${name}`, { headers: signatureHeaders(secrets.issuer, '') });
   return {
     bank: (event) => send('bank', event),
     issuer: (event) => send('issuer', event),
-    cardOrders: () =>
-      fetch(`${apiUrl}/issuer/card-orders`, { headers: signatureHeaders(secrets.issuer, '') }),
+    cardOrders: () => issuersList('card-orders'),
+    notices: () => issuersList('notices'),
   };
 }

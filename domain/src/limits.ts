@@ -5,6 +5,7 @@ export const TEXT_LIMITS = {
   reason: 200,
   reply: 200,
   explanation: 500,
+  disputeNote: 500,
   deviceLabel: 100,
   fullName: 200,
   merchant: 200,

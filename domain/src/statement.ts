@@ -17,7 +17,19 @@ export function canBeExplained(kind: Entry['kind']): boolean {
   return kind === 'card_purchase' || kind === 'card_decline';
 }
 
-/** What the badge counts: approved purchases with no explanation that are not fully reversed. */
-export function awaitsExplanation(entry: Pick<Entry, 'kind' | 'purchase' | 'justification'>): boolean {
-  return entry.kind === 'card_purchase' && entry.purchase?.status === 'approved' && !entry.justification;
+export function isTransfer(kind: Entry['kind']): boolean {
+  return kind === 'transfer_in' || kind === 'transfer_out';
+}
+
+/** The entry that stands for the whole purchase. Any other is an adjustment or a refund of it. */
+export function mainEntryId({ id, purchase }: Pick<Entry, 'id' | 'purchase'>): string {
+  return purchase?.entryId ?? id;
+}
+
+/** What the badge counts: each purchase that costs something and has no explanation, by its main entry. */
+export function awaitsExplanation(entry: Entry): boolean {
+  const { id, kind, purchase, justification } = entry;
+  return (
+    kind === 'card_purchase' && purchase?.status === 'approved' && !justification && id === mainEntryId(entry)
+  );
 }

@@ -2,9 +2,11 @@ import { createCore, type Core, type Surroundings } from './core/core';
 import { bank } from './features/bank/bank';
 import { cards } from './features/cards/cards';
 import { children } from './features/children/children';
+import { disputes } from './features/disputes/disputes';
 import { explanations } from './features/explanations/explanations';
 import { health } from './features/health/health';
 import { issuer } from './features/issuer/issuer';
+import { notices } from './features/notices/notices';
 import { pairing } from './features/pairing/pairing';
 import { purchases } from './features/purchases/purchases';
 import { requests } from './features/requests/requests';
@@ -26,6 +28,8 @@ const FEATURES: ((services: Services) => unknown)[] = [
   uploads,
   restrictions,
   cards,
+  disputes,
+  notices,
   pairing,
   signIn,
   bank,

@@ -4,8 +4,8 @@ import {
   cardStateAfter,
   CATEGORIES,
   categoryOfPurchase,
+  obstaclesTo,
   offeredCardActions,
-  reasonToDecline,
   switchesAllowing,
 } from '@pataca/domain';
 import { expect, test } from 'vitest';
@@ -22,25 +22,25 @@ const everythingAllowed = {
 };
 const lunch = { mcc: '5812', channel: 'in_store', country: 'AR', amountCents: 2000 };
 
-test.each(combinations)('breaking %j declines for the first of them', (broken) => {
+test.each(combinations)('breaking %j gives those obstacles, in order', (broken) => {
   const rules = {
     cardState: broken.includes('blocked') ? 'blocked' : 'active',
     categories: switchesAllowing(broken.includes('category') ? ['snack_bars'] : ['restaurants']),
     allowAbroad: !broken.includes('abroad'),
     balanceCents: broken.includes('funds') ? 1999 : 2000,
   };
-  expect(reasonToDecline(rules, lunch)).toBe(broken[0] ?? null);
+  expect(obstaclesTo(rules, lunch)).toEqual(broken);
 });
 
 test.each(['requested', 'issued', 'blocked', 'cancelled'])(
   'a card that is %s declines as blocked',
   (cardState) => {
-    expect(reasonToDecline({ ...everythingAllowed, cardState }, lunch)).toBe('blocked');
+    expect(obstaclesTo({ ...everythingAllowed, cardState }, lunch)).toEqual(['blocked']);
   },
 );
 
 test.each(['in_store', 'online'])('no switch allows betting, %s', (channel) => {
-  expect(reasonToDecline(everythingAllowed, { ...lunch, mcc: '7995', channel })).toBe('category');
+  expect(obstaclesTo(everythingAllowed, { ...lunch, mcc: '7995', channel })).toEqual(['category']);
   expect(categoryOfPurchase('7995', channel)).toBe('other');
 });
 

@@ -14,6 +14,7 @@ export const STATUS_BY_ERROR_CODE = {
   request_decided: 409,
   account_closed: 409,
   stale: 409,
+  already_asked: 409,
   too_large: 413,
   unsupported_media: 415,
   insufficient_balance: 422,

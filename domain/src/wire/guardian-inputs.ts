@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { CATEGORIES } from '../categories';
 import { TEXT_LIMITS } from '../limits';
 import { PICTURES } from '../pictures';
+import { DISPUTE_REASONS } from '../purchase-cost';
 
 import { amountField, idField, nameText, optionalText, orBlank, orNull } from './fields';
 import { AVATAR_COLORS, TRANSFER_DIRECTIONS } from './shapes';
@@ -63,3 +64,11 @@ export type CardRequestInput = z.infer<typeof cardRequestInput>;
 
 export const cardActionInput = rulesChange.extend({ cardId: idField });
 export type CardActionInput = z.infer<typeof cardActionInput>;
+
+export const disputeInput = z.object({
+  id: idField,
+  entryId: idField,
+  reason: z.enum(DISPUTE_REASONS),
+  note: optionalText(TEXT_LIMITS.disputeNote),
+});
+export type DisputeInput = z.infer<typeof disputeInput>;

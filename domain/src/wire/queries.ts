@@ -17,6 +17,7 @@ export const childQuery = z.object({ childId: idField });
 
 export const statementQuery = childQuery.extend({
   filter: z.enum(STATEMENT_FILTERS).default('all'),
+  purchaseId: idField.optional(),
   before: wholeNumber.optional(),
   since: wholeNumber.optional(),
   limit,

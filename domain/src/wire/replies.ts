@@ -1,5 +1,7 @@
 import type { DeclineReason } from '../authorisation';
+import type { CardState } from '../card-states';
 import type { Category } from '../categories';
+import type { DisputeReason } from '../purchase-cost';
 
 import type { Card, Child, Entry, Guardian, MoneyRequest } from './shapes';
 
@@ -61,3 +63,15 @@ export interface CardOrder {
   nameOnCard: string;
   bankAccountId: string;
 }
+
+export type IssuerNews =
+  | { type: 'card.changed'; state: CardState; revision: number }
+  | {
+      type: 'dispute.opened';
+      disputeId: string;
+      purchaseId: string;
+      amountCents: number;
+      reason: DisputeReason;
+    };
+
+export type IssuerNotice = IssuerNews & { id: string; cardId: string; note?: string };

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { DECLINE_REASONS } from '../authorisation';
 import { CARD_STATES } from '../card-states';
 import { CATEGORIES, CHANNELS, switchesAllowing } from '../categories';
+import { DISPUTE_OUTCOMES, DISPUTE_REASONS } from '../purchase-cost';
+import { shopNameOf } from '../shops';
 
 import { pictureField } from './fields';
 
@@ -92,6 +94,14 @@ export const transferSchema = z.object({
 });
 export type Transfer = z.infer<typeof transferSchema>;
 
+export const disputeSchema = z.object({
+  id: z.string(),
+  reason: orUnknown(DISPUTE_REASONS),
+  status: orUnknown(['open', ...DISPUTE_OUTCOMES]),
+  createdAt: instant,
+});
+export type Dispute = z.infer<typeof disputeSchema>;
+
 const purchaseSchema = z
   .object({
     id: z.string(),
@@ -106,13 +116,39 @@ const purchaseSchema = z
     status: orUnknown(['approved', 'declined', 'reversed']),
     declineReason: orUnknown(DECLINE_REASONS).nullable(),
     reversedCents: z.int(),
+    clearedCents: z.int().default(0),
+    creditedCents: z.int().default(0),
+    cardLast4: z.string().nullable().default(null),
+    cardLost: z.boolean().default(false),
+    /** When the purchase was first seen. */
+    cardState: orUnknown(CARD_STATES).default('unknown'),
+    cardId: z.string().nullable().default(null),
+    /** Its first charge, or its decline. A credit that belongs to no purchase has none. */
+    entryId: z.string().nullable().default(null),
+    /** The issuer's id for it. */
+    reference: z.string().nullable().default(null),
+    dispute: disputeSchema.nullable().default(null),
+    // A cache from release 1 lacks these four, which follow from what it has.
+    shopName: z.string().optional(),
+    obstacles: z.array(orUnknown(DECLINE_REASONS)).optional(),
+    authorisedCents: z.int().optional(),
+    chargedCents: z.int().optional(),
   })
-  .transform(({ category, declineReason, ...purchase }) => ({
-    ...purchase,
-    category: category === 'unknown' ? 'other' : category,
+  .transform(({ category, declineReason, ...purchase }) => {
+    const authorisedCents = purchase.authorisedCents ?? (declineReason ? 0 : purchase.amountCents);
     // Allowing `other` would not lift this decline, so it must not seem to be the cause.
-    declineReason: category === 'unknown' && declineReason === 'category' ? 'unknown' : declineReason,
-  }));
+    const asKnown = <Reason>(reason: Reason): Reason | 'unknown' =>
+      category === 'unknown' && reason === 'category' ? 'unknown' : reason;
+    return {
+      ...purchase,
+      category: category === 'unknown' ? 'other' : category,
+      declineReason: asKnown(declineReason),
+      obstacles: (purchase.obstacles ?? (declineReason ? [declineReason] : [])).map(asKnown),
+      shopName: purchase.shopName ?? shopNameOf(purchase),
+      authorisedCents,
+      chargedCents: purchase.chargedCents ?? authorisedCents - purchase.reversedCents,
+    };
+  });
 export type Purchase = z.infer<typeof purchaseSchema>;
 
 const justificationSchema = z.object({
@@ -131,6 +167,8 @@ export const entrySchema = z.object({
   sequence: z.int(),
   revision: z.int(),
   kind: orUnknown(['transfer_in', 'transfer_out', 'card_purchase', 'card_decline', 'reversal']),
+  /** Null for a transfer, a decision at the till, and the release of an authorisation. */
+  cause: orUnknown(['clearing', 'credit']).nullable().default(null),
   refId: z.string(),
   amountCents: z.int(),
   balanceAfterCents: z.int(),

@@ -5,6 +5,7 @@ import { familiesAndLedger } from './001-families-and-ledger';
 import { signIn } from './002-sign-in';
 import { safeRetries } from './003-safe-retries';
 import { guardianshipsAndMail } from './004-guardianships-and-mail';
+import { clearingsAndDisputes } from './005-clearings-and-disputes';
 
 /** A released migration never changes. Add the next one at the end. */
 const MIGRATIONS: Record<string, string> = {
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, string> = {
   '002-sign-in': signIn,
   '003-safe-retries': safeRetries,
   '004-guardianships-and-mail': guardianshipsAndMail,
+  '005-clearings-and-disputes': clearingsAndDisputes,
 };
 
 /** Umzug's own storage for Sequelize uses this table too, but cannot join a transaction. */

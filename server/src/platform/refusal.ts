@@ -14,6 +14,7 @@ const USUAL_MESSAGES: Record<ErrorCode, string> = {
   request_decided: 'The request is no longer pending',
   account_closed: 'The account is closed',
   stale: 'The rules have changed since that rulesRevision',
+  already_asked: 'This has already been asked',
   too_large: 'The body is too large',
   unsupported_media: 'Expected a JPEG, PNG or WebP photo, or AAC audio in MP4',
   insufficient_balance: 'Insufficient balance',

@@ -31,9 +31,9 @@ export abstract class Account<Row extends AccountRow> {
     this.write(givenFields(fields));
   }
 
-  protected moveBalance(amountCents: number): number {
+  protected moveBalance(amountCents: number, { mayOverdraw = false } = {}): number {
     const balanceCents = this.row.balanceCents + amountCents;
-    if (balanceCents < 0) throw new Refusal('insufficient_balance');
+    if (amountCents < 0 && balanceCents < 0 && !mayOverdraw) throw new Refusal('insufficient_balance');
     if (!Number.isSafeInteger(balanceCents))
       throw invalidFields({ amountCents: 'The balance would be too large to keep exactly' });
     this.write({ balanceCents });

@@ -1,3 +1,5 @@
+import { Refusal } from '../../platform/refusal';
+
 import type { ChildAccount } from './child-account';
 import type { GuardianAccount } from './guardian-account';
 import { Transfers, type TransferRecord } from './transfer.model';
@@ -39,4 +41,13 @@ export async function returnWholeBalance(account: ChildAccount): Promise<void> {
   const bank = await booking.read(booking.guardian(child.holderId));
   account.change({ savedCents: 0 });
   bookTransfer(bank, account, { direction: 'to_guardian', amountCents: child.balanceCents });
+}
+
+/** Brings a balance that is below zero back to it, from the holder's bank balance. */
+export async function coverDebt(account: ChildAccount): Promise<void> {
+  const { booking, child } = account;
+  if (child.balanceCents >= 0) return;
+  const bank = await booking.read(booking.guardian(child.holderId));
+  const { status } = bookTransfer(bank, account, { direction: 'to_child', amountCents: -child.balanceCents });
+  if (status === 'failed') throw new Refusal('insufficient_balance');
 }

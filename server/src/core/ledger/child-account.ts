@@ -47,21 +47,29 @@ export class ChildAccount extends Account<ChildRecord> {
     this.change({ unexplainedCount: this.row.unexplainedCount + step });
   }
 
-  /** The one way that a child's balance moves. */
-  post(kind: EntryRecord['kind'], refId: string, amountCents: number): void {
+  /** The one way that a child's balance moves. Only a clearing may take it below zero. Gives the entry's id. */
+  post(
+    kind: EntryRecord['kind'],
+    refId: string,
+    amountCents: number,
+    cause: EntryRecord['cause'] = null,
+  ): string {
+    const id = randomUUID();
     const sequence = this.row.lastSequence + 1;
     this.change({ lastSequence: sequence });
     this.booking.insert(Entries, {
-      id: randomUUID(),
+      id,
       childId: this.row.id,
       sequence,
       revision: this.revision,
       kind,
+      cause,
       refId,
       amountCents,
-      balanceAfterCents: this.moveBalance(amountCents),
+      balanceAfterCents: this.moveBalance(amountCents, { mayOverdraw: cause === 'clearing' }),
       occurredAt: this.booking.now,
     });
+    return id;
   }
 
   /** Sends the phones every entry of a purchase again, since each of them shows it. */

@@ -1,6 +1,6 @@
 import type { Entry } from '@pataca/domain';
 
-import { bigint, choice, instant, key, text, uuid } from '../../platform/database/columns';
+import { bigint, choice, instant, key, nullable, text, uuid } from '../../platform/database/columns';
 import { defineModel, type RowOf } from '../../platform/database/model';
 
 /** A child's statement. Its amounts add up to the balance. */
@@ -10,6 +10,7 @@ export const Entries = defineModel('entries', {
   sequence: bigint,
   revision: bigint,
   kind: choice<Entry['kind']>(),
+  cause: nullable(choice<'clearing' | 'credit'>()),
   /** The transfer or the purchase. */
   refId: uuid,
   amountCents: bigint,

@@ -34,7 +34,20 @@ const transfersHaveBothSides = check<{ id: string; side: string }>(
   ({ id, side }) => `transfer ${id}: the ${side}'s side does not match it`,
 );
 
-const CHECKS = [balancesMatchTheirRows, transfersHaveBothSides];
+// The rule is spelt out again here on purpose, so that a fault in the code that books it shows.
+const purchasesMatchTheirEntries = check<{ id: string }>(
+  `SELECT coalesce(p.id, e."refId") AS id FROM (
+    SELECT id, "childId", "chargedCents",
+      coalesce(nullif("clearedCents", 0), "authorisedCents" - "reversedCents") - "creditedCents" AS cost FROM purchases
+  ) p FULL JOIN (
+    SELECT "refId", "childId", -sum("amountCents") AS taken FROM entries
+    WHERE kind IN ('card_purchase', 'card_decline', 'reversal') GROUP BY "refId", "childId"
+  ) e ON e."refId" = p.id AND e."childId" = p."childId"
+  WHERE cost IS DISTINCT FROM coalesce(taken, 0) OR "chargedCents" <> greatest(cost, 0) ORDER BY 1`,
+  ({ id }) => `purchase ${id}: its entries do not add up to its cost`,
+);
+
+const CHECKS = [balancesMatchTheirRows, transfersHaveBothSides, purchasesMatchTheirEntries];
 
 export async function findDiscrepancies(sequelize: Sequelize): Promise<string[]> {
   return (await Promise.all(CHECKS.map((run) => run(sequelize)))).flat();

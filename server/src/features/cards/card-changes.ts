@@ -2,6 +2,7 @@ import { cardStateAfter, type CardAction } from '@pataca/domain';
 
 import type { ChildAccount } from '../../core/ledger/child-account';
 import { Refusal } from '../../platform/refusal';
+import { notifyIssuer } from '../notices/notify-issuer';
 
 import { Cards, type CardRecord } from './card.model';
 
@@ -16,5 +17,6 @@ export function moveCard(account: ChildAccount, card: CardRecord, action: CardAc
   if (state === null) throw new Refusal('card_state', `Cannot ${action} a card that is ${card.state}`);
   const moved = { ...card, state, updatedAt: account.booking.now };
   account.booking.save(Cards, moved);
+  notifyIssuer(account.booking, card.id, { type: 'card.changed', state, revision: account.revision });
   return moved;
 }

@@ -81,7 +81,7 @@ export class CardService {
     return this.reply(caller, moved);
   }
 
-  markIssued(event: Extract<IssuerEvent, { type: 'card.issued' }>): Promise<Card> {
+  markIssued(event: IssuerEvent<'card.issued'>): Promise<Card> {
     const { cardId, last4 } = event;
     return this.core.issuerLedger.book(
       (booking) => ({

@@ -13,7 +13,7 @@ import type { Core } from '../../core/core';
 import type { Caller } from '../../core/families/access';
 import { Children } from '../../core/families/child.model';
 import { Guardianships } from '../../core/families/guardianship.model';
-import { returnWholeBalance } from '../../core/ledger/book-transfer';
+import { coverDebt, returnWholeBalance } from '../../core/ledger/book-transfer';
 import type { ChildAccount } from '../../core/ledger/child-account';
 import type { GuardianAccount } from '../../core/ledger/guardian-account';
 import { together } from '../../platform/database/query';
@@ -111,6 +111,7 @@ export class ChildService {
       async ({ account }) => {
         if (account.child.status === 'closed') return;
         for (const step of onClosing) await step(account);
+        await coverDebt(account);
         await returnWholeBalance(account);
         account.change({ status: 'closed' });
       },

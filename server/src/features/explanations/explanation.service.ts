@@ -9,20 +9,24 @@ import { removeJustification, saveJustification } from './justification-changes'
 import type { Target } from './justification.model';
 import { justificationOf, justificationView } from './justification.view';
 
-/** Refuses a target that this child cannot explain, and otherwise marks it as changed. */
-export type ReviseTarget = (
+/** Refuses a target that is not this child's to explain. */
+export type FindTarget = (
   account: ChildAccount,
   id: string,
-  explained: { before: boolean; after: boolean },
-) => Promise<void>;
+) => Promise<{
+  /** The id that the explanation is kept under. */
+  targetId: string;
+  /** Marks the target as changed, or refuses if it is too late for that. */
+  revise: (explained: { before: boolean; after: boolean }) => void;
+}>;
 
 export class ExplanationService {
-  private readonly targets = new Map<Target['targetType'], ReviseTarget>();
+  private readonly targets = new Map<Target['targetType'], FindTarget>();
 
   constructor(private readonly core: Core) {}
 
-  addTarget(type: Target['targetType'], revise: ReviseTarget): void {
-    this.targets.set(type, revise);
+  addTarget(type: Target['targetType'], find: FindTarget): void {
+    this.targets.set(type, find);
   }
 
   /** Input with no content removes the explanation. A late repeat gets whatever now stands, which may be none. */
@@ -35,15 +39,16 @@ export class ExplanationService {
       (booking) => ({
         account: booking.child(caller, childId),
         outcome: booking.outcome('justification', { ...input, childId }),
-        standing: justificationOf(input.targetType, input.targetId),
       }),
-      async ({ account, outcome, standing }, booking) => {
+      async ({ account, outcome }, booking) => {
+        const { targetId, revise } = await found(this.targets.get(input.targetType))(account, input.targetId);
+        const standing = await booking.read(justificationOf(input.targetType, targetId));
         if (outcome.isRepeat) return standing;
         outcome.store();
-        const revise = found(this.targets.get(input.targetType));
-        await revise(account, input.targetId, { before: standing !== null, after: 'text' in input });
-        if ('text' in input) return justificationView(await saveJustification(account, input));
-        await removeJustification(booking, input);
+        revise({ before: standing !== null, after: 'text' in input });
+        if ('text' in input)
+          return justificationView(await saveJustification(account, { ...input, targetId }));
+        await removeJustification(booking, { ...input, targetId });
         return null;
       },
     );

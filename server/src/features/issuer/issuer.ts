@@ -6,6 +6,8 @@ import type { Core } from '../../core/core';
 import { Deadline } from '../../platform/deadline';
 import { millisecondsPaused } from '../../platform/http/accept-first';
 import { cards } from '../cards/cards';
+import { disputes } from '../disputes/disputes';
+import { notices } from '../notices/notices';
 import { purchases } from '../purchases/purchases';
 
 /** A till gives up after 2 seconds, and a decision that is on its way must still reach it. */
@@ -21,7 +23,7 @@ function tillsDeadline(request: Request): Deadline {
 export function issuer(core: Core): void {
   let underWay = 0;
 
-  async function receive(event: IssuerEvent, request: Request): Promise<object> {
+  async function receive(event: IssuerEvent, request: Request): Promise<object | void> {
     switch (event.type) {
       case 'card.issued':
         return { card: await core.serviceOf(cards).markIssued(event) };
@@ -29,6 +31,15 @@ export function issuer(core: Core): void {
         return core.serviceOf(purchases).decide(event, tillsDeadline(request));
       case 'purchase.reversed':
         return { creditedCents: await core.serviceOf(purchases).reverse(event) };
+      case 'purchase.cleared':
+        return { chargedCents: await core.serviceOf(purchases).clear(event) };
+      case 'card.credited':
+        await core.serviceOf(purchases).credit(event);
+        return { creditedCents: event.amountCents };
+      case 'dispute.decided':
+        return { dispute: await core.serviceOf(disputes).decide(event) };
+      case 'notice.received':
+        return core.serviceOf(notices).markReceived(event);
     }
   }
 

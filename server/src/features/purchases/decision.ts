@@ -1,21 +1,24 @@
-import { randomUUID } from 'node:crypto';
-
 import {
-  categoryOfPurchase,
-  reasonToDecline,
+  obstaclesTo,
   switchesAllowing,
   type CardDecision,
-  type CardState,
   type IssuerEvent,
   type SpendingRules,
 } from '@pataca/domain';
 
 import type { ChildAccount } from '../../core/ledger/child-account';
+import { mailGuardians } from '../../core/ledger/mail';
 import type { Query } from '../../platform/database/query';
+import type { CardRecord } from '../cards/card.model';
 
+import { addToPurchase } from './add-to-purchase';
+import { newPurchase } from './new-purchase';
+import { lostCardLetters } from './purchase.letters';
 import { Purchases, type PurchaseRecord } from './purchase.model';
 
-export type PurchaseEvent = Extract<IssuerEvent, { type: 'purchase.requested' }>;
+export type PurchaseEvent = IssuerEvent<'purchase.requested'>;
+
+export const APPROVED: CardDecision = { status: 'approved', declineReason: null };
 
 /** What another feature brings to one decision. */
 interface RulePart {
@@ -27,49 +30,45 @@ interface RulePart {
 /** The query joins the decision's one read. */
 export type CardRule = (childId: Query<string | null>, event: PurchaseEvent) => Query<RulePart>;
 
+async function decline(account: ChildAccount, purchase: PurchaseRecord): Promise<PurchaseRecord> {
+  const onlyChecksTheCard = purchase.amountCents === 0;
+  const declined = {
+    ...purchase,
+    entryId: onlyChecksTheCard ? null : account.post('card_decline', purchase.id, 0),
+  };
+  account.booking.insert(Purchases, declined);
+  if (purchase.cardState === 'cancelled')
+    await mailGuardians(account, lostCardLetters(account.child.firstName, purchase.cardLast4), {
+      topic: 'cancelled card',
+      perHour: 1,
+    });
+  return declined;
+}
+
 export async function bookDecision(
-  { account, cardState, parts }: { account: ChildAccount; cardState: CardState; parts: RulePart[] },
+  { account, card, parts }: { account: ChildAccount; card: CardRecord; parts: RulePart[] },
   event: PurchaseEvent,
 ): Promise<CardDecision> {
   const { child, booking, availableCents } = account;
   const rules: SpendingRules = {
-    cardState,
+    cardState: card.state,
     categories: switchesAllowing(child.allowedCategories),
     allowAbroad: child.allowAbroad,
     balanceCents: availableCents,
   };
   for (const part of parts) Object.assign(rules, part.rules);
-  const declineReason = reasonToDecline(rules, event);
-  const status = declineReason ? 'declined' : 'approved';
 
-  const { cardId, mcc, channel, country, amountCents, originalAmount, originalCurrency } = event;
-  const purchase: PurchaseRecord = {
-    id: randomUUID(),
-    issuerEventId: event.id,
-    childId: child.id,
-    cardId,
-    merchantName: event.merchant,
-    mcc,
-    category: categoryOfPurchase(mcc, channel),
-    channel,
-    country,
-    amountCents,
-    originalAmount,
-    originalCurrency,
-    status,
-    declineReason,
-    reversedCents: 0,
-  };
-  booking.insert(Purchases, purchase);
-  postPurchase(account, purchase);
+  const attempt = newPurchase(card, event, booking.now);
+  const obstacles = obstaclesTo(rules, attempt);
+  const [declineReason] = obstacles;
+  const decision: CardDecision = declineReason ? { status: 'declined', declineReason } : APPROVED;
+  const purchase = await (declineReason
+    ? decline(account, { ...attempt, status: 'declined', declineReason, obstacles })
+    : addToPurchase(
+        { account, purchase: attempt, isNew: true, explained: false },
+        'authorisedCents',
+        event.amountCents,
+      ));
   for (const { onDecided } of parts) await onDecided?.(account, purchase);
-  return { status, declineReason };
-}
-
-function postPurchase(account: ChildAccount, { id, status, amountCents }: PurchaseRecord): void {
-  const onlyChecksTheCard = amountCents === 0;
-  if (onlyChecksTheCard) return;
-  if (status === 'declined') return account.post('card_decline', id, 0);
-  account.post('card_purchase', id, -amountCents);
-  account.countUnexplained(1);
+  return decision;
 }

@@ -1,27 +1,32 @@
-import { awaitsExplanation, canBeExplained } from '@pataca/domain';
+import { canBeExplained } from '@pataca/domain';
 
 import { Entries } from '../../core/ledger/entry.model';
-import type { Operand, Query } from '../../platform/database/query';
-import { invalidFields, Refusal } from '../../platform/refusal';
-import type { ReviseTarget } from '../explanations/explanation.service';
-import { justificationOf } from '../explanations/justification.view';
+import type { ColumnsOf } from '../../platform/database/model';
+import type { Query } from '../../platform/database/query';
+import { found, invalidFields, Refusal } from '../../platform/refusal';
+import type { FindTarget } from '../explanations/explanation.service';
+import { Justifications } from '../explanations/justification.model';
 
-import { Purchases } from './purchase.model';
+import { Purchases, type PurchaseRecord } from './purchase.model';
 
-export function isExplained(refId: Operand<string>): Query<boolean> {
-  return Entries.all({ refId }, { with: ({ id }) => ({ justification: justificationOf('entry', id) }) }).map(
-    (entries) => entries.some(({ justification }) => justification),
-  );
+export function isExplained({ entryId }: ColumnsOf<PurchaseRecord>): Query<boolean> {
+  return Justifications.count({ targetType: 'entry', targetId: entryId }).map(Boolean);
 }
 
-export const revisePurchaseEntry: ReviseTarget = async (account, id, explained) => {
+/** Whichever of a purchase's entries is named, the explanation is kept under the first. */
+export const findPurchaseToExplain: FindTarget = async (account, id) => {
   const entry = await account.booking.read(
     Entries.one({ id }, { with: ({ refId }) => ({ purchase: Purchases.one({ id: refId }) }) }),
   );
   if (entry?.childId !== account.child.id) throw new Refusal('not_found');
   if (!canBeExplained(entry.kind))
     throw invalidFields({ targetId: 'Only a purchase or a declined attempt can be explained' });
-  if (explained.before !== explained.after && awaitsExplanation({ ...entry, justification: null }))
-    account.countUnexplained(explained.after ? -1 : 1);
-  account.reviseEntries(entry.refId);
+  const purchase = found(entry.purchase);
+  return {
+    targetId: found(purchase.entryId),
+    revise({ before, after }) {
+      if (before !== after && purchase.chargedCents > 0) account.countUnexplained(after ? -1 : 1);
+      account.reviseEntries(purchase.id);
+    },
+  };
 };

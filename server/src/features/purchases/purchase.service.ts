@@ -1,4 +1,4 @@
-import type { CardDecision } from '@pataca/domain';
+import type { CardDecision, IssuerEvent } from '@pataca/domain';
 
 import type { Core } from '../../core/core';
 import { Outcomes } from '../../core/ledger/outcome.model';
@@ -7,7 +7,9 @@ import type { Deadline } from '../../platform/deadline';
 import { found, Refusal } from '../../platform/refusal';
 import { Cards, childOfCard } from '../cards/card.model';
 
-import { bookDecision, type CardRule, type PurchaseEvent } from './decision';
+import { addToPurchase, type PurchaseInHand } from './add-to-purchase';
+import { purchaseFor, type ClearingOrCredit } from './clearing';
+import { APPROVED, bookDecision, type CardRule, type PurchaseEvent } from './decision';
 import { isExplained } from './purchase-explanations';
 import { Purchases } from './purchase.model';
 import { bookReversal, forestallPurchase, type ReversalEvent } from './reversal';
@@ -27,11 +29,27 @@ export class PurchaseService {
       (booking) => ({
         account: booking.child('system', childId),
         outcome: booking.outcome('issuer', event),
-        cardState: Cards.value('state', { id: event.cardId }).map(found),
+        card: Cards.one({ id: event.cardId }).map(found),
+        clearedAlready: Purchases.count({ issuerEventId: event.id, cardId: event.cardId }),
         parts: listOf(this.rules.map((rule) => rule(childId, event))),
       }),
-      (facts) => facts.outcome.once(() => bookDecision(facts, event)),
+      (facts) => facts.outcome.once(() => (facts.clearedAlready ? APPROVED : bookDecision(facts, event))),
       deadline,
+    );
+  }
+
+  /** Gives what the whole purchase is now charged. */
+  clear(event: IssuerEvent<'purchase.cleared'>): Promise<number> {
+    return this.withPurchaseFor(
+      event,
+      async (purchase) => (await addToPurchase(purchase, 'clearedCents', event.amountCents)).chargedCents,
+    );
+  }
+
+  async credit(event: IssuerEvent<'card.credited'>): Promise<void> {
+    await this.withPurchaseFor(
+      event,
+      async (purchase) => void (await addToPurchase(purchase, 'creditedCents', event.amountCents)),
     );
   }
 
@@ -45,10 +63,10 @@ export class PurchaseService {
         purchase: Purchases.one(
           { issuerEventId: event.purchaseId },
           {
-            with: ({ id, childId }) => ({
-              account: booking.child('system', childId),
-              explained: isExplained(id),
-            }),
+            // Of the purchases that share an id, at most one was authorised.
+            orderBy: 'authorisedCents',
+            descending: true,
+            with: (row) => ({ account: booking.child('system', row.childId), explained: isExplained(row) }),
           },
         ),
       }),
@@ -58,6 +76,25 @@ export class PurchaseService {
           idIsTaken || event.purchaseId === event.id || (await forestallPurchase(booking, event));
         return cannotCome ? outcome.once(() => 0) : new Refusal('not_found', 'That purchase has not arrived');
       },
+    );
+  }
+
+  private withPurchaseFor<Result>(
+    event: ClearingOrCredit,
+    book: (purchase: PurchaseInHand) => Promise<Result>,
+  ): Promise<Result> {
+    const { id, cardId, purchaseId } = event;
+    return this.core.issuerLedger.book(
+      (booking) => ({
+        account: booking.child('system', childOfCard(cardId)),
+        outcome: booking.outcome('issuer', event),
+        card: Cards.one({ id: cardId }).map(found),
+        namesakes: Purchases.all(
+          { issuerEventId: { in: [purchaseId ?? id, id] } },
+          { with: (row) => ({ explained: isExplained(row) }) },
+        ),
+      }),
+      (facts) => facts.outcome.once(() => book(purchaseFor(facts, event))),
     );
   }
 }

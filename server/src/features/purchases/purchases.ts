@@ -1,10 +1,10 @@
 import type { Core } from '../../core/core';
 import { explanations } from '../explanations/explanations';
 
-import { revisePurchaseEntry } from './purchase-explanations';
+import { findPurchaseToExplain } from './purchase-explanations';
 import { PurchaseService } from './purchase.service';
 
 export function purchases(core: Core): PurchaseService {
-  core.serviceOf(explanations).addTarget('entry', revisePurchaseEntry);
+  core.serviceOf(explanations).addTarget('entry', findPurchaseToExplain);
   return new PurchaseService(core);
 }

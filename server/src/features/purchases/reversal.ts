@@ -1,16 +1,16 @@
-import type { CardDecision, IssuerEvent } from '@pataca/domain';
+import { costOf, type CardDecision, type IssuerEvent } from '@pataca/domain';
 import { milliseconds } from 'date-fns/milliseconds';
 
-import { returnWholeBalance } from '../../core/ledger/book-transfer';
 import type { Booking } from '../../core/ledger/booking';
 import type { ChildAccount } from '../../core/ledger/child-account';
 import { MATCHES_ANY_CALL, Outcomes } from '../../core/ledger/outcome.model';
 import { Refusal } from '../../platform/refusal';
 import { childOfCard } from '../cards/card.model';
 
-import { Purchases, type PurchaseRecord } from './purchase.model';
+import { addToPurchase } from './add-to-purchase';
+import type { PurchaseRecord } from './purchase.model';
 
-export type ReversalEvent = Extract<IssuerEvent, { type: 'purchase.reversed' }>;
+export type ReversalEvent = IssuerEvent<'purchase.reversed'>;
 
 const WAIT_FOR_PURCHASE_MS = milliseconds({ minutes: 1 });
 const LATE: CardDecision = { status: 'declined', declineReason: 'late' };
@@ -20,22 +20,12 @@ export async function bookReversal(
   { account, explained, ...purchase }: PurchaseRecord & { account: ChildAccount; explained: boolean },
   { amountCents }: ReversalEvent,
 ): Promise<number> {
-  if (purchase.status === 'declined') return 0;
-  const remainingCents = purchase.amountCents - purchase.reversedCents;
+  if (purchase.status === 'declined' || purchase.clearedCents > 0) return 0;
+  const remainingCents = costOf(purchase);
   const creditedCents = amountCents ?? remainingCents;
   if (creditedCents > remainingCents) throw new Refusal('over_reversed');
-  if (creditedCents === 0) return 0;
-
-  const whole = creditedCents === remainingCents;
-  account.booking.update(
-    Purchases,
-    { id: purchase.id },
-    { reversedCents: purchase.reversedCents + creditedCents, status: whole ? 'reversed' : 'approved' },
-  );
-  account.reviseEntries(purchase.id);
-  if (whole && !explained) account.countUnexplained(-1);
-  account.post('reversal', purchase.id, creditedCents);
-  if (account.child.status === 'closed') await returnWholeBalance(account);
+  if (creditedCents > 0)
+    await addToPurchase({ account, purchase, explained, isNew: false }, 'reversedCents', creditedCents);
   return creditedCents;
 }
 

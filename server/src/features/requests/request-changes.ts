@@ -3,7 +3,7 @@ import { MAX_PENDING_REQUESTS, type MoneyRequestInput } from '@pataca/domain';
 import type { ChildAccount } from '../../core/ledger/child-account';
 import { mailGuardians } from '../../core/ledger/mail';
 import { Refusal } from '../../platform/refusal';
-import type { ReviseTarget } from '../explanations/explanation.service';
+import type { FindTarget } from '../explanations/explanation.service';
 import { saveJustification } from '../explanations/justification-changes';
 
 import { newRequestLetters } from './request.letters';
@@ -68,9 +68,14 @@ export function settleRequests(
   );
 }
 
-export const revisePendingRequest: ReviseTarget = async ({ booking, child, revision }, id) => {
+export const findRequestToExplain: FindTarget = async ({ booking, child, revision }, id) => {
   const request = await booking.read(Requests.one({ id }));
   if (request?.childId !== child.id) throw new Refusal('not_found');
-  if (request.status !== 'pending') throw new Refusal('request_decided');
-  booking.update(Requests, { id }, { revision });
+  return {
+    targetId: id,
+    revise() {
+      if (request.status !== 'pending') throw new Refusal('request_decided');
+      booking.update(Requests, { id }, { revision });
+    },
+  };
 };

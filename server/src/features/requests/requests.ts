@@ -1,7 +1,7 @@
 import type { Core } from '../../core/core';
 import { explanations } from '../explanations/explanations';
 
-import { CANCELLED, revisePendingRequest, settleRequests } from './request-changes';
+import { CANCELLED, findRequestToExplain, settleRequests } from './request-changes';
 import { Requests } from './request.model';
 import { requestRoutes } from './request.routes';
 import { RequestService } from './request.service';
@@ -12,7 +12,7 @@ export function requests(core: Core): RequestService {
   core.accounts.addToChildView(({ id }) => ({
     pendingRequestCount: Requests.count({ childId: id, status: 'pending' }),
   }));
-  core.serviceOf(explanations).addTarget('request', revisePendingRequest);
+  core.serviceOf(explanations).addTarget('request', findRequestToExplain);
   core.onClosing.push((account) => settleRequests(account, {}, CANCELLED));
   return service;
 }

@@ -1,39 +1,34 @@
-import type { Entry } from '@pataca/domain';
+import { isTransfer, type Entry } from '@pataca/domain';
 
 import { Entries, type EntryRecord } from '../../core/ledger/entry.model';
 import { Transfers } from '../../core/ledger/transfer.model';
 import type { Order } from '../../platform/database/model';
 import type { Query, Where } from '../../platform/database/query';
-import { justificationOf } from '../explanations/justification.view';
-import { Purchases } from '../purchases/purchase.model';
-import { purchaseView } from '../purchases/purchase.view';
+import { purchaseWithExplanation } from '../purchases/purchase.view';
 import { transferView } from '../transfers/transfer.view';
 
 export function entryViews(where: Where<EntryRecord>, order?: Order<EntryRecord>): Query<Entry[]> {
   return Entries.all(where, {
     ...order,
-    with: ({ id, refId }) => ({
-      transfer: Transfers.one({ id: refId }),
-      purchase: Purchases.one({ id: refId }),
-      justification: justificationOf('entry', id),
-    }),
+    with: ({ refId }) => ({ transfer: Transfers.one({ id: refId }), bought: purchaseWithExplanation(refId) }),
   }).map((entries) =>
     entries.map((entry) => {
       // Callers choose transfers' ids, so one could equal a purchase's.
-      const isTransfer = entry.kind === 'transfer_in' || entry.kind === 'transfer_out';
+      const [transfer, bought] = isTransfer(entry.kind) ? [entry.transfer, null] : [null, entry.bought];
       return {
         id: entry.id,
         childId: entry.childId,
         sequence: entry.sequence,
         revision: entry.revision,
         kind: entry.kind,
+        cause: entry.cause,
         refId: entry.refId,
         amountCents: entry.amountCents,
         balanceAfterCents: entry.balanceAfterCents,
         occurredAt: entry.occurredAt.toISOString(),
-        transfer: isTransfer && entry.transfer ? transferView(entry.transfer) : null,
-        purchase: !isTransfer && entry.purchase ? purchaseView(entry.purchase) : null,
-        justification: entry.justification,
+        transfer: transfer && transferView(transfer),
+        purchase: bought?.purchase ?? null,
+        justification: bought?.justification ?? null,
       };
     }),
   );

@@ -27,7 +27,10 @@ const LONGEST_TOTALS = { days: 366, orEntries: 10_000 };
 export class StatementService {
   constructor(private readonly core: Core) {}
 
-  async page(caller: Caller, { childId, filter, before, limit }: StatementQuery): Promise<StatementPage> {
+  async page(
+    caller: Caller,
+    { childId, filter, purchaseId, before, limit }: StatementQuery,
+  ): Promise<StatementPage> {
     const { child, entries } = await this.core.database.read(
       together({
         child: childFor(caller, childId),
@@ -35,6 +38,7 @@ export class StatementService {
           {
             childId,
             sequence: { lt: before ?? Number.MAX_SAFE_INTEGER },
+            ...(purchaseId && { refId: purchaseId }),
             ...(filter !== 'all' && { kind: { in: KINDS_BY_DIRECTION[filter] } }),
           },
           { orderBy: 'sequence', descending: true, limit: limit + 1 },

@@ -26,7 +26,9 @@ export class TransferService {
             (await booking.read(Transfers.one({ id: order.id, guardianId }))) ?? new Refusal('id_reused')
           );
         outcome.store();
-        account.requireOpen();
+        const onlyPaysDebt =
+          order.direction === 'to_child' && order.amountCents <= -account.child.balanceCents;
+        if (!onlyPaysDebt) account.requireOpen();
         return bookTransfer(bank, account, order);
       },
     );

@@ -18,6 +18,7 @@ const problems: Record<ProblemCode, string> = {
   card_state: 'The card changed meanwhile. Check its state.',
   request_decided: 'This request was already answered or cancelled.',
   stale: 'Something changed in the meantime. Check it and try again.',
+  already_asked: 'This was already asked.',
   account_closed: 'This account is closed.',
   too_large: 'The photo or the recording is too big.',
   unsupported_media: "The photo or the recording couldn't be read.",

@@ -57,6 +57,7 @@ export const common: typeof en.common = {
     card_state: 'O cartão mudou nesse meio-tempo. Confira a situação dele.',
     request_decided: 'Este pedido já foi respondido ou cancelado.',
     stale: 'Algo mudou nesse meio-tempo. Confira e tente de novo.',
+    already_asked: 'Isso já foi pedido.',
     account_closed: 'Esta conta foi encerrada.',
     too_large: 'A foto ou o áudio é grande demais.',
     unsupported_media: 'Não deu para abrir a foto ou o áudio.',
