@@ -1,11 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { lock } from '@/i18n/locales/en';
-
 import { caller, newFamily, newId } from '../support/api';
 import { test } from '../support/phones';
 
 const PRIVATE = /Luna|R\$/;
+const DIGITS = 'zero one two three four five six seven eight nine'.split(' ');
 const seesWelcome = (phone) => expect(phone.button(/^I'm a child/)).toBeVisible();
 const storedText = ({ page }) => page.evaluate(() => JSON.stringify(localStorage));
 
@@ -50,7 +49,7 @@ test('five wrong PINs bring a wait that survives a restart, and a child who forg
   await phone.sees(/^Ask your guardian for a new code/);
   await phone.tap('Use a new code');
   const words = (await phone.page.getByTestId('reading-check').textContent()).split(', ');
-  await phone.keys(words.map((word) => lock.digitNames.indexOf(word)).join(''));
+  await phone.keys(words.map((word) => DIGITS.indexOf(word)).join(''));
   await seesWelcome(phone);
   await expect.poll(async () => (await child.state()).deviceCount).toBe(0);
 });
