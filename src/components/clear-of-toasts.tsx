@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppStatus } from '@/hooks/use-app-status';
 
@@ -37,8 +37,14 @@ export function ClearOfToasts({ children }: { children: ReactNode }): ReactNode 
   }, [focused, height, offlineNotice, setClearance]);
 
   return (
-    <View ref={view} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View
+      ref={view}
+      style={styles.within}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       {children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ within: { maxWidth: '100%' } });

@@ -8,7 +8,9 @@ test('a banner shows below the child switcher, where closed accounts look closed
   phones,
 }) => {
   const { guardian, child } = await newFamily(server, { childCents: 5000 });
-  await guardian.post(`/children/${(await addChild(server, guardian, { firstName: 'Téo' })).id}/close`);
+  await guardian.post(
+    `/children/${(await addChild(server, guardian, { firstName: 'Maria Eduarda Aparecida' })).id}/close`,
+  );
   await addChild(server, guardian, { firstName: 'Bia', avatarColor: 'sun' });
   const phone = await phones.guardian(guardian, { path: '/statement' });
   async function seesBannerBelow(control, cents) {
@@ -22,9 +24,11 @@ test('a banner shows below the child switcher, where closed accounts look closed
   await expect(phone.rows).toHaveCount(1);
   await seesBannerBelow(phone.button('Choose a child: Luna'), 100);
   await phone.tap('Choose a child: Luna');
-  await expect(phone.page.getByRole('radio')).toHaveText([/Luna$/, /Bia$/, /TéoClosed$/]);
-  await phone.choose('Téo, Account closed');
-  await expect(phone.button('Choose a child: Téo, Account closed')).toContainText('Closed');
+  await expect(phone.page.getByRole('radio')).toHaveText([/Luna$/, /Bia$/, /Maria Eduarda AparecidaClosed$/]);
+  await phone.choose('Maria Eduarda Aparecida, Account closed');
+  const switcher = phone.button(/^Choose a child: Maria.*Account closed$/);
+  await expect(switcher).toContainText('Closed');
+  await expect(switcher).toBeInViewport({ ratio: 1 });
 
   await phone.open('Send');
   await seesBannerBelow(phone.page.getByRole('radio', { name: 'Bia' }), 200);

@@ -11,7 +11,7 @@ import { useTexts } from '@/i18n/use-texts';
 
 export function CardPlaces({ child: { card, categories, allowAbroad } }: { child: Child }): ReactNode {
   const t = useTexts();
-  if (card?.state === 'blocked' || card?.state === 'cancelled') return null;
+  if (card && ['blocked', 'cancelled', 'unknown'].includes(card.state)) return null;
   const places = allowedCategories(categories);
   const reach = allowAbroad ? t.card.alsoAbroad : t.card.onlyBrazil;
 

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     borderRadius: corners.round,
   },
   words: { flexShrink: 1 },
-  option: { gap: gaps.md, paddingVertical: gaps.sm, borderRadius: corners.row },
+  option: { justifyContent: 'flex-start', gap: gaps.md, paddingVertical: gaps.sm, borderRadius: corners.row },
 });
