@@ -1,12 +1,12 @@
 import { languageOfTag, LANGUAGES } from '@pataca/domain';
 import type { Request } from 'express';
-import { Webhook } from 'standardwebhooks';
 
 import { clientAddress } from '../../platform/http/client-address';
 import { bytesOf } from '../../platform/http/read-body';
 import { Refusal } from '../../platform/refusal';
 import type { SessionService } from '../sessions/session.service';
 
+import { NativeWebhook } from './native-webhook';
 import type { Guards, SignedIn } from './route';
 import { bearerToken, Shares } from './shares';
 
@@ -16,7 +16,7 @@ export interface PartnerSecrets {
 }
 
 function signedWith(secret: string): Guards['bank' | 'issuer'] {
-  const webhook = new Webhook(secret);
+  const webhook = new NativeWebhook(secret);
   return async (request) => {
     const bytes = bytesOf(request);
     try {

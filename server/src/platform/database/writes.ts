@@ -44,7 +44,8 @@ export class Writes {
   private add(write: Write): void {
     const { kind, table, where, fields } = write;
     if (kind === 'update' && Object.keys(fields).length === 0) return;
-    const target = table.name + JSON.stringify(where, Object.keys(where).sort());
+    let target = table.name;
+    for (const column of Object.keys(where).sort()) target += ` ${column}=${JSON.stringify(where[column])}`;
     const earlier = this.byTarget.get(target);
     if (!earlier || kind === 'insert') {
       this.writes.push(write);

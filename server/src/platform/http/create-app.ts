@@ -25,6 +25,11 @@ function callOf(request: Request, response: Response): Call {
   };
 }
 
+const forbidCaching: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+};
+
 export function createApp<Guards>(
   routes: Endpoint<Guards>[],
   guards: Guards,
@@ -34,24 +39,23 @@ export function createApp<Guards>(
   const app = express()
     .set('trust proxy', trustedProxies ?? isOnePrivateProxy)
     .set('etag', false);
-  for (const { method, path, isSwamped } of routes)
-    if (isSwamped) app[method](path, shedLoad(isSwamped, log));
-  app.use(helmet(), awaitBody, (_request, response, next) => {
-    response.set('Cache-Control', 'no-store');
-    next();
-  });
+  const forBrowsers = [helmet(), forbidCaching];
 
-  for (const { method, path, partner, answer } of routes) {
+  for (const { method, path, partner, isSwamped, answer } of routes) {
     const reply: RequestHandler = async (request, response) => {
       const body = await answer(callOf(request, response), guards);
       if (body) response.json(body);
       else if (!response.headersSent) response.status(204).end();
       log.debug({ method, path, status: response.statusCode }, 'Answered');
     };
-    app[method](path, reply, answerError(log, partner));
+    const first = [
+      ...(isSwamped ? [shedLoad(isSwamped, log)] : []),
+      ...(partner ? [forbidCaching] : forBrowsers),
+    ];
+    app[method](path, ...first, awaitBody, reply, answerError(log, partner));
   }
 
-  app.use(() => {
+  app.use(forBrowsers, () => {
     throw new Refusal('not_found', 'No such route');
   });
   return app.use(answerError(log));

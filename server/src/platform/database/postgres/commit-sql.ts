@@ -47,9 +47,9 @@ function writeSql({ kind, table, where, fields }: Write, parameter: string): str
 }
 
 function shapeOf({ kind, table, where, fields }: Write): string {
-  const columns = kind === 'update' ? Object.keys(fields).join() : '';
+  if (kind === 'insert' || kind === 'save') return `${table.name} ${kind}`;
   const wanted = Object.keys(where).map((column) => (where[column] === null ? `no ${column}` : column));
-  return `${table.name} ${kind} ${wanted.join()} ${columns}`;
+  return `${table.name} ${kind} ${wanted.join()} ${Object.keys(fields).join()}`;
 }
 
 const writtenBefore: Record<string, string> = {};
@@ -68,7 +68,7 @@ export function commitSql(commits: readonly Commit[], lockWaitMs: number): { sql
     for (const { table, id, revision } of restsOn)
       add(checks, table.name, { call, id, revision }, (parameter) => losersSql(table, parameter));
     for (const write of writes) {
-      const row = { call, wanted: write.where, fields: write.fields };
+      const row = { call, wanted: write.kind === 'insert' ? null : write.where, fields: write.fields };
       add(changes, shapeOf(write), row, (parameter) => writeSql(write, parameter));
     }
     for (const announcement of announcements) announced.push({ call, announcement });
