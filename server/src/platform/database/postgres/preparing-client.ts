@@ -2,7 +2,7 @@ import pg from 'pg';
 
 import { digestOf } from '../../digest';
 
-/** A statement that starts with this is planned once on each connection. Planning ours takes longer than running them. */
+/** A statement that starts with this is planned once on each connection. */
 export const PREPARE = '/* prepare */ ';
 
 type Send = (statement: unknown, ...rest: unknown[]) => unknown;
