@@ -34,7 +34,7 @@ async function untilAnswered(call) {
 const post = (who, path, body) => untilAnswered(({ url }) => who.with({ url }).post(path, body));
 const issuer = (event) => untilAnswered(({ partners }) => read(partners.issuer(event)));
 
-/** Each gives the entry that the server's acknowledgement promises, if any. */
+/** Each gives the entries that the server's acknowledgement promises, if any. */
 const ACTIONS = {
   async transfer({ guardian, child }, amountCents) {
     const { transfer } = await post(guardian, '/transfers', { id: newId(), childId: child.id, amountCents });
@@ -64,6 +64,19 @@ const ACTIONS = {
       amountCents,
     });
     return creditedCents > 0 && `reversal ${purchaseId} ${creditedCents}`;
+  },
+  async tippedPurchase({ child }, amountCents) {
+    const id = newId();
+    const { status } = await issuer(child.purchase(amountCents, { id, merchant: id }));
+    await issuer(child.purchase(amountCents + 7, { type: 'purchase.cleared', purchaseId: id, merchant: id }));
+    return status === 'approved'
+      ? [`card_purchase ${id} ${-amountCents}`, `card_purchase ${id} -7`]
+      : [`card_decline ${id} 0`, `card_purchase ${id} ${-amountCents - 7}`];
+  },
+  async credit({ child, purchaseIds }, amountCents) {
+    const purchaseId = purchaseIds[amountCents % purchaseIds.length] ?? 'unknown';
+    await issuer(child.purchase(amountCents, { type: 'card.credited', purchaseId, merchant: purchaseId }));
+    return `reversal ${purchaseId} ${amountCents}`;
   },
   async approval({ guardian, child }, amountCents) {
     const { request } = await post(child, '/requests', { id: newId(), amountCents, reason: 'Lanche' });
@@ -116,7 +129,7 @@ test(`${OPERATIONS} operations through ${FAULTS} kills and cuts are each stored 
       if (started % spacing === 0 && started / spacing <= FAULTS)
         await (striking = striking.then(() => strike([0, 'cut', 1, 'cut'][struck++ % 4])));
       const entry = await ACTIONS[action](families[index], amountCents);
-      if (entry) families[index].promised.push(entry);
+      if (entry) families[index].promised.push(...[entry].flat());
     }
   });
 

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
 
-import { newFamily, newId } from './api';
+import { newId } from './api';
+import { newCardHolder } from './card-holder';
 
 /** Each operation acts on the server, and then on a model made of plain numbers. */
 const OPERATIONS = {
@@ -15,26 +16,44 @@ const OPERATIONS = {
   },
   async send({ child }, model, cents, twice) {
     await twice((id) => child.receive(cents, { id }));
-    if (!model.closed && cents <= model.bank) model.move(cents);
+    if ((!model.closed || cents <= -model.child) && cents <= model.bank) model.move(cents);
   },
   async takeBack({ child }, model, cents, twice) {
     await twice((id) => child.receive(cents, { id, direction: 'to_guardian' }));
     if (cents <= model.child) model.move(-cents);
   },
   async buy({ child }, model, cents, twice) {
-    const purchase = await twice((id) => child.buy(cents, { id }));
+    const id = newId();
+    await twice(() => child.buy(cents, { id }));
     if (model.blocked || cents > model.child) return;
-    model.child -= cents;
-    model.purchases.push({ purchase, remaining: cents });
+    model.charge(cents);
+    model.purchases.push({ id, cost: cents, credits: 0 });
   },
-  async reverse(_family, model, cents, twice) {
+  async reverse({ reverse }, model, cents, twice) {
     const bought = model.purchases[cents % model.purchases.length];
     if (!bought) return;
-    const amount = cents % 2 ? cents : undefined;
-    await twice((id) => bought.purchase.reverse(amount, { id }));
-    if (amount > bought.remaining) return;
-    model[model.closed ? 'bank' : 'child'] += amount ?? bought.remaining;
-    bought.remaining -= amount ?? bought.remaining;
+    const amountCents = cents % 2 ? cents : undefined;
+    await twice((id) => reverse(bought.id, { id, amountCents }));
+    if (bought.cleared || amountCents > bought.cost) return;
+    model.charge(-(amountCents ?? bought.cost));
+    bought.cost -= amountCents ?? bought.cost;
+  },
+  async clear({ clear }, model, cents, twice) {
+    const bought = (model.purchases[cents % (model.purchases.length + 1)] ??= {
+      id: newId(),
+      cost: 0,
+      credits: 0,
+    });
+    await twice((id) => clear(cents, bought.id, { id }));
+    const cost = cents + (bought.cleared ? bought.cost : 0);
+    model.charge(cost - bought.cost);
+    Object.assign(bought, { cost, cleared: true });
+  },
+  async credit({ credit }, model, cents, twice) {
+    const bought = model.purchases[cents % (model.purchases.length + 1)];
+    await twice((id) => credit(cents, bought?.id, { id }));
+    model.charge(-cents);
+    if (bought) bought.credits += cents;
   },
   async approve({ guardian, child }, model, cents, twice) {
     const { request } = await twice((id) => child.ask(cents + 1, { id }));
@@ -54,6 +73,7 @@ const OPERATIONS = {
   async close({ guardian, child }, model, cents, twice) {
     if (cents % 5 > 0) return;
     await twice(() => guardian.post(`/children/${child.id}/close`));
+    if (model.closed || -model.child > model.bank) return;
     model.move(-model.child);
     model.closed = true;
   },
@@ -66,12 +86,16 @@ export async function checkAgainstMoneyModel(server, runs) {
   );
   await fc.assert(
     fc.asyncProperty(operations, async (steps) => {
-      const family = await newFamily(server, { bankCents: 12_000, childCents: 4000 });
+      const family = await newCardHolder(server, { bankCents: 12_000, childCents: 4000 });
       const model = {
         bank: 8000,
         child: 4000,
         purchases: [],
         move: (cents) => Object.assign(model, { bank: model.bank - cents, child: model.child + cents }),
+        charge(cents) {
+          model.child -= cents;
+          if (model.closed && model.child > 0) model.move(-model.child);
+        },
       };
       const twice = async (call, id = newId()) => (await Promise.all([call(id), call(id)]))[0];
       for (const [name, cents] of steps) await OPERATIONS[name](family, model, cents, twice);
@@ -79,7 +103,7 @@ export async function checkAgainstMoneyModel(server, runs) {
       expect(await family.guardian.balance()).toBe(model.bank);
       expect(await family.child.state()).toMatchObject({
         balanceCents: model.child,
-        unexplainedCount: model.purchases.filter(({ remaining }) => remaining > 0).length,
+        unexplainedCount: model.purchases.filter(({ cost, credits }) => cost > credits).length,
       });
       let balance = 0;
       for (const [index, entry] of (await family.child.entries()).reverse().entries()) {

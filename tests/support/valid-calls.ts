@@ -20,6 +20,13 @@ export async function validCalls(server) {
   });
   const childsSide = { picture: 'toy', earlyReader: true, nickname: 'Mamãe' };
   const cardAction = { who: 'confirmed', owned: true, body: { cardId, rulesRevision: null } };
+  async function newPurchase() {
+    await child.buy(1);
+    return { body: { entryId: (await guardian.get(`/statement?childId=${childId}&limit=1`)).entries[0].id } };
+  }
+  const disputed = { id: newId(), reason: 'wrong_amount', ...(await newPurchase()).body };
+  await guardian.post('/disputes', disputed);
+  const described = { channel: 'online', originalAmount: 1, originalCurrency: 'USD' };
   const calls = {
     'get /health': { who: 'anyone' },
     'post /auth/login': { who: 'anyone', body: { email, password: 'correct horse' } },
@@ -120,16 +127,27 @@ export async function validCalls(server) {
     'post /card/block': cardAction,
     'post /card/unblock': cardAction,
     'post /card/lost': cardAction,
+    'post /disputes': {
+      who: 'confirmed',
+      owned: true,
+      body: { id: newId(), entryId: entry.id, reason: 'not_recognised', note: 'Oi' },
+      renew: newPurchase,
+    },
     'post /children/:id/close': { who: 'confirmed', owned: true, id: childId },
     'put /auth/password': { who: 'confirmed', body: { password: 'correct horse' } },
     'get /issuer/card-orders': { who: 'issuer' },
+    'get /issuer/notices': { who: 'issuer' },
     'post /issuer/events': {
       who: 'issuer',
-      body: child.purchase(1, { channel: 'online', originalAmount: 1, originalCurrency: 'USD' }),
+      body: child.purchase(1, described),
       also: [
         { id: '', type: 'card.issued', cardId, last4: '4821' },
         { id: '', type: 'purchase.reversed', purchaseId: childId, amountCents: 1 },
         { id: '', type: 'purchase.reversed', purchaseId: 'yet to come', cardId },
+        child.purchase(1, { ...described, type: 'purchase.cleared', purchaseId: childId }),
+        child.purchase(1, { ...described, type: 'card.credited', purchaseId: childId }),
+        { id: '', type: 'dispute.decided', disputeId: disputed.id, outcome: 'won' },
+        { id: '', type: 'notice.received', noticeId: newId() },
       ],
       async renew(_last, { type, amountCents }) {
         if (type !== 'purchase.reversed' || !amountCents) return;
