@@ -3,12 +3,14 @@ import { View } from 'react-native';
 
 import type { ProblemCode } from '@/api/problem';
 import { corners } from '@/constants/tokens';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 
 import { Button } from './button';
 import { Column } from './layout';
 import { ProblemNotice } from './notice';
+import { Spotlight } from './spotlight';
 
 interface Props {
   problem?: ProblemCode | null;
@@ -21,10 +23,20 @@ interface Props {
 export function Awaiting({ problem, onRetry, heights = [68, 68, 68] }: Props): ReactNode {
   const t = useTexts();
   const backgroundColor = usePalette().track;
+  const fillsChildsScreen = useAppStatus().forChild && heights.length > 1;
   if (problem) {
     return (
       <Column gap="sm">
-        <ProblemNotice problem={problem} />
+        {fillsChildsScreen ? (
+          <Spotlight
+            icon="trouble"
+            ink="waiting"
+            title={t.pictures.names.trouble}
+            detail={t.common.problems[problem]}
+          />
+        ) : (
+          <ProblemNotice problem={problem} />
+        )}
         <Button look="tonal" icon="retry" label={t.common.retry} onPress={onRetry} />
       </Column>
     );

@@ -45,7 +45,7 @@ export function Page({ children, head, footer, holdsList, refreshControl, ...tit
       {titleBar.title !== undefined && <TitleBar {...titleBar} />}
       {offlineNotice && (
         <View role="status" style={styles.offline}>
-          <Pill icon="clock" ink="waiting" label={offlineNotice} />
+          <Pill icon="offline" ink="waiting" label={offlineNotice} />
         </View>
       )}
       {head && <View style={styles.head}>{head}</View>}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { gaps, TOUCH_TARGET } from '@/constants/tokens';
 import { goBack } from '@/hooks/go-back';
@@ -42,7 +42,7 @@ export function TitleBar({ title, exit, onExit, mark, action, says = title }: Ti
         {title}
       </AppText>
       <Row gap="xs" style={styles.action}>
-        {action}
+        {action && <View style={styles.shrinks}>{action}</View>}
         {says ? (
           <SpeakerButton
             ofScreen
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
   tab: { paddingLeft: gaps.lg },
   title: { flex: 1 },
   action: { minWidth: TOUCH_TARGET, maxWidth: '50%' },
+  shrinks: { flexShrink: 1 },
   speaker: { marginRight: gaps.md },
 });

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import type { Glyph } from '@/constants/icons';
-import { corners, gaps, TOUCH_TARGET } from '@/constants/tokens';
+import { corners, gaps, READABLE_WIDTH, TOUCH_TARGET } from '@/constants/tokens';
 import { useAppStatus } from '@/hooks/use-app-status';
 
 import { AppText } from './app-text';
@@ -77,6 +77,9 @@ const styles = StyleSheet.create({
   frame: { alignSelf: 'stretch', marginHorizontal: gaps.lg },
   clearOfExit: { marginHorizontal: TOUCH_TARGET + gaps.xs },
   toast: {
+    width: '100%',
+    maxWidth: READABLE_WIDTH - 2 * (TOUCH_TARGET + gaps.lg),
+    alignSelf: 'center',
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',

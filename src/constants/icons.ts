@@ -48,6 +48,7 @@ export const GLYPHS = {
   moneyOut: ['arrow.up.right', 'north_east'],
   next: ['chevron.right', 'chevron_right'],
   note: ['square.and.pencil', 'edit_note'],
+  offline: ['wifi.slash', 'wifi_off'],
   pause: ['pause.fill', 'pause'],
   people: ['person.2', 'group'],
   pharmacy: ['cross.case', 'medication'],

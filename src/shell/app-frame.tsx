@@ -24,8 +24,9 @@ export function AppFrame(): ReactNode {
   const offlineNotice = useOfflineNotice();
   const owner = hasPin ? role : null;
   // Until someone is in, whoever holds the device may be a child who cannot read.
+  // Until it is known who holds the phone, they may not read.
   const earlyReader = usePhoneState((state) =>
-    role === 'child' ? selectOwnAccount(state)?.earlyReader : role === null,
+    role === 'child' ? (selectOwnAccount(state)?.earlyReader ?? true) : role === null,
   );
   useHush(owner !== null && !locked);
 

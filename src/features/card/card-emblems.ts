@@ -11,3 +11,8 @@ export const CARD_EMBLEMS: Record<CardState | 'none' | 'unknown', Emblem> = {
   cancelled: { icon: 'forbidden', ink: 'quiet' },
   unknown: { icon: 'info', ink: 'quiet' },
 };
+
+/** A blocked card is no alarm to a child, who has done nothing wrong. */
+export function cardEmblem(state: keyof typeof CARD_EMBLEMS, forChild: boolean): Emblem {
+  return forChild && state === 'blocked' ? { ...CARD_EMBLEMS.blocked, ink: 'violet' } : CARD_EMBLEMS[state];
+}

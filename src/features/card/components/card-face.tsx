@@ -16,7 +16,7 @@ import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 
-import { CARD_EMBLEMS } from '../card-emblems';
+import { cardEmblem } from '../card-emblems';
 import { cardStory } from '../card-story';
 
 /** The card drawn in the child's colour, over a line on what its state means. */
@@ -30,6 +30,7 @@ export function CardFace({ child }: { child: Child }): ReactNode {
   if (!card) return <Spotlight icon="card" title={t.card.status.none} detail={meaningOf('none')} />;
 
   const { state, last4, nameOnCard } = card;
+  const emblem = cardEmblem(state, forChild);
   const [fill, color] =
     state === 'cancelled' ? [palette.track, palette.text] : [avatarPaints[avatarColor].fill, ON_PAINT];
   const sentence = [t.card.status[state], nameOnCard, last4 && t.card.endingIn(last4)]
@@ -56,17 +57,25 @@ export function CardFace({ child }: { child: Child }): ReactNode {
             <AppText kind="figure" style={{ color }}>
               {nameOnCard}
             </AppText>
-            <Pill {...CARD_EMBLEMS[state]} label={t.card.state[state]} solid />
+            <Pill {...emblem} label={t.card.state[state]} solid />
           </Row>
         </Column>
       </View>
-      {state !== 'active' && <Notice {...CARD_EMBLEMS[state]} text={meaningOf(state)} />}
+      {state !== 'active' &&
+        (forChild ? (
+          <Spotlight {...emblem} title={t.card.status[state]} detail={meaningOf(state)} />
+        ) : (
+          <Notice {...emblem} text={meaningOf(state)} />
+        ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   face: {
+    width: '100%',
+    maxWidth: 400,
+    alignSelf: 'center',
     minHeight: 208,
     justifyContent: 'space-between',
     gap: gaps.lg,

@@ -2,11 +2,18 @@ import type { Card } from '@pataca/domain';
 import type { ReactNode } from 'react';
 
 import { Pill } from '@/components/pill';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { useTexts } from '@/i18n/use-texts';
 
-import { CARD_EMBLEMS } from '../card-emblems';
+import { cardEmblem } from '../card-emblems';
 
 export function CardStatus({ card, solid }: { card: Card | null; solid?: boolean }): ReactNode {
   const state = card?.state ?? 'none';
-  return <Pill {...CARD_EMBLEMS[state]} label={useTexts().card.status[state]} solid={solid} />;
+  return (
+    <Pill
+      {...cardEmblem(state, useAppStatus().forChild)}
+      label={useTexts().card.status[state]}
+      solid={solid}
+    />
+  );
 }

@@ -17,7 +17,7 @@ export function ExplanationGist({ entry }: { entry: Entry }): ReactNode {
   const { said } = explanationOf(entry, usePhoneState(selectQueue));
   if (!said) return null;
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={{ maxWidth: '100%' }}>
       {signsOf(said).map((sign) => (
         <Drawing key={sign} name={sign} size={22} />
       ))}

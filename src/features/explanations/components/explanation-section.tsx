@@ -45,7 +45,7 @@ export function ExplanationSection({ entry, childName }: { entry: Entry; childNa
       {isGuardian && !said && <AppText ink="quiet">{words.none(childName)}</AppText>}
       {canWrite && (
         <Button
-          look={said ? 'tonal' : 'filled'}
+          look={said || entry.kind === 'card_decline' ? 'tonal' : 'filled'}
           icon="tell"
           label={said ? words.change : words.explain}
           onPress={openForm}

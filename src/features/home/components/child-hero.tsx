@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/components/amount';
 import { AppText } from '@/components/app-text';
 import { Cash } from '@/components/cash';
-import { Drawing } from '@/components/drawing';
 import { Column, Row } from '@/components/layout';
 import { Sayable } from '@/components/sayable';
 import { avatarPaints, corners, gaps, ON_PAINT } from '@/constants/tokens';
 import { CardStatus } from '@/features/card/components/card-status';
-import { animalOf } from '@/features/children/animal-of';
+import { Avatar } from '@/features/children/components/avatar';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { useCounting } from '@/hooks/use-counting';
 import { useTexts } from '@/i18n/use-texts';
@@ -41,7 +40,7 @@ export function ChildHero({ child }: { child: Child }): ReactNode {
         <Row style={styles.foot}>
           {status}
           <View style={styles.animal}>
-            <Drawing name={animalOf(child)} size={ANIMAL} />
+            <Avatar child={child} size={ANIMAL} />
           </View>
         </Row>
       )}
@@ -54,6 +53,6 @@ const ANIMAL = 72;
 const styles = StyleSheet.create({
   hero: { padding: gaps.lg + 2, borderRadius: corners.hero + gaps.xs },
   ink: { color: ON_PAINT },
-  foot: { marginTop: gaps.lg, paddingRight: ANIMAL },
-  animal: { position: 'absolute', right: -gaps.xs, bottom: -gaps.sm },
+  foot: { marginTop: gaps.xl, paddingRight: ANIMAL },
+  animal: { position: 'absolute', right: -gaps.sm, bottom: -gaps.sm },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { CoinMark } from '@/components/coin-mark';
 import { IconButton } from '@/components/icon-button';
+import { Row } from '@/components/layout';
 import { Page } from '@/components/page';
 import { Section } from '@/components/section';
 import { NoChildren } from '@/features/children/components/no-children';
@@ -36,10 +37,10 @@ export function GuardianHome(): ReactNode {
       title={t.common.appName}
       mark={<CoinMark />}
       action={
-        <>
+        <Row gap="xs">
           <SwitchPersonButton />
           {add}
-        </>
+        </Row>
       }
       refreshControl={refresher}
     >

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Amount } from '@/components/amount';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
-import { Column, Panel } from '@/components/layout';
+import { Column, Panel, Row } from '@/components/layout';
 import { Section } from '@/components/section';
 import { Touchable } from '@/components/touchable';
 import { gaps, tintOf } from '@/constants/tokens';
@@ -27,12 +27,14 @@ function Asked({ request }: { request: MoneyRequest }): ReactNode {
       <Touchable onPress={() => router.navigate(`/request/${request.id}`)} style={styles.row}>
         <Avatar child={child} />
         <Column grow>
-          <AppText kind="strong">{home.asked(child.firstName)}</AppText>
+          <Row spread>
+            <AppText kind="strong">{home.asked(child.firstName)}</AppText>
+            <Amount>{format.money(request.amountCents)}</Amount>
+          </Row>
           <AppText kind="detail" ink="quiet" numberOfLines={2}>
             {request.reason}
           </AppText>
         </Column>
-        <Amount>{format.money(request.amountCents)}</Amount>
       </Touchable>
     )
   );
