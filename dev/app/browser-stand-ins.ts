@@ -2,6 +2,7 @@ import { prepareZXingModule } from 'barcode-detector';
 import { Asset } from 'expo-asset';
 import qrDecoder from 'zxing-wasm/reader/zxing_reader.wasm';
 
+import { DRAWINGS } from '@/constants/drawings';
 import { expoVoice } from '@/device/expo-speech.adapter';
 import { asSecureStore, underPrefix } from '@/device/key-value.adapter';
 import { createNarrator } from '@/device/narrator';
@@ -23,11 +24,21 @@ function stayOutOfBrowserHistory(): void {
   history.go = (): void => undefined;
 }
 
+/** A phone has every picture installed. A browser must hold on to them, to show them offline. */
+function keepPictures(): void {
+  for (const drawing of Object.values(DRAWINGS))
+    document.head.append(Object.assign(new Image(), { src: Asset.fromModule(drawing).uri }));
+}
+
 /** What a browser lacks of a phone. Frames with different names get storage of their own. */
 export function browserStandIns({ storage, alerts }: Phone): Partial<Phone> {
   const phoneName = window.name || 'phone';
   const secretsPrefix = `${phoneName}/secret/`;
-  if (window.parent !== window) stayOutOfBrowserHistory();
+  const inWorkbench = window.parent !== window;
+  if (inWorkbench) {
+    stayOutOfBrowserHistory();
+    keepPictures();
+  }
   // Left alone, expo-camera fetches its decoder from a CDN.
   prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(qrDecoder).uri } });
   window.addEventListener(
