@@ -1,17 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { newFamily } from '../support/api';
+import { heard, picture, tapPicture, WITHOUT_WORDS } from '../support/early-reader';
 import { test } from '../support/phones';
-
-const heard = ({ page }) => expect.poll(() => page.evaluate(() => globalThis.patacaHeard.at(-1)));
-const picture = ({ page }, name) => page.getByTestId(`picture-${name}`).filter({ visible: true }).last();
-const tapPicture = ({ page }, name) =>
-  page
-    .getByRole('button')
-    .or(page.getByRole('radio'))
-    .filter({ has: page.getByTestId(`picture-${name}`) })
-    .last()
-    .click();
 
 test('by pictures and sound alone, an early reader asks, hears the answer and explains the purchase', async ({
   server,
@@ -21,8 +12,7 @@ test('by pictures and sound alone, an early reader asks, hears the answer and ex
   await guardian.patch(`/children/${child.id}`, { earlyReader: true, nickname: 'Mamãe' });
   const phone = await phones.child(child, {
     path: '/ask',
-    locale: 'pt-BR',
-    before: (page) => page.addInitScript('globalThis.patacaHeard = []'),
+    ...WITHOUT_WORDS,
   });
   const [laidDown, tray] = [/tirar/, /somar/].map((name) => phone.page.getByRole('group', { name }));
   await phone.tap('Ouvir');

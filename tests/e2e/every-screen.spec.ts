@@ -118,7 +118,8 @@ for (const look of LOOKS) {
 
     test("on the child's screens", async ({ server, phones }, testInfo) => {
       const { inspect, visit } = inspector(testInfo);
-      const { child, sibling, explained, sharedPaths } = await busyFamily(server, narrow);
+      const { guardian, child, sibling, explained, sharedPaths } = await busyFamily(server, narrow);
+      await guardian.patch(`/children/${child.id}`, { earlyReader: narrow });
       const phone = await phones.child(child, options);
       await visit(phone, [...sharedPaths, '/my-card', '/my-settings', `/explain/${explained.id}`, '/ask']);
       await phone.tap(/Another amount|Outro valor/);
