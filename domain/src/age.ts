@@ -1,13 +1,7 @@
+import { saoPauloDate } from './periods';
+
 const YOUNGEST_AGE = 6;
 export const OLDEST_AGE = 12;
-
-// São Paulo keeps UTC-3 all year, and a phone's JavaScript engine has no time zone tables.
-const SAO_PAULO_OFFSET_MS = -3 * 60 * 60 * 1000;
-
-/** The calendar date in São Paulo at an instant, as `YYYY-MM-DD`. */
-export function saoPauloDate(instant: Date): string {
-  return new Date(instant.getTime() + SAO_PAULO_OFFSET_MS).toISOString().slice(0, 10);
-}
 
 /** Compares dates as text, so no time zone moves a birthday, and 29 February falls on 1 March. */
 export function ageAt(birthDate: string, now: Date): number {

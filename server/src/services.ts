@@ -6,11 +6,14 @@ import { disputes } from './features/disputes/disputes';
 import { explanations } from './features/explanations/explanations';
 import { health } from './features/health/health';
 import { issuer } from './features/issuer/issuer';
+import { limits } from './features/limits/limits';
 import { notices } from './features/notices/notices';
 import { pairing } from './features/pairing/pairing';
+import { passes } from './features/passes/passes';
 import { purchases } from './features/purchases/purchases';
 import { requests } from './features/requests/requests';
 import { restrictions } from './features/restrictions/restrictions';
+import { shops } from './features/shops/shops';
 import { signIn } from './features/sign-in/sign-in';
 import { statement } from './features/statement/statement';
 import { transfers } from './features/transfers/transfers';
@@ -27,6 +30,9 @@ const FEATURES: ((services: Services) => unknown)[] = [
   explanations,
   uploads,
   restrictions,
+  limits,
+  shops,
+  passes,
   cards,
   disputes,
   notices,

@@ -100,13 +100,13 @@ export async function enrolGuardian(server, balanceCents = 100_000) {
 export async function addChild(
   server,
   guardian,
-  { firstName = 'Luna', avatarColor = 'grape', paired = true } = {},
+  { firstName = 'Luna', avatarColor = 'grape', paired = true, birthDate = bornYearsAgo(9) } = {},
 ) {
   const id = newId();
   const { pairingCode } = await guardian.post('/children', {
     id,
     firstName,
-    birthDate: bornYearsAgo(9),
+    birthDate,
     avatarColor,
   });
   const pinHash = newPinHash();

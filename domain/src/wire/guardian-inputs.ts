@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { CATEGORIES } from '../categories';
 import { TEXT_LIMITS } from '../limits';
 import { PICTURES } from '../pictures';
 import { DISPUTE_REASONS } from '../purchase-cost';
 
 import { amountField, idField, nameText, optionalText, orBlank, orNull } from './fields';
+import { rulesChange } from './rule-inputs';
 import { AVATAR_COLORS, TRANSFER_DIRECTIONS } from './shapes';
 
 export const childProfileInput = z.object({
@@ -47,17 +47,6 @@ export const decisionInput = z.discriminatedUnion('decision', [
   z.object({ decision: z.literal('decline'), reply }),
 ]);
 export type DecisionInput = z.infer<typeof decisionInput>;
-
-/** With the revision that the caller saw, a call that arrives after a later one is refused. */
-const rulesChange = z.object({ rulesRevision: z.int().min(0).nullish() });
-export type RulesChange = z.infer<typeof rulesChange>;
-
-export const restrictionsInput = rulesChange.extend({
-  childId: idField,
-  categories: z.partialRecord(z.enum(CATEGORIES), z.boolean()).optional(),
-  allowAbroad: z.boolean().optional(),
-});
-export type RestrictionsInput = z.infer<typeof restrictionsInput>;
 
 export const cardRequestInput = rulesChange.extend({ id: idField, childId: idField });
 export type CardRequestInput = z.infer<typeof cardRequestInput>;

@@ -4,7 +4,9 @@ import { DECLINE_REASONS } from '../authorisation';
 import { CARD_STATES } from '../card-states';
 import { CATEGORIES, CHANNELS, switchesAllowing } from '../categories';
 import { DISPUTE_OUTCOMES, DISPUTE_REASONS } from '../purchase-cost';
+import { SHOP_RULES } from '../shop-rules';
 import { shopNameOf } from '../shops';
+import { LIMIT_PERIODS } from '../spending-limits';
 
 import { pictureField } from './fields';
 
@@ -50,6 +52,33 @@ const cardSchema = z.object({
 });
 export type Card = z.infer<typeof cardSchema>;
 
+const limitSchema = z.object({
+  category: z.enum(CATEGORIES).nullable(),
+  period: z.enum(LIMIT_PERIODS),
+  amountCents: z.int(),
+  spentCents: z.int(),
+  resetsAt: instant.nullable(),
+});
+
+const tillSchema = z.object({ mcc: z.string(), channel: orUnknown(CHANNELS) });
+
+const shopSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  country: z.string(),
+  rule: orUnknown(SHOP_RULES),
+  tills: z.array(tillSchema),
+});
+
+const passSchema = tillSchema.extend({
+  id: z.string(),
+  entryId: z.string(),
+  shopName: z.string(),
+  country: z.string(),
+  amountCents: z.int(),
+  expiresAt: instant,
+});
+
 export const childSchema = z.object({
   id: z.string(),
   firstName: z.string(),
@@ -66,9 +95,18 @@ export const childSchema = z.object({
   /** Rises with each accepted call on where or whether the card works. */
   rulesRevision: z.int().default(0),
   allowAbroad: z.boolean(),
+  /** The last day on which `allowAbroad` holds. */
+  abroadUntil: z.iso.date().nullable().default(null),
   categories: z
     .record(z.string(), z.boolean())
     .transform((sent) => switchesAllowing(CATEGORIES.filter((category) => sent[category]))),
+  /** One of an unknown category or period is left out, since nothing true could be said of it. */
+  limits: z
+    .array(limitSchema.nullable().catch(null))
+    .transform((limits) => limits.filter((limit) => limit !== null))
+    .default([]),
+  shops: z.array(shopSchema).default([]),
+  passes: z.array(passSchema).default([]),
   /** The newest, cancelled or not. */
   card: cardSchema.nullable(),
   pendingRequestCount: z.int(),

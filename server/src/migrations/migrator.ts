@@ -6,6 +6,7 @@ import { signIn } from './002-sign-in';
 import { safeRetries } from './003-safe-retries';
 import { guardianshipsAndMail } from './004-guardianships-and-mail';
 import { clearingsAndDisputes } from './005-clearings-and-disputes';
+import { limitsAndShops } from './006-limits-and-shops';
 
 /** A released migration never changes. Add the next one at the end. */
 const MIGRATIONS: Record<string, string> = {
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, string> = {
   '003-safe-retries': safeRetries,
   '004-guardianships-and-mail': guardianshipsAndMail,
   '005-clearings-and-disputes': clearingsAndDisputes,
+  '006-limits-and-shops': limitsAndShops,
 };
 
 /** Umzug's own storage for Sequelize uses this table too, but cannot join a transaction. */

@@ -1,4 +1,4 @@
-import type { AvatarColor, Category, Child, Picture } from '@pataca/domain';
+import type { AvatarColor, Category, Child, Limit, Pass, Picture } from '@pataca/domain';
 
 import {
   bigint,
@@ -7,6 +7,7 @@ import {
   date,
   instant,
   integer,
+  json,
   key,
   nullable,
   text,
@@ -30,7 +31,11 @@ export const Children = defineModel('children', {
   /** The part of the balance that is set aside. */
   savedCents: bigint,
   allowAbroad: boolean,
+  abroadUntil: nullable(date),
   allowedCategories: textList<Category>(),
+  // A card decision reads and writes this row anyway, so here these two cost it no other.
+  limits: json<Limit[]>(),
+  passes: json<Pass[]>(),
   newestCardId: nullable(uuid),
   /** Kept as a count so that reading it costs the same however long the history. */
   unexplainedCount: integer,

@@ -1,4 +1,11 @@
-import { isEarlyReaderByAge, switchesAllowing, type Child } from '@pataca/domain';
+import {
+  abroadAt,
+  isEarlyReaderByAge,
+  limitAt,
+  livePasses,
+  switchesAllowing,
+  type Child,
+} from '@pataca/domain';
 
 import type { ColumnsOf } from '../../platform/database/model';
 import { together, type Operand, type Queries, type Query } from '../../platform/database/query';
@@ -40,8 +47,10 @@ function ownFields(child: ChildRecord, now: Date): Partial<Child> {
     status: child.status,
     revision: child.revision,
     rulesRevision: child.rulesRevision,
-    allowAbroad: child.allowAbroad,
+    ...abroadAt(child, now),
     categories: switchesAllowing(child.allowedCategories),
+    limits: child.limits.map((limit) => limitAt(limit, now)),
+    passes: livePasses(child.passes, now),
     unexplainedCount: child.unexplainedCount,
     createdAt: child.createdAt.toISOString(),
   };

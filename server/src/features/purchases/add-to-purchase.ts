@@ -5,6 +5,7 @@ import type { ChildAccount } from '../../core/ledger/child-account';
 import type { EntryRecord } from '../../core/ledger/entry.model';
 import { mailGuardians } from '../../core/ledger/mail';
 import { invalidFields } from '../../platform/refusal';
+import { countSpending } from '../limits/count-spending';
 
 import { belowZeroLetters } from './purchase.letters';
 import { Purchases, type PurchaseRecord } from './purchase.model';
@@ -46,6 +47,7 @@ export async function addToPurchase(
     throw invalidFields({ amountCents: "The purchase's total would be too large to keep exactly" });
   purchase.chargedCents = Math.max(0, netCostOf(purchase));
   purchase.status = purchase.chargedCents > 0 ? 'approved' : 'reversed';
+  countSpending(account, purchase, purchase.chargedCents - before.chargedCents);
 
   const { id } = purchase;
   const gainCents = netCostOf(before) - netCostOf(purchase);

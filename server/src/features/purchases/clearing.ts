@@ -2,6 +2,7 @@ import type { IssuerEvent } from '@pataca/domain';
 
 import type { ChildAccount } from '../../core/ledger/child-account';
 import type { CardRecord } from '../cards/card.model';
+import { spendingTime } from '../limits/count-spending';
 
 import type { PurchaseInHand } from './add-to-purchase';
 import { newPurchase } from './new-purchase';
@@ -32,7 +33,7 @@ export function purchaseFor({ account, card, namesakes }: Facts, event: Clearing
   const id = (takesTheId && event.purchaseId) || event.id;
   return {
     account,
-    purchase: newPurchase(card, { ...event, id }, account.booking.now),
+    purchase: newPurchase(card, { ...event, id }, spendingTime(account)),
     explained: false,
     isNew: true,
   };

@@ -1,5 +1,6 @@
 import {
-  obstaclesTo,
+  judgePurchase,
+  shopNameOf,
   switchesAllowing,
   type CardDecision,
   type IssuerEvent,
@@ -10,6 +11,7 @@ import type { ChildAccount } from '../../core/ledger/child-account';
 import { mailGuardians } from '../../core/ledger/mail';
 import type { Query } from '../../platform/database/query';
 import type { CardRecord } from '../cards/card.model';
+import { spendingTime } from '../limits/count-spending';
 
 import { addToPurchase } from './add-to-purchase';
 import { newPurchase } from './new-purchase';
@@ -49,17 +51,26 @@ export async function bookDecision(
   { account, card, parts }: { account: ChildAccount; card: CardRecord; parts: RulePart[] },
   event: PurchaseEvent,
 ): Promise<CardDecision> {
-  const { child, booking, availableCents } = account;
+  const { child, availableCents } = account;
   const rules: SpendingRules = {
     cardState: card.state,
     categories: switchesAllowing(child.allowedCategories),
     allowAbroad: child.allowAbroad,
-    balanceCents: availableCents,
+    abroadUntil: child.abroadUntil,
+    availableCents,
+    limits: child.limits,
+    shops: [],
+    passes: child.passes,
   };
   for (const part of parts) Object.assign(rules, part.rules);
 
-  const attempt = newPurchase(card, event, booking.now);
-  const obstacles = obstaclesTo(rules, attempt);
+  const attempt = newPurchase(card, event, spendingTime(account));
+  const { obstacles, usedPass } = judgePurchase(
+    rules,
+    { ...attempt, shopName: shopNameOf(attempt) },
+    attempt.createdAt,
+  );
+  if (usedPass) account.change({ passes: child.passes.filter((pass) => pass !== usedPass) });
   const [declineReason] = obstacles;
   const decision: CardDecision = declineReason ? { status: 'declined', declineReason } : APPROVED;
   const purchase = await (declineReason

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { categoryOfPurchase, NO_SUMS, UNKNOWN_COUNTRY, type EventAtAShop } from '@pataca/domain';
+import { categoryOfPurchase, NO_SUMS, shopNameOf, UNKNOWN_COUNTRY, type EventAtAShop } from '@pataca/domain';
 import { data as currencies } from 'currency-codes';
 import countries from 'i18n-iso-countries';
 
@@ -26,6 +26,15 @@ function originalPrice({
   return { originalAmount: known ? originalAmount : null, originalCurrency: known };
 }
 
+function countryOf({ country }: EventAtAShop): string {
+  return countries.toAlpha2(country)?.match(/^[A-Z]{2}$/)?.[0] ?? UNKNOWN_COUNTRY;
+}
+
+export function shopOfEvent(event: EventAtAShop): { shopName: string; country: string } {
+  const country = countryOf(event);
+  return { shopName: shopNameOf({ merchantName: event.merchant, mcc: event.mcc, country }), country };
+}
+
 /** A purchase as the first event about it describes it, before any money is counted. */
 export function newPurchase(card: CardRecord, event: EventAtAShop, createdAt: Date): PurchaseRecord {
   const { mcc, channel, amountCents } = event;
@@ -40,7 +49,7 @@ export function newPurchase(card: CardRecord, event: EventAtAShop, createdAt: Da
     mcc,
     category: categoryOfPurchase(mcc, channel),
     channel,
-    country: countries.toAlpha2(event.country)?.match(/^[A-Z]{2}$/)?.[0] ?? UNKNOWN_COUNTRY,
+    country: countryOf(event),
     amountCents,
     status: 'approved',
     declineReason: null,

@@ -1,6 +1,7 @@
 import {
   allowedCategories,
   restrictionsInput,
+  saoPauloDate,
   switchesAllowing,
   type Child,
   type RestrictionsInput,
@@ -10,21 +11,35 @@ import { route } from '../../core/callers/route';
 import { changeSettings } from '../../core/change-settings';
 import type { Core } from '../../core/core';
 import type { Caller } from '../../core/families/access';
+import type { ChildAccount } from '../../core/ledger/child-account';
+import { invalidFields } from '../../platform/refusal';
+import { setLimit } from '../limits/set-limit';
+
+import { endTrips } from './end-trips';
 
 type Restrict = (caller: Caller, input: RestrictionsInput) => Promise<Child>;
 
+async function applyRestrictions(account: ChildAccount, input: RestrictionsInput): Promise<void> {
+  const { categories, allowAbroad, abroadUntil = null, limits = [] } = input;
+  account.reviseRules(input);
+  if (abroadUntil !== null && abroadUntil < saoPauloDate(account.booking.now))
+    throw invalidFields({ abroadUntil: 'That day is over' });
+
+  const switches = { ...switchesAllowing(account.child.allowedCategories), ...categories };
+  account.change({ allowedCategories: allowedCategories(switches) });
+  if (allowAbroad !== undefined) account.change({ allowAbroad, abroadUntil });
+  for (const limit of limits) await setLimit(account, limit);
+}
+
 export function restrictions(core: Core): { restrict: Restrict } {
-  const restrict: Restrict = (caller, { childId, categories, allowAbroad, rulesRevision }) =>
-    changeSettings(core, caller, childId, (account) => {
-      const switches = { ...switchesAllowing(account.child.allowedCategories), ...categories };
-      account.reviseRules({ rulesRevision });
-      account.change({ allowAbroad, allowedCategories: allowedCategories(switches) });
-    });
+  const restrict: Restrict = (caller, input) =>
+    changeSettings(core, caller, input.childId, (account) => applyRestrictions(account, input));
 
   core.routes.push(
     route('put', '/restrictions', 'confirmedGuardian', async ({ caller, body }) => ({
       child: await restrict(caller, body(restrictionsInput)),
     })),
   );
+  core.dueWork.add(endTrips(core));
   return { restrict };
 }

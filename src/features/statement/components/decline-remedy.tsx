@@ -96,7 +96,7 @@ export function DeclineRemedy({ purchase, child }: { purchase: Purchase; child: 
       />
     );
   }
-  if (!isGuardian) return null;
+  if (!isGuardian || declineReason === 'shop' || declineReason === 'limit') return null;
   if (declineReason === 'blocked') return <Unblock child={child} />;
   if (declineReason === 'abroad')
     return <Allow child={child} restriction="abroad" label={t.restrictions.allowAbroad} />;

@@ -35,6 +35,7 @@ export const childWords: typeof en.childWords = {
       category: 'Loja não liberada',
       abroad: 'Loja de outro país',
       funds: 'Faltou dinheiro',
+      limit: 'Passou do combinado',
     },
     enoughNow: 'Agora seu dinheiro dá para essa compra.',
     detail: {

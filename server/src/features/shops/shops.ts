@@ -1,0 +1,43 @@
+import { shopRuleInput, type Child, type Shop, type ShopRuleInput } from '@pataca/domain';
+
+import { route } from '../../core/callers/route';
+import { changeSettings } from '../../core/change-settings';
+import type { Core } from '../../core/core';
+import type { Caller } from '../../core/families/access';
+import { found } from '../../platform/refusal';
+import { shopOfEvent } from '../purchases/new-purchase';
+import { purchaseOfEntry } from '../purchases/purchase-of-entry';
+import { purchases } from '../purchases/purchases';
+
+import { ruleListedShop, ruleShopOfPurchase } from './shop-changes';
+import { Shops, storedShopKey, type ShopRecord } from './shop.model';
+
+type SetRule = (caller: Caller, input: ShopRuleInput) => Promise<Child>;
+
+function shopView({ id, name, country, rule, tills }: ShopRecord): Shop {
+  return { id, name, country, rule, tills };
+}
+
+export function shops(core: Core): { setRule: SetRule } {
+  const setRule: SetRule = (caller, { childId, entryId, shopId, rule, rulesRevision }) =>
+    changeSettings(core, caller, childId, async (account) => {
+      account.reviseRules({ rulesRevision });
+      if (entryId) await ruleShopOfPurchase(account, await purchaseOfEntry(account, entryId), rule);
+      else await ruleListedShop(account, found(shopId), rule);
+    });
+
+  core.routes.push(
+    route('put', '/shops', 'confirmedGuardian', async ({ caller, body }) => ({
+      child: await setRule(caller, body(shopRuleInput)),
+    })),
+  );
+  core.accounts.addToChildView(({ id }) => ({
+    shops: Shops.all({ childId: id }, { orderBy: 'name' }).map((listed) => listed.map(shopView)),
+  }));
+  core.serviceOf(purchases).addRule((childId, event) =>
+    Shops.one({ childId, key: storedShopKey(shopOfEvent(event)) }).map((shop) => ({
+      rules: { shops: shop ? [shop] : [] },
+    })),
+  );
+  return { setRule };
+}
