@@ -48,10 +48,12 @@ const AWKWARD = [
   }),
 ];
 
+const ISSUERS_LISTS = { 'get /issuer/card-orders': 'cardOrders', 'get /issuer/notices': 'notices' };
+
 /** Sends one form of a call with each awkward value in each place, and then as it is. */
 async function mistreat({ guardian, child }, name, call, form) {
   const part = call.query ? 'query' : 'body';
-  const partner = server.partners[name === 'get /issuer/card-orders' ? 'cardOrders' : call.who];
+  const partner = server.partners[ISSUERS_LISTS[name] ?? call.who];
   const who = call.who === 'child' ? child : guardian;
   const failures = [];
   let renewed = (await call.renew?.(null, form)) || {};

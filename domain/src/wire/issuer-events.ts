@@ -11,10 +11,10 @@ const UNLISTED_MCC = '0000';
 
 /** Never fails: it gives whatever text can be stored of the value, which may be none. */
 const anyText = z
-  .union([z.string(), z.number()])
-  .catch('')
+  .unknown()
+  .optional()
   .transform((value) =>
-    String(value)
+    (typeof value === 'string' || typeof value === 'number' ? String(value) : '')
       .replace(/[\0\ud800-\udfff]/gu, ' ')
       .trim(),
   );
