@@ -132,10 +132,12 @@ export const transferSchema = z.object({
 });
 export type Transfer = z.infer<typeof transferSchema>;
 
-export const disputeSchema = z.object({
+const disputeSchema = z.object({
   id: z.string(),
   reason: orUnknown(DISPUTE_REASONS),
   status: orUnknown(['open', ...DISPUTE_OUTCOMES]),
+  /** The purchase costs less than when it was disputed. */
+  refunded: z.boolean().default(false),
   createdAt: instant,
 });
 export type Dispute = z.infer<typeof disputeSchema>;

@@ -58,13 +58,13 @@ export class DisputeService {
         earlier: Disputes.one({ purchaseId }),
       }),
       ({ account, outcome, kind, purchase, earlier }) => {
-        if (outcome.isRepeat) return disputeView(found(earlier));
+        if (outcome.isRepeat) return disputeView(found(earlier), found(purchase).chargedCents);
         outcome.store();
         if (isTransfer(kind) || !purchase)
           throw invalidFields({ entryId: 'Only a purchase can be disputed' });
         if (earlier) throw new Refusal('already_asked', 'This purchase has already been disputed');
         if (purchase.chargedCents === 0) throw invalidFields({ entryId: 'This purchase costs nothing' });
-        return disputeView(openDispute(account, purchase, input));
+        return disputeView(openDispute(account, purchase, input), purchase.chargedCents);
       },
     );
   }
@@ -76,10 +76,13 @@ export class DisputeService {
         account: booking.child('system', Disputes.value('childId', { id })),
         outcome: booking.outcome('issuer', event),
         dispute: Disputes.one({ id }).map(found),
+        chargedCents: Purchases.value('chargedCents', { id: Disputes.value('purchaseId', { id }) }).map(
+          found,
+        ),
       }),
-      ({ account, outcome, dispute }, booking) =>
+      ({ account, outcome, dispute, chargedCents }, booking) =>
         outcome.once(async () => {
-          if (dispute.status === status) return disputeView(dispute);
+          if (dispute.status === status) return disputeView(dispute, chargedCents);
           // Events carry no time, so a second verdict could not be told from an overtaken one.
           if (dispute.status !== 'open')
             throw new Refusal('request_decided', `The dispute is already ${dispute.status}`);
@@ -87,7 +90,7 @@ export class DisputeService {
           account.reviseEntries(dispute.purchaseId);
           const letters = disputeDecidedLetters(account.child.firstName, dispute.amountCents, status);
           await mailGuardians(account, letters, { topic: 'dispute', perHour: 10 });
-          return disputeView({ ...dispute, status });
+          return disputeView({ ...dispute, status }, chargedCents);
         }),
     );
   }

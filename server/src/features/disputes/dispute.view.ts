@@ -3,6 +3,9 @@ import type { Dispute } from '@pataca/domain';
 import type { DisputeRecord } from './dispute.model';
 
 /** The child sees this too, so the guardian's note is left out. */
-export function disputeView({ id, reason, status, createdAt }: DisputeRecord): Dispute {
-  return { id, reason, status, createdAt: createdAt.toISOString() };
+export function disputeView(
+  { id, reason, status, createdAt, amountCents }: DisputeRecord,
+  chargedCents: number,
+): Dispute {
+  return { id, reason, status, refunded: chargedCents < amountCents, createdAt: createdAt.toISOString() };
 }

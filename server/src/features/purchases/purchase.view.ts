@@ -33,7 +33,7 @@ function purchaseView(purchase: PurchaseRecord & { dispute: DisputeRecord | null
     cardLost: purchase.cardState === 'cancelled',
     entryId: purchase.entryId,
     reference: purchase.issuerEventId,
-    dispute: purchase.dispute && disputeView(purchase.dispute),
+    dispute: purchase.dispute && disputeView(purchase.dispute, purchase.chargedCents),
   };
 }
 
