@@ -44,7 +44,21 @@ export function formatRoundReais(cents: number, language: Language): string {
   return cents % 100 === 0 ? full.slice(0, -3) : full;
 }
 
+function decimalsOf(currency: string): number {
+  return UNUSUAL_DECIMALS.find(([, currencies]) => currencies.includes(currency))?.[0] ?? 2;
+}
+
+/** What a round amount of the currency cost: 1, or 10, 100 and so on until that is a real or more. */
+export function exchangeRate(
+  paidCents: number,
+  priceMinorUnits: number,
+  currency: string,
+): { minorUnits: number; cents: number } {
+  const centsEach = paidCents / priceMinorUnits;
+  const minorUnits = 10 ** Math.max(decimalsOf(currency), Math.ceil(Math.log10(100 / centsEach)));
+  return { minorUnits, cents: Math.round(centsEach * minorUnits) };
+}
+
 export function formatForeignAmount(minorUnits: number, currency: string, language: Language): string {
-  const decimals = UNUSUAL_DECIMALS.find(([, currencies]) => currencies.includes(currency))?.[0] ?? 2;
-  return `${currency}${NO_BREAK_SPACE}${groupDigits(minorUnits, decimals, language)}`;
+  return `${currency}${NO_BREAK_SPACE}${groupDigits(minorUnits, decimalsOf(currency), language)}`;
 }

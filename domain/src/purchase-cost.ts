@@ -25,6 +25,11 @@ export function netCostOf(sums: PurchaseSums): number {
   return costOf(sums) - sums.creditedCents;
 }
 
+/** What the shop asked for in the end, before any refund. */
+export function priceOf({ clearedCents, amountCents }: PurchaseSums & { amountCents: number }): number {
+  return clearedCents || amountCents;
+}
+
 export const DISPUTE_REASONS = ['not_recognised', 'charged_twice', 'wrong_amount'] as const;
 export type DisputeReason = (typeof DISPUTE_REASONS)[number];
 export const DISPUTE_OUTCOMES = ['won', 'lost'] as const;

@@ -7,6 +7,7 @@ import {
   type Child,
   type ChildEditInput,
   type DecisionInput,
+  type DisputeInput,
   type Entry,
   type Guardian,
   type GuardianCardAction,
@@ -90,6 +91,8 @@ export class PatacaApi {
   changes = (childId: string, since: number): Promise<Changes> => this.get('/statement', { childId, since });
   totals = (period: TotalsQuery): Promise<StatementTotals> => this.get('/statement/summary', period);
   entry = (id: string): Promise<{ entry: Entry }> => this.get(`/entries/${encodeURIComponent(id)}`);
+  dispute = (input: DisputeInput, pinHash: string): Promise<{ entry: Entry }> =>
+    this.send('post', '/disputes', input, pinHash);
 
   requests = (query: Partial<RequestsQuery>): Promise<RequestPage> => this.get('/requests', query);
   request = (id: string): Promise<{ request: MoneyRequest }> => this.get(`/requests/${id}`);

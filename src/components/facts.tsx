@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from './app-text';
 import { Panel, Row } from './layout';
 
-type Fact = readonly [label: string, value: string | false | null | undefined];
+export type Fact = readonly [label: string, value: string | false | null | undefined];
 
 /** Labelled values. One with no value is left out. */
 export function Facts({ facts }: { facts: Fact[] }): ReactNode {
@@ -14,7 +14,9 @@ export function Facts({ facts }: { facts: Fact[] }): ReactNode {
         .map(([label, value]) => (
           <Row key={label} accessible spread>
             <AppText ink="quiet">{label}</AppText>
-            <AppText kind="strong">{value}</AppText>
+            <AppText selectable kind="strong" style={{ maxWidth: '100%' }}>
+              {value}
+            </AppText>
           </Row>
         ))}
     </Panel>

@@ -128,6 +128,7 @@ test('a card is requested, issued, activated into Restrictions, lost and request
   await childs.sees('Toy');
   await phone.tap('Back');
   await phone.tap('Report lost');
+  await phone.tap("It's gone: cancel it");
   await phone.sees(/^This is final/);
   await phone.confirm();
   await phone.tap('Request a new card');

@@ -16,6 +16,9 @@ import { useAnnouncer } from './use-announcer';
 interface SendOptions<Reply> {
   /** The question over the PIN pad, for a call that needs confirmation. */
   confirm?: { title: string; detail?: string };
+  /** Lets a second command go under the same confirmation, by handing it this as `pinHash`. */
+  onConfirmed?: (pinHash: string) => void;
+  pinHash?: string;
   /** Runs only while the screen is open. There is no reply when the state showed the result first. */
   onDone?: (reply?: Reply) => void;
 }
@@ -66,10 +69,11 @@ export function useCommand(): CommandSender {
 
   async function confirmAndSend<Reply>(
     command: Command<Reply>,
-    { confirm, onDone }: SendOptions<Reply>,
+    { confirm, onConfirmed, pinHash: confirmed, onDone }: SendOptions<Reply>,
   ): Promise<boolean> {
-    const pinHash = confirm && (await confirmation.confirm(confirm));
+    const pinHash = confirm ? await confirmation.confirm(confirm) : confirmed;
     if (pinHash === null) return false;
+    if (pinHash) onConfirmed?.(pinHash);
     setSent({ subject: command.subject, onDone });
     const outcome = await dispatch(sendCommand(command, pinHash));
     if (!isMounted()) announce(command.subject);

@@ -1,10 +1,11 @@
-import type { Changes } from '@pataca/domain';
+import type { Changes, Child, Entry } from '@pataca/domain';
 import type { Href } from 'expo-router';
 
 import type { ToastSpec } from '@/components/toasts';
 import type { PushTopic } from '@/device/push.adapter';
 import { selectRequests } from '@/features/requests/request.service';
 import { describeEntry } from '@/features/statement/describe-entry';
+import { isMainEntry } from '@/features/statement/purchase-steps';
 import type { Texts } from '@/i18n/use-texts';
 import { selectEntries } from '@/store/family.selectors';
 import type { PhoneState } from '@/store/root-reducer';
@@ -12,7 +13,19 @@ import { selectIsGuardian } from '@/store/session.slice';
 
 export type News = Omit<ToastSpec, 'onPress'> & { href: Href };
 
-function forGuardian({ child: { firstName }, entries, requests }: Changes, t: Texts): News | null {
+function cardHeadline(entry: Entry, { firstName, balanceCents }: Child, t: Texts): string {
+  const { news, belowZero } = t.purchases;
+  if (entry.kind === 'card_decline')
+    return (entry.purchase?.cardLost ? news.lostCard : t.notifications.wasDeclined)(firstName);
+  if (balanceCents < 0) return belowZero.title(firstName);
+  return (isMainEntry(entry) ? t.notifications.spent : news.chargedLater)(
+    firstName,
+    t.format.money(-entry.amountCents),
+  );
+}
+
+function forGuardian({ child, entries, requests }: Changes, t: Texts): News | null {
+  const { firstName } = child;
   const asked = requests.find(({ status }) => status === 'pending');
   if (asked)
     return {
@@ -27,11 +40,8 @@ function forGuardian({ child: { firstName }, entries, requests }: Changes, t: Te
 
   const entry = entries.find(({ kind }) => kind === 'card_purchase' || kind === 'card_decline');
   if (!entry) return null;
-  const title =
-    entry.kind === 'card_decline'
-      ? t.notifications.wasDeclined(firstName)
-      : t.notifications.spent(firstName, t.format.money(-entry.amountCents));
-  return { icon: 'card', title, detail: entry.purchase?.merchantName, href: `/entry/${entry.id}` };
+  const detail = describeEntry(entry, t, child).title;
+  return { icon: 'card', title: cardHeadline(entry, child, t), detail, href: `/entry/${entry.id}` };
 }
 
 function forChild({ child, entries, requests }: Changes, t: Texts): News | null {
@@ -44,7 +54,7 @@ function forChild({ child, entries, requests }: Changes, t: Texts): News | null 
       href: entry.transfer?.requestId ? `/request/${entry.transfer.requestId}` : `/entry/${entry.id}`,
     };
 
-  const refused = entries.find(({ kind }) => kind === 'card_decline');
+  const refused = entries.find(({ kind, purchase }) => kind === 'card_decline' && !purchase?.cardLost);
   if (refused)
     return {
       icon: 'no',

@@ -1,4 +1,4 @@
-import type { Child, Entry, Purchase } from '@pataca/domain';
+import { priceOf, type Child, type Entry, type Purchase } from '@pataca/domain';
 
 import { CATEGORY_EMBLEMS, type Emblem } from '@/constants/icons';
 import type { Ink } from '@/constants/tokens';
@@ -7,6 +7,10 @@ import { explanationOf, type ShownExplanation } from '@/features/explanations/ex
 import { gistOf } from '@/features/explanations/gist';
 import type { Texts } from '@/i18n/use-texts';
 import type { QueuedItem } from '@/store/outbox.slice';
+
+import { describeDecline } from './describe-decline';
+import { isMainEntry, stepOf } from './purchase-steps';
+import { shopTitle } from './shop-title';
 
 export interface EntryWords {
   emblem: Emblem;
@@ -26,22 +30,20 @@ export interface EntryWords {
 function describePurchase(
   entry: Entry,
   purchase: Purchase,
+  child: Child | undefined,
   { standing, said }: ShownExplanation,
   t: Texts,
 ): Omit<EntryWords, 'amount'> {
-  const { statuses, declineReasons, kinds } = t.statement;
-  const shop = { emblem: CATEGORY_EMBLEMS[purchase.category], title: purchase.merchantName };
-  if (entry.kind === 'reversal')
+  const { statuses } = t.statement;
+  const shop = { emblem: CATEGORY_EMBLEMS[purchase.category], title: shopTitle(purchase, t) };
+  const decline = describeDecline(purchase, child, t);
+  const laterStep = { ...shop, detail: t.purchases.steps[stepOf(entry)], status: statuses.completed };
+  if (entry.kind === 'reversal') return { ...laterStep, emblem: { icon: 'undo', ink: 'moneyIn' } };
+  if (entry.kind === 'card_purchase' && !isMainEntry(entry)) return laterStep;
+  if (decline)
     return {
       ...shop,
-      emblem: { icon: 'undo', ink: 'moneyIn' },
-      detail: kinds.reversal,
-      status: statuses.completed,
-    };
-  if (purchase.declineReason)
-    return {
-      ...shop,
-      detail: declineReasons[purchase.declineReason],
+      detail: decline.reason,
       status: statuses.declined,
       statusInk: 'danger',
       statusSign: { icon: 'no', ink: 'violet' },
@@ -57,7 +59,14 @@ function describePurchase(
   if (standing === 'queued' || standing === 'removing')
     return { ...bought, status: t.explanations.standings[standing], statusInk: 'quiet' };
   if (purchase.status === 'reversed') return { ...bought, status: statuses.reversed };
-  const partly = purchase.reversedCents > 0 ? statuses.partlyReversed : null;
+  if (purchase.dispute?.status === 'open')
+    return {
+      ...bought,
+      status: t.disputes.status.open,
+      statusInk: 'blue',
+      statusSign: { icon: 'clock', ink: 'blue' },
+    };
+  const partly = purchase.chargedCents < priceOf(purchase) ? statuses.partlyReversed : null;
   if (standing === 'none')
     return {
       ...shop,
@@ -81,7 +90,8 @@ export function describeEntry(
   const amount: EntryWords['amount'] = purchase?.declineReason
     ? { children: t.format.money(purchase.amountCents), ink: 'quiet', struck: true }
     : { children: t.format.signedMoney(amountCents), ink, struck: false };
-  if (purchase) return { ...describePurchase(entry, purchase, explanationOf(entry, queue), t), amount };
+  if (purchase)
+    return { ...describePurchase(entry, purchase, child, explanationOf(entry, queue), t), amount };
   const { kinds, statuses } = t.statement;
   const known = entry.kind !== 'unknown';
   return {

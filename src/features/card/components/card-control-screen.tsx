@@ -1,6 +1,6 @@
 import type { Child, GuardianCardAction } from '@pataca/domain';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { ProblemNotice } from '@/components/notice';
 import { Page } from '@/components/page';
@@ -16,6 +16,7 @@ import { useCardActions } from '../use-card-actions';
 import { CardFace } from './card-face';
 import { CardPlaces } from './card-places';
 import { CardProgress } from './card-progress';
+import { StillSearching } from './still-searching';
 
 const ACTION_LOOKS: Record<GuardianCardAction, Pick<Shortcut, 'icon' | 'look'>> = {
   activate: { icon: 'check', look: 'coin' },
@@ -28,6 +29,7 @@ export function CardControlScreen({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const offline = useOfflineReason();
   const { canRequest, offered, perform, busy, problem, sheet } = useCardActions(child);
+  const [searching, setSearching] = useState(false);
   const subjects = [cardSubject(child.id)];
   const hasNews = useUnseenCommands(subjects).length > 0;
   const unavailable = busy ? t.common.wait : offline;
@@ -35,7 +37,7 @@ export function CardControlScreen({ child }: { child: Child }): ReactNode {
     ...ACTION_LOOKS[action],
     label: t.card.action[action],
     unavailable,
-    onPress: () => perform(action),
+    onPress: () => (action === 'lost' && offered.includes('block') ? setSearching(true) : perform(action)),
   }));
   const restrictions: Shortcut = {
     icon: 'switches',
@@ -63,6 +65,7 @@ export function CardControlScreen({ child }: { child: Child }): ReactNode {
       {hasNews ? <CommandNotices subjects={subjects} /> : <ProblemNotice problem={problem} />}
       <Shortcuts items={[...actions.slice(0, -1), restrictions, ...actions.slice(-1)]} />
       <CardPlaces child={child} />
+      {searching && <StillSearching onChoose={perform} onClose={() => setSearching(false)} />}
       {sheet}
     </Page>
   );

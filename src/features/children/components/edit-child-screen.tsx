@@ -39,9 +39,10 @@ export function EditChildScreen({ child }: { child: Child }): ReactNode {
   });
 
   function close(): void {
+    const consequence = child.balanceCents < 0 ? t.purchases.belowZero.closing : t.children.closeDetail;
     const confirm = {
       title: t.children.closeQuestion(child.firstName),
-      detail: t.children.closeDetail(t.format.money(child.balanceCents)),
+      detail: consequence(t.format.money(Math.abs(child.balanceCents))),
     };
     void closing.send(closeChild(child.id), { confirm, onDone: leave });
   }

@@ -10,6 +10,7 @@ import { selectPendingRequests } from '@/features/requests/request.service';
 import { LatestEntries } from '@/features/statement/components/latest-entries';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useRefresher } from '@/features/sync/use-refresher';
+import { CoverDebt } from '@/features/transfers/components/cover-debt';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
@@ -26,6 +27,7 @@ export function ChildDetailScreen({ child }: { child: Child }): ReactNode {
   return (
     <Page title={child.firstName} exit="back" refreshControl={refresher}>
       <ChildHero child={child} />
+      <CoverDebt child={child} />
       {child.status === 'active' ? (
         <OnlineButton
           icon="send"

@@ -2,6 +2,7 @@ import type { Child } from '@pataca/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Shortcuts, type Shortcut } from '@/components/shortcuts';
 import { cardStory } from '@/features/card/card-story';
@@ -16,6 +17,8 @@ import { useRefresher } from '@/features/sync/use-refresher';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
+import { belowZeroStory } from '../below-zero-story';
+
 import { ChildHero } from './child-hero';
 import { ExplainPrompt } from './explain-prompt';
 import { OwnAvatar } from './own-avatar';
@@ -25,9 +28,11 @@ const LATEST_ENTRIES = 3;
 export function ChildHome({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const refresher = useRefresher();
+  const belowZero = belowZeroStory(child, t);
   const says = [
     t.home.greeting(child.firstName),
     child.balanceCents > 0 ? t.spoken.youHave(t.format.money(child.balanceCents)) : t.spoken.noMoney,
+    ...(belowZero ? Object.values(belowZero) : []),
     child.card && child.card.state !== 'active' && cardStory(child, t),
     usePhoneState(selectUnseenAnswers).length > 0 && t.spoken.newAnswer,
     usePhoneState((state) => selectUnexplainedCount(state, child)) > 0 && t.spoken.toExplain,
@@ -50,6 +55,7 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
     >
       <CommandNotices />
       <ChildHero child={child} />
+      {belowZero && <Notice icon="purse" ink="waiting" {...belowZero} />}
       <Shortcuts items={[shortcut('ask', t.requests.ask), shortcut('statement', t.statement.title)]} />
       <ExplainPrompt child={child} />
       <RequestsGlance />

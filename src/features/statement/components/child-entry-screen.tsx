@@ -1,4 +1,4 @@
-import { canBeExplained, isAdultOnly, type Child, type Entry, type Purchase } from '@pataca/domain';
+import type { Child, Entry, Purchase } from '@pataca/domain';
 import type { ReactNode } from 'react';
 
 import { Amount } from '@/components/amount';
@@ -13,13 +13,17 @@ import { Spotlight } from '@/components/spotlight';
 import type { Emblem } from '@/constants/icons';
 import { ExplanationSection } from '@/features/explanations/components/explanation-section';
 import { useNow } from '@/hooks/use-now';
-import { useTexts, type Texts } from '@/i18n/use-texts';
+import { useTexts } from '@/i18n/use-texts';
 
+import { describeDecline } from '../describe-decline';
+import { isMainEntry, showsExplanation, stepOf } from '../purchase-steps';
 import { tellEntry } from '../tell-entry';
 import { useEntryWords } from '../use-entry-words';
 
 import { DeclineRemedy } from './decline-remedy';
+import { disputeStage, DisputeState } from './dispute-state';
 import { EntryFacts } from './entry-facts';
+import { PurchaseStory } from './purchase-story';
 
 /** The picture shows what was in the way, which is the shop itself only when its kind is not allowed. */
 const OBSTACLES: Partial<Record<NonNullable<Purchase['declineReason']>, Emblem>> = {
@@ -28,24 +32,27 @@ const OBSTACLES: Partial<Record<NonNullable<Purchase['declineReason']>, Emblem>>
   funds: { icon: 'purse', ink: 'pink' },
 };
 
-function whyDeclined({ mcc, declineReason }: Purchase, { statement }: Texts): string | null {
-  return declineReason && (isAdultOnly(mcc) ? statement.adultOnly : statement.declineForChild[declineReason]);
-}
-
 export function ChildEntryScreen({ entry, child }: { entry: Entry; child: Child }): ReactNode {
   const t = useTexts();
   const now = useNow();
   const { statement, spoken, format } = t;
   const { emblem, title, detail, amount, explained } = useEntryWords(entry);
   const { purchase, transfer } = entry;
-  const why = purchase && whyDeclined(purchase, t);
+  const why = purchase && describeDecline(purchase, child, t)?.forChild;
   const story = [tellEntry(entry, title, t, now), why, why && statement.moneyIsSafe];
   const says = [
     ...story,
     transfer?.note && spoken.message(transfer.note),
     !why && spoken.leftWith(format.money(entry.balanceAfterCents)),
+    !why &&
+      purchase?.entryId &&
+      purchase.chargedCents !== -entry.amountCents &&
+      t.purchases.costInTheEnd(format.money(purchase.chargedCents)),
+    purchase?.dispute && t.disputes.forChild[disputeStage(purchase.dispute)],
     purchase?.declineReason === 'funds' && purchase.amountCents > child.balanceCents && spoken.askForMissing,
-    entry.kind === 'card_purchase' && (explained && detail ? spoken.youSaid(detail) : spoken.toExplain),
+    !why &&
+      showsExplanation(entry) &&
+      (explained && detail ? spoken.youSaid(detail) : !purchase?.dispute && spoken.toExplain),
   ];
 
   return (
@@ -54,7 +61,7 @@ export function ChildEntryScreen({ entry, child }: { entry: Entry; child: Child 
         <>
           <Spotlight
             {...(OBSTACLES[purchase.declineReason] ?? emblem)}
-            title={statement.notThisTime}
+            title={purchase.cardLost ? t.purchases.lostCard.title : statement.notThisTime}
             detail={why}
             says={story}
           >
@@ -65,21 +72,25 @@ export function ChildEntryScreen({ entry, child }: { entry: Entry; child: Child 
           <Panel>
             <ListItem
               title={title}
-              detail={statement.declineReasons[purchase.declineReason]}
+              detail={detail ?? undefined}
               trailing={<Amount size="card">{amount.children}</Amount>}
             />
           </Panel>
-          <DeclineRemedy purchase={purchase} child={child} />
+          {!purchase.cardLost && <DeclineRemedy purchase={purchase} child={child} />}
         </>
       ) : (
         <Spotlight {...emblem} title={title} says={story}>
           <Amount size="hero" {...amount} />
           <Cash centred cents={Math.abs(entry.amountCents)} />
-          {entry.kind === 'reversal' && <Pill ink="accent" label={statement.kinds.reversal} />}
+          {(entry.kind === 'reversal' || !isMainEntry(entry)) && (
+            <Pill ink="accent" label={t.purchases.steps[stepOf(entry)]} />
+          )}
         </Spotlight>
       )}
       {transfer?.note && <Notice icon="message" text={transfer.note} />}
-      {canBeExplained(entry.kind) && <ExplanationSection entry={entry} childName={child.firstName} />}
+      {purchase?.dispute && <DisputeState dispute={purchase.dispute} />}
+      {showsExplanation(entry) && <ExplanationSection entry={entry} childName={child.firstName} />}
+      <PurchaseStory entry={entry} />
       <EntryFacts entry={entry} child={child} />
     </Page>
   );

@@ -1,4 +1,4 @@
-import type { Child, Entry } from '@pataca/domain';
+import { priceOf, type Child, type Entry } from '@pataca/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -82,7 +82,11 @@ export function ExplainScreen({ entry: first, child }: { entry: Entry; child: Ch
     );
 
   const tell = entry.kind === 'card_decline' ? words.says.tried : words.says.spent;
-  const about = tell(format.day(entry.occurredAt, now), format.money(entry.purchase?.amountCents ?? 0), shop);
+  const about = tell(
+    format.day(entry.occurredAt, now),
+    format.money(entry.purchase ? priceOf(entry.purchase) : 0),
+    shop,
+  );
   return (
     <ExplanationForm
       key={entry.id}

@@ -1,51 +1,65 @@
-import { canBeExplained, isAdultOnly, type Child, type Entry } from '@pataca/domain';
+import type { Child, Entry } from '@pataca/domain';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Amount } from '@/components/amount';
+import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Pill } from '@/components/pill';
 import { Spotlight } from '@/components/spotlight';
 import { ExplanationSection } from '@/features/explanations/components/explanation-section';
+import { CoverDebt } from '@/features/transfers/components/cover-debt';
 import { useTexts } from '@/i18n/use-texts';
 
+import { describeDecline } from '../describe-decline';
+import { isMainEntry, showsExplanation, stepOf } from '../purchase-steps';
 import { useEntryWords } from '../use-entry-words';
 
 import { DeclineRemedy } from './decline-remedy';
+import { DisputeState } from './dispute-state';
 import { EntryFacts } from './entry-facts';
+import { PurchaseStory } from './purchase-story';
 
 export function GuardianEntryScreen({ entry, child }: { entry: Entry; child: Child }): ReactNode {
-  const { statement } = useTexts();
+  const t = useTexts();
   const { emblem, title, status, statusInk, amount } = useEntryWords(entry);
   const { purchase } = entry;
+  const decline = purchase && describeDecline(purchase, child, t);
+  const canDispute = entry.kind === 'card_purchase' && purchase?.status === 'approved' && !purchase.dispute;
 
   return (
-    <Page title={statement.detail.title} exit="back">
+    <Page title={t.statement.detail.title} exit="back">
       <Spotlight {...emblem} title={title}>
         <Amount size="hero" {...amount} />
         {status !== '' && (
           <Pill
             ink={statusInk ?? 'accent'}
-            label={entry.kind === 'reversal' ? statement.kinds.reversal : status}
+            label={
+              entry.kind === 'reversal' || !isMainEntry(entry) ? t.purchases.steps[stepOf(entry)] : status
+            }
           />
         )}
       </Spotlight>
-      {purchase?.declineReason && (
+      {decline && (
         <>
-          <Notice
-            ink="waiting"
-            title={statement.declineReasons[purchase.declineReason]}
-            text={
-              isAdultOnly(purchase.mcc)
-                ? statement.adultOnly
-                : statement.declineForGuardian[purchase.declineReason]
-            }
-          />
-          <DeclineRemedy purchase={purchase} child={child} />
+          <Notice ink="waiting" title={decline.reason} text={decline.forGuardian} />
+          {!purchase.cardLost && <DeclineRemedy purchase={purchase} child={child} />}
         </>
       )}
+      {purchase?.dispute && <DisputeState dispute={purchase.dispute} />}
+      {entry.balanceAfterCents < 0 && !decline && <CoverDebt child={child} />}
+      <PurchaseStory entry={entry} />
+      {showsExplanation(entry) && <ExplanationSection entry={entry} childName={child.firstName} />}
       <EntryFacts entry={entry} child={child} />
-      {canBeExplained(entry.kind) && <ExplanationSection entry={entry} childName={child.firstName} />}
+      {canDispute && (
+        <Button
+          look="danger"
+          icon="alert"
+          label={t.disputes.start}
+          onPress={() => router.navigate(`/dispute/${entry.id}`)}
+        />
+      )}
     </Page>
   );
 }

@@ -1,8 +1,17 @@
+import { disputesForChild } from './disputes';
 import { home } from './home';
+import { purchasesForChild } from './purchases';
 import { statement } from './statement';
 
 /** Where a child and a guardian see the same screen, these stand in for the guardian's words. */
-export const childWords: { home: typeof home; statement: typeof statement } = {
+export const childWords: {
+  disputes: typeof disputesForChild;
+  purchases: typeof purchasesForChild;
+  home: typeof home;
+  statement: typeof statement;
+} = {
+  disputes: disputesForChild,
+  purchases: purchasesForChild,
   home: { ...home, balance: 'To spend', latest: 'What happened' },
   statement: {
     ...statement,
@@ -10,7 +19,6 @@ export const childWords: { home: typeof home; statement: typeof statement } = {
       ...statement.kinds,
       transfer_in: (guardian) => `${guardian} sent`,
       transfer_out: (guardian) => `${guardian} took back`,
-      reversal: 'The money came back',
     },
     statuses: {
       ...statement.statuses,

@@ -7,7 +7,6 @@ export const statement = {
   kinds: {
     transfer_in: (_guardian: string): string => 'Transfer',
     transfer_out: (_guardian: string): string => 'Back to guardian',
-    reversal: 'Refund',
     unknown: 'Movement',
   },
   approvedRequest: 'Request approved',
@@ -61,8 +60,6 @@ export const statement = {
     category: 'Category',
     country: 'Country',
     originalAmount: 'Original amount',
-    purchaseAmount: 'Purchase amount',
-    reversed: 'Refunded so far',
     request: 'Request',
     balanceAfter: 'Balance after',
   },

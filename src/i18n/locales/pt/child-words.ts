@@ -1,9 +1,13 @@
 import type * as en from '../en';
 
+import { disputesForChild } from './disputes';
 import { home } from './home';
+import { purchasesForChild } from './purchases';
 import { statement } from './statement';
 
 export const childWords: typeof en.childWords = {
+  disputes: disputesForChild,
+  purchases: purchasesForChild,
   home: { ...home, balance: 'Para gastar', latest: 'O que aconteceu' },
   statement: {
     ...statement,
@@ -18,7 +22,6 @@ export const childWords: typeof en.childWords = {
       ...statement.kinds,
       transfer_in: (guardian) => `${guardian} mandou`,
       transfer_out: (guardian) => `${guardian} pegou de volta`,
-      reversal: 'O dinheiro voltou',
     },
     approvedRequest: 'Do seu pedido',
     statuses: {
@@ -42,8 +45,6 @@ export const childWords: typeof en.childWords = {
       ...statement.detail,
       category: 'Loja de',
       originalAmount: 'Preço lá',
-      purchaseAmount: 'Custou',
-      reversed: 'Já voltou',
       balanceAfter: 'Você ficou com',
     },
     month: {

@@ -9,7 +9,6 @@ export const statement: typeof en.statement = {
   kinds: {
     transfer_in: () => 'Transferência',
     transfer_out: () => 'Devolução ao responsável',
-    reversal: 'Estorno',
     unknown: 'Movimentação',
   },
   approvedRequest: 'Pedido aprovado',
@@ -63,8 +62,6 @@ export const statement: typeof en.statement = {
     category: 'Categoria',
     country: 'País',
     originalAmount: 'Valor original',
-    purchaseAmount: 'Valor da compra',
-    reversed: 'Total estornado',
     request: 'Pedido',
     balanceAfter: 'Saldo depois',
   },

@@ -1,0 +1,29 @@
+import { isAdultOnly, type Child, type Purchase } from '@pataca/domain';
+
+import { nicknameOf } from '@/features/children/nickname-of';
+import type { Texts } from '@/i18n/use-texts';
+
+interface DeclineWords {
+  reason: string;
+  forGuardian: string;
+  forChild: string;
+}
+
+/** Null for a purchase that was not declined. */
+export function describeDecline(purchase: Purchase, child: Child | undefined, t: Texts): DeclineWords | null {
+  const { declineReason, cardLost, cardState, cardLast4, mcc } = purchase;
+  const { declineReasons, declineForGuardian, declineForChild, adultOnly } = t.statement;
+  const { lostCard, newCard } = t.purchases;
+  if (!declineReason) return null;
+  if (cardLost)
+    return {
+      ...lostCard,
+      reason: child?.status === 'closed' ? t.card.status.cancelled : lostCard.reason(cardLast4),
+    };
+  if (cardState === 'issued' || cardState === 'requested')
+    return { ...newCard, forChild: newCard.forChild(nicknameOf(child, t)) };
+
+  const reason = declineReasons[declineReason];
+  if (isAdultOnly(mcc)) return { reason, forGuardian: adultOnly, forChild: adultOnly };
+  return { reason, forGuardian: declineForGuardian[declineReason], forChild: declineForChild[declineReason] };
+}
