@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 
-import { maskBirthDate } from '@/features/children/birth-date';
+import { maskDate } from '@/i18n/typed-date';
 import { maskPairingCode } from '@/features/pairing/code-mask';
 
 const keyByKey = (mask, keys) => Array.from(keys).reduce((shown, key) => mask(shown + key), '');
@@ -8,15 +8,12 @@ const keyByKey = (mask, keys) => Array.from(keys).reduce((shown, key) => mask(sh
 test.each(['01032018', '01/03/2018', '1/3/2018', '1-3-2018', '01.03.2018', '1 3 2018'])(
   'the birth date %s reads 01/03/2018, typed or pasted',
   (typed) => {
-    expect([keyByKey(maskBirthDate, typed), maskBirthDate(` ${typed} `)]).toEqual([
-      '01/03/2018',
-      '01/03/2018',
-    ]);
+    expect([keyByKey(maskDate, typed), maskDate(` ${typed} `)]).toEqual(['01/03/2018', '01/03/2018']);
   },
 );
 
 test('a birth date pasted year first is turned round', () => {
-  expect(maskBirthDate('2018-03-01')).toBe('01/03/2018');
+  expect(maskDate('2018-03-01')).toBe('01/03/2018');
 });
 
 test.each(['abcd2345', 'ABCD-2345', 'abcd 2345', 'ab cd – 23 45'])(

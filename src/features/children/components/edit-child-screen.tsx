@@ -8,10 +8,10 @@ import { useCommand } from '@/features/commands/use-command';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useLeave } from '@/hooks/go-back';
 import { useCheckedForm } from '@/hooks/use-checked-form';
+import { dateField, maskDate } from '@/i18n/typed-date';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
-import { birthDateField, maskBirthDate } from '../birth-date';
 import { closeChild, editChild } from '../child-commands';
 import { selectOwnNickname } from '../nickname-of';
 import { profileSchema } from '../profile-form';
@@ -27,13 +27,13 @@ export function EditChildScreen({ child }: { child: Child }): ReactNode {
   const form = useCheckedForm({
     initialValues: {
       firstName: shown.firstName,
-      birthDate: maskBirthDate(shown.birthDate),
+      birthDate: maskDate(shown.birthDate),
       avatarColor: shown.avatarColor,
       picture: shown.picture ?? '',
       nickname: shown.nickname,
       earlyReader: String(shown.earlyReader),
     },
-    schema: profileSchema(birthDateField(t)),
+    schema: profileSchema(dateField(t)),
     command,
     onSubmit: (typed) => command.send(editChild(child.id, shown, typed), { onDone: leave }),
   });

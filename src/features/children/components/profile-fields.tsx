@@ -8,9 +8,9 @@ import { Panel, Row } from '@/components/layout';
 import { ListSwitch } from '@/components/list-item';
 import type { FieldBinding } from '@/hooks/use-checked-form';
 import { useNow } from '@/hooks/use-now';
+import { dateField, maskDate } from '@/i18n/typed-date';
 import { useTexts } from '@/i18n/use-texts';
 
-import { birthDateField, maskBirthDate } from '../birth-date';
 import type { ProfileValues } from '../profile-form';
 
 import { LikenessPicker } from './likeness-picker';
@@ -19,7 +19,7 @@ export function ProfileFields({ field }: { field: (name: keyof ProfileValues) =>
   const t = useTexts();
   const now = useNow();
   const [birthDate, nickname, earlyReader] = [field('birthDate'), field('nickname'), field('earlyReader')];
-  const born = birthDateField(t).safeParse(birthDate.value).data;
+  const born = dateField(t).safeParse(birthDate.value).data;
   const byAge = born !== undefined && isEarlyReaderByAge(born, now);
 
   return (
@@ -30,7 +30,7 @@ export function ProfileFields({ field }: { field: (name: keyof ProfileValues) =>
         placeholder={t.children.datePattern}
         inputMode="numeric"
         {...birthDate}
-        onChangeText={(typed) => birthDate.onChangeText(maskBirthDate(typed))}
+        onChangeText={(typed) => birthDate.onChangeText(maskDate(typed))}
       />
       <Panel>
         <ListSwitch
