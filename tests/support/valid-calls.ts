@@ -27,6 +27,7 @@ export async function validCalls(server) {
   const disputed = { id: newId(), reason: 'wrong_amount', ...(await newPurchase()).body };
   await guardian.post('/disputes', disputed);
   const described = { channel: 'online', originalAmount: 1, originalCurrency: 'USD' };
+  const limit = { category: 'toys_games', period: 'week', amountCents: 5000 };
   const calls = {
     'get /health': { who: 'anyone' },
     'post /auth/login': { who: 'anyone', body: { email, password: 'correct horse' } },
@@ -116,6 +117,14 @@ export async function validCalls(server) {
       who: 'confirmed',
       owned: true,
       body: { childId, categories: { online: true }, allowAbroad: true, rulesRevision: null },
+      also: [{ childId, allowAbroad: true, abroadUntil: '2099-01-24', limits: [limit] }],
+    },
+    'put /limits': { who: 'confirmed', owned: true, body: { childId, ...limit, rulesRevision: null } },
+    'put /shops': {
+      who: 'confirmed',
+      owned: true,
+      body: { childId, entryId: entry.id, rule: 'allow', rulesRevision: null },
+      also: [{ childId, shopId: newId(), rule: null }],
     },
     'post /card/request': {
       who: 'confirmed',
