@@ -1,8 +1,8 @@
 import type { CardState } from './card-states';
 import { isAdultOnly, type Category, type CategorySwitches } from './categories';
 import { saoPauloDate } from './periods';
-import { passFor, shopRuleAt, type AtAShop, type Pass, type Shop } from './shop-rules';
-import { limitsPassedBy, type Limit } from './spending-limits';
+import { livePasses, passFor, shopRuleAt, type AtAShop, type Pass, type Shop } from './shop-rules';
+import { limitAt, limitsPassedBy, type Limit } from './spending-limits';
 import type { Child } from './wire/shapes';
 
 export const HOME_COUNTRY = 'BR';
@@ -48,6 +48,17 @@ export function abroadAt({ allowAbroad, abroadUntil }: Abroad, now: Date): Abroa
   return abroadUntil !== null && abroadUntil < saoPauloDate(now)
     ? { allowAbroad: false, abroadUntil: null }
     : { allowAbroad, abroadUntil };
+}
+
+type TimedRules = Abroad & { limits: Limit[]; passes: Pass[] };
+
+/** The rules that end or start afresh by the clock alone, as they stand at that time. */
+export function timedRulesAt(rules: TimedRules, now: Date): TimedRules {
+  return {
+    ...abroadAt(rules, now),
+    limits: rules.limits.map((limit) => limitAt(limit, now)),
+    passes: livePasses(rules.passes, now),
+  };
 }
 
 function brokenRules(rules: SpendingRules, attempt: PurchaseAttempt, now: Date): DeclineReason[] {

@@ -9,6 +9,7 @@ export * from './money';
 export * from './periods';
 export * from './pictures';
 export * from './purchase-cost';
+export * from './room-to-spend';
 export * from './shop-rules';
 export * from './shops';
 export * from './spending-limits';

@@ -24,6 +24,10 @@ export function isSameKind(one: LimitKind, other: LimitKind): boolean {
   return one.category === other.category && one.period === other.period;
 }
 
+export function byPeriod(one: LimitKind, other: LimitKind): number {
+  return LIMIT_PERIODS.indexOf(one.period) - LIMIT_PERIODS.indexOf(other.period);
+}
+
 /** A limit starts afresh by the clock alone, with nothing stored or sent. */
 export function limitAt(limit: Limit, now: Date): Limit {
   const { period, resetsAt } = limit;

@@ -14,6 +14,7 @@ import {
   type JustificationInput,
   type JustificationRemovalInput,
   type Language,
+  type LimitInput,
   type Me,
   type MoneyRequest,
   type MoneyRequestInput,
@@ -24,6 +25,7 @@ import {
   type RequestPage,
   type RequestsQuery,
   type RestrictionsInput,
+  type ShopRuleInput,
   type StatementPage,
   type StatementQuery,
   type StatementTotals,
@@ -82,6 +84,10 @@ export class PatacaApi {
 
   restrict = (input: RestrictionsInput, pinHash: string): Promise<{ child: Child }> =>
     this.send('put', '/restrictions', input, pinHash);
+  setLimit = (input: LimitInput, pinHash: string): Promise<{ child: Child }> =>
+    this.send('put', '/limits', input, pinHash);
+  ruleShop = (input: ShopRuleInput, pinHash: string): Promise<{ child: Child }> =>
+    this.send('put', '/shops', input, pinHash);
   requestCard = (input: CardRequestInput, pinHash: string): Promise<CardReply> =>
     this.send('post', '/card/request', input, pinHash);
   actOnCard = (action: GuardianCardAction, input: CardActionInput, pinHash: string): Promise<CardReply> =>

@@ -49,16 +49,20 @@ export function ListAction({
   );
 }
 
-/** The whole row is the switch. */
-export function ListSwitch({
-  on,
-  onFlip,
-  disabled,
-  busy,
-  ...item
-}: Props & { on: boolean; onFlip: (on: boolean) => void; disabled?: boolean; busy?: boolean }): ReactNode {
+export interface SwitchProps {
+  on: boolean;
+  onFlip: (on: boolean) => void;
+  disabled?: boolean;
+  busy?: boolean;
+}
+
+function asSwitch({ on, onFlip, disabled, busy }: SwitchProps): Omit<PressableProps, 'style'> {
+  return { role: 'switch', 'aria-checked': on, 'aria-busy': busy, disabled, onPress: () => onFlip(!on) };
+}
+
+function Track({ on, disabled, busy }: SwitchProps): ReactNode {
   const palette = usePalette();
-  const track = (
+  return (
     <View
       style={[
         styles.track,
@@ -72,16 +76,32 @@ export function ListSwitch({
       </View>
     </View>
   );
+}
+
+/** The whole row is the switch. */
+export function ListSwitch({
+  title,
+  detail,
+  emblem,
+  ...state
+}: Omit<Props, 'trailing'> & SwitchProps): ReactNode {
   return (
     <ListAction
-      role="switch"
-      aria-checked={on}
-      aria-busy={busy}
-      disabled={disabled}
-      onPress={() => onFlip(!on)}
-      {...item}
-      trailing={track}
+      {...asSwitch(state)}
+      title={title}
+      detail={detail}
+      emblem={emblem}
+      trailing={<Track {...state} />}
     />
+  );
+}
+
+/** For the end of a row whose words open something else. */
+export function Switch({ label, ...state }: SwitchProps & { label: string }): ReactNode {
+  return (
+    <Touchable aria-label={label} {...asSwitch(state)}>
+      <Track {...state} />
+    </Touchable>
   );
 }
 

@@ -1,11 +1,4 @@
-import {
-  abroadAt,
-  isEarlyReaderByAge,
-  limitAt,
-  livePasses,
-  switchesAllowing,
-  type Child,
-} from '@pataca/domain';
+import { isEarlyReaderByAge, switchesAllowing, timedRulesAt, type Child } from '@pataca/domain';
 
 import type { ColumnsOf } from '../../platform/database/model';
 import { together, type Operand, type Queries, type Query } from '../../platform/database/query';
@@ -47,10 +40,8 @@ function ownFields(child: ChildRecord, now: Date): Partial<Child> {
     status: child.status,
     revision: child.revision,
     rulesRevision: child.rulesRevision,
-    ...abroadAt(child, now),
+    ...timedRulesAt(child, now),
     categories: switchesAllowing(child.allowedCategories),
-    limits: child.limits.map((limit) => limitAt(limit, now)),
-    passes: livePasses(child.passes, now),
     unexplainedCount: child.unexplainedCount,
     createdAt: child.createdAt.toISOString(),
   };

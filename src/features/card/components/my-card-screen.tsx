@@ -2,6 +2,9 @@ import type { Child } from '@pataca/domain';
 import type { ReactNode } from 'react';
 
 import { Page } from '@/components/page';
+import { RoomTiles } from '@/features/limits/components/room-tiles';
+import { useChildNow } from '@/features/limits/use-child-now';
+import { useRooms } from '@/features/limits/use-rooms';
 import { PlaceGrid } from '@/features/restrictions/components/place-grid';
 import { placesOf } from '@/features/restrictions/places-of';
 import { useRefresher } from '@/features/sync/use-refresher';
@@ -11,15 +14,23 @@ import { cardStory } from '../card-story';
 
 import { CardFace } from './card-face';
 
-export function MyCardScreen({ child }: { child: Child }): ReactNode {
+export function MyCardScreen({ child: stored }: { child: Child }): ReactNode {
+  const child = useChildNow(stored);
+  const rooms = useRooms(child);
   const t = useTexts();
   const refresher = useRefresher();
   const places = child.card?.state === 'active' ? placesOf(child, true) : [];
   const names = places.map((place) => t.pictures.names[place]).join(', ');
-  const says = [cardStory(child, t), names && t.spoken.cardWorksFor(names), names && t.spoken.tapPictures];
+  const says = [
+    cardStory(child, t),
+    ...rooms.map(({ sentence }) => sentence),
+    names && t.spoken.cardWorksFor(names),
+    names && t.spoken.tapPictures,
+  ];
   return (
     <Page title={t.card.mine} says={says} refreshControl={refresher}>
       <CardFace child={child} />
+      <RoomTiles rooms={rooms} inCash />
       <PlaceGrid child={child} allowed />
       <PlaceGrid child={child} allowed={false} />
     </Page>

@@ -8,6 +8,8 @@ import { Shortcuts, type Shortcut } from '@/components/shortcuts';
 import { cardStory } from '@/features/card/card-story';
 import { CommandNotices } from '@/features/commands/components/command-notices';
 import { selectUnexplainedCount } from '@/features/explanations/explanation.selectors';
+import { RoomTiles } from '@/features/limits/components/room-tiles';
+import { useRooms } from '@/features/limits/use-rooms';
 import { SwitchPersonButton } from '@/features/people/components/switch-person-button';
 import { RequestsGlance } from '@/features/requests/components/requests-glance';
 import { selectUnseenAnswers } from '@/features/requests/request.service';
@@ -29,10 +31,13 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const refresher = useRefresher();
   const belowZero = belowZeroStory(child, t);
+  // An overall limit that leaves more than the money there is would only repeat the balance.
+  const rooms = useRooms(child).filter(({ category, period }) => category ?? period);
   const says = [
     t.home.greeting(child.firstName),
     child.balanceCents > 0 ? t.spoken.youHave(t.format.money(child.balanceCents)) : t.spoken.noMoney,
     ...(belowZero ? Object.values(belowZero) : []),
+    ...rooms.map(({ sentence }) => sentence),
     child.card && child.card.state !== 'active' && cardStory(child, t),
     usePhoneState(selectUnseenAnswers).length > 0 && t.spoken.newAnswer,
     usePhoneState((state) => selectUnexplainedCount(state, child)) > 0 && t.spoken.toExplain,
@@ -56,6 +61,7 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
       <CommandNotices />
       <ChildHero child={child} />
       {belowZero && <Notice icon="purse" ink="waiting" {...belowZero} />}
+      <RoomTiles rooms={rooms} />
       <Shortcuts items={[shortcut('ask', t.requests.ask), shortcut('statement', t.statement.title)]} />
       <ExplainPrompt child={child} />
       <RequestsGlance />

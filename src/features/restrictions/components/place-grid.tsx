@@ -9,20 +9,37 @@ import { Notice } from '@/components/notice';
 import { TileGrid } from '@/components/picture-tile';
 import { Sayable } from '@/components/sayable';
 import { Section } from '@/components/section';
+import { CATEGORY_PICTURES } from '@/constants/category-pictures';
+import type { DrawingName } from '@/constants/drawings';
 import { corners, gaps } from '@/constants/tokens';
 import { nicknameOf } from '@/features/children/nickname-of';
+import { useChildNow } from '@/features/limits/use-child-now';
+import { shopExceptions } from '@/features/shops/shop-exceptions';
 import { useTexts } from '@/i18n/use-texts';
 
 import { placesOf } from '../places-of';
 
 const PLACE_WIDTH = 78;
 
+function PlacePicture({ name, allowed }: { name: DrawingName; allowed: boolean }): ReactNode {
+  return (
+    <View>
+      <View style={!allowed && styles.faded}>
+        <Drawing name={name} size={44} />
+      </View>
+      <View style={styles.sign}>{!allowed && <Drawing name="forbidden" size={24} />}</View>
+    </View>
+  );
+}
+
 /** In pictures, for the child: where an active card works, or with `allowed` false where it doesn't. */
-export function PlaceGrid({ child, allowed }: { child: Child; allowed: boolean }): ReactNode {
+export function PlaceGrid({ child: stored, allowed }: { child: Child; allowed: boolean }): ReactNode {
   const t = useTexts();
-  const places = placesOf(child, allowed);
+  const child = useChildNow(stored);
+  const [places, shops] = [placesOf(child, allowed), shopExceptions(child, allowed)];
+  const verdict = allowed ? t.spoken.allowed : t.spoken.notAllowed;
   if (child.card?.state !== 'active') return null;
-  if (places.length === 0)
+  if (places.length + shops.length === 0)
     return allowed && <Notice icon="waiting" text={t.card.nowhereForChild(nicknameOf(child, t))} />;
 
   return (
@@ -30,23 +47,22 @@ export function PlaceGrid({ child, allowed }: { child: Child; allowed: boolean }
       <Panel style={styles.panel}>
         <TileGrid narrowest={PLACE_WIDTH}>
           {places.map((place) => (
-            <Sayable
-              key={place}
-              says={[t.pictures.names[place], allowed ? t.spoken.allowed : t.spoken.notAllowed]}
-              style={styles.place}
-            >
-              <View>
-                <View style={!allowed && styles.faded}>
-                  <Drawing name={place} size={44} />
-                </View>
-                <View style={styles.sign}>{!allowed && <Drawing name="forbidden" size={24} />}</View>
-              </View>
+            <Sayable key={place} says={[t.pictures.names[place], verdict]} style={styles.place}>
+              <PlacePicture name={place} allowed={allowed} />
               <AppText kind="smallStrong" ink={allowed ? 'text' : 'quiet'} centred>
                 {t.pictures.names[place]}
               </AppText>
             </Sayable>
           ))}
         </TileGrid>
+        {shops.map(({ id, name, category }) => (
+          <Sayable key={id} says={[name, verdict]} style={styles.shop}>
+            <PlacePicture name={CATEGORY_PICTURES[category]} allowed={allowed} />
+            <AppText kind="smallStrong" ink={allowed ? 'text' : 'quiet'} style={styles.shopName}>
+              {name}
+            </AppText>
+          </Sayable>
+        ))}
       </Panel>
     </Section>
   );
@@ -55,6 +71,8 @@ export function PlaceGrid({ child, allowed }: { child: Child; allowed: boolean }
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: gaps.sm, paddingVertical: gaps.sm, borderRadius: corners.hero },
   place: { alignItems: 'center', gap: gaps.xs, paddingVertical: gaps.xs },
+  shop: { flexDirection: 'row', alignItems: 'center', gap: gaps.lg, paddingHorizontal: gaps.lg },
+  shopName: { flex: 1 },
   faded: { opacity: 0.5 },
   sign: { position: 'absolute', right: -gaps.sm, bottom: -2 },
 });

@@ -1,28 +1,37 @@
-import { CATEGORIES, type Child } from '@pataca/domain';
-import type { ComponentProps, ReactNode } from 'react';
+import { allowedCategories, CATEGORIES, type Child } from '@pataca/domain';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Panel } from '@/components/layout';
-import { ListSwitch } from '@/components/list-item';
+import { ListAction, type SwitchProps } from '@/components/list-item';
 import { Notice, ProblemNotice } from '@/components/notice';
 import { Page } from '@/components/page';
-import { ABROAD_EMBLEM, CATEGORY_EMBLEMS } from '@/constants/icons';
 import { gaps } from '@/constants/tokens';
 import { CommandNotices, useUnseenCommands } from '@/features/commands/components/command-notices';
+import { OverallLimits } from '@/features/limits/components/overall-limits';
+import { useChildNow } from '@/features/limits/use-child-now';
+import { ShopList } from '@/features/shops/components/shop-list';
 import { useOfflineReason } from '@/features/sync/use-offline-reason';
 import { useTexts } from '@/i18n/use-texts';
 
 import { RESTRICTIONS, restrictionSubject, type Restriction } from '../restriction-commands';
 import { useRestrictions } from '../use-restrictions';
 
-export function RestrictionsScreen({ child }: { child: Child }): ReactNode {
-  const { restrictions: words, commands } = useTexts();
+import { AbroadSection } from './abroad-section';
+import { CategoryRow } from './category-row';
+
+export function RestrictionsScreen({ child: stored }: { child: Child }): ReactNode {
+  const { restrictions: words, commands, setup } = useTexts();
+  const child = useChildNow(stored);
+  // The suggestion outstays the first switch, or the rows would move under the guardian's thumb.
+  const [beganWithNothing] = useState(allowedCategories(child.categories).length === 0);
   const offline = useOfflineReason();
   const { isOn, isSaving, flip, problem, sheet } = useRestrictions(child);
   const subjects = RESTRICTIONS.map((restriction) => restrictionSubject(child.id, restriction));
   const hasNews = useUnseenCommands(subjects).length > 0 || problem !== null;
-  const switchFor = (restriction: Restriction): Omit<ComponentProps<typeof ListSwitch>, 'title'> => ({
+  const switchFor = (restriction: Restriction): SwitchProps => ({
     on: isOn(restriction),
     busy: isSaving(restriction),
     onFlip: (allowed) => flip(restriction, allowed),
@@ -31,7 +40,7 @@ export function RestrictionsScreen({ child }: { child: Child }): ReactNode {
 
   return (
     <Page
-      title={words.title}
+      title={words.titleOf(child.firstName)}
       exit="back"
       action={
         RESTRICTIONS.some(isSaving) && (
@@ -52,25 +61,23 @@ export function RestrictionsScreen({ child }: { child: Child }): ReactNode {
       <AppText kind="small" ink="quiet">
         {offline ?? words.intro(child.firstName)}
       </AppText>
+      {beganWithNothing && child.limits.length === 0 && (
+        <Panel fill="hero">
+          <ListAction
+            title={setup.seeSuggestion}
+            detail={setup.steps.places.detail}
+            onPress={() => router.navigate(`/child/${child.id}/suggestion`)}
+          />
+        </Panel>
+      )}
+      <OverallLimits child={child} />
       <Panel gap="sm">
         {CATEGORIES.map((category) => (
-          <ListSwitch
-            key={category}
-            emblem={CATEGORY_EMBLEMS[category]}
-            title={words.categories[category].name}
-            detail={words.categories[category].examples}
-            {...switchFor(category)}
-          />
+          <CategoryRow key={category} child={child} category={category} {...switchFor(category)} />
         ))}
       </Panel>
-      <Panel>
-        <ListSwitch
-          emblem={ABROAD_EMBLEM}
-          title={words.allowAbroad}
-          detail={words.abroadDetail}
-          {...switchFor('abroad')}
-        />
-      </Panel>
+      <ShopList child={child} />
+      <AbroadSection child={child} {...switchFor('abroad')} />
       <Notice icon="shield" text={words.adultOnly} />
       {sheet}
     </Page>

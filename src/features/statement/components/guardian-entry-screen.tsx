@@ -9,6 +9,7 @@ import { Page } from '@/components/page';
 import { Pill } from '@/components/pill';
 import { Spotlight } from '@/components/spotlight';
 import { ExplanationSection } from '@/features/explanations/components/explanation-section';
+import { EntryShop } from '@/features/shops/components/entry-shop';
 import { CoverDebt } from '@/features/transfers/components/cover-debt';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -52,6 +53,7 @@ export function GuardianEntryScreen({ entry, child }: { entry: Entry; child: Chi
       <PurchaseStory entry={entry} />
       {showsExplanation(entry) && <ExplanationSection entry={entry} childName={child.firstName} />}
       <EntryFacts entry={entry} child={child} />
+      <EntryShop entry={entry} child={child} />
       {canDispute && (
         <Button
           look="danger"

@@ -1,5 +1,6 @@
 export const restrictions = {
   title: 'Restrictions',
+  titleOf: (name: string): string => `Restrictions for ${name}`,
   intro: (name: string): string => `${name}'s card works only where you switch it on. Changes apply at once.`,
   question: (name: string): string => `Change where ${name}'s card works?`,
   allowAbroad: 'Allow purchases abroad',
@@ -8,6 +9,22 @@ export const restrictions = {
   abroad: 'Purchases abroad',
   switchOn: (what: string, name: string): string => `Switch on “${what}” for ${name}`,
   switchOff: (what: string, name: string): string => `Switch off “${what}” for ${name}`,
+  trip: {
+    title: 'Trip',
+    plan: 'Only until a date',
+    change: 'Change the last day',
+    endsByItself: 'It switches off by itself afterwards',
+    until: (date: string): string => `Until ${date}`,
+    lastDay: 'Last day',
+    lengths: 'Usual lengths',
+    days: (count: number): string => `${count} days`,
+    over: 'That day is over. Choose today or a later one.',
+    endsOn: (date: string): string => `Until the end of ${date}, Brasília time.`,
+    explains: (name: string): string =>
+      `From now until that day, ${name}'s card also works outside Brazil, in the same kinds of shop and within the same limits.`,
+    save: 'Allow abroad until then',
+    command: (date: string, name: string): string => `Allow purchases abroad for ${name} until ${date}`,
+  },
   categories: {
     restaurants: { name: 'Restaurants', examples: 'Restaurants, pizzerias, buffets' },
     snack_bars: { name: 'Snack bars', examples: 'School canteens, bakeries, ice cream' },

@@ -2,6 +2,7 @@ import type * as en from '../en';
 
 export const restrictions: typeof en.restrictions = {
   title: 'Onde pode usar',
+  titleOf: (name) => `Onde ${name} pode usar`,
   intro: (name) => `O cartão de ${name} só funciona onde você liberar. As mudanças valem na hora.`,
   question: (name) => `Mudar onde o cartão de ${name} funciona?`,
   allowAbroad: 'Permitir compras no exterior',
@@ -10,6 +11,22 @@ export const restrictions: typeof en.restrictions = {
   abroad: 'Compras no exterior',
   switchOn: (what, name) => `Ligar “${what}” para ${name}`,
   switchOff: (what, name) => `Desligar “${what}” para ${name}`,
+  trip: {
+    title: 'Viagem',
+    plan: 'Só até uma data',
+    change: 'Mudar o último dia',
+    endsByItself: 'Depois desliga sozinho',
+    until: (date) => `Até ${date}`,
+    lastDay: 'Último dia',
+    lengths: 'Durações comuns',
+    days: (count) => `${count} dias`,
+    over: 'Esse dia já passou. Escolha hoje ou outro mais à frente.',
+    endsOn: (date) => `Até o fim de ${date}, no horário de Brasília.`,
+    explains: (name) =>
+      `De agora até esse dia, o cartão de ${name} também funciona fora do Brasil, nos mesmos tipos de loja e com os mesmos limites.`,
+    save: 'Liberar o exterior até lá',
+    command: (date, name) => `Permitir compras no exterior para ${name} até ${date}`,
+  },
   categories: {
     restaurants: { name: 'Restaurantes', examples: 'Restaurantes, pizzarias, bufês' },
     snack_bars: { name: 'Lanchonetes', examples: 'Cantinas, padarias, sorveterias' },

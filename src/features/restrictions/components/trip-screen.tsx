@@ -1,0 +1,83 @@
+import { saoPauloDate, type Child } from '@pataca/domain';
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'react-redux';
+import { z } from 'zod';
+
+import { AppText } from '@/components/app-text';
+import { Choice } from '@/components/choice';
+import { DiscardGuard } from '@/components/discard-guard';
+import { Field } from '@/components/field';
+import { Row } from '@/components/layout';
+import { Notice } from '@/components/notice';
+import { Page } from '@/components/page';
+import { ABROAD_EMBLEM } from '@/constants/icons';
+import { useCommand } from '@/features/commands/use-command';
+import { useChildNow } from '@/features/limits/use-child-now';
+import { OnlineButton } from '@/features/sync/components/online-button';
+import { useLeave } from '@/hooks/go-back';
+import { useCheckedForm } from '@/hooks/use-checked-form';
+import { useNow } from '@/hooks/use-now';
+import { translated } from '@/i18n/describe-issue';
+import { dateField, maskDate } from '@/i18n/typed-date';
+import { useTexts } from '@/i18n/use-texts';
+import type { PhoneState } from '@/store/root-reducer';
+
+import { planTrip } from '../restriction-commands';
+
+const USUAL_DAYS = [3, 7, 15, 30];
+
+export function TripScreen({ child }: { child: Child }): ReactNode {
+  const t = useTexts();
+  const words = t.restrictions.trip;
+  const now = useNow();
+  const store = useStore<PhoneState>();
+  const command = useCommand();
+  const leave = useLeave();
+  const [initialValues] = useState({ lastDay: maskDate(useChildNow(child).abroadUntil ?? '') });
+  const notOver = z.string().refine((day) => day >= saoPauloDate(now), translated(words.over));
+  const form = useCheckedForm({
+    initialValues,
+    schema: z.object({ lastDay: dateField(t).pipe(notOver) }),
+    command,
+    onSubmit({ lastDay }) {
+      const trip = planTrip(store.getState(), child.id, lastDay);
+      return command.send(trip, { confirm: { title: `${trip.label(t, child.firstName)}?` }, onDone: leave });
+    },
+  });
+  const field = form.field('lastDay');
+  const lastDay = dateField(t).pipe(notOver).safeParse(field.value).data;
+
+  return (
+    <Page title={words.title} exit="back" footer={<OnlineButton label={words.save} {...form.button} />}>
+      <Field
+        label={words.lastDay}
+        placeholder={t.children.datePattern}
+        inputMode="numeric"
+        hint={lastDay && words.endsOn(t.format.date(parseISO(lastDay)))}
+        {...field}
+        onChangeText={(typed) => field.onChangeText(maskDate(typed))}
+      />
+      <Row role="radiogroup" aria-label={words.lengths} gap="sm" wrap>
+        {USUAL_DAYS.map((days) => {
+          const typed = maskDate(saoPauloDate(addDays(now, days)));
+          return (
+            <Choice
+              key={days}
+              label={words.days(days)}
+              chosen={typed === field.value}
+              onPress={() => field.onChangeText(typed)}
+              style={{ flexGrow: 1 }}
+            >
+              <AppText kind="smallStrong">{words.days(days)}</AppText>
+            </Choice>
+          );
+        })}
+      </Row>
+      <Notice {...ABROAD_EMBLEM} text={words.explains(child.firstName)} />
+      <DiscardGuard when={form.unsaved} />
+      {command.sheet}
+    </Page>
+  );
+}

@@ -1,0 +1,22 @@
+export const setup = {
+  title: 'Left to set up',
+  titleOf: (name: string): string => `Left to set up for ${name}`,
+  progress: (done: number, all: number): string => `${done} of ${all} done`,
+  steps: {
+    pair: { title: 'Pair a phone or tablet', detail: 'With a code or a QR code' },
+    card: { title: 'Request the card', detail: "It comes with your child's name" },
+    cardOnItsWay: { title: 'The card is being made', detail: 'Activate it when it arrives' },
+    activate: { title: 'Activate the card', detail: 'Once it is in your hands' },
+    places: { title: 'Choose where it works', detail: 'Places and limits for the age' },
+    money: { title: 'Send the first money', detail: 'It arrives at once' },
+  },
+  seeSuggestion: 'Start from a suggestion',
+  suggestion: 'Suggestion',
+  forAge: (age: number): string => `A start for age ${age}`,
+  intro: 'Keep what suits your family. You can change any of it later.',
+  places: 'Switch on',
+  limits: 'Limits',
+  accept: 'Use these places and limits',
+  chooseMyself: 'Choose one by one',
+  command: (name: string): string => `Set the suggested places and limits for ${name}`,
+};
