@@ -1,10 +1,13 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { useRef, type RefObject } from 'react';
 
 import type { StatementLine } from './day-lines';
 
-export interface ReadingPlace extends Pick<FlashListProps<StatementLine>, 'onScroll' | 'onLoad'> {
+export interface ReadingPlace extends Pick<
+  FlashListProps<StatementLine>,
+  'onScroll' | 'onLoad' | 'onCommitLayoutEffect'
+> {
   ref: RefObject<FlashListRef<StatementLine> | null>;
 }
 
@@ -15,12 +18,12 @@ export interface ReadingPlace extends Pick<FlashListProps<StatementLine>, 'onScr
 export function useReadingPlace(childId: string | undefined): ReadingPlace {
   const ref = useRef<FlashListRef<StatementLine>>(null);
   const place = useRef<{ childId?: string; lineId?: string; viewOffset: number }>(null);
-  const away = useRef(false);
+  const reader = useRef<'here' | 'away' | 'returning'>('here');
   const focused = useIsFocused();
 
   function remember(): void {
     const list = ref.current;
-    if (!list || away.current) return;
+    if (!list || !focused || reader.current !== 'here') return;
     const index = Math.max(0, list.getFirstVisibleIndex());
     place.current = {
       childId,
@@ -29,24 +32,29 @@ export function useReadingPlace(childId: string | undefined): ReadingPlace {
     };
   }
 
-  async function restore(): Promise<void> {
-    const [list, last] = [ref.current, place.current];
-    const index = list?.props.data?.findIndex(({ id }) => id === last?.lineId) ?? -1;
+  async function restore(list: FlashListRef<StatementLine>): Promise<void> {
+    const last = place.current;
+    const index = list.props.data?.findIndex(({ id }) => id === last?.lineId) ?? -1;
+    reader.current = 'returning';
     if (last && last.childId === childId && index >= 0)
-      await list?.scrollToIndex({ index, viewOffset: last.viewOffset, animated: false });
-    away.current = false;
+      await list.scrollToIndex({ index, viewOffset: last.viewOffset, animated: false });
+    if (reader.current === 'returning') reader.current = 'here';
   }
 
-  // A list that was hidden behind another screen has to lay itself out again first.
-  const onReturn = useEffectEvent(() => away.current && void restore());
-  useEffect(() => {
-    if (!focused) return;
-    const frame = requestAnimationFrame(onReturn);
-    return () => {
-      cancelAnimationFrame(frame);
-      away.current = true;
-    };
-  }, [focused]);
+  /** A list hidden behind another screen may have no size, and is laid out again on its return. */
+  function onLaidOut(): void {
+    const list = ref.current;
+    if (!focused || !list?.getWindowSize().height) reader.current = 'away';
+    else if (reader.current === 'away') void restore(list);
+  }
 
-  return { ref, onScroll: remember, onLoad: () => void restore() };
+  return {
+    ref,
+    onScroll: remember,
+    onCommitLayoutEffect: onLaidOut,
+    onLoad() {
+      reader.current = 'away';
+      onLaidOut();
+    },
+  };
 }
