@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { Sessions } from '@pataca/server/core/sessions/session.model';
 import { Mails } from '@pataca/server/platform/mail/mail.model';
 import { afterEach, expect, test, vi } from 'vitest';
@@ -97,6 +99,23 @@ test('a job runs by itself when the clock has moved, again while more remains, a
   await expect.poll(() => run.mock.calls.length).toBe(2);
   server.clock.advanceMinutes(24 * 60);
   await expect.poll(() => run.mock.calls.length).toBe(3);
+});
+
+test('catching up waits for a job that another job wakes', async () => {
+  const { dueWork } = server.services;
+  const steps = [];
+  const wake = dueWork.add({
+    name: 'woken',
+    every: { years: 1 },
+    run: () => sleep(1).then(() => void steps.push('woken')),
+  });
+  dueWork.add({
+    name: 'waking',
+    every: { years: 1 },
+    run: () => sleep(20).then(() => steps.push('waking') && wake()),
+  });
+  await dueWork.catchUp();
+  expect(steps).toEqual(['woken', 'waking', 'woken']);
 });
 
 test('a push token belongs to one sign-in, however many claim it at once, and can be withdrawn', async () => {

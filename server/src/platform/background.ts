@@ -13,7 +13,8 @@ export class Background {
     this.running.add(running);
   }
 
+  /** Also waits for the work that this work starts. */
   async finish(): Promise<void> {
-    await Promise.all(this.running);
+    while (this.running.size > 0) await Promise.all(this.running);
   }
 }
