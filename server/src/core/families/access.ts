@@ -53,6 +53,6 @@ export function eachChildOf<Result>(
 ): Query<Result[]> {
   if (childId !== null) return ask(childId).map((answer) => [answer]);
   return Guardianships.all({ guardianId }, { with: (row) => ({ answer: ask(row.childId) }) }).map((rows) =>
-    rows.map(({ answer }) => answer as Result),
+    rows.map(({ answer }) => answer),
   );
 }

@@ -15,7 +15,7 @@ export class Query<Result = unknown> {
 }
 
 export type Queries = Record<string, Query>;
-export type ResultOf<Asked> = Asked extends Query<infer Result> ? Result : never;
+type ResultOf<Asked> = Asked extends Query<infer Result> ? Result : never;
 export type ResultsOf<Asked> = { [Name in keyof Asked]: ResultOf<Asked[Name]> };
 
 export function fieldsOf(queries: Queries): Fields {
