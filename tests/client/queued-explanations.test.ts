@@ -41,17 +41,19 @@ test('a queued explanation is not called explained, and removing it before it le
   expect([shown(), queueOf(app), await keptFilesOf(app)]).toEqual([['none', 1], [], []]);
 });
 
-test('an accepted explanation stays explained while the phone cannot catch up', async () => {
-  const { relay, app, explain, shown } = await withPurchase();
+test('an accepted explanation stays explained, and is counted once, while the phone cannot catch up', async () => {
+  const { child, relay, app, explain, shown } = await withPurchase();
+  await child.buy(200);
+  await app.dispatch(catchUp());
   relay.meddle = dropping('GET /statement');
   await explain('Pão');
   await untilIdle(app);
-  expect(shown()).toEqual(['explained', 0]);
+  expect(shown()).toEqual(['explained', 1]);
 
   relay.mend();
   app.keep(keepSending());
   await expect.poll(() => queueOf(app)).toEqual([]);
-  expect(shown()).toEqual(['explained', 0]);
+  expect(shown()).toEqual(['explained', 1]);
 });
 
 test('a new explanation takes the place of a refused one for the same purchase', async () => {

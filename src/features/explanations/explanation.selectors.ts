@@ -51,8 +51,7 @@ export const selectEntriesBeingExplained = createSelector(selectQueue, (queue) =
 export function selectUnexplainedCount(state: PhoneState, child: Child | undefined): number {
   if (!child) return 0;
   const queued = selectEntriesBeingExplained(state);
-  const since = selectEntries(state, child.id).filter(
-    (entry) => queued.includes(entry.id) && awaitsExplanation(entry),
-  );
-  return Math.max(0, child.unexplainedCount - since.length);
+  const held = selectEntries(state, child.id).filter(awaitsExplanation);
+  // The count can arrive before the entries that it counts.
+  return Math.max(child.unexplainedCount, held.length) - held.filter(({ id }) => queued.includes(id)).length;
 }
