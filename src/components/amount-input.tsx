@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { TOUCH_TARGET } from '@/constants/tokens';
-import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -29,11 +28,10 @@ interface Props extends TypedAmount {
   children?: ReactNode;
 }
 
-/** How a finished amount is written into the input. A child's has no zero centavos. */
+/** How a finished amount is written into the input. */
 export function useAmountText(): (cents: number) => string {
   const { format } = useTexts();
-  const write = useAppStatus().forChild ? format.roundMoney : format.money;
-  return (cents) => (cents > 0 ? write(cents) : '');
+  return (cents) => (cents > 0 ? format.money(cents) : '');
 }
 
 export function AmountInput({ label, error, ownKeypad, children, ...input }: Props): ReactNode {
@@ -49,6 +47,10 @@ export function AmountInput({ label, error, ownKeypad, children, ...input }: Pro
     problem ? 'danger' : 'text',
   );
 
+  function showAsRead(): void {
+    if (cents && input.value !== textOf(cents)) input.onChangeText(textOf(cents));
+  }
+
   return (
     <Column>
       <TextInput
@@ -60,8 +62,7 @@ export function AmountInput({ label, error, ownKeypad, children, ...input }: Pro
         autoCorrect={false}
         allowFontScaling={false}
         selectTextOnFocus
-        // Shows how typed or pasted text was read.
-        onBlur={() => cents && !ownKeypad && input.onChangeText(textOf(cents))}
+        onBlur={ownKeypad ? undefined : showAsRead}
         style={[style, styles.input]}
         {...input}
       />

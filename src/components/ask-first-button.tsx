@@ -28,7 +28,13 @@ export function AskFirstButton({ words, act, iconOnly, grow }: Props): ReactNode
     <>
       {iconOnly ? <IconButton ink="danger" {...opener} /> : <Button look="danger" grow={grow} {...opener} />}
       {asking && (
-        <Sheet title={words.question} detail={words.detail} dismissLabel={t.outbox.keep} onDismiss={close}>
+        <Sheet
+          title={words.question}
+          detail={words.detail}
+          says={[words.question, words.detail, t.outbox.says.binOrKeep]}
+          dismissLabel={t.outbox.keep}
+          onDismiss={close}
+        >
           <ProblemNotice problem={task.problem} />
           <Button
             look="danger"

@@ -9,7 +9,8 @@ import { Sheet } from './sheet';
 
 /** Asks before any way of leaving the screen loses what was put into it. */
 export function DiscardGuard({ when, onDiscard }: { when: boolean; onDiscard?: () => void }): ReactNode {
-  const { discard } = useTexts().common;
+  const { common, outbox } = useTexts();
+  const { discard } = common;
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
@@ -19,6 +20,7 @@ export function DiscardGuard({ when, onDiscard }: { when: boolean; onDiscard?: (
       <Sheet
         title={discard.title}
         detail={discard.detail}
+        says={[discard.title, discard.detail, outbox.says.binOrKeep]}
         dismissLabel={discard.stay}
         onDismiss={() => setLeaving(null)}
       >

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import type { Glyph } from '@/constants/icons';
-import { corners, gaps, textStyles } from '@/constants/tokens';
+import { corners, gaps, textStyles, TOUCH_TARGET } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -51,7 +51,11 @@ export function Field({
         </AppText>
       )}
       <Row gap="sm" style={[styles.box, { backgroundColor: palette.card, borderColor }]}>
-        {icon && <Icon name={icon} ink="quiet" />}
+        {icon && (
+          <Column style={styles.icon}>
+            <Icon name={icon} ink="quiet" />
+          </Column>
+        )}
         <TextInput
           aria-label={label}
           placeholder={icon && label}
@@ -89,10 +93,11 @@ export function Field({
 
 const styles = StyleSheet.create({
   box: { borderRadius: corners.row, borderWidth: 2, paddingHorizontal: gaps.md },
+  icon: { height: TOUCH_TARGET, alignSelf: 'flex-start', justifyContent: 'center' },
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: 48,
+    minHeight: TOUCH_TARGET,
     paddingVertical: gaps.md,
     fontFamily: textStyles.body.fontFamily,
     fontSize: textStyles.body.fontSize,

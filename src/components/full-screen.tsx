@@ -3,6 +3,7 @@ import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ScrollToError } from '@/hooks/use-error-in-view';
+import type { Sentences } from '@/hooks/use-speech';
 import { useSwitcherCover } from '@/hooks/use-switcher-cover';
 
 import { Page } from './page';
@@ -13,6 +14,7 @@ interface Props {
   children: ReactNode;
   footer?: ReactNode;
   action?: ReactNode;
+  says?: Sentences;
 }
 
 /** A page over the current one that is no route of its own, such as the camera. */

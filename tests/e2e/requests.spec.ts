@@ -112,7 +112,7 @@ test('queued requests count toward the five, and making room among them keeps th
   await requestCard(guardians, 'Wish 1').getByRole('button', { name: 'Decline' }).click();
   await guardians.field('Reply (optional)').fill('Next week');
   await guardians.tap('Decline request');
-  await expect(requestCard(childs, 'Wish 1')).toContainText(/Declined.*Next week/);
+  await expect(requestCard(childs, 'Wish 1')).toContainText(/Not this time.*Next week/);
   expect((await child.state()).pendingRequestCount).toBe(3);
 });
 

@@ -21,6 +21,7 @@ export function statusOf(
   { standing, amountCents, onServer }: ShownRequest,
   { requests, format }: Texts,
 ): string {
+  if (standing === 'declined') return requests.stories.declined.title;
   const paid = onServer?.approvedAmountCents;
   return paid && paid !== amountCents ? requests.approvedAt(format.money(paid)) : requests.statuses[standing];
 }

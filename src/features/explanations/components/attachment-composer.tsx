@@ -1,19 +1,22 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
-import { Panel, Row } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
-import { Shortcuts, type Shortcut } from '@/components/shortcuts';
+import { PictureTile } from '@/components/picture-tile';
+import { gaps } from '@/constants/tokens';
 import { useDevicePermission } from '@/device/use-device-permission';
 import type { ToldTrouble } from '@/features/outbox/use-trouble';
 import { useTexts } from '@/i18n/use-texts';
 
 import type { AttachmentDraft } from '../use-attachments';
 
-import { AttachedMedia } from './attached-media';
 import { PhotoCamera } from './photo-camera';
-import { SoundBar } from './sound-bar';
+import { PhotoFrame } from './photo-frame';
+import { VoicePanel } from './voice-panel';
+
+const THUMBNAIL_HEIGHT = 104;
 
 interface Props {
   draft: AttachmentDraft;
@@ -21,7 +24,7 @@ interface Props {
   trouble: ToldTrouble | null;
 }
 
-/** Voice and photo, for a request and for an explanation alike. */
+/** Voice and photo, for a request and for an explanation alike. Each appears where its tile was. */
 export function AttachmentComposer({ draft, trouble }: Props): ReactNode {
   const { explanations: words, outbox } = useTexts();
   const camera = useDevicePermission('camera');
@@ -34,16 +37,6 @@ export function AttachmentComposer({ draft, trouble }: Props): ReactNode {
     setCameraOpen(false);
   }
 
-  const removeClip = {
-    icon: 'trash',
-    label: words.removeClip,
-    onPress: () => draft.set({ audio: null }),
-  } as const;
-  const offers: Shortcut[] = [];
-  if (!audio && !recording && !draft.microphoneRefused)
-    offers.push({ icon: 'microphone', label: words.speak, onPress: draft.record });
-  if (!photo && !camera.refused) offers.push({ icon: 'camera', label: words.takePhoto, onPress: openCamera });
-
   return (
     <>
       {trouble?.file && (
@@ -54,61 +47,41 @@ export function AttachmentComposer({ draft, trouble }: Props): ReactNode {
           text={outbox.otherFile[trouble.file]}
         />
       )}
-      {recording && (
-        <Panel>
-          <SoundBar
-            label={words.recording}
-            ink="danger"
-            height={12}
-            share={recording.level}
-            seconds={recording.seconds}
-          >
-            <IconButton
-              icon="stop"
-              label={words.stop}
-              fill="danger"
-              ink="card"
-              onPress={() => void draft.finish()}
-            />
-          </SoundBar>
-        </Panel>
-      )}
-      {audio && !recording && (
-        <Panel gap="sm">
-          <AttachedMedia audio={audio} />
-          <Row gap="sm">
-            {draft.microphoneRefused ? (
-              <Button grow look="danger" {...removeClip} />
-            ) : (
-              <>
-                <Button
-                  grow
-                  look="tonal"
-                  icon="microphone"
-                  label={words.recordAgain}
-                  onPress={draft.record}
-                />
-                <IconButton ink="danger" {...removeClip} />
-              </>
-            )}
-          </Row>
-        </Panel>
-      )}
-      {offers.length > 0 && <Shortcuts items={offers} />}
+      <VoicePanel draft={draft} />
+      <Row gap="sm" style={styles.tiles}>
+        {!audio && !recording && !draft.microphoneRefused && (
+          <Column grow>
+            {/* It says nothing, or the recording would hear it. */}
+            <PictureTile name="microphone" label={words.speak} says="" onPress={draft.record} />
+          </Column>
+        )}
+        {!photo && !camera.refused && (
+          <Column grow>
+            <PictureTile name="camera" label={words.takePhoto} onPress={openCamera} />
+          </Column>
+        )}
+        {photo && (
+          <Column grow>
+            <PhotoFrame photo={photo} height={THUMBNAIL_HEIGHT} />
+            <View style={styles.corner}>
+              <IconButton
+                icon="trash"
+                fill="card"
+                label={words.removePhoto}
+                onPress={() => draft.set({ photo: null })}
+              />
+            </View>
+          </Column>
+        )}
+      </Row>
       {draft.voiceTrouble && <Notice icon="microphone" ink="danger" text={words[draft.voiceTrouble]} />}
-      {photo && (
-        <Panel gap="sm">
-          <AttachedMedia photo={photo} />
-          <Button
-            look="danger"
-            icon="trash"
-            label={words.removePhoto}
-            onPress={() => draft.set({ photo: null })}
-          />
-        </Panel>
-      )}
       {camera.refused && <Notice icon="camera" ink="waiting" text={words.cameraRefused} />}
       {cameraOpen && <PhotoCamera onPhoto={takePhoto} onClose={() => setCameraOpen(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+  corner: { position: 'absolute', top: gaps.xs, right: gaps.xs },
+});

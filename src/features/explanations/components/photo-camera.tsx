@@ -50,7 +50,12 @@ export function PhotoCamera({
   );
 
   return (
-    <FullScreen title={words.takePhoto} onClose={onClose} footer={footer}>
+    <FullScreen
+      title={words.takePhoto}
+      says={taken ? words.says.photoTaken : words.says.camera}
+      onClose={onClose}
+      footer={footer}
+    >
       <View style={[styles.viewfinder, { backgroundColor }]}>
         <CameraView
           ref={camera}

@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Awaiting } from '@/components/awaiting';
 import { Touchable } from '@/components/touchable';
@@ -13,33 +12,25 @@ import type { Attachment } from '@/store/drafts.slice';
 
 import { PhotoViewer } from './photo-viewer';
 
-const HEIGHT = 180;
-
-export function PhotoFrame({ photo }: { photo: Attachment }): ReactNode {
+export function PhotoFrame({ photo, height = 180 }: { photo: Attachment; height?: number }): ReactNode {
   const t = useTexts();
   const { data: uri, problem, retry } = useFetched(locateAttachment('photo', photo), attachmentKey(photo));
   const [open, setOpen] = useState(false);
-  if (!uri) return <Awaiting heights={[HEIGHT]} problem={problem} onRetry={retry} />;
+  if (!uri) return <Awaiting heights={[height]} problem={problem} onRetry={retry} />;
 
+  const frame = { height, borderRadius: corners.card };
   return (
     <>
       <Touchable
         aria-label={t.explanations.openPhoto}
         fill="track"
         onPress={() => setOpen(true)}
-        style={styles.photo}
+        style={frame}
       >
         {/* The library's own cache would outlive signing out. */}
-        <Image
-          source={uri}
-          accessibilityLabel={t.explanations.photo}
-          cachePolicy="none"
-          style={styles.photo}
-        />
+        <Image source={uri} accessibilityLabel={t.explanations.photo} cachePolicy="none" style={frame} />
       </Touchable>
       {open && <PhotoViewer uri={uri} onClose={() => setOpen(false)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ photo: { height: HEIGHT, borderRadius: corners.row } });

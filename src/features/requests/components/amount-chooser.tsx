@@ -7,11 +7,11 @@ import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/layout';
 import { QuickAmounts } from '@/components/quick-amounts';
+import { TintedCard } from '@/components/tinted-card';
 import { Touchable } from '@/components/touchable';
-import { corners, gaps, tintOf } from '@/constants/tokens';
+import { corners, gaps } from '@/constants/tokens';
 import { useAppStatus } from '@/hooks/use-app-status';
 import type { FieldBinding } from '@/hooks/use-checked-form';
-import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 
 import { CashBuilder } from './cash-builder';
@@ -22,11 +22,10 @@ const KEYPAD_FACE = '123';
 export function AmountChooser({ error, ...amount }: FieldBinding): ReactNode {
   const words = useTexts().requests;
   const { earlyReader } = useAppStatus();
-  const backgroundColor = tintOf(usePalette().waiting);
   const [keypadOpen, setKeypadOpen] = useState(false);
 
   return (
-    <Column gap="sm" style={[styles.chooser, { backgroundColor }]}>
+    <TintedCard ink="waiting" style={styles.chooser}>
       <Column>
         <AppText role="heading" kind="heading" centred style={styles.question}>
           {words.howMuch}
@@ -62,12 +61,12 @@ export function AmountChooser({ error, ...amount }: FieldBinding): ReactNode {
       </Row>
       {!earlyReader && <QuickAmounts options={QUICK_CENTS} {...amount} />}
       {keypadOpen ? <AmountKeypad {...amount} /> : earlyReader && <CashBuilder {...amount} />}
-    </Column>
+    </TintedCard>
   );
 }
 
 const styles = StyleSheet.create({
-  chooser: { padding: gaps.sm, borderRadius: corners.hero },
+  chooser: { padding: gaps.sm },
   question: { marginTop: gaps.md },
   corners: {
     position: 'absolute',

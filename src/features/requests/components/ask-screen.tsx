@@ -69,16 +69,18 @@ export function AskScreen({ child }: { child: Child }): ReactNode {
   const myRequests = {
     icon: 'requests',
     label: words.mine,
-    onPress: () => router.push('/my-requests'),
+    onPress: () => router.navigate('/my-requests'),
   } as const;
   const cents = t.format.centsOf(form.field('amount').value);
   const says = tooMany
     ? [t.common.problems.too_many_pending]
     : [
         cents > 0 ? words.says.asking(t.format.money(cents)) : words.says.howMuch,
-        form.picture ? t.pictures.names[form.picture] : words.says.whatFor,
+        form.picture ? t.pictures.names[form.picture] : !form.saysMore && words.says.whatFor,
         t.explanations.says.send,
       ];
+  const unsaid = form.picture || form.saysMore ? undefined : words.says.whatFor;
+  const missing = cents > 0 ? unsaid : words.says.howMuch;
   const footer = (
     <>
       {tooMany && (
@@ -87,7 +89,7 @@ export function AskScreen({ child }: { child: Child }): ReactNode {
         </Notice>
       )}
       <ProblemNotice problem={form.button.problem} />
-      <Button icon="send" label={words.send} disabled={tooMany} {...form.button} />
+      <Button icon="send" label={words.send} says={missing} disabled={tooMany} {...form.button} />
     </>
   );
   return (

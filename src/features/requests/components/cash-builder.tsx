@@ -1,6 +1,6 @@
 import { countOut, MAX_AMOUNT_CENTS, type CashPile, type Denomination } from '@pataca/domain';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAmountText, type TypedAmount } from '@/components/amount-input';
 import { AppText } from '@/components/app-text';
@@ -10,6 +10,9 @@ import { gaps } from '@/constants/tokens';
 import { useTexts } from '@/i18n/use-texts';
 
 const TRAY: Denomination[] = [200, 500, 1000, 2000, 5000, 100, 50, 25];
+/** In points, at their usual size: the first four notes, and the margins and gaps beside them. */
+const [ROW_OF_NOTES, AROUND_THEM] = [268, 80];
+const LARGEST_SCALE = 1.22;
 
 const sumOf = (piles: CashPile[]): number => piles.reduce((sum, { cents, count }) => sum + cents * count, 0);
 
@@ -24,6 +27,7 @@ function withMore(piles: CashPile[], cents: Denomination, more: number): CashPil
 export function CashBuilder({ value, onChangeText }: TypedAmount): ReactNode {
   const { requests, format } = useTexts();
   const textOf = useAmountText();
+  const scale = Math.min((useWindowDimensions().width - AROUND_THEM) / ROW_OF_NOTES, LARGEST_SCALE);
   const total = format.centsOf(value);
   const [tapped, setTapped] = useState<CashPile[]>([]);
   // Two tens stay two tens, as they would on a table. A sum that came another way is counted out.
@@ -60,7 +64,7 @@ export function CashBuilder({ value, onChangeText }: TypedAmount): ReactNode {
           <CashPiece
             key={cents}
             cents={cents}
-            scale={1.12}
+            scale={scale}
             disabled={total + cents > MAX_AMOUNT_CENTS}
             {...change(cents, 1)}
           />

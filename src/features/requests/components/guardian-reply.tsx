@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Drawing } from '@/components/drawing';
-import { Column, Panel } from '@/components/layout';
+import { Column } from '@/components/layout';
 import { SpeakerButton } from '@/components/speaker-button';
-import { corners, gaps } from '@/constants/tokens';
+import { TintedCard } from '@/components/tinted-card';
+import { gaps } from '@/constants/tokens';
 
 import type { ShownRequest } from '../shown-request';
 
@@ -13,16 +14,16 @@ export function GuardianReply({ request }: { request: ShownRequest }): ReactNode
   const reply = request.onServer?.guardianReply;
   if (!reply) return null;
   return (
-    <Panel fill="hero" style={styles.reply}>
+    <TintedCard ink="pink" style={styles.reply}>
       <Drawing name="message" size={32} />
       <Column grow>
         <AppText>{reply}</AppText>
       </Column>
       <SpeakerButton says={reply} />
-    </Panel>
+    </TintedCard>
   );
 }
 
 const styles = StyleSheet.create({
-  reply: { flexDirection: 'row', alignItems: 'center', padding: gaps.sm, borderRadius: corners.row },
+  reply: { flexDirection: 'row', alignItems: 'center', gap: gaps.md, padding: gaps.sm },
 });

@@ -1,13 +1,12 @@
 import type { Child } from '@pataca/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Amount } from '@/components/amount';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Cash } from '@/components/cash';
-import { Celebration } from '@/components/celebration';
 import { Drawing } from '@/components/drawing';
 import { Column, Panel } from '@/components/layout';
 import { Page } from '@/components/page';
@@ -18,7 +17,6 @@ import { AttachedMedia } from '@/features/explanations/components/attached-media
 import { QueueTrouble } from '@/features/outbox/components/queue-trouble';
 import { useTrouble } from '@/features/outbox/use-trouble';
 import { goBack } from '@/hooks/go-back';
-import { useAppStatus } from '@/hooks/use-app-status';
 import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -34,10 +32,9 @@ export function MyRequestPage({ request, child }: { request: ShownRequest; child
   const t = useTexts();
   const words = t.requests;
   const now = useNow();
-  const { concealed } = useAppStatus();
   const { id, standing, reason, picture, amountCents, onServer } = request;
   const trouble = useTrouble(id);
-  const isNews = useAnswerSeen(onServer, true);
+  useAnswerSeen(onServer, true);
   const { sign, ink } = STANDING_LOOKS[standing];
   const { title, detail } = storyOf(request, child, t);
   const asked = words.says.asked(t.format.money(amountCents), reason);
@@ -46,56 +43,52 @@ export function MyRequestPage({ request, child }: { request: ShownRequest; child
 
   const says = [
     asked,
-    ...(trouble ? [trouble.title, trouble.reason, trouble.refused && t.outbox.saysMend] : [title, detail]),
+    ...(trouble ? [trouble.title, trouble.reason, trouble.refused && t.outbox.says.mend] : [title, detail]),
     onServer?.guardianReply && words.says.reply(onServer.guardianReply),
     isWaiting(request) && words.says.cancel,
   ];
   const footer = standing !== 'unsent' && <Button icon="check" label={t.common.done} onPress={goBack} />;
 
   return (
-    <View style={styles.fill}>
-      <Page title={words.one} exit="close" says={says} footer={footer}>
-        <Column role="group" aria-label={reason} gap="md" style={styles.story}>
-          <Spotlight icon={sign} ink={ink} title={title} detail={trouble ? undefined : detail} />
-          <QueueTrouble
-            itemId={id}
-            onMend={
-              standing === 'cancelling'
-                ? undefined
-                : () => router.replace({ pathname: '/ask', params: { mend: id } })
-            }
-          />
-          <GuardianReply request={request} />
-          <Panel style={styles.wish}>
-            <Touchable says={asked} style={styles.line}>
-              <Drawing name={picture ?? 'other'} size={56} />
-              <Column style={styles.words}>
-                <AppText kind="strong">{reason}</AppText>
-                <AppText kind="detail" ink="quiet">
-                  {t.format.dayAndTime(request.createdAt, now)}
-                </AppText>
-              </Column>
-              <Amount
-                size="card"
-                ink={standing === 'approved' ? 'moneyIn' : unpaid ? 'quiet' : 'text'}
-                struck={unpaid}
-              >
-                {t.format[standing === 'approved' ? 'signedMoney' : 'money'](shownCents)}
-              </Amount>
-            </Touchable>
-            {!unpaid && <Cash cents={shownCents} centred />}
-            <AttachedMedia {...request} />
-          </Panel>
-          <CancelButton request={request} />
-        </Column>
-      </Page>
-      {isNews && standing === 'approved' && !concealed && <Celebration />}
-    </View>
+    <Page title={words.one} exit="close" says={says} footer={footer}>
+      <Column role="group" aria-label={reason} gap="md" style={styles.story}>
+        <Spotlight icon={sign} ink={ink} title={title} detail={trouble ? undefined : detail} />
+        <QueueTrouble
+          itemId={id}
+          onMend={
+            standing === 'cancelling'
+              ? undefined
+              : () => router.replace({ pathname: '/ask', params: { mend: id } })
+          }
+        />
+        <GuardianReply request={request} />
+        <Panel style={styles.wish}>
+          <Touchable says={asked} style={styles.line}>
+            <Drawing name={picture ?? 'other'} size={56} />
+            <Column style={styles.words}>
+              <AppText kind="strong">{reason}</AppText>
+              <AppText kind="detail" ink="quiet">
+                {t.format.dayAndTime(request.createdAt, now)}
+              </AppText>
+            </Column>
+            <Amount
+              size="card"
+              ink={standing === 'approved' ? 'moneyIn' : unpaid ? 'quiet' : 'text'}
+              struck={unpaid}
+            >
+              {t.format[standing === 'approved' ? 'signedMoney' : 'money'](shownCents)}
+            </Amount>
+          </Touchable>
+          {!unpaid && <Cash cents={shownCents} centred />}
+          <AttachedMedia {...request} />
+        </Panel>
+        <CancelButton request={request} />
+      </Column>
+    </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   story: { flexGrow: 1, justifyContent: 'center' },
   wish: { borderRadius: corners.hero },
   line: {

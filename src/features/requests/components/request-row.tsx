@@ -35,7 +35,7 @@ export function RequestRow({ request, onScreen = false }: Props): ReactNode {
   const trouble = useTrouble(request.id);
   const isNews = useAnswerSeen(request.onServer, onScreen);
   const { sign, ink } = STANDING_LOOKS[request.standing];
-  const open = (): void => router.push(`/request/${request.id}`);
+  const open = (): void => router.navigate(`/request/${request.id}`);
 
   return (
     <Panel

@@ -7,12 +7,13 @@ import { Amount } from '@/components/amount';
 import { AppText } from '@/components/app-text';
 import { Cash } from '@/components/cash';
 import { Icon } from '@/components/icon';
-import { Column } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { Pill } from '@/components/pill';
+import { TintedCard } from '@/components/tinted-card';
 import { Touchable } from '@/components/touchable';
-import { corners, gaps, tintOf } from '@/constants/tokens';
+import { gaps } from '@/constants/tokens';
+import { useIsTallScreen } from '@/hooks/use-is-tall-screen';
 import { useNow } from '@/hooks/use-now';
-import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 
 import { useEntryWords } from '../use-entry-words';
@@ -28,31 +29,33 @@ export function PurchaseInQuestion({ entry, says, left }: Props): ReactNode {
   const { explanations, format } = useTexts();
   const now = useNow();
   const { emblem, title } = useEntryWords(entry);
-  const backgroundColor = tintOf(usePalette()[emblem.ink]);
+  const tall = useIsTallScreen();
   const cents = entry.purchase?.amountCents ?? 0;
 
   return (
-    <Animated.View entering={FadeInRight.duration(200)} style={[styles.card, { backgroundColor }]}>
-      <Touchable says={says} style={styles.line}>
-        <Icon name={emblem.icon} size={60} />
-        <Column grow style={styles.words}>
-          <AppText role="heading" kind="heading">
-            {title}
-          </AppText>
-          <Amount size="card">{format.money(cents)}</Amount>
-          <AppText kind="detail" ink="quiet">
-            {format.dayAndTime(entry.occurredAt, now)}
-          </AppText>
-        </Column>
-        {left > 1 && <Pill solid ink="quiet" label={explanations.left(left)} />}
-      </Touchable>
-      <Cash cents={cents} />
+    <Animated.View entering={FadeInRight.duration(200)}>
+      <TintedCard ink={emblem.ink}>
+        <Touchable says={says} style={styles.line}>
+          <Icon name={emblem.icon} size={tall ? 64 : 48} />
+          <Column grow>
+            <AppText role="heading" kind="heading">
+              {title}
+            </AppText>
+            <Amount size="card">{format.money(cents)}</Amount>
+            <Row spread gap="sm">
+              <AppText kind="detail" ink="quiet">
+                {format.dayAndTime(entry.occurredAt, now)}
+              </AppText>
+              {left > 1 && <Pill solid ink="quiet" label={explanations.left(left)} />}
+            </Row>
+          </Column>
+        </Touchable>
+        {tall && <Cash cents={cents} />}
+      </TintedCard>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: gaps.sm, padding: gaps.lg, borderRadius: corners.hero },
   line: { flexDirection: 'row', alignItems: 'center', gap: gaps.md },
-  words: { alignItems: 'flex-start' },
 });

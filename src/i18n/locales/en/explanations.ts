@@ -8,10 +8,11 @@ export const explanations = {
   send: 'Send explanation',
   speak: 'Speak',
   recording: 'Recording',
+  listening: 'Go ahead and talk!',
   stop: 'Stop recording',
   recordAgain: 'Record again',
   removeClip: 'Remove recording',
-  tooShort: "We didn't hear anything. Tap Speak, talk, then stop.",
+  tooShort: "We didn't hear anything. Tap the microphone, talk, then tap the red button.",
   microphoneBusy: "The microphone didn't start. Try again.",
   microphoneRefused:
     "Pataca isn't allowed to use the microphone. A grown-up can allow it in the phone's settings.",
@@ -48,7 +49,9 @@ export const explanations = {
     tried: (day: string, amount: string, shop: string): string =>
       `${day}, you tried to pay ${amount} at ${shop}.`,
     ways: 'Tap a picture. You can also tap the microphone and talk, or the camera to take a photo.',
-    send: 'To send it, tap the big green button.',
+    send: 'To send it, tap the rocket.',
+    camera: 'Point the phone at it, and tap the camera.',
+    photoTaken: 'If you like it, tap the tick. To take another, tap the round arrow.',
     undone: "Let's do that one again.",
     thanks: 'Tap the big green button to finish.',
   },

@@ -29,7 +29,10 @@ export const outbox = {
     photo: 'Take another, or send this without one.',
   },
   mend: 'Change and send',
-  saysMend: 'Tap the pencil to change it and send it again.',
+  says: {
+    mend: 'Tap the pencil to change it and send it again.',
+    binOrKeep: 'For yes, tap the bin. For no, tap just under it.',
+  },
   discard: {
     label: 'Discard',
     question: 'Throw this away?',

@@ -76,7 +76,7 @@ export const requests = {
     reply: (reply: string): string => `There is a message for you: ${reply}`,
     cancel: 'To take the request back, tap the bin.',
     list: 'Tap a request to hear more.',
-    noRequests: 'To ask for money, tap the raised hand.',
+    noRequests: 'To ask for money, tap the big green button.',
   },
   approve: 'Approve',
   decline: 'Decline',

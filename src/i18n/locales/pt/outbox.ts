@@ -26,7 +26,10 @@ export const outbox: typeof en.outbox = {
     photo: 'Tire outra ou envie sem foto.',
   },
   mend: 'Mudar e enviar',
-  saysMend: 'Toque no lápis para mudar e enviar de novo.',
+  says: {
+    mend: 'Toque no lápis para mudar e enviar de novo.',
+    binOrKeep: 'Se sim, toque na lixeira. Se não, toque logo embaixo dela.',
+  },
   discard: {
     label: 'Jogar fora',
     question: 'Quer jogar fora?',

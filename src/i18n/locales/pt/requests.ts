@@ -43,7 +43,7 @@ export const requests: typeof en.requests = {
     unsent: { title: 'Seu pedido não foi', detail: 'Ninguém viu ainda.' },
     pending: {
       title: 'Pedido enviado!',
-      titleNaming: (guardian) => `${guardian} já pode ver!`,
+      titleNaming: (guardian) => `Enviado para ${guardian}!`,
       detail: 'Agora é esperar a resposta.',
     },
     cancelling: {
@@ -68,7 +68,7 @@ export const requests: typeof en.requests = {
     reply: (reply) => `Tem um recado para você: ${reply}`,
     cancel: 'Para desistir do pedido, toque na lixeira.',
     list: 'Toque num pedido para saber mais.',
-    noRequests: 'Para pedir dinheiro, toque na mão levantada.',
+    noRequests: 'Para pedir dinheiro, toque no botão verde grande.',
   },
   approve: 'Aprovar',
   decline: 'Recusar',
