@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { newFamily } from '../support/api';
+import { addChild, newFamily } from '../support/api';
 import { takePhoto } from '../support/child-forms';
 import { test } from '../support/phones';
 
@@ -67,6 +67,29 @@ test("a banner opens its own answer and clears only that one's badge, and the dr
   await expect(phone.tab('Requests')).toHaveAccessibleName('Requests, 1');
   await phone.open('Ask');
   await expect(phone.field('Reason')).toHaveValue('');
+});
+
+test("a draft waits for its child while a sibling has the tablet, and the sibling doesn't see it", async ({
+  server,
+  phones,
+}) => {
+  const { guardian, child: luna } = await newFamily(server);
+  const teo = await addChild(server, guardian, { firstName: 'Téo' });
+  const tablet = await phones.shared([luna, teo], { before: (page) => page.clock.install() });
+  for (const [name, found] of [
+    ['Luna', ''],
+    ['Téo', ''],
+    ['Luna', "Luna's wish"],
+  ]) {
+    await tablet.tap(name);
+    await tablet.keys('1357');
+    await tablet.open('Ask');
+    await expect(tablet.field('Reason')).toHaveValue(found);
+    await tablet.field('Reason').fill(`${name}'s wish`);
+    await tablet.setInFront(false);
+    await tablet.page.clock.fastForward(90_000);
+    await tablet.setInFront(true);
+  }
 });
 
 test('each press of Send brings the first error on screen', async ({ server, phones }) => {

@@ -26,13 +26,13 @@ test('check 9: R$30.00 asked for with a photo is approved at R$20.00', async ({ 
 
   await guardians.tap('Approve');
   await guardians.field('Amount to send').fill('R$ 30,1');
-  await guardians.tap('Confirm');
+  await guardians.tap('Approve');
   await guardians.sees("You can't approve more than was asked for.");
   await guardians.field('Amount to send').fill('2.000');
   await guardians.sees(/^This can be read in two ways/);
   await guardians.field('Amount to send').clear();
   await guardians.field('Amount to send').pressSequentially('20');
-  await guardians.tap('Confirm');
+  await guardians.tap('Approve and send R$20.00');
   await guardians.confirm();
   await expect(requestCard(childs, 'Book')).toContainText(/said yes!You asked for R\$30 and got R\$20\./);
   await childs.tap('Done');
