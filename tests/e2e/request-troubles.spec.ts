@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { addChild, newFamily } from '../support/api';
-import { takePhoto } from '../support/child-forms';
+import { record, takePhoto } from '../support/child-forms';
 import { test } from '../support/phones';
 
 const refuseUploads = ({ page }, status, code) =>
@@ -56,11 +56,13 @@ test("a banner opens its own answer and clears only that one's badge, and the dr
   await decline(0, 'Not today');
   await phone.open('Ask');
   await phone.field('Reason').fill('Stickers');
+  await record(phone);
   await decline(1, 'On Saturday');
   await phone.tap(/On Saturday/);
   await expect(phone.heading('Not this time')).toBeVisible();
   await phone.tap('Done');
   await expect(phone.field('Reason')).toHaveValue('Stickers');
+  await expect(phone.button('Play recording')).toBeVisible();
 
   await phone.tap('Close');
   await phone.tap('Leave');
@@ -89,6 +91,7 @@ test("a draft waits for its child while a sibling has the tablet, and the siblin
     await tablet.setInFront(false);
     await tablet.page.clock.fastForward(90_000);
     await tablet.setInFront(true);
+    await tablet.tap('Switch person');
   }
 });
 

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { silenceClips } from '@/device/use-clip-playback';
@@ -38,6 +39,13 @@ export function useAttachments({ audio, photo }: Attachments): AttachmentDraft {
     if (uri && heard && seconds >= SHORTEST_CLIP_SECONDS) set({ audio: { uri, seconds } });
     else setTooShort(true);
   });
+
+  // Under another screen it would go on recording unseen.
+  const covered = !useIsFocused() && recorder.progress !== null;
+  const stop = useEffectEvent(() => void recorder.stop());
+  useEffect(() => {
+    if (covered) stop();
+  }, [covered]);
 
   async function record(): Promise<void> {
     Keyboard.dismiss();
