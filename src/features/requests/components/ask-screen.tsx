@@ -93,13 +93,7 @@ export function AskScreen({ child }: { child: Child }): ReactNode {
     </>
   );
   return (
-    <Page
-      title={words.ask}
-      exit="close"
-      says={says}
-      action={<IconButton fill="card" {...myRequests} />}
-      footer={footer}
-    >
+    <Page title={words.ask} exit="close" says={says} action={<IconButton {...myRequests} />} footer={footer}>
       <AmountChooser {...form.field('amount')} />
       <Section title={words.whatFor}>
         <PictureChoices label={words.whatFor} chosen={form.picture} onChoose={form.choose} />

@@ -6,7 +6,7 @@ import { Drawing } from '@/components/drawing';
 import { Column } from '@/components/layout';
 import { SpeakerButton } from '@/components/speaker-button';
 import { TintedCard } from '@/components/tinted-card';
-import { gaps } from '@/constants/tokens';
+import { corners, gaps } from '@/constants/tokens';
 
 import type { ShownRequest } from '../shown-request';
 
@@ -25,5 +25,11 @@ export function GuardianReply({ request }: { request: ShownRequest }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  reply: { flexDirection: 'row', alignItems: 'center', gap: gaps.md, padding: gaps.sm },
+  reply: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gaps.md,
+    padding: gaps.sm,
+    borderRadius: corners.row,
+  },
 });

@@ -4,20 +4,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Amount } from '@/components/amount';
-import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Cash } from '@/components/cash';
-import { Drawing } from '@/components/drawing';
 import { Column, Panel } from '@/components/layout';
 import { Page } from '@/components/page';
 import { Spotlight } from '@/components/spotlight';
-import { Touchable } from '@/components/touchable';
-import { corners, gaps } from '@/constants/tokens';
+import { corners } from '@/constants/tokens';
 import { AttachedMedia } from '@/features/explanations/components/attached-media';
 import { QueueTrouble } from '@/features/outbox/components/queue-trouble';
 import { useTrouble } from '@/features/outbox/use-trouble';
 import { goBack } from '@/hooks/go-back';
-import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
 
 import { STANDING_LOOKS, storyOf } from '../describe-request';
@@ -26,13 +22,13 @@ import { useAnswerSeen } from '../use-answer-seen';
 
 import { CancelButton } from './cancel-button';
 import { GuardianReply } from './guardian-reply';
+import { WishLine } from './wish-line';
 
 /** One of a child's own requests, from the moment it is sent to its answer. */
 export function MyRequestPage({ request, child }: { request: ShownRequest; child: Child }): ReactNode {
   const t = useTexts();
   const words = t.requests;
-  const now = useNow();
-  const { id, standing, reason, picture, amountCents, onServer } = request;
+  const { id, standing, reason, amountCents, onServer } = request;
   const trouble = useTrouble(id);
   useAnswerSeen(onServer, true);
   const { sign, ink } = STANDING_LOOKS[standing];
@@ -63,14 +59,7 @@ export function MyRequestPage({ request, child }: { request: ShownRequest; child
         />
         <GuardianReply request={request} />
         <Panel style={styles.wish}>
-          <Touchable says={asked} style={styles.line}>
-            <Drawing name={picture ?? 'other'} size={56} />
-            <Column style={styles.words}>
-              <AppText kind="strong">{reason}</AppText>
-              <AppText kind="detail" ink="quiet">
-                {t.format.dayAndTime(request.createdAt, now)}
-              </AppText>
-            </Column>
+          <WishLine request={request} says={asked}>
             <Amount
               size="card"
               ink={standing === 'approved' ? 'moneyIn' : unpaid ? 'quiet' : 'text'}
@@ -78,7 +67,7 @@ export function MyRequestPage({ request, child }: { request: ShownRequest; child
             >
               {t.format[standing === 'approved' ? 'signedMoney' : 'money'](shownCents)}
             </Amount>
-          </Touchable>
+          </WishLine>
           {!unpaid && <Cash cents={shownCents} centred />}
           <AttachedMedia {...request} />
         </Panel>
@@ -91,12 +80,4 @@ export function MyRequestPage({ request, child }: { request: ShownRequest; child
 const styles = StyleSheet.create({
   story: { flexGrow: 1, justifyContent: 'center' },
   wish: { borderRadius: corners.hero },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: gaps.md,
-  },
-  words: { flexGrow: 1, flexBasis: 96 },
 });

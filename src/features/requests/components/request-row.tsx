@@ -10,7 +10,6 @@ import { Pill } from '@/components/pill';
 import { Touchable } from '@/components/touchable';
 import { corners, gaps, tintOf } from '@/constants/tokens';
 import { useTrouble } from '@/features/outbox/use-trouble';
-import { useNow } from '@/hooks/use-now';
 import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -20,6 +19,7 @@ import { useAnswerSeen } from '../use-answer-seen';
 
 import { CancelButton } from './cancel-button';
 import { GuardianReply } from './guardian-reply';
+import { WishLine } from './wish-line';
 
 interface Props {
   request: ShownRequest;
@@ -31,7 +31,6 @@ interface Props {
 export function RequestRow({ request, onScreen = false }: Props): ReactNode {
   const t = useTexts();
   const palette = usePalette();
-  const now = useNow();
   const trouble = useTrouble(request.id);
   const isNews = useAnswerSeen(request.onServer, onScreen);
   const { sign, ink } = STANDING_LOOKS[request.standing];
@@ -44,20 +43,11 @@ export function RequestRow({ request, onScreen = false }: Props): ReactNode {
       gap="sm"
       style={[styles.card, { borderColor: palette[isNews ? 'accent' : 'card'] }]}
     >
-      <Touchable onPress={open} style={styles.line}>
-        <Drawing name={request.picture ?? 'other'} size={48} />
-        <Column grow>
-          <AppText kind="strong" numberOfLines={2}>
-            {request.reason}
-          </AppText>
-          <AppText kind="detail" ink="quiet">
-            {t.format.day(request.createdAt, now)}
-          </AppText>
-        </Column>
+      <WishLine request={request} numberOfLines={2} onPress={open}>
         <Amount size="card">{t.format.money(request.amountCents)}</Amount>
-      </Touchable>
+      </WishLine>
       <Row gap="xs" style={[styles.standing, { backgroundColor: tintOf(palette[ink]) }]}>
-        <Touchable onPress={open} style={[styles.line, styles.status]}>
+        <Touchable onPress={open} style={styles.status}>
           <Drawing name={sign} size={32} />
           <Column grow>
             <AppText kind="smallStrong">{trouble?.title ?? statusOf(request, t)}</AppText>
@@ -73,7 +63,6 @@ export function RequestRow({ request, onScreen = false }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { padding: gaps.md - 2, borderWidth: 2, borderRadius: corners.hero },
-  line: { flexDirection: 'row', alignItems: 'center', gap: gaps.md },
   standing: { borderRadius: corners.row },
-  status: { flex: 1, paddingHorizontal: gaps.sm },
+  status: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: gaps.md, paddingHorizontal: gaps.sm },
 });

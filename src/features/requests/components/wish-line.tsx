@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Drawing } from '@/components/drawing';
+import { Column } from '@/components/layout';
+import { Touchable } from '@/components/touchable';
+import { gaps } from '@/constants/tokens';
+import { useNow } from '@/hooks/use-now';
+import { useTexts } from '@/i18n/use-texts';
+
+import type { ShownRequest } from '../shown-request';
+
+interface Props {
+  request: ShownRequest;
+  /** Of the reason. */
+  numberOfLines?: number;
+  says?: string;
+  onPress?: () => void;
+  /** The amount, which takes a line of its own when it is long. */
+  children: ReactNode;
+}
+
+/** What a child asked for, and when. */
+export function WishLine({ request, numberOfLines, children, ...touchable }: Props): ReactNode {
+  const { format } = useTexts();
+  const now = useNow();
+  return (
+    <Touchable style={styles.line} {...touchable}>
+      <Drawing name={request.picture ?? 'other'} size={52} />
+      <Column style={styles.words}>
+        <AppText kind="strong" numberOfLines={numberOfLines}>
+          {request.reason}
+        </AppText>
+        <AppText kind="detail" ink="quiet">
+          {format.dayAndTime(request.createdAt, now)}
+        </AppText>
+      </Column>
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: gaps.md,
+  },
+  words: { flexGrow: 1, flexBasis: 104 },
+});
