@@ -35,6 +35,9 @@ const UNDECIDED: readonly ProblemCode[] = [
   'confirmation_required',
   'confirmation_failed',
   'on_phone',
+  'checking',
+  'unconfirmed',
+  'never_arrived',
 ];
 
 /** False when the thing asked for was never judged, so that an earlier or a later try may still succeed. */

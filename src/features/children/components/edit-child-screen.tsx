@@ -44,7 +44,8 @@ export function EditChildScreen({ child }: { child: Child }): ReactNode {
       title: t.children.closeQuestion(child.firstName),
       detail: consequence(t.format.money(Math.abs(child.balanceCents))),
     };
-    void closing.send(closeChild(child.id), { confirm, onDone: leave });
+    // Not `onDone`: the route replaces this form as soon as the account reads closed.
+    void closing.send(closeChild(child.id), { confirm }).then((done) => done && leave());
   }
 
   return (

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { usePhone } from '@/device/use-phone';
 import { FirstPinScreen } from '@/features/lock/components/first-pin-screen';
 import type { PairingAttempt } from '@/features/session/credentials';
+import { goBack } from '@/hooks/go-back';
 import { usePhoneDispatch } from '@/store/hooks';
 
 import { dropPairingAttempt, findUnfinishedPairing, startPairing, type CodeFault } from '../pairing.service';
@@ -38,7 +39,7 @@ export function PairScreen({ handedCode }: { handedCode?: string }): ReactNode {
       return (
         <FirstPinScreen
           owner="child"
-          onBack={() => setStep({ name: 'code' })}
+          onBack={handedCode ? goBack : () => setStep({ name: 'code' })}
           onChosen={async (pin, withBiometrics) => {
             const attempt = await dispatch(startPairing(step.code, pin, withBiometrics));
             setStep({ name: 'finish', attempt, resumed: false });

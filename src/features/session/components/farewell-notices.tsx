@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
+import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { usePhone } from '@/device/use-phone';
 import { useTexts } from '@/i18n/use-texts';
@@ -19,17 +20,19 @@ function FarewellNotice(): ReactNode {
 
   const { cause, role, name } = farewell;
   const dismiss = (): void => void dispatch(setFarewell(null)).catch(reportCrash);
-  if (cause === 'everywhere')
-    return <Notice icon="check" title={name} text={farewells.everywhere} onDismiss={dismiss} />;
-  const why = farewells[cause][role];
+  const notice =
+    cause === 'everywhere'
+      ? ({ icon: 'check', text: farewells.everywhere } as const)
+      : ({
+          icon: 'signOut',
+          ink: 'waiting',
+          text: farewells[cause][role],
+          detail: farewells.wayBack[role],
+        } as const);
   return (
-    <Notice
-      icon="signOut"
-      ink="waiting"
-      title={name ? `${name}: ${why}` : why}
-      text={farewells.wayBack[role]}
-      onDismiss={dismiss}
-    />
+    <Notice title={name} {...notice}>
+      <Button look="plain" label={farewells.understood} onPress={dismiss} />
+    </Notice>
   );
 }
 

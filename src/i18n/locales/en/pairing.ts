@@ -12,7 +12,7 @@ export const pairing = {
     `${name} now chooses a PIN, and your side stays locked behind yours. Face and fingerprint are switched off, since they can't tell people apart.`,
   later: 'Pair later',
   paired: (name: string): string => `${name}'s phone is paired`,
-  pairTitle: 'Pair this phone',
+  pairTitle: 'Pair this device',
   scan: 'Scan',
   aim: "Point the camera at the code on your guardian's phone.",
   tapCamera: 'Tap the camera',

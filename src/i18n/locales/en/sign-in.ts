@@ -13,6 +13,7 @@ export const signIn = {
     },
     wrongPins: { guardian: 'Signed out after too many wrong PINs', child: 'Too many wrong PINs' },
     noPin: { guardian: 'Signed out because no PIN was chosen', child: 'This device lost your PIN' },
+    understood: 'Got it',
     wayBack: {
       guardian: 'The money is safe. Sign in again to go on.',
       child: 'Your money is safe. Ask for a new code to come back.',

@@ -13,7 +13,7 @@ export const pairing: typeof en.pairing = {
     `Agora ${name} cria um PIN, e a sua parte fica trancada com o seu. Rosto e digital são desligados, porque não dizem quem é quem.`,
   later: 'Conectar depois',
   paired: (name) => `O celular de ${name} foi conectado`,
-  pairTitle: 'Conectar este celular',
+  pairTitle: 'Conectar aparelho',
   scan: 'Ler código',
   aim: 'Aponte a câmera para o código no celular do seu responsável.',
   tapCamera: 'Toque na câmera',

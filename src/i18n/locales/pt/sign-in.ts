@@ -15,6 +15,7 @@ export const signIn: typeof en.signIn = {
     },
     wrongPins: { guardian: 'Você saiu depois de muitos PINs errados', child: 'Foram muitos PINs errados' },
     noPin: { guardian: 'Você saiu porque o PIN não foi criado', child: 'Este aparelho perdeu seu PIN' },
+    understood: 'Entendi',
     wayBack: {
       guardian: 'O dinheiro está seguro. Entre de novo para continuar.',
       child: 'Seu dinheiro continua guardado. Peça um código novo para voltar.',
