@@ -139,3 +139,15 @@ test('the tap that launched the app is passed on, and a message that names no to
   );
   expect(listener.mock.calls.flat()).toEqual([{ topic: { about: 'request' }, tapped: true }]);
 });
+
+test("one seat's files are out of every other seat's reach", async () => {
+  const [second, third] = ['seat-2.', 'seat-3.'].map(expoFiles.underPrefix);
+  await second.keep('own.m4a', await second.saveDownload('own.m4a', new Uint8Array(3)));
+  for (const other of [expoFiles, third]) {
+    expect(await other.keptNames()).not.toContain('own.m4a');
+    expect(await other.downloadUri('own.m4a')).toBeNull();
+    await other.clearCache();
+  }
+  expect(await second.keptNames()).toEqual(['own.m4a']);
+  expect(await second.downloadUri('own.m4a')).not.toBeNull();
+});

@@ -12,10 +12,10 @@ async function siblingsTablet(server, phones, options) {
   return { guardian, luna, teo, tablet };
 }
 
-async function switchTo(tablet, name, pin = '1357') {
+async function switchTo(tablet, name) {
   await tablet.tap('Switch person');
   await tablet.tap(name);
-  await tablet.keys(pin);
+  await tablet.keys('1357');
 }
 
 test('siblings switch with two taps and a PIN, offline too, and neither sees or is told anything of the other', async ({
@@ -56,7 +56,8 @@ test('unpairing the child who is in leads to who is there, where the sibling sti
   await tablet.open('Statement');
   await guardian.delete(`/devices/${(await guardian.get(`/devices?childId=${luna.id}`)).devices[0].id}`);
 
-  await tablet.sees('Luna: Your guardian unpaired you from this device');
+  await tablet.sees('Luna');
+  await tablet.sees('Your guardian unpaired you from this device');
   await expect(tablet.button('Luna')).toBeHidden();
   await tablet.tap('Téo');
   await tablet.keys('1357');
@@ -88,4 +89,24 @@ test("a guardian hands her phone to a child, whose way back ends at the guardian
   await phone.tap(/^Marina/);
   await phone.sees('Enter your PIN');
   await expect(phone.page.locator('body')).not.toContainText('R$');
+});
+
+test('a draft left behind the lock waits for the child who wrote it', async ({ server, phones }) => {
+  const { tablet } = await siblingsTablet(server, phones, { before: (page) => page.clock.install() });
+  const reason = tablet.field('Reason');
+  await tablet.tap('Luna');
+  await tablet.keys('1357');
+  await tablet.open('Ask');
+  await reason.fill('A present for Téo');
+  await tablet.setInFront(false);
+  await tablet.page.clock.fastForward(61_000);
+  await tablet.setInFront(true);
+
+  await switchTo(tablet, 'Téo');
+  await tablet.open('Ask');
+  await expect(reason).toHaveValue('');
+  await tablet.tap('Close');
+  await switchTo(tablet, 'Luna');
+  await tablet.open('Ask');
+  await expect(reason).toHaveValue('A present for Téo');
 });

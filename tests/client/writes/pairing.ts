@@ -17,7 +17,7 @@ export default [
       (await caller(server.url).post('/pair/check', { code: child.pairingCode })).outcome === 'code_invalid',
   },
   {
-    says: 'Pair this phone',
+    says: 'Pair this device',
     call: 'pair',
     role: null,
     family: { paired: false },
