@@ -1,4 +1,10 @@
-import { formatForeignAmount, formatReais, formatRoundReais, formatSignedReais } from '@pataca/domain';
+import {
+  exchangeRate,
+  formatForeignAmount,
+  formatReais,
+  formatRoundReais,
+  formatSignedReais,
+} from '@pataca/domain';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -38,3 +44,15 @@ test('no digit of any amount is lost or changed in formatting', () => {
     { seed: 1 },
   );
 });
+
+test.each([
+  [3000, 550, 'USD', { minorUnits: 100, cents: 545 }],
+  [1450, 2500, 'CLP', { minorUnits: 1000, cents: 580 }],
+  [2000, 450_000, 'ARS', { minorUnits: 100_000, cents: 444 }],
+  [3500, 2000, 'KWD', { minorUnits: 1000, cents: 1750 }],
+])(
+  '%i centavos for %i minor units of %s is quoted for a round amount worth a real or more',
+  (cents, price, currency, rate) => {
+    expect(exchangeRate(cents, price, currency)).toEqual(rate);
+  },
+);

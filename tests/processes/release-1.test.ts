@@ -47,6 +47,26 @@ test('its accounts and transfers gain their guardian, and its books still balanc
   expect((await command('admin', 'reconcile')).code).toBe(0);
 });
 
+test('its purchases gain their cost, card and main entry, and reconcile names one whose sums were altered', async () => {
+  const { child } = await as(facts.childToken).get('/me');
+  const { entries } = await as(facts.childToken).get(`/statement?childId=${child.id}`);
+  const attempts = entries.filter(({ kind }) => kind.startsWith('card_'));
+  for (const { id, amountCents, purchase } of attempts)
+    expect(purchase).toMatchObject({
+      entryId: id,
+      chargedCents: Math.abs(amountCents) - purchase.reversedCents,
+      obstacles: [purchase.declineReason].filter(Boolean),
+      cardLast4: expect.stringMatching(/^\d{4}$/),
+    });
+
+  const { refId } = attempts[0];
+  const credit = (cents) =>
+    runSql(database.url, 'UPDATE purchases SET "creditedCents" = $1 WHERE id = $2', [cents, refId]);
+  await credit(1);
+  const { code, output } = await command('admin', 'reconcile').finally(() => credit(0));
+  expect([code, output]).toEqual([1, expect.stringContaining(`purchase ${refId}`)]);
+});
+
 test.each(['NFC', 'NFD'])('a password that it stored in NFD signs in typed in %s', async (form) => {
   const login = { email: facts.email, password: 'maçã verde'.normalize(form) };
   expect((await as().post('/auth/login', login)).outcome).toBe('ok');
