@@ -28,6 +28,14 @@ export interface DevServer extends RunningServer {
   signIn(owner: Caller, pinHash?: string): Promise<string>;
 }
 
+const ISSUER_EVENTS = {
+  '/card-auth': 'purchase.requested',
+  '/card-reversal': 'purchase.reversed',
+  '/card-clearing': 'purchase.cleared',
+  '/card-credit': 'card.credited',
+  '/dispute-decision': 'dispute.decided',
+};
+
 async function relay(send: Partners['issuer'], type: string, fields: object, reply: Reply): Promise<void> {
   const event = { id: randomUUID(), ...fields, type };
   const answer = await send(event);
@@ -78,14 +86,11 @@ export async function startDevServer({
 
   const url = `http://127.0.0.1:${server.port}`;
   const partners = simulatePartners(url, secrets);
-  devRoutes
-    .post('/card-auth', ({ body }, reply) =>
-      relay(partners.issuer, 'purchase.requested', body as object, reply),
-    )
-    .post('/card-reversal', ({ body }, reply) =>
-      relay(partners.issuer, 'purchase.reversed', body as object, reply),
-    )
-    .post('/deposit', ({ body }, reply) => relay(partners.bank, 'account.moved', body as object, reply));
+  for (const [path, type] of Object.entries(ISSUER_EVENTS))
+    devRoutes.post(path, ({ body }, reply) => relay(partners.issuer, type, body as object, reply));
+  devRoutes.post('/deposit', ({ body }, reply) =>
+    relay(partners.bank, 'account.moved', body as object, reply),
+  );
 
   return {
     ...server,

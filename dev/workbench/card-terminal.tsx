@@ -1,66 +1,85 @@
-import { formatReais, type CardDecision, type ErrorReply } from '@pataca/domain';
+import { formatReais, readAmount, shopNameOf } from '@pataca/domain';
 import { useState, type ReactNode } from 'react';
 
 import { DEMO_SHOPS, type DemoShop } from '../seed/demo-family';
 
-import { postToDev } from './post-to-dev';
+import { AfterTheTill } from './after-the-till';
+import { useDeliveries } from './use-deliveries';
+import type { WorkbenchChild } from './workbench-state';
 
-type TerminalReply = Partial<CardDecision & ErrorReply & { creditedCents: number }>;
-type Delivery = [path: string, event: object];
+type ShopName = keyof typeof DEMO_SHOPS;
 
-function describeReply({ error, creditedCents, status, declineReason }: TerminalReply): string {
-  if (error) return error.message;
-  if (creditedCents !== undefined) return `credited ${formatReais(creditedCents, 'en')}`;
-  return [status, declineReason].filter(Boolean).join(': ');
-}
+const usualPrice = (shop: ShopName): string => formatReais(DEMO_SHOPS[shop].amountCents, 'en');
 
-export function CardTerminal({ cardId }: { cardId: string | undefined }): ReactNode {
-  const [shopName, setShopName] = useState<keyof typeof DEMO_SHOPS>('canteen');
-  const [purchaseId, setPurchaseId] = useState<string>();
-  const [last, setLast] = useState<Delivery>();
-  const [answer, setAnswer] = useState('');
+export function CardTerminal({
+  child: { firstName, cards, purchases },
+}: {
+  child: WorkbenchChild;
+}): ReactNode {
+  const [shopName, setShopName] = useState<ShopName>('canteen');
+  const [typed, setTyped] = useState(usualPrice(shopName));
+  const [cardId, setCardId] = useState<string>();
+  const { answer, deliver, deliverAgain } = useDeliveries(firstName);
+  const card = cards.find(({ id }) => id === cardId) ?? cards[0];
+  const amountCents = readAmount(typed, 'en').cents;
+  const atTheShop = { ...DEMO_SHOPS[shopName], cardId: card?.id, amountCents };
 
-  function deliver(...delivery: Delivery): void {
-    setLast(delivery);
-    void postToDev<TerminalReply>(...delivery).then((reply) => setAnswer(describeReply(reply)));
+  function chooseShop(name: ShopName): void {
+    setShopName(name);
+    setTyped(usualPrice(name));
   }
-  function pay(): void {
-    const id = crypto.randomUUID();
-    setPurchaseId(id);
-    deliver('card-auth', { id, cardId, ...DEMO_SHOPS[shopName] });
-  }
-  const reverse = (amountCents?: number): void =>
-    deliver('card-reversal', { id: crypto.randomUUID(), purchaseId, amountCents });
 
   return (
     <section>
-      <h2>Card terminal</h2>
+      <h2>Card terminal: {firstName}</h2>
+      {card ? (
+        <select aria-label="Card" value={card.id} onChange={({ target }) => setCardId(target.value)}>
+          {cards.map(({ id, last4, state }) => (
+            <option key={id} value={id}>
+              •••• {last4}, {state}
+            </option>
+          ))}
+        </select>
+      ) : (
+        <p>{firstName} has no card yet.</p>
+      )}
+      <input
+        aria-label="Amount"
+        aria-invalid={amountCents === undefined}
+        size={10}
+        value={typed}
+        onChange={({ target }) => setTyped(target.value)}
+      />
       <select
         aria-label="Shop"
         value={shopName}
-        onChange={({ target }) => setShopName(target.value as typeof shopName)}
+        onChange={({ target }) => chooseShop(target.value as ShopName)}
       >
-        {Object.entries<DemoShop>(DEMO_SHOPS).map(([name, { merchant, amountCents }]) => (
+        {Object.entries<DemoShop>(DEMO_SHOPS).map(([name, shop]) => (
           <option key={name} value={name}>
-            {merchant} ({name}) {formatReais(amountCents, 'en')}
+            {shopNameOf({ ...shop, merchantName: shop.merchant })} ({name})
           </option>
         ))}
       </select>
+      {amountCents === undefined && <p>Type an amount in reais, such as 12.50.</p>}
       <div>
-        <button disabled={!cardId} onClick={pay}>
+        <button disabled={!card || amountCents === undefined} onClick={() => deliver('card-auth', atTheShop)}>
           Pay
         </button>
-        <button disabled={!purchaseId} onClick={() => reverse(100)}>
-          Reverse R$1
+        <button disabled={!card || !amountCents} onClick={() => deliver('card-clearing', atTheShop)}>
+          Charge offline
         </button>
-        <button disabled={!purchaseId} onClick={() => reverse()}>
-          Reverse all
-        </button>
-        <button disabled={!last} onClick={() => last && deliver(...last)}>
+        <button disabled={!deliverAgain} onClick={deliverAgain}>
           Deliver again
         </button>
       </div>
-      <output>{cardId ? answer : 'This child has no card yet.'}</output>
+      <AfterTheTill
+        key={purchases[0]?.id}
+        purchases={purchases}
+        amountCents={amountCents}
+        deliver={deliver}
+      />
+      <output>{answer}</output>
     </section>
   );
 }

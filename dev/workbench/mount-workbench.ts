@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
 
-import type { Child } from '@pataca/domain';
+import { PAGE_LIMIT, type Child } from '@pataca/domain';
+import { Cards } from '@pataca/server/features/cards/card.model';
+import { cardView } from '@pataca/server/features/cards/card.view';
 import { pairing } from '@pataca/server/features/pairing/pairing';
 import { statement } from '@pataca/server/features/statement/statement';
 import { build } from 'esbuild';
@@ -27,13 +29,22 @@ export async function mountWorkbench(
     tsconfigRaw: {},
   });
 
-  async function withNewestEntry(child: Child): Promise<WorkbenchChild> {
+  async function withHistory(child: Child): Promise<WorkbenchChild> {
     const { entries } = await services.serviceOf(statement).page(guardian, {
       childId: child.id,
       filter: 'all',
-      limit: 1,
+      limit: PAGE_LIMIT.most,
     });
-    return { ...child, newestEntryId: entries[0]?.id };
+    const cards = await services.database.read(
+      Cards.all({ childId: child.id }, { orderBy: 'createdAt', descending: true }),
+    );
+    const purchases = new Map(entries.flatMap(({ purchase }) => (purchase ? [[purchase.id, purchase]] : [])));
+    return {
+      ...child,
+      newestEntryId: entries[0]?.id,
+      cards: cards.map(cardView),
+      purchases: [...purchases.values()],
+    };
   }
 
   devRoutes
@@ -46,7 +57,7 @@ export async function mountWorkbench(
       const open = (await services.accounts.children(guardian)).filter(({ status }) => status === 'active');
       reply.json({
         appPort,
-        children: await Promise.all(open.map(withNewestEntry)),
+        children: await Promise.all(open.map(withHistory)),
         mails: inbox.mails.slice(-MAILS_SHOWN).reverse(),
       } satisfies WorkbenchState);
     });

@@ -1,9 +1,12 @@
-import type { Child } from '@pataca/domain';
+import type { Card, Child, Purchase } from '@pataca/domain';
 
 import type { ReceivedMail } from '../server/inbox';
 
 export interface WorkbenchChild extends Child {
   newestEntryId: string | undefined;
+  /** Both newest first. */
+  cards: Card[];
+  purchases: Purchase[];
 }
 
 export interface WorkbenchState {

@@ -70,7 +70,7 @@ function Tools({ children, mails }: WorkbenchState): ReactNode {
         </select>
         {child && <PairingCodeButton key={child.id} child={child} />}
       </section>
-      <CardTerminal cardId={child?.card?.id} />
+      {child && <CardTerminal child={child} />}
       <section>
         <h2>Bank</h2>
         <button onClick={() => move(100_000)}>Deposit R$1,000</button>

@@ -52,7 +52,9 @@ aside section {
   background: var(--card);
 }
 button,
+input,
 select {
+  max-width: 348px;
   margin: 0 6px 6px 0;
   padding: 8px 10px;
   border: 0;
@@ -62,6 +64,9 @@ select {
   font: inherit;
   font-weight: 600;
   cursor: pointer;
+}
+input {
+  cursor: text;
 }
 button:disabled {
   opacity: 0.5;
