@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Drawing } from '@/components/drawing';
 import { CountBadge } from '@/components/count-badge';
+import { Drawing } from '@/components/drawing';
 import { Column } from '@/components/layout';
 import { ListItem } from '@/components/list-item';
 import { ProblemNotice } from '@/components/notice';
