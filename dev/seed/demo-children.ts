@@ -1,5 +1,6 @@
 import type { AvatarColor, Picture } from '@pataca/domain';
 
+import { CARD_STORIES, type CardStory } from './card-stories';
 import { DEMO_SHOPS, type DemoShop } from './demo-family';
 
 export interface DemoChild {
@@ -16,6 +17,7 @@ export interface DemoChild {
     picture?: Picture;
     reversed?: true;
   }[];
+  cardStories?: CardStory[];
   wishes: {
     daysAgo: number;
     amountCents: number;
@@ -56,6 +58,7 @@ export const DEMO_CHILDREN: DemoChild[] = [
       { everyDays: 9, hours: 17, shop: DEMO_SHOPS.bakery, says: 'Sonho de goiabada' },
       { everyDays: 37, hours: 19, shop: DEMO_SHOPS.online },
     ],
+    cardStories: CARD_STORIES,
     wishes: [
       {
         daysAgo: 40,

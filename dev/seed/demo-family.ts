@@ -19,6 +19,13 @@ export const DEMO_SHOPS = {
   canteen: { merchant: 'Cantina da Escola', mcc: '5814', country: 'BR', amountCents: 750 },
   bakery: { merchant: 'Padaria Estrela', mcc: '5462', country: 'BR', amountCents: 850 },
   stationer: { merchant: 'Papelaria Arco-Íris', mcc: '5943', country: 'BR', amountCents: 1990 },
+  iceCream: {
+    merchant: 'PAG*SORVETES DA TIA    SAO PAULO     BR',
+    mcc: '5451',
+    country: 'BR',
+    amountCents: 900,
+  },
+  bookshop: { merchant: 'SUMUP *LIVRARIA SACI', mcc: '5942', country: 'BR', amountCents: 2400 },
   metro: { merchant: 'Metrô', mcc: '4111', country: 'BR', amountCents: 520 },
   cinema: { merchant: 'Cine Aurora', mcc: '7832', country: 'BR', amountCents: 2200 },
   restaurant: { merchant: 'Cantina Bella', mcc: '5812', country: 'BR', amountCents: 2000 },

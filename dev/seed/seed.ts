@@ -17,6 +17,7 @@ import { set, subDays, subMonths } from 'date-fns';
 
 import type { DevServer } from '../server/dev-server';
 
+import { playCardStory } from './card-stories';
 import { DEMO_CHILDREN, type DemoChild } from './demo-children';
 import { DEMO_GUARDIAN } from './demo-family';
 
@@ -45,11 +46,8 @@ async function openAccount(
   return { childId, cardId };
 }
 
-async function liveThreeMonths(
-  { services, clock }: DevServer,
-  guardianId: string,
-  child: DemoChild,
-): Promise<void> {
+async function liveThreeMonths(server: DevServer, guardianId: string, child: DemoChild): Promise<void> {
+  const { services, clock } = server;
   const today = new Date();
   clock.set(subDays(today, HISTORY_DAYS + 1));
   const guardian = { guardianId, childId: null };
@@ -106,6 +104,9 @@ async function liveThreeMonths(
           amountCents: null,
         });
     }
+    for (const story of child.cardStories ?? [])
+      if (story.daysAgo === daysAgo && hasComeTo(19))
+        await playCardStory(server, { guardian, childId, cardId }, story);
     for (const { amountCents, reason, picture, approvedCents, reply } of child.wishes.filter(
       (wish) => wish.daysAgo === daysAgo && hasComeTo(20),
     )) {
