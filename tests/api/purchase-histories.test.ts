@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { newId } from '../support/api';
 import { newCardHolder } from '../support/card-holder';
 import { serverForFile } from '../support/servers';
 

@@ -27,9 +27,9 @@ test('a part refund leads to its purchase, whose page tells the whole story from
   await expect(phone.text(/USD/)).toBeHidden();
   await phone.tap('See the purchase');
   await expect(phone.page.getByTestId('purchase-step').filter({ visible: true })).toHaveText([
-    /Authorised-R\$30\.00Today/,
-    /Charged later-R\$3\.00Today/,
-    /Refund\+R\$5\.00Today/,
+    /AuthorisedToday.*-R\$30\.00/,
+    /Charged laterToday.*-R\$3\.00/,
+    /RefundToday.*\+R\$5\.00/,
   ]);
   for (const fact of [
     'R$33.00',

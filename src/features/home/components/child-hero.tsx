@@ -17,8 +17,11 @@ import { useTexts } from '@/i18n/use-texts';
 /** The balance on the child's colour. Under it stand their animal or, for an early reader, the notes and coins. */
 export function ChildHero({ child }: { child: Child }): ReactNode {
   const { home, format } = useTexts();
-  const cents = useCounting(child.balanceCents);
-  const showsCash = useAppStatus().earlyReader && child.balanceCents > 0;
+  const { earlyReader } = useAppStatus();
+  // An early reader would overlook a minus sign, and take a debt for money to spend.
+  const shownCents = earlyReader ? Math.max(0, child.balanceCents) : child.balanceCents;
+  const cents = useCounting(shownCents);
+  const showsCash = earlyReader && child.balanceCents > 0;
   const status = <CardStatus card={child.card} solid />;
 
   return (
@@ -29,7 +32,7 @@ export function ChildHero({ child }: { child: Child }): ReactNode {
         </AppText>
         {showsCash && status}
       </Row>
-      <Sayable says={`${home.balance}: ${format.money(child.balanceCents)}`}>
+      <Sayable says={`${home.balance}: ${format.money(shownCents)}`}>
         <Amount size="giant" style={styles.ink}>
           {format.money(cents)}
         </Amount>

@@ -10,8 +10,8 @@ import { Touchable } from '@/components/touchable';
 import { gaps } from '@/constants/tokens';
 import { CardStatus } from '@/features/card/components/card-status';
 import { ChildLine } from '@/features/children/components/child-line';
-import { CoverDebt } from '@/features/transfers/components/cover-debt';
 import { SetupGuide } from '@/features/setup/components/setup-guide';
+import { CoverDebt } from '@/features/transfers/components/cover-debt';
 import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
 

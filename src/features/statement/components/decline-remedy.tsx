@@ -17,6 +17,8 @@ import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 import { selectIsGuardian } from '@/store/session.slice';
 
+import { shopTitle } from '../shop-title';
+
 function Allow({
   child,
   restriction,
@@ -74,7 +76,7 @@ function Unblock({ child }: { child: Child }): ReactNode {
 export function DeclineRemedy({ purchase, child }: { purchase: Purchase; child: Child }): ReactNode {
   const t = useTexts();
   const isGuardian = usePhoneState(selectIsGuardian);
-  const { declineReason, category, merchantName } = purchase;
+  const { declineReason, category } = purchase;
   if (declineReason === 'unknown' || isAdultOnly(purchase.mcc) || child.status === 'closed') return null;
 
   if (declineReason === 'funds') {
@@ -85,7 +87,9 @@ export function DeclineRemedy({ purchase, child }: { purchase: Purchase; child: 
         <Button
           icon="hand"
           label={t.statement.askForMissing}
-          onPress={() => router.navigate({ pathname: '/ask', params: { cents, reason: merchantName } })}
+          onPress={() =>
+            router.navigate({ pathname: '/ask', params: { cents, reason: shopTitle(purchase, t) } })
+          }
         />
       );
     return (

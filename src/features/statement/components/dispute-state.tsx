@@ -7,7 +7,7 @@ import { useAppStatus } from '@/hooks/use-app-status';
 import { useTexts, type Texts } from '@/i18n/use-texts';
 
 const LOOKS: Record<Dispute['status'], Emblem> = {
-  open: { icon: 'clock', ink: 'waiting' },
+  open: { icon: 'clock', ink: 'blue' },
   won: { icon: 'undo', ink: 'accent' },
   lost: { icon: 'statement', ink: 'blue' },
   unknown: { icon: 'statement', ink: 'blue' },

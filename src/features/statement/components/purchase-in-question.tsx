@@ -1,4 +1,4 @@
-import type { Entry } from '@pataca/domain';
+import { priceOf, type Entry } from '@pataca/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInRight } from 'react-native-reanimated';
@@ -30,7 +30,7 @@ export function PurchaseInQuestion({ entry, says, left }: Props): ReactNode {
   const now = useNow();
   const { emblem, title } = useEntryWords(entry);
   const tall = useIsTallScreen();
-  const cents = entry.purchase?.amountCents ?? 0;
+  const cents = entry.purchase ? priceOf(entry.purchase) : 0;
 
   return (
     <Animated.View entering={FadeInRight.duration(200)}>

@@ -7,8 +7,8 @@ import { Amount } from '@/components/amount';
 import { AppText } from '@/components/app-text';
 import { Awaiting } from '@/components/awaiting';
 import { Button } from '@/components/button';
-import { IconTile } from '@/components/icon-tile';
 import { Column, Panel, Row } from '@/components/layout';
+import { ListItem } from '@/components/list-item';
 import { Notice } from '@/components/notice';
 import { Sayable } from '@/components/sayable';
 import { Section } from '@/components/section';
@@ -42,18 +42,16 @@ function StepLine({ entry }: { entry: Entry }): ReactNode {
     <Sayable
       says={`${format.day(occurredAt, now)}. ${purchases.steps[step]}: ${format.money(Math.abs(amountCents))}`}
     >
-      <Row testID="purchase-step">
-        <IconTile {...STEP_EMBLEMS[step]} />
-        <Column grow>
-          <Row spread gap="sm">
-            <AppText kind="strong">{purchases.steps[step]}</AppText>
+      <Column testID="purchase-step">
+        <ListItem
+          emblem={STEP_EMBLEMS[step]}
+          title={purchases.steps[step]}
+          detail={format.dayAndTime(occurredAt, now)}
+          trailing={
             <Amount ink={amountCents > 0 ? 'moneyIn' : 'moneyOut'}>{format.signedMoney(amountCents)}</Amount>
-          </Row>
-          <AppText kind="detail" ink="quiet">
-            {format.dayAndTime(occurredAt, now)}
-          </AppText>
-        </Column>
-      </Row>
+          }
+        />
+      </Column>
     </Sayable>
   );
 }
@@ -87,7 +85,9 @@ function Steps({ entry, purchase }: { entry: Entry; purchase: Purchase }): React
         {steps?.map((step) => <StepLine key={step.id} entry={step} />) ?? (
           <Awaiting heights={[44, 44]} problem={problem} onRetry={retry} />
         )}
-        {clearedCents > 0 && <Total label={words.finalAmount} cents={clearedCents} />}
+        {clearedCents > 0 && (
+          <Total label={creditedCents > 0 ? words.beforeRefunds : words.finalAmount} cents={clearedCents} />
+        )}
         {(creditedCents > 0 || clearedCents === 0) && (
           <Total label={words.afterRefunds} cents={chargedCents} />
         )}

@@ -37,7 +37,7 @@ export const disputes = {
     unknown: 'Update Pataca to see how it stands.',
   },
   forChild: {
-    open: "We're checking this purchase with the shop. You don't have to do anything.",
+    open: 'A grown-up asked the bank if this charge is right.',
     won: 'This charge was a mistake. The money is on its way back.',
     refunded: 'This charge was a mistake, and money came back.',
     lost: 'We checked this purchase, and the charge stays.',

@@ -12,6 +12,7 @@ export const purchases = {
   chargedOnLostCard: (last4: string): string =>
     `This charge came after the card ending in ${last4} was cancelled. The purchase may have been made before that.`,
   finalAmount: 'Final amount',
+  beforeRefunds: 'Final, before refunds',
   afterRefunds: 'Cost after refunds',
   costInTheEnd: (amount: string): string => `In the end it cost ${amount}.`,
   chargedMore: (day: string, amount: string, shop: string): string =>
@@ -49,8 +50,7 @@ export const purchases = {
       `The missing ${amount} comes from your bank balance. The card and pending requests are cancelled, and phones are unpaired. This can't be undone.`,
     missing: (amount: string): string => `${amount} is missing`,
     forChild: "A shop charged more than you had. It's not your fault!",
-    whatNow: (guardian: string): string =>
-      `We told ${guardian}. The next money you get fills the gap, and until then your card rests.`,
+    whatNow: (guardian: string): string => `We told ${guardian}. Your card rests until that money comes.`,
   },
   news: {
     lostCard: (name: string): string => `Someone tried ${name}'s cancelled card`,
@@ -70,5 +70,6 @@ export const purchasesForChild: typeof purchases = {
   },
   chargedDirectly: 'Some places, like the bus, only charge later.',
   finalAmount: 'Final price',
+  beforeRefunds: 'The price was',
   afterRefunds: 'In the end it cost',
 };

@@ -44,7 +44,7 @@ export const disputes: typeof en.disputes = {
     unknown: 'Atualize o Pataca para ver como ela está.',
   },
   forChild: {
-    open: 'Estamos conferindo esta compra com a loja. Você não precisa fazer nada.',
+    open: 'Um adulto perguntou ao banco se esta cobrança está certa.',
     won: 'Esta cobrança foi um engano. O dinheiro já vai voltar.',
     refunded: 'Esta cobrança foi um engano, e voltou dinheiro para você.',
     lost: 'Conferimos esta compra, e a cobrança continua.',

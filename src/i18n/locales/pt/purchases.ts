@@ -15,6 +15,7 @@ export const purchases: typeof en.purchases = {
   chargedOnLostCard: (last4) =>
     `Esta cobrança chegou depois do cancelamento do cartão com final ${last4}. A compra pode ter sido feita antes.`,
   finalAmount: 'Valor final',
+  beforeRefunds: 'Final, sem estornos',
   afterRefunds: 'Custo após estornos',
   costInTheEnd: (amount) => `No fim, custou ${amount}.`,
   chargedMore: (day, amount, shop) =>
@@ -53,8 +54,7 @@ export const purchases: typeof en.purchases = {
       `O saldo negativo de ${amount} sai da sua conta. O cartão e os pedidos pendentes são cancelados, e os celulares, desconectados. Não dá para desfazer.`,
     missing: (amount) => `Ficou faltando ${amount}`,
     forChild: 'Uma loja cobrou mais do que você tinha. A culpa não é sua!',
-    whatNow: (guardian) =>
-      `${guardian} já recebeu um aviso. O próximo dinheiro que chegar completa o que falta. Até lá, seu cartão descansa.`,
+    whatNow: (guardian) => `Já avisamos ${guardian}. Seu cartão descansa até esse dinheiro chegar.`,
   },
   news: {
     lostCard: (name) => `Tentaram usar o cartão cancelado de ${name}`,
@@ -74,5 +74,6 @@ export const purchasesForChild: typeof purchases = {
   },
   chargedDirectly: 'Alguns lugares, como o ônibus, só cobram depois.',
   finalAmount: 'Preço final',
+  beforeRefunds: 'O preço era',
   afterRefunds: 'No fim, custou',
 };
