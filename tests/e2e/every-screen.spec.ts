@@ -50,6 +50,18 @@ async function busyFamily(server, narrow) {
     reason: 'Livro de dinossauros na feira da escola',
     ...files,
   });
+  const limits = [
+    { category: null, period: 'week', amountCents: narrow ? 999_999 : 6000 },
+    { category: 'snack_bars', period: 'day', amountCents: narrow ? 800 : 1200 },
+    { category: 'stationery_books', period: 'purchase', amountCents: narrow ? 999_999 : 3000 },
+  ];
+  await guardian.put('/restrictions', {
+    childId: child.id,
+    limits,
+    allowAbroad: true,
+    abroadUntil: '2099-01-24',
+  });
+  await guardian.put('/shops', { childId: child.id, entryId: explained.id, rule: 'block' });
   const sibling = await addChild(server, guardian, { firstName: 'Téo', avatarColor: 'sun' });
   await guardian.post('/card/request', { id: newId(), childId: sibling.id });
   const sharedPaths = [
@@ -103,6 +115,10 @@ for (const look of LOOKS) {
         ...['', '/card', '/restrictions', '/devices', '/pairing-code', '/edit'].map(
           (page) => `/child/${child.id}${page}`,
         ),
+        ...['/limits', '/trip', `/shop/${(await child.state()).shops[0].id}`].map(
+          (page) => `/child/${child.id}${page}`,
+        ),
+        `/child/${sibling.id}/suggestion`,
         ...[`/child/${sibling.id}/card`, `/request/${request.id}/approve`, `/request/${request.id}/decline`],
         ...['/settings', '/password', '/change-pin', '/add-child', '/nowhere', '/send?cents=5000'],
       ]);
