@@ -10,23 +10,25 @@ import { corners, gaps } from '@/constants/tokens';
 
 import type { ShownRoom } from '../use-rooms';
 
+const PICTURE = 44;
+
 /** What the child can still spend, place by place. `inCash` also draws it in notes and coins for an early reader. */
 export function RoomTiles({ rooms, inCash }: { rooms: ShownRoom[]; inCash?: boolean }): ReactNode {
   if (rooms.length === 0) return null;
   return (
-    <Panel gap="sm" style={styles.panel}>
+    <Panel style={styles.panel}>
       {rooms.map(({ picture, sentence, cents }) => (
         <View key={picture}>
           <Sayable says={sentence} style={styles.room}>
             <View style={cents === 0 && styles.faded}>
-              <Drawing name={picture} size={44} />
+              <Drawing name={picture} size={PICTURE} />
             </View>
             <AppText kind="strong" style={styles.sentence}>
               {sentence}
             </AppText>
             {cents === 0 && <Drawing name="waiting" size={32} />}
           </Sayable>
-          {inCash && cents > 0 && <Cash cents={cents} />}
+          <View style={styles.cash}>{inCash && cents > 0 && <Cash cents={cents} />}</View>
         </View>
       ))}
     </Panel>
@@ -37,5 +39,6 @@ const styles = StyleSheet.create({
   panel: { paddingVertical: gaps.md, borderRadius: corners.hero },
   room: { flexDirection: 'row', alignItems: 'center', gap: gaps.md },
   sentence: { flex: 1 },
+  cash: { marginLeft: PICTURE + gaps.md },
   faded: { opacity: 0.5 },
 });

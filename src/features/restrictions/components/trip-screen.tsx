@@ -13,6 +13,7 @@ import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { ABROAD_EMBLEM } from '@/constants/icons';
+import { gaps } from '@/constants/tokens';
 import { useCommand } from '@/features/commands/use-command';
 import { useChildNow } from '@/features/limits/use-child-now';
 import { OnlineButton } from '@/features/sync/components/online-button';
@@ -68,7 +69,7 @@ export function TripScreen({ child }: { child: Child }): ReactNode {
               label={words.days(days)}
               chosen={typed === field.value}
               onPress={() => field.onChangeText(typed)}
-              style={{ flexGrow: 1 }}
+              style={{ flexGrow: 1, paddingHorizontal: gaps.xs }}
             >
               <AppText kind="smallStrong">{words.days(days)}</AppText>
             </Choice>

@@ -19,14 +19,8 @@ function standingOf({ listed, entry }: ShopInView): ShopStanding {
   return listed.tills.some((till) => isSameTill(till, entry.till)) ? 'allow' : 'elsewhere';
 }
 
-interface Props {
-  child: Child;
-  shop: ShopInView;
-  onDone?: () => void;
-}
-
 /** How the card treats one shop, and the other ways that it could. */
-export function ShopRulePanel({ child, shop, onDone }: Props): ReactNode {
+export function ShopRulePanel({ child, shop }: { child: Child; shop: ShopInView }): ReactNode {
   const t = useTexts();
   const offline = useOfflineReason();
   const { send, busy, problem, sheet } = useCommand();
@@ -50,7 +44,7 @@ export function ShopRulePanel({ child, shop, onDone }: Props): ReactNode {
         disabled={offline !== undefined || (busy && pressed !== rule)}
         onPress={() => {
           setPressed(rule);
-          void send(command, { confirm, onDone });
+          void send(command, { confirm });
         }}
       />
     );
