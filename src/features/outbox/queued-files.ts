@@ -12,7 +12,7 @@ import type { Thunk } from '@/store/phone-store';
 import { fileNameOf } from './attachment';
 import { locateAttachment } from './locate-attachment';
 
-export function keptNamesOf({ audio, photo }: QueuedItem): string[] {
+function keptNamesOf({ audio, photo }: QueuedItem): string[] {
   return [audio, photo].flatMap((file) => file?.keptName ?? []);
 }
 
