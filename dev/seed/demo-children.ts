@@ -1,4 +1,4 @@
-import type { AvatarColor, Picture } from '@pataca/domain';
+import type { AvatarColor, LimitChoice, Picture, ShopRule } from '@pataca/domain';
 
 import { CARD_STORIES, type CardStory } from './card-stories';
 import { DEMO_SHOPS, type DemoShop } from './demo-family';
@@ -9,6 +9,7 @@ export interface DemoChild {
   avatarColor: AvatarColor;
   last4: string;
   weeklyCents: number;
+  limits: LimitChoice[];
   habits: {
     everyDays: number;
     hours: number;
@@ -16,6 +17,8 @@ export interface DemoChild {
     says?: string;
     picture?: Picture;
     reversed?: true;
+    /** Set today, after the history. */
+    rule?: ShopRule;
   }[];
   cardStories?: CardStory[];
   wishes: {
@@ -36,6 +39,7 @@ export const DEMO_CHILDREN: DemoChild[] = [
     avatarColor: 'grape',
     last4: '4821',
     weeklyCents: 6000,
+    limits: [],
     habits: [
       {
         everyDays: 5,
@@ -83,8 +87,13 @@ export const DEMO_CHILDREN: DemoChild[] = [
     avatarColor: 'orange',
     last4: '7305',
     weeklyCents: 2000,
+    limits: [
+      { category: 'snack_bars', period: 'day', amountCents: 1200 },
+      { category: null, period: 'week', amountCents: 6000 },
+    ],
     habits: [
-      { everyDays: 4, hours: 10, shop: DEMO_SHOPS.canteen, picture: 'snack' },
+      { everyDays: 4, hours: 10, shop: DEMO_SHOPS.canteen, picture: 'snack', rule: 'allow' },
+      { everyDays: 44, hours: 13, shop: DEMO_SHOPS.sweetShop, picture: 'sweet', rule: 'block' },
       { everyDays: 31, hours: 15, shop: DEMO_SHOPS.toyShop },
       { everyDays: 15, hours: 17, shop: DEMO_SHOPS.bakery, picture: 'ice_cream' },
     ],

@@ -18,6 +18,7 @@ export interface DemoShop {
 export const DEMO_SHOPS = {
   canteen: { merchant: 'Cantina da Escola', mcc: '5814', country: 'BR', amountCents: 750 },
   bakery: { merchant: 'Padaria Estrela', mcc: '5462', country: 'BR', amountCents: 850 },
+  sweetShop: { merchant: 'Doces da Esquina', mcc: '5441', country: 'BR', amountCents: 300 },
   stationer: { merchant: 'Papelaria Arco-Íris', mcc: '5943', country: 'BR', amountCents: 1990 },
   iceCream: {
     merchant: 'PAG*SORVETES DA TIA    SAO PAULO     BR',

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { saoPauloDate, switchesAllowing } from '@pataca/domain';
+import { saoPauloDate, switchesAllowing, type ShopRuleInput } from '@pataca/domain';
 import type { Caller } from '@pataca/server/core/families/access';
 import { bank } from '@pataca/server/features/bank/bank';
 import { cards } from '@pataca/server/features/cards/cards';
@@ -9,6 +9,7 @@ import { explanations } from '@pataca/server/features/explanations/explanations'
 import { purchases } from '@pataca/server/features/purchases/purchases';
 import { requests } from '@pataca/server/features/requests/requests';
 import { restrictions } from '@pataca/server/features/restrictions/restrictions';
+import { shops } from '@pataca/server/features/shops/shops';
 import { signIn } from '@pataca/server/features/sign-in/sign-in';
 import { statement } from '@pataca/server/features/statement/statement';
 import { transfers } from '@pataca/server/features/transfers/transfers';
@@ -54,6 +55,7 @@ async function liveThreeMonths(server: DevServer, guardianId: string, child: Dem
   const { childId, cardId } = await openAccount(services, guardian, child);
   const device = { guardianId, childId };
   const noFiles = { audioPath: null, photoPath: null };
+  const shopRules = new Map<string, ShopRuleInput>();
 
   for (let day = 1; day <= HISTORY_DAYS; day++) {
     const daysAgo = HISTORY_DAYS - day;
@@ -71,7 +73,7 @@ async function liveThreeMonths(server: DevServer, guardianId: string, child: Dem
         direction: 'to_child',
       });
     }
-    for (const { everyDays, hours, shop, says = null, picture = null, reversed } of child.habits) {
+    for (const { everyDays, hours, shop, says = null, picture = null, reversed, rule } of child.habits) {
       if (day % everyDays !== 0 || !hasComeTo(hours)) continue;
       const id = randomUUID();
       await services.serviceOf(purchases).decide({
@@ -86,6 +88,7 @@ async function liveThreeMonths(server: DevServer, guardianId: string, child: Dem
       const [entry] = (
         await services.serviceOf(statement).page(guardian, { childId, filter: 'all', limit: 1 })
       ).entries;
+      if (entry && rule) shopRules.set(shop.merchant, { childId, entryId: entry.id, rule });
       if (entry && (says ?? picture) && daysAgo > 1)
         await services.serviceOf(explanations).explain(device, {
           id: randomUUID(),
@@ -118,6 +121,8 @@ async function liveThreeMonths(server: DevServer, guardianId: string, child: Dem
     }
   }
   clock.reset();
+  await services.serviceOf(restrictions).restrict(guardian, { childId, limits: child.limits });
+  for (const rule of shopRules.values()) await services.serviceOf(shops).setRule(guardian, rule);
 }
 
 /** Gives the demo guardian's id. A guardian with a history is left alone. */
