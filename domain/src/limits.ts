@@ -27,9 +27,12 @@ export const PAIRING_CODE_MINUTES = 15;
 
 export const MAX_ACCOUNTS = { open: 20, ever: 100 } as const;
 export const MAX_DEVICES = 10;
+/** Of each kind. */
 export const MAX_PENDING_REQUESTS = 5;
 export const MAX_SHOP_RULES = 100;
 export const PASS_MINUTES = 30;
+/** How long a decline can be asked about, and how long that request then waits. */
+export const RESCUE_HOURS = 24;
 export const MAX_CLIP_SECONDS = 60;
 export const PHOTO_LONGEST_SIDE = 1600;
 

@@ -19,6 +19,7 @@ runCommand(async () => {
     readClip: readAacClip,
     log,
     secrets: { bank: settings.BANK_SECRET, issuer: settings.ISSUER_SECRET },
+    publicUrl: settings.PUBLIC_URL,
     host: settings.HOST,
     port: settings.PORT,
     trustedProxies: settings.TRUST_PROXY,

@@ -7,6 +7,8 @@ import { explanations } from './features/explanations/explanations';
 import { health } from './features/health/health';
 import { issuer } from './features/issuer/issuer';
 import { limits } from './features/limits/limits';
+import { links, type LinkNeeds } from './features/links/links';
+import { lostCards } from './features/lost-cards/lost-cards';
 import { notices } from './features/notices/notices';
 import { pairing } from './features/pairing/pairing';
 import { passes } from './features/passes/passes';
@@ -34,6 +36,8 @@ const FEATURES: ((services: Services) => unknown)[] = [
   shops,
   passes,
   cards,
+  lostCards,
+  links,
   disputes,
   notices,
   pairing,
@@ -42,8 +46,8 @@ const FEATURES: ((services: Services) => unknown)[] = [
   health,
 ];
 
-export type HandedIn = Surroundings & UploadNeeds;
-export type Services = Core & UploadNeeds;
+export type HandedIn = Surroundings & UploadNeeds & LinkNeeds;
+export type Services = Core & UploadNeeds & LinkNeeds;
 
 /** The core, with every feature wired into it. */
 export function createServices(handedIn: HandedIn): Services {

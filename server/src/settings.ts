@@ -19,6 +19,9 @@ export const databaseSettings = z.object({
 export const serverSettings = databaseSettings.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/, ...expecting("the mail server's address, smtp://host:port") }),
   MAIL_FROM: z.string(expecting('the sender of mail, such as Pataca <no-reply@example.com>')).includes('@'),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, ...expecting('the address that phones use, https://host') })
+    .optional(),
   BANK_SECRET: partnerSecret,
   ISSUER_SECRET: partnerSecret,
   HOST: z.string().default('127.0.0.1'),

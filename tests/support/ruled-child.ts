@@ -1,6 +1,3 @@
-import { Purchases } from '@pataca/server/features/purchases/purchase.model';
-import { givePass } from '@pataca/server/features/passes/passes';
-
 import { newId } from './api';
 import { newCardHolder } from './card-holder';
 
@@ -24,13 +21,11 @@ export async function newRuledChild(server, options) {
       put('/limits', { category, period, amountCents, ...more }),
     shop: (rule, which) => put('/shops', { rule, ...which }),
     spent: async () => (await child.state()).limits.map(({ spentCents }) => spentCents),
-    pass: ({ purchase }, scope = 'once') =>
-      server.services.ledger.book(
-        (booking) => ({
-          account: booking.child('system', child.id),
-          declined: Purchases.one({ id: purchase.id }),
-        }),
-        ({ account, declined }) => givePass(account, declined, { id: newId(), scope }),
-      ),
+    pass: (entry, scope, more) =>
+      guardian.post('/passes', { id: newId(), entryId: entry.id, scope, ...more }),
+    askFor: (entry, more) =>
+      child.post('/requests', { id: newId(), kind: 'purchase', entryId: entry.id, ...more }),
+    approve: ({ id, kind }, more) =>
+      guardian.post(`/requests/${id}/decision`, { decision: 'approve', kind, ...more }),
   };
 }

@@ -26,10 +26,13 @@ export async function validCalls(server) {
   }
   const disputed = { id: newId(), reason: 'wrong_amount', ...(await newPurchase()).body };
   await guardian.post('/disputes', disputed);
+  await child.buy(9000);
+  const [declined] = await child.entries();
   const described = { channel: 'online', originalAmount: 1, originalCurrency: 'USD' };
   const limit = { category: 'toys_games', period: 'week', amountCents: 5000 };
   const calls = {
     'get /health': { who: 'anyone' },
+    'get /open/request/:id': { who: 'anyone', id: request.id },
     'post /auth/login': { who: 'anyone', body: { email, password: 'correct horse' } },
     'post /auth/code': { who: 'anyone', body: { email } },
     'post /auth/verify': {
@@ -72,6 +75,7 @@ export async function validCalls(server) {
       who: 'child',
       owned: true,
       body: { id: newId(), amountCents: 1, reason: 'Livro', picture: 'book', photoPath, audioPath: null },
+      also: [{ id: newId(), kind: 'purchase', entryId: declined.id, reason: 'Oi' }],
       renew: async (last) => void (last && (await child.post(`/requests/${last.request.id}/cancel`))),
     },
     'post /justifications': {
@@ -109,7 +113,7 @@ export async function validCalls(server) {
       who: 'confirmed',
       owned: true,
       id: request.id,
-      body: { decision: 'approve', amountCents: 1 },
+      body: { decision: 'approve', kind: 'money', amountCents: 1, scope: 'once', allowCategory: 'online' },
       also: [{ decision: 'decline', reply: 'Não' }],
       renew: async () => ({ id: (await child.ask(100)).request.id }),
     },
@@ -125,6 +129,11 @@ export async function validCalls(server) {
       owned: true,
       body: { childId, entryId: entry.id, rule: 'allow', rulesRevision: null },
       also: [{ childId, shopId: newId(), rule: null }],
+    },
+    'post /passes': {
+      who: 'confirmed',
+      owned: true,
+      body: { id: newId(), entryId: declined.id, scope: 'always', amountCents: 1 },
     },
     'post /card/request': {
       who: 'confirmed',

@@ -2,29 +2,13 @@ import { z } from 'zod';
 
 import { TEXT_LIMITS } from '../limits';
 
-import {
-  amountField,
-  idField,
-  optionalText,
-  orBlank,
-  pictureField,
-  requiredText,
-  uploadPathField,
-} from './fields';
+import { idField, optionalText, orBlank, pictureField, uploadPathField } from './fields';
 
-const attachments = {
+export const attachmentFields = {
   picture: pictureField,
   audioPath: orBlank(uploadPathField),
   photoPath: orBlank(uploadPathField),
 };
-
-export const moneyRequestInput = z.object({
-  id: idField,
-  amountCents: amountField,
-  reason: requiredText(TEXT_LIMITS.reason),
-  ...attachments,
-});
-export type MoneyRequestInput = z.infer<typeof moneyRequestInput>;
 
 export const justificationRemovalInput = z.object({
   id: idField,
@@ -34,7 +18,7 @@ export const justificationRemovalInput = z.object({
 export type JustificationRemovalInput = z.infer<typeof justificationRemovalInput>;
 
 export const justificationInput = justificationRemovalInput
-  .extend({ text: optionalText(TEXT_LIMITS.explanation), ...attachments })
+  .extend({ text: optionalText(TEXT_LIMITS.explanation), ...attachmentFields })
   .refine(({ text, picture, audioPath, photoPath }) => text ?? picture ?? audioPath ?? photoPath, {
     path: ['text'],
     message: 'Expected at least one of text, picture, audioPath and photoPath',

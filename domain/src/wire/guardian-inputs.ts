@@ -40,14 +40,6 @@ export const transferOrderInput = z.object({
 });
 export type TransferOrder = z.infer<typeof transferOrderInput>;
 
-const reply = optionalText(TEXT_LIMITS.reply);
-
-export const decisionInput = z.discriminatedUnion('decision', [
-  z.object({ decision: z.literal('approve'), amountCents: orNull(amountField), reply }),
-  z.object({ decision: z.literal('decline'), reply }),
-]);
-export type DecisionInput = z.infer<typeof decisionInput>;
-
 export const cardRequestInput = rulesChange.extend({ id: idField, childId: idField });
 export type CardRequestInput = z.infer<typeof cardRequestInput>;
 

@@ -4,6 +4,7 @@ import { DECLINE_REASONS } from '../authorisation';
 import { CARD_STATES } from '../card-states';
 import { CATEGORIES, CHANNELS, switchesAllowing } from '../categories';
 import { DISPUTE_OUTCOMES, DISPUTE_REASONS } from '../purchase-cost';
+import { REQUEST_KINDS } from '../request-kinds';
 import { SHOP_RULES } from '../shop-rules';
 import { shopNameOf } from '../shops';
 import { LIMIT_PERIODS } from '../spending-limits';
@@ -223,8 +224,11 @@ export const moneyRequestSchema = z.object({
   id: z.string(),
   childId: z.string(),
   revision: z.int(),
-  /** Without one, it asks for money. */
-  kind: orUnknown(['money']).optional(),
+  kind: orUnknown(REQUEST_KINDS).default('money'),
+  entryId: z.string().nullable().default(null),
+  cardId: z.string().nullable().default(null),
+  goalId: z.string().nullable().default(null),
+  taskId: z.string().nullable().default(null),
   amountCents: z.int(),
   reason: z.string(),
   picture,
@@ -233,6 +237,10 @@ export const moneyRequestSchema = z.object({
   guardianReply: z.string().nullable(),
   createdAt: instant,
   decidedAt: instant.nullable(),
+  /** The guardian who approved or declined it. */
+  decidedBy: z.string().nullable().default(null),
+  /** When it is cancelled if nobody has answered. */
+  expiresAt: instant.nullable().default(null),
   justification: justificationSchema.nullable(),
 });
 export type MoneyRequest = z.infer<typeof moneyRequestSchema>;

@@ -15,4 +15,24 @@ CREATE TABLE shops (
   tills jsonb NOT NULL,
   PRIMARY KEY ("childId", key)
 );
+
+ALTER TABLE requests
+  ADD kind text NOT NULL DEFAULT 'money',
+  ADD "entryId" uuid REFERENCES entries (id),
+  ADD "cardId" uuid REFERENCES cards,
+  ADD "goalId" uuid,
+  ADD "taskId" uuid,
+  ADD subject text,
+  ADD listed boolean NOT NULL DEFAULT true,
+  ADD "expiresAt" timestamptz,
+  ADD "decidedBy" uuid REFERENCES guardians,
+  ADD terms text,
+  DROP CONSTRAINT "requests_amountCents_check",
+  DROP CONSTRAINT requests_check,
+  ADD CHECK ("amountCents" > 0 OR (kind = 'lost_card' AND "amountCents" = 0)),
+  ADD CHECK ("approvedAmountCents" > 0 AND ("approvedAmountCents" <= "amountCents" OR kind <> 'money'));
+UPDATE requests SET "decidedBy" = children."holderId" FROM children
+  WHERE children.id = "childId" AND requests.status IN ('approved', 'declined');
+CREATE INDEX ON requests ("childId", subject) WHERE subject IS NOT NULL;
+CREATE INDEX ON requests ("expiresAt") WHERE status = 'pending';
 `;

@@ -15,7 +15,7 @@ function canonical(value: unknown): unknown {
   return given;
 }
 
-function fingerprintOf(call: object): string {
+export function fingerprintOf(call: object): string {
   return digestOf(JSON.stringify(canonical(call)));
 }
 

@@ -1,38 +1,56 @@
-import { livePasses, PASS_MINUTES, shopKey, shopNameOf, type Pass } from '@pataca/domain';
-import { addMinutes } from 'date-fns/addMinutes';
+import { passInput, type Child, type PassInput } from '@pataca/domain';
 
+import { route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
-import type { ChildAccount } from '../../core/ledger/child-account';
-import { found } from '../../platform/refusal';
-import type { PurchaseRecord } from '../purchases/purchase.model';
-import { ruleShopOfPurchase } from '../shops/shop-changes';
+import type { Caller } from '../../core/families/access';
+import { Entries } from '../../core/ledger/entry.model';
+import { links, type LinkNeeds } from '../links/links';
+import { payUpTo } from '../requests/kind-rules';
+import { approvedBy, settleRequests, waitingRequests } from '../requests/request-changes';
+import { requests } from '../requests/requests';
 
-/** Gives a pass for a declined purchase, in place of any other at that shop. `always` also allows the shop. */
-export async function givePass(
-  account: ChildAccount,
-  declined: PurchaseRecord,
-  { id, scope }: { id: string; scope: 'once' | 'always' },
-): Promise<void> {
-  if (scope === 'always') {
-    account.reviseRules({});
-    await ruleShopOfPurchase(account, declined, 'allow');
-  }
-  const { now } = account.booking;
-  const { country, mcc, channel, amountCents } = declined;
-  const pass: Pass = {
-    id,
-    entryId: found(declined.entryId),
-    shopName: shopNameOf(declined),
-    country,
-    mcc,
-    channel,
-    amountCents,
-    expiresAt: addMinutes(now, PASS_MINUTES).toISOString(),
-  };
-  const elsewhere = livePasses(account.child.passes, now).filter((other) => shopKey(other) !== shopKey(pass));
-  account.change({ passes: [...elsewhere, pass] });
+import { declineToPass, givePass } from './pass-changes';
+import { purchaseRequests, subjectOf } from './purchase-requests';
+
+async function passUnasked({ ledger, accounts }: Core, caller: Caller, input: PassInput): Promise<Child> {
+  const { entryId, amountCents } = input;
+  const { guardianId } = caller;
+  const scope = input.scope ?? 'once';
+  const childId = await ledger.book(
+    (booking) => ({
+      bank: booking.guardian(guardianId),
+      account: booking.child(caller, Entries.value('childId', { id: entryId })),
+      outcome: booking.outcome('pass', { ...input, scope, guardianId }),
+    }),
+    async ({ bank, account, outcome }) => {
+      if (outcome.isRepeat) return account.child.id;
+      account.requireOpen();
+      const declined = await declineToPass(account, entryId);
+      const asked = (await waitingRequests(account)).find(
+        ({ kind, subject }) => kind === 'purchase' && subject === subjectOf(declined),
+      );
+      const unpaid = payUpTo({ ...declined, id: asked?.id ?? null }, { bank, account, cents: amountCents });
+      if (unpaid) return unpaid;
+      outcome.store();
+      await givePass(account, declined, input);
+      if (asked)
+        settleRequests(
+          account,
+          { id: asked.id },
+          approvedBy(guardianId, { kind: 'purchase', amountCents, scope, reply: null }),
+        );
+      return account.child.id;
+    },
+  );
+  return accounts.child(caller, childId);
 }
 
-export function passes(core: Core): void {
+export function passes(core: Core & LinkNeeds): void {
+  core.serviceOf(requests).addKind('purchase', purchaseRequests(core.serviceOf(links)));
+  core.routes.push(
+    route('post', '/passes', 'confirmedGuardian', async ({ caller, body }) => ({
+      child: await passUnasked(core, caller, body(passInput)),
+    })),
+  );
   core.onClosing.push((account) => account.change({ passes: [] }));
 }

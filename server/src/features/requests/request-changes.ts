@@ -1,58 +1,58 @@
-import { MAX_PENDING_REQUESTS, type MoneyRequestInput } from '@pataca/domain';
+import type { Approval } from '@pataca/domain';
 
 import type { ChildAccount } from '../../core/ledger/child-account';
-import { mailGuardians } from '../../core/ledger/mail';
+import { fingerprintOf } from '../../core/ledger/outcome';
 import { Refusal } from '../../platform/refusal';
 import type { FindTarget } from '../explanations/explanation.service';
-import { saveJustification } from '../explanations/justification-changes';
 
-import { newRequestLetters } from './request.letters';
 import { Requests, type RequestRecord } from './request.model';
 
-export type Verdict = Pick<RequestRecord, 'status' | 'approvedAmountCents' | 'guardianReply'>;
+const VERDICT_FIELDS = ['status', 'approvedAmountCents', 'guardianReply', 'decidedBy', 'terms'] as const;
+export type Verdict = Pick<RequestRecord, (typeof VERDICT_FIELDS)[number]>;
 
-export const CANCELLED: Verdict = { status: 'cancelled', approvedAmountCents: null, guardianReply: null };
+export const UNDECIDED: Verdict = {
+  status: 'pending',
+  approvedAmountCents: null,
+  guardianReply: null,
+  decidedBy: null,
+  terms: null,
+};
+export const CANCELLED: Verdict = { ...UNDECIDED, status: 'cancelled' };
 
-export async function addRequest(account: ChildAccount, input: MoneyRequestInput): Promise<void> {
-  const { booking, child, revision } = account;
-  const { id, amountCents, reason, picture, audioPath, photoPath } = input;
-  account.requireOpen();
-  if (audioPath ?? photoPath) {
-    const files = { audioPath, photoPath, text: null, picture: null };
-    await saveJustification(account, { targetType: 'request', targetId: id, ...files });
-  }
-  const pending = await booking.read(Requests.count({ childId: child.id, status: 'pending' }));
-  if (pending >= MAX_PENDING_REQUESTS) throw new Refusal('too_many_pending');
+export function approvedBy(
+  guardianId: string,
+  { kind: _kind, amountCents, reply, scope, ...others }: Approval,
+): Verdict {
+  const choices = { ...others, scope: scope === 'always' ? scope : null };
+  return {
+    status: 'approved',
+    approvedAmountCents: amountCents,
+    guardianReply: reply,
+    decidedBy: guardianId,
+    terms: Object.values(choices).some(Boolean) ? fingerprintOf(choices) : null,
+  };
+}
 
-  booking.insert(Requests, {
-    id,
-    childId: child.id,
-    revision,
-    amountCents,
-    reason,
-    picture,
-    status: 'pending',
-    approvedAmountCents: null,
-    guardianReply: null,
-    createdAt: booking.now,
-    decidedAt: null,
-  });
-  // A closed app hears nothing.
-  await mailGuardians(account, newRequestLetters(child.firstName, amountCents), {
-    topic: 'request',
-    perHour: 1,
-  });
+function hasLapsed({ status, expiresAt }: RequestRecord, now: Date): boolean {
+  return status === 'pending' && expiresAt !== null && expiresAt <= now;
 }
 
 /** A repeat of the verdict that holds has nothing left to do. Any other comes too late. */
-export function stillNeeds(request: RequestRecord, verdict: Verdict): boolean {
-  if (request.status === 'pending') return true;
-  const repeated =
-    request.status === verdict.status &&
-    request.approvedAmountCents === verdict.approvedAmountCents &&
-    request.guardianReply === verdict.guardianReply;
-  if (!repeated) throw new Refusal('request_decided', `The request is already ${request.status}`);
+export function stillNeeds(request: RequestRecord, verdict: Verdict, now: Date): boolean {
+  const holding = hasLapsed(request, now) ? CANCELLED : request;
+  if (holding.status === 'pending') return true;
+  if (VERDICT_FIELDS.some((field) => holding[field] !== verdict[field]))
+    throw new Refusal('request_decided', `The request is already ${holding.status}`);
   return false;
+}
+
+/** The child's pending requests, once those whose time is up are cancelled. */
+export async function waitingRequests(account: ChildAccount): Promise<RequestRecord[]> {
+  const { booking, child } = account;
+  const pending = await booking.read(Requests.all({ childId: child.id, status: 'pending' }));
+  const lapsed = pending.filter((request) => hasLapsed(request, booking.now));
+  for (const { id } of lapsed) settleRequests(account, { id }, CANCELLED);
+  return pending.filter((request) => !lapsed.includes(request));
 }
 
 /** Ends those of the child's pending requests that match `which`. */

@@ -2,6 +2,10 @@ import { formatReais } from '@pataca/domain';
 
 import type { Letters } from '../../core/ledger/mail';
 
+// A closed app hears nothing, so requests are mailed.
+export const USUAL_MAIL = { topic: 'request', perHour: 1 };
+export const URGENT_MAIL = { topic: 'urgent request', perHour: 10 };
+
 export function newRequestLetters(firstName: string, amountCents: number): Letters {
   return {
     en: {

@@ -1,6 +1,16 @@
-import type { Picture, RequestStatus } from '@pataca/domain';
+import type { Picture, RequestKind, RequestStatus } from '@pataca/domain';
 
-import { bigint, choice, instant, key, nullable, serial, text, uuid } from '../../platform/database/columns';
+import {
+  bigint,
+  boolean,
+  choice,
+  instant,
+  key,
+  nullable,
+  serial,
+  text,
+  uuid,
+} from '../../platform/database/columns';
 import { defineModel, type RowOf } from '../../platform/database/model';
 
 export const Requests = defineModel('requests', {
@@ -9,13 +19,27 @@ export const Requests = defineModel('requests', {
   position: serial,
   childId: uuid,
   revision: bigint,
+  kind: choice<RequestKind>(),
+  entryId: nullable(uuid),
+  cardId: nullable(uuid),
+  goalId: nullable(uuid),
+  taskId: nullable(uuid),
+  /** Two requests of one kind and subject ask for the same thing. */
+  subject: nullable(text),
+  /** Whether lists and changes carry it. */
+  listed: boolean,
   amountCents: bigint,
   reason: text,
   picture: nullable(choice<Picture>()),
   status: choice<RequestStatus>(),
   approvedAmountCents: nullable(bigint),
   guardianReply: nullable(text),
+  /** A digest of the approval's other choices, which tells a repeat from another answer. */
+  terms: nullable(text),
   createdAt: instant,
+  expiresAt: nullable(instant),
   decidedAt: nullable(instant),
+  decidedBy: nullable(uuid),
 });
 export type RequestRecord = RowOf<typeof Requests>;
+export type NewRequest = Omit<RequestRecord, 'position'>;

@@ -1,4 +1,4 @@
-import { decisionInput, moneyRequestInput, requestsQuery } from '@pataca/domain';
+import { decisionInput, requestInput, requestsQuery } from '@pataca/domain';
 import { z } from 'zod';
 
 import { route, type Route } from '../../core/callers/route';
@@ -14,7 +14,7 @@ export function requestRoutes(requests: RequestService): Route[] {
       request: await requests.find(caller, pathId()),
     })),
     route('post', '/requests', 'child', async ({ caller, body }) => ({
-      request: await requests.ask(caller, body(moneyRequestInput)),
+      request: await requests.ask(caller, body(requestInput)),
     })),
     route('post', '/requests/:id/cancel', 'child', async ({ caller, pathId }) => ({
       request: await requests.cancel(caller, pathId()),
@@ -23,11 +23,10 @@ export function requestRoutes(requests: RequestService): Route[] {
       // Confirmation is checked before the rest of the input, and only an approval needs it.
       if (body(anyDecision).decision === 'approve') await confirm();
       const input = body(decisionInput);
-      const decided =
-        input.decision === 'approve'
-          ? requests.approve(caller, pathId(), input.amountCents, input.reply)
-          : requests.decline(caller, pathId(), input.reply);
-      return { request: await decided };
+      if (input.decision === 'decline')
+        return { request: await requests.decline(caller, pathId(), input.reply) };
+      const { decision: _decision, ...approval } = input;
+      return { request: await requests.approve(caller, pathId(), approval) };
     }),
   ];
 }

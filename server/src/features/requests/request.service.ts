@@ -1,13 +1,28 @@
-import type { MoneyRequest, MoneyRequestInput, RequestPage, RequestsQuery } from '@pataca/domain';
+import type {
+  Approval,
+  MoneyRequest,
+  RequestInput,
+  RequestKind,
+  RequestPage,
+  RequestsQuery,
+} from '@pataca/domain';
 
 import type { Core } from '../../core/core';
 import { eachChildOf, type Caller, type ChildCaller } from '../../core/families/access';
-import { bookTransfer } from '../../core/ledger/book-transfer';
 import type { Operand, Query } from '../../platform/database/query';
 import { pageOf } from '../../platform/paging';
-import { found, Refusal } from '../../platform/refusal';
+import { found, invalidFields } from '../../platform/refusal';
 
-import { addRequest, CANCELLED, settleRequests, stillNeeds, type Verdict } from './request-changes';
+import { addRequest } from './add-request';
+import type { KindRules } from './kind-rules';
+import {
+  approvedBy,
+  CANCELLED,
+  settleRequests,
+  stillNeeds,
+  UNDECIDED,
+  type Verdict,
+} from './request-changes';
 import { Requests } from './request.model';
 import { fullRequests, requestView } from './request.view';
 
@@ -16,52 +31,61 @@ function childOfRequest(id: string): Query<string | null> {
 }
 
 export class RequestService {
+  private readonly kinds = new Map<RequestKind, KindRules>();
+
   constructor(private readonly core: Core) {}
 
-  async ask(caller: ChildCaller, input: MoneyRequestInput): Promise<MoneyRequest> {
+  addKind<Kind extends RequestKind>(kind: Kind, rules: KindRules<Kind>): void {
+    this.kinds.set(kind, rules);
+  }
+
+  async ask(caller: ChildCaller, input: RequestInput): Promise<MoneyRequest> {
     const { childId } = caller;
+    // The fingerprints that release 1 stored name no kind.
+    const kind = input.kind === 'money' ? null : input.kind;
     await this.core.ledger.book(
       (booking) => ({
         account: booking.child(caller, childId),
-        outcome: booking.outcome('request', { ...input, childId }),
+        outcome: booking.outcome('request', { ...input, kind, childId }),
       }),
-      ({ account, outcome }) => outcome.once(() => addRequest(account, input)),
+      ({ account, outcome }) => outcome.once(() => addRequest(account, input, this.rulesOf(input))),
     );
     return this.find(caller, input.id);
   }
 
-  async approve(
-    caller: Caller,
-    id: string,
-    loweredCents: number | null,
-    guardianReply: string | null,
-  ): Promise<MoneyRequest> {
+  async approve(caller: Caller, id: string, approval: Approval): Promise<MoneyRequest> {
     await this.core.ledger.book(
       (booking) => ({
         bank: booking.guardian(caller.guardianId),
         account: booking.child(caller, childOfRequest(id)),
         request: Requests.one({ id }).map(found),
       }),
-      ({ bank, account, request }) => {
-        const amountCents = loweredCents ?? request.amountCents;
-        const verdict: Verdict = { status: 'approved', approvedAmountCents: amountCents, guardianReply };
-        if (!stillNeeds(request, verdict)) return;
-        if (amountCents > request.amountCents) throw new Refusal('amount_above_request');
-        const { status } = bookTransfer(bank, account, { direction: 'to_child', amountCents, requestId: id });
-        return status === 'failed'
-          ? new Refusal('insufficient_balance')
-          : settleRequests(account, { id }, verdict);
+      async ({ bank, account, request }, { now }) => {
+        if (approval.kind !== request.kind)
+          throw invalidFields({ kind: `Expected ${request.kind}, the request's kind` });
+        const { answer } = this.rulesOf(request);
+        const cents = answer?.approvedCents(request, approval) ?? null;
+        const verdict = approvedBy(caller.guardianId, { ...approval, amountCents: cents });
+        if (!stillNeeds(request, verdict, now)) return;
+        const refusal = await answer?.approve({ bank, account, request, approval, cents });
+        return refusal ?? settleRequests(account, { id }, verdict);
       },
     );
     return this.find(caller, id);
   }
 
   decline(caller: Caller, id: string, guardianReply: string | null): Promise<MoneyRequest> {
-    return this.endUnpaid(caller, id, { status: 'declined', approvedAmountCents: null, guardianReply });
+    const verdict: Verdict = {
+      ...UNDECIDED,
+      status: 'declined',
+      guardianReply,
+      decidedBy: caller.guardianId,
+    };
+    return this.endUnapproved(caller, id, verdict);
   }
 
   cancel(caller: Caller, id: string): Promise<MoneyRequest> {
-    return this.endUnpaid(caller, id, CANCELLED);
+    return this.endUnapproved(caller, id, CANCELLED);
   }
 
   async find(caller: Caller, id: string): Promise<MoneyRequest> {
@@ -74,7 +98,12 @@ export class RequestService {
     const { accounts, database } = this.core;
     const newestOf = (id: Operand<string>): ReturnType<typeof fullRequests> =>
       fullRequests(
-        { childId: id, ...(status && { status }), position: { lt: before ?? Number.MAX_SAFE_INTEGER } },
+        {
+          childId: id,
+          listed: true,
+          ...(status && { status }),
+          position: { lt: before ?? Number.MAX_SAFE_INTEGER },
+        },
         { orderBy: 'position', descending: true, limit: limit + 1 },
       );
     const newest = childId
@@ -85,11 +114,22 @@ export class RequestService {
     return { requests: rows.map(requestView), nextBefore };
   }
 
-  private async endUnpaid(caller: Caller, id: string, verdict: Verdict): Promise<MoneyRequest> {
+  private rulesOf({ kind }: { kind: RequestKind }): KindRules {
+    const rules = this.kinds.get(kind);
+    if (!rules) throw new Error(`No feature added the request kind ${kind}`);
+    return rules;
+  }
+
+  private async endUnapproved(caller: Caller, id: string, verdict: Verdict): Promise<MoneyRequest> {
     await this.core.ledger.book(
-      (booking) => ({ account: booking.child(caller, childOfRequest(id)), request: Requests.one({ id }) }),
-      ({ account, request }) => {
-        if (stillNeeds(found(request), verdict)) settleRequests(account, { id }, verdict);
+      (booking) => ({
+        account: booking.child(caller, childOfRequest(id)),
+        request: Requests.one({ id }).map(found),
+      }),
+      async ({ account, request }, { now }) => {
+        if (!stillNeeds(request, verdict, now)) return;
+        settleRequests(account, { id }, verdict);
+        await this.rulesOf(request).onUnapproved?.(account, request);
       },
     );
     return this.find(caller, id);

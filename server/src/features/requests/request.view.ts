@@ -25,6 +25,11 @@ export function requestView(request: FullRequest): MoneyRequest {
     id: request.id,
     childId: request.childId,
     revision: request.revision,
+    kind: request.kind,
+    entryId: request.entryId,
+    cardId: request.cardId,
+    goalId: request.goalId,
+    taskId: request.taskId,
     amountCents: request.amountCents,
     reason: request.reason,
     picture: request.picture,
@@ -33,6 +38,8 @@ export function requestView(request: FullRequest): MoneyRequest {
     guardianReply: request.guardianReply,
     createdAt: request.createdAt.toISOString(),
     decidedAt: request.decidedAt?.toISOString() ?? null,
+    decidedBy: request.decidedBy,
+    expiresAt: request.expiresAt?.toISOString() ?? null,
     justification: request.justification,
   };
 }

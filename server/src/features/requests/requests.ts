@@ -1,6 +1,8 @@
 import type { Core } from '../../core/core';
 import { explanations } from '../explanations/explanations';
 
+import { cancelLapsedRequests } from './cancel-lapsed';
+import { moneyRequests } from './money-requests';
 import { CANCELLED, findRequestToExplain, settleRequests } from './request-changes';
 import { Requests } from './request.model';
 import { requestRoutes } from './request.routes';
@@ -8,6 +10,8 @@ import { RequestService } from './request.service';
 
 export function requests(core: Core): RequestService {
   const service = new RequestService(core);
+  service.addKind('money', moneyRequests);
+  core.dueWork.add(cancelLapsedRequests(core));
   core.routes.push(...requestRoutes(service));
   core.accounts.addToChildView(({ id }) => ({
     pendingRequestCount: Requests.count({ childId: id, status: 'pending' }),

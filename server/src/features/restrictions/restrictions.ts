@@ -19,7 +19,7 @@ import { endTrips } from './end-trips';
 
 type Restrict = (caller: Caller, input: RestrictionsInput) => Promise<Child>;
 
-async function applyRestrictions(account: ChildAccount, input: RestrictionsInput): Promise<void> {
+export async function applyRestrictions(account: ChildAccount, input: RestrictionsInput): Promise<void> {
   const { categories, allowAbroad, abroadUntil = null, limits = [] } = input;
   account.reviseRules(input);
   if (abroadUntil !== null && abroadUntil < saoPauloDate(account.booking.now))

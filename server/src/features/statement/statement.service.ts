@@ -56,7 +56,7 @@ export class StatementService {
     return together({
       child: this.core.accounts.childView(childId),
       entries: entryViews(changed),
-      requests: fullRequests(changed),
+      requests: fullRequests({ ...changed, listed: true }),
     }).map(({ child, entries, requests }) => ({
       childId,
       since,
