@@ -115,8 +115,11 @@ async function liveThreeMonths(server: DevServer, guardianId: string, child: Dem
     )) {
       const { id } = await services
         .serviceOf(requests)
-        .ask(device, { id: randomUUID(), amountCents, reason, picture, ...noFiles });
-      if (approvedCents) await services.serviceOf(requests).approve(guardian, id, approvedCents, null);
+        .ask(device, { id: randomUUID(), kind: 'money', amountCents, reason, picture, ...noFiles });
+      if (approvedCents)
+        await services
+          .serviceOf(requests)
+          .approve(guardian, id, { kind: 'money', amountCents: approvedCents, reply: null });
       if (reply) await services.serviceOf(requests).decline(guardian, id, reply);
     }
   }

@@ -17,7 +17,7 @@ import {
   type LimitInput,
   type Me,
   type MoneyRequest,
-  type MoneyRequestInput,
+  type RequestInput,
   type NewChildInput,
   type PairedDevice,
   type PairingCode,
@@ -102,8 +102,7 @@ export class PatacaApi {
 
   requests = (query: Partial<RequestsQuery>): Promise<RequestPage> => this.get('/requests', query);
   request = (id: string): Promise<{ request: MoneyRequest }> => this.get(`/requests/${id}`);
-  ask = (input: MoneyRequestInput): Promise<{ request: MoneyRequest }> =>
-    this.send('post', '/requests', input);
+  ask = (input: RequestInput): Promise<{ request: MoneyRequest }> => this.send('post', '/requests', input);
   cancelRequest = (id: string): Promise<{ request: MoneyRequest }> =>
     this.send('post', `/requests/${id}/cancel`, {});
   decide = (id: string, decision: DecisionInput, pinHash?: string): Promise<{ request: MoneyRequest }> =>

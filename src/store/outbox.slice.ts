@@ -1,4 +1,4 @@
-import { pictureField } from '@pataca/domain';
+import { pictureField, REQUEST_KINDS } from '@pataca/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
@@ -15,8 +15,26 @@ const queuedFileSchema = z.object({
 });
 export type QueuedFile = z.infer<typeof queuedFileSchema>;
 
+/** A request's kind, and what that kind sends. Without it a request is for money. */
+const aboutSchema = z
+  .object({
+    entryId: z.string(),
+    cardId: z.string(),
+    goalId: z.string(),
+    taskId: z.string(),
+    doneOn: z.string(),
+  })
+  .partial()
+  .extend({ kind: z.enum(REQUEST_KINDS) });
+
 const queuedMessageSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('request'), amountCents: z.int(), reason: z.string(), picture: pictureField }),
+  z.object({
+    kind: z.literal('request'),
+    amountCents: z.int(),
+    reason: z.string(),
+    picture: pictureField,
+    about: aboutSchema.optional(),
+  }),
   z.object({
     kind: z.literal('explanation'),
     entryId: z.string(),

@@ -153,7 +153,7 @@ test('after a minute a command is no longer sent, and the state settles it', asy
 test('"Insufficient balance" goes with the deposit, and the failure once the request is paid elsewhere', async () => {
   const { guardian, child, send, sync, notices } = await guardiansPhone();
   const { request } = await child.ask(3000);
-  await send(approveRequest(request, 3000));
+  await send(approveRequest(request, undefined, { kind: 'money', amountCents: 3000 }));
   await sync();
   expect(notices()).toMatchObject([{ detail: 'Insufficient balance' }]);
 

@@ -3,6 +3,7 @@ import type { Href } from 'expo-router';
 
 import type { ToastSpec } from '@/components/toasts';
 import type { PushTopic } from '@/device/push.adapter';
+import { headlineOf, KIND_LOOKS } from '@/features/requests/request-kinds';
 import { selectRequests } from '@/features/requests/request.service';
 import { describeEntry } from '@/features/statement/describe-entry';
 import { isMainEntry } from '@/features/statement/purchase-steps';
@@ -29,11 +30,8 @@ function forGuardian({ child, entries, requests }: Changes, t: Texts): News | nu
   const asked = requests.find(({ status }) => status === 'pending');
   if (asked)
     return {
-      icon: 'hand',
-      title:
-        asked.kind === 'unknown'
-          ? t.notifications.sentRequest(firstName)
-          : t.notifications.asked(firstName, t.format.money(asked.amountCents)),
+      icon: KIND_LOOKS[asked.kind].icon,
+      title: headlineOf(asked, firstName, t),
       detail: asked.reason,
       href: `/request/${asked.id}`,
     };

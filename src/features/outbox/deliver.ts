@@ -1,4 +1,4 @@
-import { uploadPath } from '@pataca/domain';
+import { uploadPath, type RequestInput } from '@pataca/domain';
 
 import { CallFailure, isFinalRefusal, problemOf } from '@/api/problem';
 import { received } from '@/store/family.slice';
@@ -42,8 +42,9 @@ function post({ id, message, audio, photo }: QueuedItem): Thunk {
       photoPath: photo && uploadPath(photo.uploadId),
     };
     if (message.kind === 'request') {
-      const { kind: _kind, ...wish } = message;
-      dispatch(received({ requests: [(await api.ask({ id, ...wish, ...paths })).request] }));
+      const { about, ...wish } = message;
+      const input = { id, ...wish, ...paths, kind: 'money', ...about } as RequestInput;
+      dispatch(received({ requests: [(await api.ask(input)).request] }));
       return;
     }
     const target = { id, targetType: 'entry', targetId: message.entryId } as const;

@@ -1,4 +1,4 @@
-import type { Child } from '@pataca/domain';
+import type { Child, MoneyRequest } from '@pataca/domain';
 
 import type { DrawingName } from '@/constants/drawings';
 import type { Ink } from '@/constants/tokens';
@@ -17,13 +17,16 @@ export const STANDING_LOOKS: Record<Standing, { sign: DrawingName; ink: Ink }> =
   cancelled: { sign: 'trash', ink: 'quiet' },
 };
 
-export function statusOf(
-  { standing, amountCents, onServer }: ShownRequest,
-  { requests, format }: Texts,
-): string {
+/** The amount, if the guardian approved another. What is sent along with a purchase is not that. */
+export function loweredCentsOf(request: MoneyRequest | null): number | null {
+  const asAsked = request?.kind === 'purchase' || request?.approvedAmountCents === request?.amountCents;
+  return request && !asAsked ? request.approvedAmountCents : null;
+}
+
+export function statusOf({ standing, onServer }: ShownRequest, { requests, format }: Texts): string {
   if (standing === 'declined') return requests.stories.declined.title;
-  const paid = onServer?.approvedAmountCents;
-  return paid && paid !== amountCents ? requests.approvedAt(format.money(paid)) : requests.statuses[standing];
+  const paid = loweredCentsOf(onServer);
+  return paid ? requests.approvedAt(format.money(paid)) : requests.statuses[standing];
 }
 
 /** How a request stands, as its page tells the child. A guardian is named only when there is no other. */
@@ -32,15 +35,12 @@ export function storyOf(
   { guardians }: Child,
   t: Texts,
 ): { title: string; detail: string } {
-  const { standing, amountCents, onServer } = request;
-  const { title, titleNaming, detail } = t.requests.stories[standing];
+  const { kind, standing, amountCents, onServer } = request;
+  const { title, titleNaming, detail = t.requestKinds[kind].approved } = t.requests.stories[standing];
   const nickname = guardians.length === 1 && guardians[0]?.nickname;
-  const paid = onServer?.approvedAmountCents;
+  const paid = loweredCentsOf(onServer);
   return {
     title: nickname && titleNaming ? titleNaming(nickname) : title,
-    detail:
-      paid && paid !== amountCents
-        ? t.requests.gotLess(t.format.money(amountCents), t.format.money(paid))
-        : detail,
+    detail: paid ? t.requests.gotLess(t.format.money(amountCents), t.format.money(paid)) : detail,
   };
 }

@@ -1,4 +1,4 @@
-import type { MoneyRequest } from '@pataca/domain';
+import type { MoneyRequest, RequestKind } from '@pataca/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { attachmentsOf } from '@/features/outbox/attachment';
@@ -18,7 +18,8 @@ export type Standing = keyof Texts['requests']['stories'];
 export interface ShownRequest
   extends
     Attachments,
-    Pick<MoneyRequest, 'id' | 'childId' | 'amountCents' | 'reason' | 'picture' | 'createdAt'> {
+    Pick<MoneyRequest, 'id' | 'childId' | 'kind' | 'amountCents' | 'reason' | 'picture' | 'createdAt'>,
+    Partial<Pick<MoneyRequest, 'entryId' | 'cardId' | 'goalId' | 'taskId'>> {
   standing: Standing;
   onServer: MoneyRequest | null;
 }
@@ -35,7 +36,20 @@ function shownFromQueue({
 }: QueuedItem): ShownRequest[] {
   if (message.kind !== 'request') return [];
   const standing = cancelled ? 'cancelling' : refusal ? 'unsent' : 'queued';
-  return [{ ...message, id, childId, createdAt, audio, photo, standing, onServer: null }];
+  return [
+    {
+      ...message,
+      kind: 'money',
+      ...message.about,
+      id,
+      childId,
+      createdAt,
+      audio,
+      photo,
+      standing,
+      onServer: null,
+    },
+  ];
 }
 
 function shownFromServer(request: MoneyRequest, queue: QueuedItem[]): ShownRequest {
@@ -67,9 +81,9 @@ export const selectShownRequest = (state: PhoneState, id: string | undefined): S
 export const isWaiting = ({ standing }: ShownRequest): boolean =>
   standing === 'pending' || standing === 'queued';
 
-/** Toward the limit. Queued requests count, and one being cancelled doesn't, since its cancellation goes first. */
-export const selectWaitingCount = (state: PhoneState): number =>
-  selectShownRequests(state).filter(isWaiting).length;
+/** Toward that kind's limit. Queued requests count, and one being cancelled doesn't, since its cancellation goes first. */
+export const selectWaitingCount = (state: PhoneState, kind: RequestKind = 'money'): number =>
+  selectShownRequests(state).filter((request) => request.kind === kind && isWaiting(request)).length;
 
 export function loadRequest(id: string): Thunk {
   return async (dispatch, getState, { api }) => {

@@ -7,7 +7,7 @@ export default [
     says: 'Approve R$20.00 for Luna',
     call: 'decide',
     prepare,
-    command: ({ request }) => approveRequest(request, 2000),
+    command: ({ request }) => approveRequest(request, undefined, { kind: 'money', amountCents: 2000 }),
     onServer: async ({ child }) => (await child.entries()).length,
   },
   {

@@ -16,7 +16,7 @@ export function ChildLine({
 }: {
   child: Child;
   detail: string;
-  amount: string;
+  amount?: string;
 }): ReactNode {
   return (
     <Row spread>
@@ -29,7 +29,7 @@ export function ChildLine({
           </AppText>
         </Column>
       </Row>
-      <Amount size="card">{amount}</Amount>
+      {amount !== undefined && <Amount size="card">{amount}</Amount>}
     </Row>
   );
 }

@@ -1,5 +1,4 @@
 import { optionalText, TEXT_LIMITS, type MoneyRequest } from '@pataca/domain';
-import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
@@ -39,7 +38,7 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
     }),
     command,
     onSubmit: ({ cents, reply }) =>
-      command.send(approveRequest(request, cents, reply), {
+      command.send(approveRequest(request, guardian?.id, { kind: 'money', amountCents: cents, reply }), {
         confirm: { title: transfers.question.to_child(format.money(cents), name) },
         onDone() {
           showToast({
@@ -53,7 +52,6 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
   const typedCents = format.centsOf(form.values.cents);
   const sendable = typedCents > 0 && typedCents <= request.amountCents;
   const label = sendable ? answers.approveAndSend(format.money(typedCents)) : requests.approve;
-  if (request.kind === 'unknown') return <Redirect href={`/request/${request.id}`} />;
 
   return (
     <AnswerPage

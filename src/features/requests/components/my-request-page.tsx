@@ -28,12 +28,12 @@ import { WishLine } from './wish-line';
 export function MyRequestPage({ request, child }: { request: ShownRequest; child: Child }): ReactNode {
   const t = useTexts();
   const words = t.requests;
-  const { id, standing, reason, amountCents, onServer } = request;
+  const { id, kind, standing, reason, amountCents, onServer } = request;
   const trouble = useTrouble(id);
   useAnswerSeen(onServer, true);
   const { sign, ink } = STANDING_LOOKS[standing];
   const { title, detail } = storyOf(request, child, t);
-  const asked = words.says.asked(t.format.money(amountCents), reason);
+  const asked = t.requestKinds[kind].asked(t.format.money(amountCents), reason);
   const shownCents = onServer?.approvedAmountCents ?? amountCents;
   const unpaid = standing === 'declined' || standing === 'cancelled';
 
@@ -52,7 +52,7 @@ export function MyRequestPage({ request, child }: { request: ShownRequest; child
         <QueueTrouble
           itemId={id}
           onMend={
-            standing === 'cancelling'
+            standing === 'cancelling' || kind !== 'money'
               ? undefined
               : () => router.replace({ pathname: '/ask', params: { mend: id } })
           }

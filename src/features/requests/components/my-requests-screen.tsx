@@ -23,7 +23,7 @@ export function MyRequestsScreen({ exit }: { exit?: 'back' }): ReactNode {
   const spoken = requests
     .slice(0, MOST_SPOKEN)
     .flatMap((request) => [
-      words.says.asked(t.format.money(request.amountCents), request.reason),
+      t.requestKinds[request.kind].asked(t.format.money(request.amountCents), request.reason),
       statusOf(request, t),
     ]);
   const says = requests.length > 0 ? [...spoken, words.says.list] : [words.noneOfMine, words.says.noRequests];

@@ -16,7 +16,7 @@ import { RequestOutcome } from './request-outcome';
 import { RequestSummary } from './request-summary';
 
 function AnswerButtons({ request: { id: requestId, kind } }: { request: MoneyRequest }): ReactNode {
-  const { requests } = useTexts();
+  const { requests, requestKinds } = useTexts();
   const offline = useOfflineReason();
   return (
     <>
@@ -32,7 +32,7 @@ function AnswerButtons({ request: { id: requestId, kind } }: { request: MoneyReq
         {kind !== 'unknown' && (
           <Button
             grow
-            label={requests.approve}
+            label={requestKinds[kind].answer}
             disabled={offline !== undefined}
             onPress={() => router.navigate(`/request/${requestId}/approve`)}
           />

@@ -6,6 +6,8 @@ import { Notice } from '@/components/notice';
 import type { Emblem } from '@/constants/icons';
 import { useTexts } from '@/i18n/use-texts';
 
+import { loweredCentsOf } from '../describe-request';
+
 const EMBLEMS: Record<RequestStatus | 'unknown', Emblem> = {
   pending: { icon: 'clock', ink: 'waiting' },
   approved: { icon: 'check', ink: 'moneyIn' },
@@ -14,19 +16,15 @@ const EMBLEMS: Record<RequestStatus | 'unknown', Emblem> = {
   unknown: { icon: 'info', ink: 'quiet' },
 };
 
-export function RequestOutcome({
-  status,
-  amountCents,
-  approvedAmountCents,
-  guardianReply,
-}: MoneyRequest): ReactNode {
+export function RequestOutcome(request: MoneyRequest): ReactNode {
+  const { status, guardianReply } = request;
   const { requests, format } = useTexts();
-  const lowered = approvedAmountCents && approvedAmountCents !== amountCents;
+  const lowered = loweredCentsOf(request);
   return (
     <>
       <ListItem
         emblem={EMBLEMS[status]}
-        title={lowered ? requests.approvedAt(format.money(approvedAmountCents)) : requests.statuses[status]}
+        title={lowered ? requests.approvedAt(format.money(lowered)) : requests.statuses[status]}
       />
       {guardianReply && <Notice icon="guardian" ink="quiet" text={guardianReply} />}
     </>

@@ -14,6 +14,8 @@ import { selectChild } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 import { selectIsGuardian } from '@/store/session.slice';
 
+import { headlineOf } from '../request-kinds';
+
 interface Props {
   request: MoneyRequest;
   attachments?: Attachments;
@@ -21,12 +23,10 @@ interface Props {
 }
 
 /** What was asked for and why, over whatever can be said or done about it. */
-export function RequestSummary({
-  request: { childId, amountCents, reason, picture, createdAt },
-  attachments,
-  children,
-}: Props): ReactNode {
-  const { format } = useTexts();
+export function RequestSummary({ request, attachments, children }: Props): ReactNode {
+  const { childId, kind, amountCents, reason, picture, createdAt } = request;
+  const t = useTexts();
+  const { format } = t;
   const now = useNow();
   const asker = usePhoneState((state) => selectIsGuardian(state) && selectChild(state, childId));
   const when = format.dayAndTime(createdAt, now);
@@ -34,7 +34,11 @@ export function RequestSummary({
   return (
     <Panel role="group" aria-label={reason}>
       {asker ? (
-        <ChildLine child={asker} detail={when} amount={format.money(amountCents)} />
+        <ChildLine
+          child={asker}
+          detail={when}
+          amount={amountCents > 0 ? format.money(amountCents) : undefined}
+        />
       ) : (
         <Row spread>
           <Amount size="card">{format.money(amountCents)}</Amount>
@@ -42,6 +46,9 @@ export function RequestSummary({
             {when}
           </AppText>
         </Row>
+      )}
+      {asker && kind !== 'money' && (
+        <AppText kind="strong">{headlineOf(request, asker.firstName, t)}</AppText>
       )}
       <PicturedWords text={reason} picture={picture} />
       <AttachedMedia {...attachments} />

@@ -9,6 +9,7 @@ import { gaps } from '@/constants/tokens';
 import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
 
+import { KIND_LOOKS } from '../request-kinds';
 import type { ShownRequest } from '../shown-request';
 
 interface Props {
@@ -27,7 +28,7 @@ export function WishLine({ request, numberOfLines, children, ...touchable }: Pro
   const now = useNow();
   return (
     <Touchable style={styles.line} {...touchable}>
-      <Drawing name={request.picture ?? 'other'} size={52} />
+      <Drawing name={request.picture ?? KIND_LOOKS[request.kind].picture} size={52} />
       <Column style={styles.words}>
         <AppText kind="strong" numberOfLines={numberOfLines}>
           {request.reason}
@@ -36,7 +37,7 @@ export function WishLine({ request, numberOfLines, children, ...touchable }: Pro
           {format.dayAndTime(request.createdAt, now)}
         </AppText>
       </Column>
-      {children}
+      {request.amountCents > 0 && children}
     </Touchable>
   );
 }

@@ -1,8 +1,6 @@
 export const notifications = {
   channel: 'Money and requests',
   moneyArrived: (amount: string): string => `You got ${amount}!`,
-  asked: (name: string, amount: string): string => `${name} asked for ${amount}`,
-  sentRequest: (name: string): string => `${name} sent a request`,
   spent: (name: string, amount: string): string => `${name} spent ${amount}`,
   wasDeclined: (name: string): string => `${name}'s card was declined`,
   requestDeclined: 'Not this time. Your request was answered.',

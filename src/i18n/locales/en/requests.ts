@@ -3,7 +3,8 @@ import type { RequestStatus } from '@pataca/domain';
 interface Story {
   title: string;
   titleNaming?: (guardian: string) => string;
-  detail: string;
+  /** An approval's depends on the kind. */
+  detail?: string;
 }
 
 const stories: Record<RequestStatus | 'unknown' | 'queued' | 'unsent' | 'cancelling', Story> = {
@@ -21,7 +22,6 @@ const stories: Record<RequestStatus | 'unknown' | 'queued' | 'unsent' | 'cancell
   approved: {
     title: 'The answer is yes!',
     titleNaming: (guardian) => `${guardian} said yes!`,
-    detail: 'The money is already yours.',
   },
   declined: { title: 'Not this time', detail: 'You can talk about it together.' },
   unknown: { title: 'There is news', detail: 'Ask a grown-up to update Pataca to see it.' },
@@ -72,7 +72,6 @@ export const requests = {
     howMuch: 'How much do you want to ask for? Tap the notes and coins.',
     asking: (amount: string): string => `You are asking for ${amount}.`,
     whatFor: "Tap a picture to say what it's for, or tap the microphone and talk.",
-    asked: (amount: string, reason: string): string => `You asked for ${amount}: ${reason}`,
     reply: (reply: string): string => `There is a message for you: ${reply}`,
     cancel: 'To take the request back, tap the bin.',
     list: 'Tap a request to hear more.',

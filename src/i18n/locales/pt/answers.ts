@@ -1,7 +1,6 @@
 import type * as en from '../en';
 
 export const answers: typeof en.answers = {
-  approve: (amount, name) => `Aprovar ${amount} para ${name}`,
   approveAndSend: (amount) => `Aprovar e enviar ${amount}`,
   afterwards: 'Depois de aprovar',
   decline: (name) => `Recusar o pedido de ${name}`,

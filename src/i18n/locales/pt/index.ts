@@ -18,6 +18,7 @@ export { people } from './people';
 export { recovery } from './recovery';
 export { pictures } from './pictures';
 export { purchases } from './purchases';
+export { requestKinds } from './request-kinds';
 export { requests } from './requests';
 export { restrictions } from './restrictions';
 export { settings } from './settings';

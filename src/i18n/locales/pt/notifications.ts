@@ -3,8 +3,6 @@ import type * as en from '../en';
 export const notifications: typeof en.notifications = {
   channel: 'Dinheiro e pedidos',
   moneyArrived: (amount) => `Você recebeu ${amount}!`,
-  asked: (name, amount) => `${name} pediu ${amount}`,
-  sentRequest: (name) => `${name} fez um pedido`,
   spent: (name, amount) => `${name} gastou ${amount}`,
   wasDeclined: (name) => `O cartão de ${name} foi recusado`,
   requestDeclined: 'Desta vez não deu. Seu pedido foi respondido.',

@@ -53,7 +53,6 @@ export const requests: typeof en.requests = {
     approved: {
       title: 'A resposta é sim!',
       titleNaming: (guardian) => `${guardian} disse sim!`,
-      detail: 'O dinheiro já está com você.',
     },
     declined: { title: 'Desta vez não', detail: 'Vocês podem conversar sobre isso.' },
     unknown: { title: 'Tem novidade', detail: 'Peça para um adulto atualizar o Pataca para ver.' },
@@ -64,7 +63,6 @@ export const requests: typeof en.requests = {
     howMuch: 'Quanto você quer pedir? Toque nas notas e nas moedas.',
     asking: (amount) => `Você está pedindo ${amount}.`,
     whatFor: 'Toque numa figura para dizer para que é, ou toque no microfone e fale.',
-    asked: (amount, reason) => `Você pediu ${amount}: ${reason}`,
     reply: (reply) => `Tem um recado para você: ${reply}`,
     cancel: 'Para desistir do pedido, toque na lixeira.',
     list: 'Toque num pedido para saber mais.',

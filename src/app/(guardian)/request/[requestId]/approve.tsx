@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { ApproveScreen } from '@/features/requests/components/approve-screen';
 import { RequestRoute } from '@/features/requests/components/request-route';
+import { AnswerScreen } from '@/shell/request-screens';
 
 export default function Approve(): ReactNode {
-  return <RequestRoute screen={ApproveScreen} />;
+  return <RequestRoute screen={AnswerScreen} />;
 }

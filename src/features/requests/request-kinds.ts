@@ -1,0 +1,24 @@
+import type { MoneyRequest } from '@pataca/domain';
+
+import type { DrawingName } from '@/constants/drawings';
+import type { Glyph } from '@/constants/icons';
+import type { Texts } from '@/i18n/use-texts';
+
+interface KindLook {
+  icon: Glyph;
+  /** For a request with no picture of its own. */
+  picture: DrawingName;
+  /** Someone is waiting for the answer right now, so it comes first and opens straight on its answer. */
+  urgent?: true;
+}
+
+export const KIND_LOOKS: Record<MoneyRequest['kind'], KindLook> = {
+  money: { icon: 'hand', picture: 'other' },
+  purchase: { icon: 'shop', picture: 'market', urgent: true },
+  lost_card: { icon: 'card', picture: 'card', urgent: true },
+  unknown: { icon: 'hand', picture: 'other' },
+};
+
+export function headlineOf({ kind, amountCents }: MoneyRequest, childName: string, t: Texts): string {
+  return t.requestKinds[kind].headline(childName, t.format.money(amountCents));
+}

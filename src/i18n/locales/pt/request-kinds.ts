@@ -1,0 +1,32 @@
+import type * as en from '../en';
+
+export const requestKinds: typeof en.requestKinds = {
+  money: {
+    headline: (name, amount) => `${name} pediu ${amount}`,
+    answer: 'Aprovar',
+    order: (name, amount) => `Aprovar ${amount} para ${name}`,
+    asked: (amount, reason) => `Você pediu ${amount}: ${reason}`,
+    approved: 'O dinheiro já está com você.',
+  },
+  purchase: {
+    headline: (name) => `${name} está no caixa`,
+    answer: 'Responder',
+    order: (name) => `Liberar a compra de ${name}`,
+    asked: (amount, shop) => `Você pediu para pagar ${amount}: ${shop}`,
+    approved: 'Esta compra foi liberada.',
+  },
+  lost_card: {
+    headline: (name) => `${name} perdeu o cartão`,
+    answer: 'Responder',
+    order: (name) => `Bloquear o cartão de ${name}`,
+    asked: () => 'Você avisou que perdeu o cartão.',
+    approved: 'O cartão foi bloqueado, para ninguém mais usar.',
+  },
+  unknown: {
+    headline: (name) => `${name} fez um pedido`,
+    answer: 'Responder',
+    order: (name) => `Responder ao pedido de ${name}`,
+    asked: (_amount, reason) => `Você fez um pedido: ${reason}`,
+    approved: 'Peça para um adulto atualizar o Pataca para ver mais.',
+  },
+};

@@ -1,0 +1,20 @@
+import type { MoneyRequest } from '@pataca/domain';
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ApproveScreen } from '@/features/requests/components/approve-screen';
+import { DeclineScreen } from '@/features/requests/components/decline-screen';
+import type { KindScreens } from '@/features/requests/components/request-screen';
+
+/** Each kind's feature imports `requests`, so they meet here. */
+export const REQUEST_SCREENS: Record<MoneyRequest['kind'], KindScreens> = {
+  money: { Answer: ApproveScreen },
+  purchase: { Answer: DeclineScreen },
+  lost_card: { Answer: DeclineScreen },
+  unknown: { Answer: ({ request }) => <Redirect href={`/request/${request.id}`} /> },
+};
+
+export function AnswerScreen({ request }: { request: MoneyRequest }): ReactNode {
+  const { Answer } = REQUEST_SCREENS[request.kind];
+  return <Answer request={request} />;
+}
