@@ -84,7 +84,7 @@ export function judgePurchase(rules: SpendingRules, attempt: PurchaseAttempt, no
 }
 
 export function spendingRulesOf(child: Child): SpendingRules {
-  return { ...child, cardState: child.card?.state ?? null, availableCents: child.balanceCents };
+  return { ...child, cardState: child.card?.state ?? null };
 }
 
 /** What the server would hold against the attempt at that time, worked out from what a phone has. */

@@ -1,6 +1,8 @@
 /** In Unicode code points. */
 export const TEXT_LIMITS = {
   firstName: 40,
+  goalName: 40,
+  taskTitle: 40,
   note: 80,
   reason: 200,
   reply: 200,
@@ -30,6 +32,12 @@ export const MAX_DEVICES = 10;
 /** Of each kind. */
 export const MAX_PENDING_REQUESTS = 5;
 export const MAX_SHOP_RULES = 100;
+export const MAX_ALLOWANCES = 5;
+export const MAX_GOALS = 10;
+export const MAX_TASKS = 20;
+export const MAX_BONUS_PERCENT = 10;
+/** How many days later a task can still be claimed. */
+export const TASK_CLAIM_DAYS = 7;
 export const PASS_MINUTES = 30;
 /** How long a decline can be asked about, and how long that request then waits. */
 export const RESCUE_HOURS = 24;

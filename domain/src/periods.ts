@@ -11,6 +11,16 @@ export function saoPauloDate(instant: Date): string {
   return wallClock(instant).toISOString().slice(0, 10);
 }
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export function daysAfter(date: string, days: number): string {
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function daysBetween(earlier: string, later: string): number {
+  return (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
+}
+
 export type Period = 'day' | 'week' | 'month';
 
 /** São Paulo's day, week from Monday, or month around an instant. `to` is the first instant of the next. */

@@ -1,7 +1,7 @@
 import { isAdultOnly } from './categories';
 import { RESCUE_HOURS } from './limits';
 
-export const REQUEST_KINDS = ['money', 'purchase', 'lost_card'] as const;
+export const REQUEST_KINDS = ['money', 'purchase', 'lost_card', 'goal', 'save', 'withdraw', 'task'] as const;
 export type RequestKind = (typeof REQUEST_KINDS)[number];
 
 /** `always` also allows the shop. */

@@ -11,6 +11,10 @@ export const REQUEST_SCREENS: Record<MoneyRequest['kind'], KindScreens> = {
   money: { Answer: ApproveScreen },
   purchase: { Answer: DeclineScreen },
   lost_card: { Answer: DeclineScreen },
+  goal: { Answer: DeclineScreen },
+  save: { Answer: DeclineScreen },
+  withdraw: { Answer: DeclineScreen },
+  task: { Answer: DeclineScreen },
   unknown: { Answer: ({ request }) => <Redirect href={`/request/${request.id}`} /> },
 };
 

@@ -27,10 +27,11 @@ export type StatementQuery = z.infer<typeof statementQuery>;
 export const totalsQuery = childQuery.extend({ from: instant, to: instant });
 export type TotalsQuery = z.infer<typeof totalsQuery>;
 
-export const requestsQuery = z.object({
+export const pageQuery = z.object({ before: wholeNumber.optional(), limit });
+export type PageQuery = z.infer<typeof pageQuery>;
+
+export const requestsQuery = pageQuery.extend({
   childId: idField.optional(),
   status: z.enum(REQUEST_STATUSES).optional(),
-  before: wholeNumber.optional(),
-  limit,
 });
 export type RequestsQuery = z.infer<typeof requestsQuery>;

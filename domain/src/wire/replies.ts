@@ -3,7 +3,7 @@ import type { CardState } from '../card-states';
 import type { Category } from '../categories';
 import type { DisputeReason } from '../purchase-cost';
 
-import type { Card, Child, Entry, Guardian, MoneyRequest } from './shapes';
+import type { Card, Child, Entry, GoalMove, Guardian, MoneyRequest } from './shapes';
 
 export type Me = { role: 'guardian'; guardian: Guardian } | { role: 'child'; child: Child };
 
@@ -40,9 +40,28 @@ export interface RequestPage {
   nextBefore: number | null;
 }
 
+export interface GoalMovePage {
+  moves: GoalMove[];
+  nextBefore: number | null;
+}
+
+/** By when the money moved, so that opening + got + earned + refunded - spent - taken back = closing. */
 export interface StatementTotals {
   inCents: number;
   outCents: number;
+  openingCents: number;
+  /** Every transfer in but a task's reward. */
+  gotCents: number;
+  earnedCents: number;
+  refundedCents: number;
+  spentCents: number;
+  takenBackCents: number;
+  closingCents: number;
+  /** Put into goals, less what was freed. It stays within the balance, and may be below zero. */
+  savedCents: number;
+  /** These add up to `spentCents`. */
+  paidByCategory: Record<Category, number>;
+  /** What the purchases first made in the period cost now, after any later refund. */
   spentByCategory: Record<Category, number>;
 }
 

@@ -5,8 +5,9 @@ import { TEXT_LIMITS } from '../limits';
 import { PASS_SCOPES, REQUEST_KINDS, type RequestKind } from '../request-kinds';
 
 import { attachmentFields } from './child-inputs';
-import { amountField, idField, optionalText, orNull, requiredText } from './fields';
+import { amountField, idField, nameText, optionalText, orBlank, orNull, requiredText } from './fields';
 
+const goalName = nameText(TEXT_LIMITS.goalName);
 const anyRequest = z.object({ id: idField, reason: optionalText(TEXT_LIMITS.reason), ...attachmentFields });
 
 /** What a child sends for each kind of request. */
@@ -22,6 +23,10 @@ export const requestInput = z.discriminatedUnion('kind', [
   anyRequest.extend({ kind: z.literal('purchase'), entryId: idField }),
   // With `cardId`, a request that waited offline cannot come to be about the card that replaced the lost one.
   anyRequest.extend({ kind: z.literal('lost_card'), cardId: orNull(idField) }),
+  anyRequest.extend({ kind: z.literal('goal'), amountCents: amountField, reason: goalName }),
+  anyRequest.extend({ kind: z.literal('save'), goalId: idField, amountCents: amountField }),
+  anyRequest.extend({ kind: z.literal('withdraw'), goalId: idField, amountCents: amountField }),
+  anyRequest.extend({ kind: z.literal('task'), taskId: idField, doneOn: orNull(z.iso.date()) }),
 ]);
 export type RequestInput<Kind extends RequestKind = RequestKind> = Extract<
   z.infer<typeof requestInput>,
@@ -39,6 +44,8 @@ const approval = z.object({
   scope,
   /** For `money`: a category to switch on with it, so that the money can be spent. */
   allowCategory: z.enum(CATEGORIES).nullish(),
+  /** For `goal`: a name in place of the child's. */
+  name: orBlank(goalName).optional(),
 });
 export type Approval = z.infer<typeof approval>;
 

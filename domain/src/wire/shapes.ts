@@ -5,9 +5,12 @@ import { CARD_STATES } from '../card-states';
 import { CATEGORIES, CHANNELS, switchesAllowing } from '../categories';
 import { DISPUTE_OUTCOMES, DISPUTE_REASONS } from '../purchase-cost';
 import { REQUEST_KINDS } from '../request-kinds';
+import { MOVE_ORIGINS } from '../saving';
+import { FREQUENCIES } from '../schedule';
 import { SHOP_RULES } from '../shop-rules';
 import { shopNameOf } from '../shops';
 import { LIMIT_PERIODS } from '../spending-limits';
+import { TASK_REPEATS } from '../task-periods';
 
 import { pictureField } from './fields';
 
@@ -19,6 +22,9 @@ export type AvatarColor = (typeof AVATAR_COLORS)[number];
 
 export const TRANSFER_DIRECTIONS = ['to_child', 'to_guardian'] as const;
 export type TransferDirection = (typeof TRANSFER_DIRECTIONS)[number];
+
+const TRANSFER_ORIGINS = ['guardian', 'request', 'allowance', 'task', 'bonus', 'closing'] as const;
+export type TransferOrigin = (typeof TRANSFER_ORIGINS)[number];
 
 export const REQUEST_STATUSES = ['pending', 'approved', 'declined', 'cancelled'] as const;
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
@@ -33,6 +39,14 @@ function orUnknown<const Value extends string>(values: readonly Value[]): z.ZodT
   return z.literal([...values, 'unknown' as const]).catch('unknown');
 }
 
+/** Leaves out an item that follows a rule which this release does not know, since nothing true could be said of it. */
+function knownItems<Item>(item: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z
+    .array(item.nullable().catch(null))
+    .transform((items) => items.filter((each) => each !== null))
+    .default([]);
+}
+
 const picture = pictureField.catch('other');
 
 export const guardianSchema = z.object({
@@ -44,7 +58,7 @@ export const guardianSchema = z.object({
 });
 export type Guardian = z.infer<typeof guardianSchema>;
 
-const cardSchema = z.object({
+export const cardSchema = z.object({
   id: z.string(),
   state: orUnknown(CARD_STATES),
   last4: z.string().nullable(),
@@ -80,7 +94,66 @@ const passSchema = tillSchema.extend({
   expiresAt: instant,
 });
 
-export const childSchema = z.object({
+const allowanceSchema = z.object({
+  id: z.string(),
+  childId: z.string(),
+  /** Who pays. */
+  guardianId: z.string(),
+  amountCents: z.int(),
+  every: z.enum(FREQUENCIES),
+  day: z.int(),
+  note: z.string().nullable(),
+  goalId: z.string().nullable(),
+  savePercent: z.int(),
+  paused: z.boolean(),
+  skipOn: z.iso.date().nullable(),
+  /** The schedule's next date, even if it is paused or skipped. */
+  nextDueOn: z.iso.date(),
+  /** A date that the payer's balance did not cover, and what is owed for it. */
+  unpaidOn: z.iso.date().nullable(),
+  unpaidCents: z.int(),
+});
+export type Allowance = z.infer<typeof allowanceSchema>;
+
+const goalSchema = z.object({
+  id: z.string(),
+  childId: z.string(),
+  name: z.string(),
+  picture,
+  photoPath: z.string().nullable(),
+  targetCents: z.int(),
+  savedCents: z.int(),
+  bonusPercent: z.int(),
+  bonusGuardianId: z.string().nullable(),
+  bonusDueOn: z.iso.date().nullable(),
+  /** Of the bonus, as for an allowance. */
+  unpaidOn: z.iso.date().nullable(),
+  unpaidCents: z.int(),
+});
+export type Goal = z.infer<typeof goalSchema>;
+
+export const goalMoveSchema = z.object({
+  id: z.string(),
+  amountCents: z.int(),
+  origin: orUnknown(MOVE_ORIGINS),
+  createdAt: instant,
+});
+export type GoalMove = z.infer<typeof goalMoveSchema>;
+
+const taskSchema = z.object({
+  id: z.string(),
+  childId: z.string(),
+  title: z.string(),
+  picture,
+  rewardCents: z.int(),
+  repeat: z.enum(TASK_REPEATS),
+  createdOn: z.iso.date(),
+  /** The last date of its latest pending or approved period. */
+  claimedUntil: z.iso.date().nullable(),
+});
+export type Task = z.infer<typeof taskSchema>;
+
+const sentChildSchema = z.object({
   id: z.string(),
   firstName: z.string(),
   birthDate: z.iso.date(),
@@ -90,6 +163,7 @@ export const childSchema = z.object({
   /** In the order that they joined. `nickname` is what this child calls each. */
   guardians: z.array(z.object({ id: z.string(), nickname: z.string(), holder: z.boolean() })).default([]),
   balanceCents: z.int(),
+  savedCents: z.int().default(0),
   currency: z.literal('BRL'),
   status: z.enum(['active', 'closed']).catch('active'),
   revision: z.int(),
@@ -101,13 +175,13 @@ export const childSchema = z.object({
   categories: z
     .record(z.string(), z.boolean())
     .transform((sent) => switchesAllowing(CATEGORIES.filter((category) => sent[category]))),
-  /** One of an unknown category or period is left out, since nothing true could be said of it. */
-  limits: z
-    .array(limitSchema.nullable().catch(null))
-    .transform((limits) => limits.filter((limit) => limit !== null))
-    .default([]),
+  limits: knownItems(limitSchema),
   shops: z.array(shopSchema).default([]),
   passes: z.array(passSchema).default([]),
+  allowances: knownItems(allowanceSchema),
+  /** The open ones. */
+  goals: z.array(goalSchema).default([]),
+  tasks: knownItems(taskSchema),
   /** The newest, cancelled or not. */
   card: cardSchema.nullable(),
   pendingRequestCount: z.int(),
@@ -116,6 +190,12 @@ export const childSchema = z.object({
   /** Null only in a cache from release 1. */
   createdAt: instant.nullable().default(null),
 });
+
+// Worked out here, since a cache from release 1 lacks it.
+export const childSchema = sentChildSchema.transform((child) => ({
+  ...child,
+  availableCents: child.balanceCents - child.savedCents,
+}));
 export type Child = z.infer<typeof childSchema>;
 
 export const transferSchema = z.object({
@@ -127,6 +207,8 @@ export const transferSchema = z.object({
   amountCents: z.int(),
   note: z.string().nullable(),
   requestId: z.string().nullable(),
+  /** One that this release does not know still came from a guardian. */
+  origin: z.enum(TRANSFER_ORIGINS).catch('guardian'),
   status: orUnknown(['completed', 'failed']),
   failureReason: z.string().nullable(),
   createdAt: instant,
@@ -229,6 +311,7 @@ export const moneyRequestSchema = z.object({
   cardId: z.string().nullable().default(null),
   goalId: z.string().nullable().default(null),
   taskId: z.string().nullable().default(null),
+  doneOn: z.iso.date().nullable().default(null),
   amountCents: z.int(),
   reason: z.string(),
   picture,

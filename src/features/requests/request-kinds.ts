@@ -16,6 +16,10 @@ export const KIND_LOOKS: Record<MoneyRequest['kind'], KindLook> = {
   money: { icon: 'hand', picture: 'other' },
   purchase: { icon: 'shop', picture: 'market', urgent: true },
   lost_card: { icon: 'card', picture: 'card', urgent: true },
+  goal: { icon: 'gift', picture: 'gift' },
+  save: { icon: 'moneyIn', picture: 'purse' },
+  withdraw: { icon: 'moneyOut', picture: 'purse' },
+  task: { icon: 'check', picture: 'yes' },
   unknown: { icon: 'hand', picture: 'other' },
 };
 
