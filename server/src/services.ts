@@ -1,9 +1,11 @@
 import { createCore, type Core, type Surroundings } from './core/core';
+import { allowances } from './features/allowances/allowances';
 import { bank } from './features/bank/bank';
 import { cards } from './features/cards/cards';
 import { children } from './features/children/children';
 import { disputes } from './features/disputes/disputes';
 import { explanations } from './features/explanations/explanations';
+import { goals } from './features/goals/goals';
 import { health } from './features/health/health';
 import { issuer } from './features/issuer/issuer';
 import { limits } from './features/limits/limits';
@@ -17,7 +19,9 @@ import { requests } from './features/requests/requests';
 import { restrictions } from './features/restrictions/restrictions';
 import { shops } from './features/shops/shops';
 import { signIn } from './features/sign-in/sign-in';
+import { payStandingOrders } from './features/standing-orders/pay-standing-orders';
 import { statement } from './features/statement/statement';
+import { tasks } from './features/tasks/tasks';
 import { transfers } from './features/transfers/transfers';
 import { uploads, type UploadNeeds } from './features/uploads/uploads';
 
@@ -36,6 +40,10 @@ const FEATURES: ((services: Services) => unknown)[] = [
   shops,
   passes,
   cards,
+  allowances,
+  goals,
+  tasks,
+  payStandingOrders,
   lostCards,
   links,
   disputes,

@@ -30,6 +30,28 @@ export async function validCalls(server) {
   const [declined] = await child.entries();
   const described = { channel: 'online', originalAmount: 1, originalCurrency: 'USD' };
   const limit = { category: 'toys_games', period: 'week', amountCents: 5000 };
+  const goal = { name: 'Bola', targetCents: 900_000, picture: 'sport', bonusPercent: 5 };
+  const task = { title: 'Cama', rewardCents: 100, picture: 'bed' };
+  const [goalId, taskId, allowanceId] = [newId(), newId(), newId()];
+  const allowance = { amountCents: 100, every: 'week', day: 1, note: 'Oi', goalId, savePercent: 50 };
+  await guardian.post('/goals', { ...goal, id: goalId, childId });
+  await guardian.post(`/goals/${goalId}/moves`, { id: newId(), amountCents: 100 });
+  await guardian.post('/tasks', { ...task, id: taskId, childId, repeat: 'day' });
+  await guardian.post('/allowances', { ...allowance, id: allowanceId, childId });
+  const confirmed = { who: 'confirmed', owned: true };
+  /** The three calls on one of a child's lists. The first on the list stays, since other calls name it. */
+  const callsOn = (list, id, fields, edits = fields) => ({
+    [`post /${list}`]: {
+      ...confirmed,
+      body: { id: newId(), childId, ...fields },
+      async renew() {
+        const [, added] = (await child.state())[list];
+        if (added) await guardian.delete(`/${list}/${added.id}`);
+      },
+    },
+    [`patch /${list}/:id`]: { ...confirmed, id, body: edits },
+    [`delete /${list}/:id`]: { ...confirmed, id },
+  });
   const calls = {
     'get /health': { who: 'anyone' },
     'get /open/request/:id': { who: 'anyone', id: request.id },
@@ -151,6 +173,11 @@ export async function validCalls(server) {
       body: { id: newId(), entryId: entry.id, reason: 'not_recognised', note: 'Oi' },
       renew: newPurchase,
     },
+    'get /goals/:id/moves': { who: 'both', owned: true, id: goalId, query: { before: 9, limit: 5 } },
+    'post /goals/:id/moves': { ...confirmed, id: goalId, body: { id: newId(), amountCents: 1 } },
+    ...callsOn('allowances', allowanceId, allowance, { ...allowance, paused: false, skipOn: null }),
+    ...callsOn('goals', goalId, goal),
+    ...callsOn('tasks', taskId, { ...task, repeat: 'week' }, task),
     'post /children/:id/close': { who: 'confirmed', owned: true, id: childId },
     'put /auth/password': { who: 'confirmed', body: { password: 'correct horse' } },
     'get /issuer/card-orders': { who: 'issuer' },

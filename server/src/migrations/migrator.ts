@@ -7,6 +7,7 @@ import { safeRetries } from './003-safe-retries';
 import { guardianshipsAndMail } from './004-guardianships-and-mail';
 import { clearingsAndDisputes } from './005-clearings-and-disputes';
 import { limitsAndShops } from './006-limits-and-shops';
+import { allowancesGoalsAndTasks } from './007-allowances-goals-and-tasks';
 
 /** A released migration never changes. Add the next one at the end. */
 const MIGRATIONS: Record<string, string> = {
@@ -16,6 +17,7 @@ const MIGRATIONS: Record<string, string> = {
   '004-guardianships-and-mail': guardianshipsAndMail,
   '005-clearings-and-disputes': clearingsAndDisputes,
   '006-limits-and-shops': limitsAndShops,
+  '007-allowances-goals-and-tasks': allowancesGoalsAndTasks,
 };
 
 /** Umzug's own storage for Sequelize uses this table too, but cannot join a transaction. */

@@ -36,6 +36,8 @@ function ownFields(child: ChildRecord, now: Date): Partial<Child> {
     picture: child.picture,
     earlyReader: child.earlyReader ?? isEarlyReaderByAge(child.birthDate, now),
     balanceCents: child.balanceCents,
+    savedCents: child.savedCents,
+    availableCents: child.balanceCents - child.savedCents,
     currency: 'BRL',
     status: child.status,
     revision: child.revision,

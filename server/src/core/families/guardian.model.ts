@@ -13,6 +13,8 @@ export const Guardians = defineModel('guardians', {
   passwordHash: nullable(text),
   language: choice<Language>(),
   balanceCents: bigint,
+  /** `short` once a standing payment is missed, and `funded` when money has come in since the last try. */
+  arrears: nullable(choice<'short' | 'funded'>()),
   revision: bigint,
   createdAt: instant,
 });

@@ -5,7 +5,7 @@ import type { GuardianAccount } from './guardian-account';
 import { Transfers, type TransferRecord } from './transfer.model';
 
 type Order = Pick<TransferRecord, 'direction' | 'amountCents'> &
-  Partial<Pick<TransferRecord, 'id' | 'note' | 'requestId'>>;
+  Partial<Pick<TransferRecord, 'id' | 'note' | 'requestId' | 'origin' | 'orderId' | 'dueOn'>>;
 
 /** Moves both balances. When the payer is short it moves nothing, and records the transfer as failed. */
 export function bookTransfer(bank: GuardianAccount, account: ChildAccount, order: Order): TransferRecord {
@@ -25,7 +25,10 @@ export function bookTransfer(bank: GuardianAccount, account: ChildAccount, order
     direction,
     amountCents,
     note,
+    origin: order.origin ?? (requestId ? 'request' : 'guardian'),
     requestId,
+    orderId: order.orderId ?? null,
+    dueOn: order.dueOn ?? null,
     status: covered ? 'completed' : 'failed',
     failureReason: covered ? null : 'insufficient_balance',
     createdAt: booking.now,
@@ -34,13 +37,16 @@ export function bookTransfer(bank: GuardianAccount, account: ChildAccount, order
   return transfer;
 }
 
-/** Empties the account, savings included, into its holder's bank balance. */
+/** Empties an account that has no savings left into its holder's bank balance. */
 export async function returnWholeBalance(account: ChildAccount): Promise<void> {
   const { booking, child } = account;
   if (child.balanceCents <= 0) return;
   const bank = await booking.read(booking.guardian(child.holderId));
-  account.change({ savedCents: 0 });
-  bookTransfer(bank, account, { direction: 'to_guardian', amountCents: child.balanceCents });
+  bookTransfer(bank, account, {
+    direction: 'to_guardian',
+    amountCents: child.balanceCents,
+    origin: 'closing',
+  });
 }
 
 /** Brings a balance that is below zero back to it, from the holder's bank balance. */
@@ -48,6 +54,10 @@ export async function coverDebt(account: ChildAccount): Promise<void> {
   const { booking, child } = account;
   if (child.balanceCents >= 0) return;
   const bank = await booking.read(booking.guardian(child.holderId));
-  const { status } = bookTransfer(bank, account, { direction: 'to_child', amountCents: -child.balanceCents });
+  const { status } = bookTransfer(bank, account, {
+    direction: 'to_child',
+    amountCents: -child.balanceCents,
+    origin: 'closing',
+  });
   if (status === 'failed') throw new Refusal('insufficient_balance');
 }

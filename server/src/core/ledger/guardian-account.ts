@@ -23,6 +23,7 @@ export class GuardianAccount extends Account<GuardianRecord> {
   /** The one way that a bank balance moves. */
   move(source: BankMovementRecord['source'], refId: string, amountCents: number): void {
     this.moveBalance(amountCents);
+    if (amountCents > 0 && this.row.arrears) this.change({ arrears: 'funded' });
     this.booking.insert(BankMovements, {
       id: randomUUID(),
       guardianId: this.row.id,

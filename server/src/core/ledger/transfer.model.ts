@@ -1,6 +1,6 @@
-import type { Transfer, TransferDirection } from '@pataca/domain';
+import type { Transfer, TransferDirection, TransferOrigin } from '@pataca/domain';
 
-import { bigint, choice, instant, key, nullable, text, uuid } from '../../platform/database/columns';
+import { bigint, choice, date, instant, key, nullable, text, uuid } from '../../platform/database/columns';
 import { defineModel, type RowOf } from '../../platform/database/model';
 
 export const Transfers = defineModel('transfers', {
@@ -10,7 +10,11 @@ export const Transfers = defineModel('transfers', {
   direction: choice<TransferDirection>(),
   amountCents: bigint,
   note: nullable(text),
+  origin: choice<TransferOrigin>(),
   requestId: nullable(uuid),
+  /** The standing order that it pays, and for which date. The database refuses a second payment of the same. */
+  orderId: nullable(uuid),
+  dueOn: nullable(date),
   status: choice<Transfer['status']>(),
   failureReason: nullable(text),
   createdAt: instant,

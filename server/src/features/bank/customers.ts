@@ -29,6 +29,7 @@ export async function enrolCustomer(booking: Booking, event: CustomerEvent): Pro
     passwordHash: null,
     language: 'pt',
     balanceCents: 0,
+    arrears: null,
     revision: 0,
     createdAt: booking.now,
   });

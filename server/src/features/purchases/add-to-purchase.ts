@@ -5,6 +5,7 @@ import type { ChildAccount } from '../../core/ledger/child-account';
 import type { EntryRecord } from '../../core/ledger/entry.model';
 import { mailGuardians } from '../../core/ledger/mail';
 import { invalidFields } from '../../platform/refusal';
+import { freeSavingsAboveBalance } from '../goals/savings';
 import { countSpending } from '../limits/count-spending';
 
 import { belowZeroLetters } from './purchase.letters';
@@ -28,6 +29,7 @@ const CAUSES: Record<keyof PurchaseSums, EntryRecord['cause']> = {
 /** All that follows when a purchase moves a balance. */
 async function afterBalanceMoved(account: ChildAccount, gainCents: number): Promise<void> {
   const { firstName, balanceCents, status } = account.child;
+  await freeSavingsAboveBalance(account);
   if (status === 'closed') await returnWholeBalance(account);
   if (balanceCents < 0 && balanceCents - gainCents >= 0)
     await mailGuardians(account, belowZeroLetters(firstName, -balanceCents), {

@@ -46,6 +46,7 @@ export async function addRequest(
     cardId: null,
     goalId: null,
     taskId: null,
+    doneOn: null,
     subject: null,
     ...wish,
     reason: reason ?? wish.reason,

@@ -4,13 +4,14 @@ import type { Duration } from 'date-fns';
 import { bookTransfer } from '../../core/ledger/book-transfer';
 import type { ChildAccount } from '../../core/ledger/child-account';
 import type { GuardianAccount } from '../../core/ledger/guardian-account';
+import type { TransferRecord } from '../../core/ledger/transfer.model';
 import { Refusal } from '../../platform/refusal';
 
 import type { NewRequest, RequestRecord } from './request.model';
 
 /** The columns of a new request that its kind fills in. */
 export type Wish = Pick<NewRequest, 'amountCents' | 'reason'> &
-  Partial<Pick<NewRequest, 'entryId' | 'cardId' | 'goalId' | 'taskId' | 'subject' | 'picture'>>;
+  Partial<Pick<NewRequest, 'entryId' | 'cardId' | 'goalId' | 'taskId' | 'doneOn' | 'subject' | 'picture'>>;
 
 interface Answer {
   /** The approver's. */
@@ -45,10 +46,16 @@ interface RulesFor<Input> {
   };
 }
 
+/** The usual `approvedCents`. */
+export function askedUnlessCorrected(request: RequestRecord, approval: Approval): number {
+  return approval.amountCents ?? request.amountCents;
+}
+
 /** Sends the child that much, if anything, of what was asked. A short balance is recorded as a failed transfer. */
 export function payUpTo(
   asked: { id: string | null; amountCents: number },
   { bank, account, cents }: Pick<Answer, 'bank' | 'account' | 'cents'>,
+  named?: Pick<TransferRecord, 'origin' | 'note'>,
 ): Refusal | undefined {
   if (cents === null) return undefined;
   if (cents > asked.amountCents) throw new Refusal('amount_above_request');
@@ -56,6 +63,7 @@ export function payUpTo(
     direction: 'to_child',
     amountCents: cents,
     requestId: asked.id,
+    ...named,
   });
   return status === 'failed' ? new Refusal('insufficient_balance') : undefined;
 }

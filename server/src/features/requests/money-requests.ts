@@ -1,7 +1,7 @@
 import { mailGuardians } from '../../core/ledger/mail';
 import { applyRestrictions } from '../restrictions/restrictions';
 
-import { payUpTo, type KindRules } from './kind-rules';
+import { askedUnlessCorrected, payUpTo, type KindRules } from './kind-rules';
 import { newRequestLetters, USUAL_MAIL } from './request.letters';
 
 export const moneyRequests: KindRules<'money'> = {
@@ -9,7 +9,7 @@ export const moneyRequests: KindRules<'money'> = {
   onAsked: (account, { amountCents }) =>
     mailGuardians(account, newRequestLetters(account.child.firstName, amountCents), USUAL_MAIL),
   answer: {
-    approvedCents: (request, approval) => approval.amountCents ?? request.amountCents,
+    approvedCents: askedUnlessCorrected,
     approve(answer) {
       const { account, request, approval } = answer;
       const unpaid = payUpTo(request, answer);

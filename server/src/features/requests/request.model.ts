@@ -4,6 +4,7 @@ import {
   bigint,
   boolean,
   choice,
+  date,
   instant,
   key,
   nullable,
@@ -24,6 +25,7 @@ export const Requests = defineModel('requests', {
   cardId: nullable(uuid),
   goalId: nullable(uuid),
   taskId: nullable(uuid),
+  doneOn: nullable(date),
   /** Two requests of one kind and subject ask for the same thing. */
   subject: nullable(text),
   /** Whether lists and changes carry it. */

@@ -30,6 +30,7 @@ export function requestView(request: FullRequest): MoneyRequest {
     cardId: request.cardId,
     goalId: request.goalId,
     taskId: request.taskId,
+    doneOn: request.doneOn,
     amountCents: request.amountCents,
     reason: request.reason,
     picture: request.picture,

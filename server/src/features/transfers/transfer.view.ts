@@ -10,6 +10,7 @@ export function transferView(transfer: TransferRecord): Transfer {
     direction: transfer.direction,
     amountCents: transfer.amountCents,
     note: transfer.note,
+    origin: transfer.origin,
     requestId: transfer.requestId,
     status: transfer.status,
     failureReason: transfer.failureReason,

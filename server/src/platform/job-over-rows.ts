@@ -1,0 +1,36 @@
+import type { Logger } from 'pino';
+
+import type { Job } from './due-work';
+
+const AT_A_TIME = 64;
+
+interface RowWork<Row> extends Omit<Job, 'run'> {
+  /** Reads at most `limit` rows that are due, and gives those of them that are wanted. */
+  find(now: Date, limit: number, isWanted: (row: Row) => boolean): Promise<Row[]>;
+  /** Leaves the row no longer due. */
+  work(row: Row): Promise<void>;
+}
+
+/** A job in which a row that fails is set aside until all the others are done, so that it holds none of them up. */
+export function jobOverRows<Row extends { id: string }>(
+  log: Logger,
+  { name, every, find, work }: RowWork<Row>,
+): Job {
+  const setAside = new Set<string>();
+  const attempt = (row: Row): Promise<void> =>
+    work(row).catch((error: unknown) => {
+      setAside.add(row.id);
+      log.error({ err: error, id: row.id }, `Could not ${name}`);
+    });
+
+  return {
+    name,
+    every,
+    async run(now): Promise<boolean> {
+      const rows = await find(now, AT_A_TIME + setAside.size, ({ id }) => !setAside.has(id));
+      await Promise.all(rows.slice(0, AT_A_TIME).map(attempt));
+      if (rows.length === 0) setAside.clear();
+      return rows.length > 0;
+    },
+  };
+}
