@@ -1,29 +1,11 @@
-import { Guardianships } from '@pataca/server/core/families/guardianship.model';
 import { expect, test } from 'vitest';
 
 import { addChild, bornYearsAgo, enrolGuardian, newFamily, newId, tally } from '../support/api';
+import { addGuardian, idOf } from '../support/second-guardian';
 import { serverForFile } from '../support/servers';
 import { openStream } from '../support/stream';
 
 const server = serverForFile();
-const idOf = async (guardian) => (await guardian.get('/me')).guardian.id;
-
-function changeGuardianship(child, change) {
-  return server.services.ledger.book(
-    (booking) => ({ account: booking.child('system', child.id) }),
-    (_found, booking) => change(booking),
-  );
-}
-
-async function addGuardian(child) {
-  const second = await enrolGuardian(server, 3000);
-  const key = { childId: child.id, guardianId: await idOf(second) };
-  await changeGuardianship(child, (booking) =>
-    booking.insert(Guardianships, { ...key, nickname: 'Papai', createdAt: booking.now }),
-  );
-  const leave = () => changeGuardianship(child, (booking) => booking.remove(Guardianships, key));
-  return { ...second, id: key.guardianId, leave };
-}
 
 test("a child knows its holder by first name until a nickname is chosen, and follows the bank's change of name", async () => {
   const { guardian, child } = await newFamily(server);
@@ -78,7 +60,7 @@ test('a child under 8 is an early reader until a guardian chooses, and a picture
 test("a second guardian pays from their own balance, sees no sibling, and cannot do what is the holder's", async () => {
   const { guardian, child } = await newFamily(server);
   const sibling = await addChild(server, guardian);
-  const second = await addGuardian(child);
+  const second = await addGuardian(server, child);
   const order = { id: newId(), childId: child.id, amountCents: 1000 };
 
   expect((await second.post('/transfers', order)).transfer.guardianId).toBe(second.id);
@@ -98,7 +80,7 @@ test("a second guardian pays from their own balance, sees no sibling, and cannot
 
 test("a guardian's open socket starts and stops hearing of a child with the guardianship", async () => {
   const { child } = await newFamily(server);
-  const second = await addGuardian(child);
+  const second = await addGuardian(server, child);
   const [theirs, childs] = await Promise.all([second, child].map(openStream));
   const balances = (stream) => stream.ofType('changes').map((changes) => changes.child.balanceCents);
   await child.receive(1);
