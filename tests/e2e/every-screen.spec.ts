@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { addChild, enrolGuardian, fixture, newFamily, newId } from '../support/api';
+import { familyWithCardTroubles } from '../support/card-troubles';
 import { inspectScreen } from '../support/inspect-screen';
 import { blockSocket, test } from '../support/phones';
 import { smallJpeg } from '../support/photos';
@@ -150,6 +151,13 @@ for (const look of LOOKS) {
       await phone.button(/Use photo|Usar foto/).hover();
       await inspect(phone, 'camera');
       await visit(await phones.child(sibling, options), ['/', '/statement', '/requests']);
+    });
+
+    test('after the till', async ({ server, phones }, testInfo) => {
+      const { visit } = inspector(testInfo);
+      const { guardian, child, sharedPaths, disputePath } = await familyWithCardTroubles(server);
+      await visit(await phones.guardian(guardian, options), [...sharedPaths, disputePath]);
+      await visit(await phones.child(child, options), sharedPaths);
     });
 
     test('on a shared device', async ({ server, phones }, testInfo) => {
