@@ -25,7 +25,7 @@ export function purchaseFacts(entry: Entry, t: Texts): { plain: Fact[]; fine: Fa
   const { purchase } = entry;
   if (!purchase) return { plain: [], fine: [] };
   const { statement, purchases: words, restrictions, format } = t;
-  const { category, country, cardLast4, merchantName, shopName, reference } = purchase;
+  const { category, country, cardLast4, merchantName, shopName } = purchase;
   const { price, rate } = foreignPrice(entry, purchase, t);
   const countryName = country === UNKNOWN_COUNTRY ? words.unknownCountry : format.country(country);
   return {
@@ -38,7 +38,6 @@ export function purchaseFacts(entry: Entry, t: Texts): { plain: Fact[]; fine: Fa
       [words.exchangeRate, rate],
       [words.card, cardLast4 && `•••• ${cardLast4}`],
       [words.nameAsSent, merchantName !== shopName && merchantName.replace(/\s+/g, ' ')],
-      [words.reference, reference],
     ],
   };
 }

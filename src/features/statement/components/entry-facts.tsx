@@ -32,6 +32,7 @@ export function EntryFacts({ entry, child }: { entry: Entry; child: Child }): Re
           [transfers.note, isGuardian && transfer?.note],
           ...plain,
           ...(earlyReader ? [] : fine),
+          [t.purchases.reference, isGuardian && entry.purchase?.reference],
           [labels.balanceAfter, format.money(entry.balanceAfterCents)],
         ]}
       />
