@@ -1,3 +1,4 @@
+import night from '@lobehub/fluent-emoji-3d/assets/1f319.webp';
 import meal from '@lobehub/fluent-emoji-3d/assets/1f35d.webp';
 import iceCream from '@lobehub/fluent-emoji-3d/assets/1f366.webp';
 import sweet from '@lobehub/fluent-emoji-3d/assets/1f36d.webp';
@@ -111,6 +112,7 @@ const SIGNS = {
   card,
   settings,
   month,
+  night,
   moneyIn,
   moneyOut,
   moneyBack,

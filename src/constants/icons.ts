@@ -57,6 +57,7 @@ export const GLYPHS = {
   plus: ['plus', 'add'],
   previous: ['chevron.left', 'chevron_left'],
   qr: ['qrcode.viewfinder', 'qr_code_scanner'],
+  repeat: ['repeat', 'repeat'],
   requests: ['tray', 'inbox'],
   retry: ['arrow.clockwise', 'refresh'],
   send: ['paperplane', 'send'],

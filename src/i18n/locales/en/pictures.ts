@@ -64,6 +64,7 @@ export const pictures = {
     device: 'Phone',
     trash: 'Throw away',
     send: 'Send',
+    night: 'Night',
     edit: 'Write',
     people: "Who's there?",
     search: 'Nothing here',

@@ -64,6 +64,7 @@ export const pictures: typeof en.pictures = {
     device: 'Celular',
     trash: 'Jogar fora',
     send: 'Enviar',
+    night: 'Noite',
     edit: 'Escrever',
     people: 'Quem está aí?',
     search: 'Nada por aqui',
