@@ -7,10 +7,10 @@ export const farewellSchema = z.object({
   role: z.enum(ROLES),
   cause: z.enum(['elsewhere', 'everywhere', 'wrongPins', 'noPin']),
 });
-export interface Farewell extends z.infer<typeof farewellSchema> {
+export type Farewell = z.infer<typeof farewellSchema> & {
   /** Whose it was, on a shared device. It is never stored. */
   name?: string;
-}
+};
 
 /** What this phone knows of a sign-in code. The server says less, so as not to reveal who is a customer. */
 export interface MailedCode {

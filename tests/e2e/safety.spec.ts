@@ -107,7 +107,7 @@ for (const offline of [false, true]) {
     await expect(childs.heading('Hi, Luna!')).toBeVisible({ visible: offline });
     await childs.setOffline(false);
     await seesWelcome(childs);
-    await childs.sees('Your guardian unpaired you from this device');
+    await childs.sees('Your guardian unpaired you from this device.');
     await expect.poll(() => storedText(childs)).not.toMatch(/Luna|token/);
   });
 }

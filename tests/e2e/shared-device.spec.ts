@@ -57,7 +57,7 @@ test('unpairing the child who is in leads to who is there, where the sibling sti
   await guardian.delete(`/devices/${(await guardian.get(`/devices?childId=${luna.id}`)).devices[0].id}`);
 
   await tablet.sees('Luna');
-  await tablet.sees('Your guardian unpaired you from this device');
+  await tablet.sees('Your guardian unpaired you from this device.');
   await expect(tablet.button('Luna')).toBeHidden();
   await tablet.tap('Téo');
   await tablet.keys('1357');

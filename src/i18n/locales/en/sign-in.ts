@@ -8,11 +8,11 @@ export const signIn = {
   farewells: {
     everywhere: 'You are signed out on all your phones.',
     elsewhere: {
-      guardian: 'Your sign-in was ended from elsewhere, or it lapsed',
-      child: 'Your guardian unpaired you from this device',
+      guardian: 'Your sign-in was ended from elsewhere, or it lapsed.',
+      child: 'Your guardian unpaired you from this device.',
     },
-    wrongPins: { guardian: 'Signed out after too many wrong PINs', child: 'Too many wrong PINs' },
-    noPin: { guardian: 'Signed out because no PIN was chosen', child: 'This device lost your PIN' },
+    wrongPins: { guardian: 'Signed out after too many wrong PINs.', child: 'Too many wrong PINs.' },
+    noPin: { guardian: 'Signed out because no PIN was chosen.', child: 'This device lost your PIN.' },
     understood: 'Got it',
     wayBack: {
       guardian: 'The money is safe. Sign in again to go on.',

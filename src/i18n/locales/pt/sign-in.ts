@@ -10,11 +10,11 @@ export const signIn: typeof en.signIn = {
   farewells: {
     everywhere: 'Você saiu de todos os seus aparelhos.',
     elsewhere: {
-      guardian: 'Seu acesso foi encerrado de outro lugar ou venceu',
-      child: 'Seu responsável desconectou você deste aparelho',
+      guardian: 'Seu acesso foi encerrado de outro lugar ou venceu.',
+      child: 'Seu responsável desconectou você deste aparelho.',
     },
-    wrongPins: { guardian: 'Você saiu depois de muitos PINs errados', child: 'Foram muitos PINs errados' },
-    noPin: { guardian: 'Você saiu porque o PIN não foi criado', child: 'Este aparelho perdeu seu PIN' },
+    wrongPins: { guardian: 'Você saiu depois de muitos PINs errados.', child: 'Foram muitos PINs errados.' },
+    noPin: { guardian: 'Você saiu porque o PIN não foi criado.', child: 'Este aparelho perdeu seu PIN.' },
     understood: 'Entendi',
     wayBack: {
       guardian: 'O dinheiro está seguro. Entre de novo para continuar.',
