@@ -47,7 +47,35 @@ const purchasesMatchTheirEntries = check<{ id: string }>(
   ({ id }) => `purchase ${id}: its entries do not add up to its cost`,
 );
 
-const CHECKS = [balancesMatchTheirRows, transfersHaveBothSides, purchasesMatchTheirEntries];
+const limitsMatchTheirPurchases = check<{ id: string; name: string; stored: number; recomputed: number }>(
+  `SELECT * FROM (
+    SELECT c.id, coalesce(l.category, 'all spending') || ' per ' || l.period AS name, l."spentCents" AS stored, (
+      SELECT coalesce(sum(p."chargedCents"), 0)::bigint FROM purchases p
+      WHERE p."childId" = c.id AND p.category = coalesce(l.category, p.category) AND p."createdAt" < l."resetsAt"
+        AND p."createdAt" >= date_trunc(l.period, l."resetsAt" - interval '1 second', 'America/Sao_Paulo')
+    ) AS recomputed
+    FROM children c, jsonb_to_recordset(c.limits) l (category text, period text, "spentCents" bigint, "resetsAt" timestamptz)
+  ) limits WHERE stored <> recomputed ORDER BY id, name`,
+  ({ id, name, stored, recomputed }) =>
+    `child ${id}, limit on ${name}: counted ${formatReais(stored, 'en')}, recomputed ${formatReais(recomputed, 'en')}`,
+);
+
+const passesAnswerADecline = check<{ id: string }>(
+  `SELECT pass.id FROM children c, jsonb_to_recordset(c.passes) pass (id text, "entryId" uuid, "amountCents" bigint)
+  WHERE c.status = 'closed' OR NOT EXISTS (
+    SELECT FROM entries e JOIN purchases p ON p.id = e."refId"
+    WHERE e.id = pass."entryId" AND e."childId" = c.id AND e.kind = 'card_decline' AND p."amountCents" = pass."amountCents"
+  ) ORDER BY 1`,
+  ({ id }) => `pass ${id}: it answers no decline of that amount on an open account`,
+);
+
+const CHECKS = [
+  balancesMatchTheirRows,
+  transfersHaveBothSides,
+  purchasesMatchTheirEntries,
+  limitsMatchTheirPurchases,
+  passesAnswerADecline,
+];
 
 export async function findDiscrepancies(sequelize: Sequelize): Promise<string[]> {
   return (await Promise.all(CHECKS.map((run) => run(sequelize)))).flat();
