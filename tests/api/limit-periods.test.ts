@@ -97,3 +97,14 @@ test.each([
   );
   expect(await child.state()).toEqual(before);
 });
+
+test('a process whose clock is still before midnight spends from the day that another has begun', async () => {
+  setClock('2031-03-12T00:00:01');
+  const { limit, obstacles, spent, child } = await newRuledChild(server, { birthDate: '2022-06-01' });
+  await limit(null, 'day', 1000);
+  setClock('2031-03-11T23:59:00');
+  const bought = await child.buy(600);
+  expect([bought.status, await obstacles(600), await spent()]).toEqual(['approved', ['limit'], [600]]);
+  await bought.reverse();
+  expect(await spent()).toEqual([0]);
+});

@@ -14,6 +14,11 @@ import { phoneView, serverView } from '../support/synced';
 const OPERATIONS = Number(process.env.FAULT_OPERATIONS ?? 600);
 const FAULTS = Number(process.env.FAULT_COUNT ?? 6);
 const [FAMILIES, WRITERS, BANK_CENTS, CHILD_CENTS] = [4, 8, 900_000_000, 5000];
+const BOOKS_CENTS = 10_000;
+const LIMITS = [
+  { category: 'stationery_books', period: 'month', amountCents: BOOKS_CENTS },
+  { category: 'snack_bars', period: 'month', amountCents: 1_000_000 },
+];
 
 const cluster = clusterForFile();
 let turn = 0;
@@ -34,6 +39,13 @@ async function untilAnswered(call) {
 const post = (who, path, body) => untilAnswered(({ url }) => who.with({ url }).post(path, body));
 const issuer = (event) => untilAnswered(({ partners }) => read(partners.issuer(event)));
 
+async function buyAt(child, shop, amountCents) {
+  const { status } = await issuer(child.purchase(amountCents, shop));
+  return status === 'approved'
+    ? `card_purchase ${shop.merchant} ${-amountCents}`
+    : `card_decline ${shop.merchant} 0`;
+}
+
 /** Each gives the entries that the server's acknowledgement promises, if any. */
 const ACTIONS = {
   async transfer({ guardian, child }, amountCents) {
@@ -51,9 +63,22 @@ const ACTIONS = {
   },
   async purchase({ child, purchaseIds }, amountCents) {
     const id = newId();
-    const { status } = await issuer(child.purchase(amountCents * 2, { id, merchant: id }));
+    const entry = await buyAt(child, { id, merchant: id }, amountCents * 2);
     purchaseIds.push(id);
-    return status === 'approved' ? `card_purchase ${id} ${-amountCents * 2}` : `card_decline ${id} 0`;
+    return entry;
+  },
+  limitedPurchase: ({ child }, amountCents) =>
+    buyAt(child, { merchant: 'Livraria', mcc: '5942' }, amountCents),
+  async twoPurchasesOnOnePass({ guardian, child }, amountCents) {
+    const toyShop = { merchant: newId(), mcc: '5945' };
+    const declined = await buyAt(child, toyShop, amountCents);
+    const [{ entryId }] = await cluster.sql('SELECT "entryId" FROM purchases WHERE "merchantName" = $1', [
+      toyShop.merchant,
+    ]);
+    expect((await post(guardian, '/passes', { id: newId(), entryId })).outcome).toBe('ok');
+    const retries = await times(2, () => buyAt(child, toyShop, amountCents));
+    expect(retries).toContain(declined);
+    return [declined, ...retries];
   },
   async reversal({ purchaseIds }, amountCents) {
     const purchaseId = purchaseIds[amountCents % purchaseIds.length] ?? 'unknown';
@@ -104,6 +129,11 @@ test(`${OPERATIONS} operations through ${FAULTS} kills and cuts are each stored 
       bankCents: BANK_CENTS,
       childCents: CHILD_CENTS,
     });
+    await guardian.put('/restrictions', {
+      childId: child.id,
+      categories: { toys_games: false },
+      limits: LIMITS,
+    });
     const phones = [
       await signedInApp('guardian', guardian),
       await signedInApp('child', child.with({ url: cluster.at(1).url })),
@@ -138,6 +168,7 @@ test(`${OPERATIONS} operations through ${FAULTS} kills and cuts are each stored 
   for (const { guardian, child, phones, promised } of families) {
     const truth = await serverView(child);
     expect(truth.entries.map(describeEntry).sort()).toEqual(promised.sort());
+    expect(truth.child.limits[0].spentCents).toBeLessThanOrEqual(BOOKS_CENTS);
     const bankCents = truth.entries.reduce(
       (cents, { transfer, amountCents }) => (transfer ? cents - amountCents : cents),
       BANK_CENTS,

@@ -2,7 +2,11 @@ import * as fc from 'fast-check';
 import { expect } from 'vitest';
 
 import { newId } from './api';
-import { newCardHolder } from './card-holder';
+import { newRuledChild } from './ruled-child';
+
+/** Every purchase here is a snack, at one shop. */
+const spentOf = ({ purchases }) =>
+  purchases.reduce((sum, { cost, credits }) => sum + Math.max(0, cost - credits), 0);
 
 /** Each operation acts on the server, and then on a model made of plain numbers. */
 const OPERATIONS = {
@@ -24,10 +28,26 @@ const OPERATIONS = {
   },
   async buy({ child }, model, cents, twice) {
     const id = newId();
-    await twice(() => child.buy(cents, { id }));
-    if (model.blocked || cents > model.child) return;
+    const needsPass = model.limit !== null && spentOf(model) + cents > model.limit;
+    const approved = !model.blocked && cents <= model.child && (!needsPass || cents <= model.pass);
+    expect((await twice(() => child.buy(cents, { id }))).status).toBe(approved ? 'approved' : 'declined');
+    if (!approved) return false;
+    if (needsPass) model.pass = 0;
     model.charge(cents);
     model.purchases.push({ id, cost: cents, credits: 0 });
+    return true;
+  },
+  async limit({ limit }, model, cents, twice) {
+    const amountCents = cents % 4 ? cents : null;
+    await twice(() => limit('snack_bars', 'month', amountCents));
+    if (!model.closed) model.limit = amountCents;
+  },
+  async buyWithPass(family, model, cents, twice) {
+    if ((await OPERATIONS.buy(family, model, cents, twice)) || model.blocked || model.closed) return;
+    const decline = await family.newest();
+    await twice((id) => family.pass(decline, 'once', { id }));
+    model.pass = cents;
+    if (cents % 3) await OPERATIONS.buy(family, model, cents, twice);
   },
   async reverse({ reverse }, model, cents, twice) {
     const bought = model.purchases[cents % model.purchases.length];
@@ -75,7 +95,7 @@ const OPERATIONS = {
     await twice(() => guardian.post(`/children/${child.id}/close`));
     if (model.closed || -model.child > model.bank) return;
     model.move(-model.child);
-    model.closed = true;
+    Object.assign(model, { closed: true, pass: 0 });
   },
 };
 
@@ -86,11 +106,13 @@ export async function checkAgainstMoneyModel(server, runs) {
   );
   await fc.assert(
     fc.asyncProperty(operations, async (steps) => {
-      const family = await newCardHolder(server, { bankCents: 12_000, childCents: 4000 });
+      const family = await newRuledChild(server, { bankCents: 12_000, childCents: 4000 });
       const model = {
         bank: 8000,
         child: 4000,
         purchases: [],
+        limit: null,
+        pass: 0,
         move: (cents) => Object.assign(model, { bank: model.bank - cents, child: model.child + cents }),
         charge(cents) {
           model.child -= cents;
@@ -103,6 +125,8 @@ export async function checkAgainstMoneyModel(server, runs) {
       expect(await family.guardian.balance()).toBe(model.bank);
       expect(await family.child.state()).toMatchObject({
         balanceCents: model.child,
+        limits: model.limit ? [{ amountCents: model.limit, spentCents: spentOf(model) }] : [],
+        passes: model.pass ? [{ amountCents: model.pass }] : [],
         unexplainedCount: model.purchases.filter(({ cost, credits }) => cost > credits).length,
       });
       let balance = 0;
