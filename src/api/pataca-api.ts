@@ -17,6 +17,7 @@ import {
   type LimitInput,
   type Me,
   type MoneyRequest,
+  type PassInput,
   type RequestInput,
   type NewChildInput,
   type PairedDevice,
@@ -107,6 +108,8 @@ export class PatacaApi {
     this.send('post', `/requests/${id}/cancel`, {});
   decide = (id: string, decision: DecisionInput, pinHash?: string): Promise<{ request: MoneyRequest }> =>
     this.send('post', `/requests/${id}/decision`, decision, pinHash);
+  givePass = (input: PassInput, pinHash: string): Promise<{ child: Child }> =>
+    this.send('post', '/passes', input, pinHash);
   explain = (input: JustificationInput): Promise<unknown> => this.send('post', '/justifications', input);
   removeExplanation = (input: JustificationRemovalInput): Promise<void> =>
     this.send('post', '/justifications/remove', input);

@@ -13,3 +13,24 @@ export const CATEGORY_PICTURES: Record<Category, Picture> = {
   online: 'internet',
   other: 'other',
 };
+
+/** Where the thing in a picture is usually bought. A gift, for one, could come from anywhere. */
+export const PICTURE_CATEGORIES: Partial<Record<Picture, Category>> = {
+  snack: 'snack_bars',
+  ice_cream: 'snack_bars',
+  sweet: 'snack_bars',
+  drink: 'snack_bars',
+  meal: 'restaurants',
+  outing: 'entertainment',
+  book: 'stationery_books',
+  school: 'stationery_books',
+  market: 'supermarkets',
+  transport: 'transport',
+  pharmacy: 'pharmacies',
+  toy: 'toys_games',
+  game: 'toys_games',
+  internet: 'online',
+  sport: 'other',
+  clothes: 'other',
+  bicycle: 'other',
+};

@@ -12,6 +12,7 @@ import { familySchema } from './family.slice';
 import { queueSchema } from './outbox.slice';
 import { preferencesSchema } from './preferences.slice';
 import { rootReducer, type PhoneState } from './root-reducer';
+import { seenSchema } from './seen.slice';
 import { storedValue, type StoredValue } from './stored-value';
 import { trackedTransfersSchema } from './transfers.slice';
 import { OWN_PARTS, unreadableSchema } from './unreadable.slice';
@@ -25,6 +26,7 @@ const KEPT = {
   syncedAt: storedValue('synced-at', z.number().nullable()),
   language: storedValue('language', z.enum(LANGUAGES).nullable()),
   preferences: storedValue('preferences', preferencesSchema),
+  seen: storedValue('seen', seenSchema),
   unreadable: storedValue('unreadable', unreadableSchema),
 };
 type KeptPart = keyof typeof KEPT;
@@ -38,7 +40,7 @@ export async function loadState({ storage, reportCrash }: Phone): Promise<PhoneS
     });
 
   const blank = rootReducer(undefined, { type: 'blank' });
-  const [queue, transfers, commands, cache, syncedAt, chosen, preferences, untold] = await Promise.all([
+  const [queue, transfers, commands, cache, syncedAt, chosen, preferences, seen, untold] = await Promise.all([
     read(KEPT.queue),
     read(KEPT.transfers),
     read(KEPT.commands),
@@ -46,6 +48,7 @@ export async function loadState({ storage, reportCrash }: Phone): Promise<PhoneS
     read(KEPT.syncedAt),
     read(KEPT.language),
     read(KEPT.preferences),
+    read(KEPT.seen),
     read(KEPT.unreadable),
   ]);
   return {
@@ -57,6 +60,7 @@ export async function loadState({ storage, reportCrash }: Phone): Promise<PhoneS
     connection: { ...blank.connection, syncedAt: cache ? syncedAt : null },
     language: { ...blank.language, chosen },
     preferences: preferences ?? blank.preferences,
+    seen: seen ?? [],
     unreadable: OWN_PARTS.filter((part) => failed.has(KEPT[part]) || untold?.includes(part)),
   };
 }
@@ -97,6 +101,7 @@ export function stateSaver(storage: KeyValueStore, getState: () => PhoneState): 
     syncedAt: writerOf(KEPT.syncedAt, ({ connection }) => connection.syncedAt),
     language: writerOf(KEPT.language, ({ language }) => language.chosen),
     preferences: writerOf(KEPT.preferences, ({ preferences }) => preferences),
+    seen: writerOf(KEPT.seen, ({ seen }) => seen),
     unreadable: writerOf(KEPT.unreadable, ({ unreadable }) => unreadable),
   };
   return async (part) => {

@@ -7,6 +7,7 @@ import { familySlice } from './family.slice';
 import { languageSlice } from './language.slice';
 import { outboxSlice } from './outbox.slice';
 import { preferencesSlice } from './preferences.slice';
+import { seenSlice } from './seen.slice';
 import { sessionSlice } from './session.slice';
 import { transfersSlice } from './transfers.slice';
 import { unreadableSlice } from './unreadable.slice';
@@ -19,6 +20,7 @@ export const rootReducer = combineSlices(
   familySlice,
   outboxSlice,
   draftsSlice,
+  seenSlice,
   transfersSlice,
   commandsSlice,
   unreadableSlice,

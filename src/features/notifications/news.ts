@@ -5,6 +5,7 @@ import type { ToastSpec } from '@/components/toasts';
 import type { PushTopic } from '@/device/push.adapter';
 import { headlineOf, KIND_LOOKS } from '@/features/requests/request-kinds';
 import { selectRequests } from '@/features/requests/request.service';
+import { isFreshDecline } from '@/features/rescue/till-news';
 import { describeEntry } from '@/features/statement/describe-entry';
 import { isMainEntry } from '@/features/statement/purchase-steps';
 import type { Texts } from '@/i18n/use-texts';
@@ -53,13 +54,18 @@ function forChild({ child, entries, requests }: Changes, t: Texts): News | null 
     };
 
   const refused = entries.find(({ kind, purchase }) => kind === 'card_decline' && !purchase?.cardLost);
-  if (refused)
+  // A fresh one comes up by itself.
+  if (refused && !isFreshDecline(refused, new Date()))
     return {
       icon: 'no',
       title: t.statement.notThisTime,
       detail: t.statement.moneyIsSafe,
       href: `/entry/${refused.id}`,
     };
+
+  const blocked = requests.find(({ kind, status }) => kind === 'lost_card' && status === 'approved');
+  if (blocked)
+    return { icon: 'lock', title: t.requestKinds.lost_card.approved, href: `/request/${blocked.id}` };
 
   const declined = requests.find(({ status }) => status === 'declined');
   return declined

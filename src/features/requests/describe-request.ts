@@ -29,7 +29,7 @@ export function statusOf({ standing, onServer }: ShownRequest, { requests, forma
   return paid ? requests.approvedAt(format.money(paid)) : requests.statuses[standing];
 }
 
-/** How a request stands, as its page tells the child. A guardian is named only when there is no other. */
+/** How a request stands, as its page tells the child. It names the guardian who answered, or else the only one. */
 export function storyOf(
   request: ShownRequest,
   { guardians }: Child,
@@ -37,7 +37,9 @@ export function storyOf(
 ): { title: string; detail: string } {
   const { kind, standing, amountCents, onServer } = request;
   const { title, titleNaming, detail = t.requestKinds[kind].approved } = t.requests.stories[standing];
-  const nickname = guardians.length === 1 && guardians[0]?.nickname;
+  const nickname = guardians.find(({ id }) =>
+    onServer?.decidedBy ? id === onServer.decidedBy : guardians.length === 1,
+  )?.nickname;
   const paid = loweredCentsOf(onServer);
   return {
     title: nickname && titleNaming ? titleNaming(nickname) : title,

@@ -1,4 +1,5 @@
-import type { MoneyRequest } from '@pataca/domain';
+import { PASS_MINUTES, type MoneyRequest } from '@pataca/domain';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { DrawingName } from '@/constants/drawings';
 import type { Glyph } from '@/constants/icons';
@@ -23,6 +24,9 @@ export const KIND_LOOKS: Record<MoneyRequest['kind'], KindLook> = {
   unknown: { icon: 'hand', picture: 'other' },
 };
 
-export function headlineOf({ kind, amountCents }: MoneyRequest, childName: string, t: Texts): string {
+export function headlineOf(request: MoneyRequest, childName: string, t: Texts, now = new Date()): string {
+  const { kind, amountCents, status, createdAt } = request;
+  const hasLeftTheTill = status !== 'pending' || differenceInMinutes(now, createdAt) >= PASS_MINUTES;
+  if (kind === 'purchase' && hasLeftTheTill) return t.rescue.askedEarlier(childName);
   return t.requestKinds[kind].headline(childName, t.format.money(amountCents));
 }

@@ -1,9 +1,7 @@
 import type { MoneyRequest } from '@pataca/domain';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { useAppStatus } from '@/hooks/use-app-status';
-import { useIsInFront } from '@/hooks/use-is-in-front';
+import { useIsLookedAt } from '@/hooks/use-is-looked-at';
 import { answerSeen } from '@/store/family.slice';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
@@ -13,8 +11,7 @@ import { selectUnseenAnswers } from './request.service';
 export function useAnswerSeen(request: MoneyRequest | null, onScreen: boolean): boolean {
   const dispatch = usePhoneDispatch();
   const unseen = usePhoneState((state) => selectUnseenAnswers(state).find(({ id }) => id === request?.id));
-  const [focused, inFront, { concealed }] = [useIsFocused(), useIsInFront(), useAppStatus()];
-  const seen = onScreen && focused && inFront && !concealed && unseen;
+  const seen = useIsLookedAt() && onScreen && unseen;
   const [seenHere, setSeenHere] = useState(false);
   if (seen && !seenHere) setSeenHere(true);
   useEffect(() => {

@@ -1,7 +1,15 @@
 import { isAdultOnly, type Child, type Purchase } from '@pataca/domain';
 
+import type { Emblem } from '@/constants/icons';
 import { nicknameOf } from '@/features/children/nickname-of';
 import type { Texts } from '@/i18n/use-texts';
+
+/** For a child, the picture shows what was in the way. Where there is none here, that is the shop itself. */
+export const OBSTACLE_PICTURES: Partial<Record<NonNullable<Purchase['declineReason']>, Emblem>> = {
+  blocked: { icon: 'lock', ink: 'waiting' },
+  abroad: { icon: 'abroad', ink: 'blue' },
+  funds: { icon: 'purse', ink: 'pink' },
+};
 
 interface DeclineWords {
   reason: string;

@@ -14,7 +14,8 @@ import { cardStory } from '../card-story';
 
 import { CardFace } from './card-face';
 
-export function MyCardScreen({ child: stored }: { child: Child }): ReactNode {
+/** `children` go under the card. */
+export function MyCardScreen({ child: stored, children }: { child: Child; children: ReactNode }): ReactNode {
   const child = useChildNow(stored);
   const rooms = useRooms(child);
   const t = useTexts();
@@ -26,10 +27,12 @@ export function MyCardScreen({ child: stored }: { child: Child }): ReactNode {
     ...rooms.map(({ sentence }) => sentence),
     names && t.spoken.cardWorksFor(names),
     names && t.spoken.tapPictures,
+    child.card?.state === 'active' && t.lostCard.says.start,
   ];
   return (
     <Page title={t.card.mine} says={says} refreshControl={refresher}>
       <CardFace child={child} />
+      {children}
       <RoomTiles rooms={rooms} inCash />
       <PlaceGrid child={child} allowed />
       <PlaceGrid child={child} allowed={false} />

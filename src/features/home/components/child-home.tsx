@@ -13,6 +13,7 @@ import { useRooms } from '@/features/limits/use-rooms';
 import { SwitchPersonButton } from '@/features/people/components/switch-person-button';
 import { RequestsGlance } from '@/features/requests/components/requests-glance';
 import { selectUnseenAnswers } from '@/features/requests/request.service';
+import { PassTiles } from '@/features/rescue/components/pass-tiles';
 import { PlaceGrid } from '@/features/restrictions/components/place-grid';
 import { LatestEntries } from '@/features/statement/components/latest-entries';
 import { useRefresher } from '@/features/sync/use-refresher';
@@ -59,6 +60,7 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
       refreshControl={refresher}
     >
       <CommandNotices />
+      <PassTiles child={child} />
       <ChildHero child={child} />
       {belowZero && <Notice icon="purse" ink="waiting" {...belowZero} />}
       <RoomTiles rooms={rooms} />

@@ -11,7 +11,6 @@ import { gaps } from '@/constants/tokens';
 import { CardStatus } from '@/features/card/components/card-status';
 import { ChildLine } from '@/features/children/components/child-line';
 import { SetupGuide } from '@/features/setup/components/setup-guide';
-import { CoverDebt } from '@/features/transfers/components/cover-debt';
 import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -20,29 +19,23 @@ export function ChildTile({ child }: { child: Child }): ReactNode {
   const age = ageAt(child.birthDate, useNow());
   const open = child.status === 'active';
   return (
-    <>
-      {' '}
-      <Panel gap="none" style={styles.tile}>
-        <Touchable onPress={() => router.navigate(`/child/${child.id}`)} style={styles.account}>
-          <ChildLine child={child} detail={t.children.age(age)} amount={t.format.money(child.balanceCents)} />
-          <Row gap="sm" wrap>
-            {open ? (
-              <CardStatus card={child.card} />
-            ) : (
-              <Pill icon="forbidden" ink="quiet" label={t.children.closed} />
-            )}
-            {child.pendingRequestCount > 0 && (
-              <Pill icon="hand" ink="waiting" label={t.home.pendingCount(child.pendingRequestCount)} />
-            )}
-          </Row>
-          {open && age > OLDEST_AGE && (
-            <Notice icon="cake" text={t.children.outgrown(child.firstName, age)} />
+    <Panel gap="none" style={styles.tile}>
+      <Touchable onPress={() => router.navigate(`/child/${child.id}`)} style={styles.account}>
+        <ChildLine child={child} detail={t.children.age(age)} amount={t.format.money(child.balanceCents)} />
+        <Row gap="sm" wrap>
+          {open ? (
+            <CardStatus card={child.card} />
+          ) : (
+            <Pill icon="forbidden" ink="quiet" label={t.children.closed} />
           )}
-        </Touchable>
-        <SetupGuide child={child} />
-      </Panel>
-      <CoverDebt child={child} />
-    </>
+          {child.pendingRequestCount > 0 && (
+            <Pill icon="hand" ink="waiting" label={t.home.pendingCount(child.pendingRequestCount)} />
+          )}
+        </Row>
+        {open && age > OLDEST_AGE && <Notice icon="cake" text={t.children.outgrown(child.firstName, age)} />}
+      </Touchable>
+      <SetupGuide child={child} />
+    </Panel>
   );
 }
 

@@ -8,6 +8,7 @@ import { Page } from '@/components/page';
 import { Section } from '@/components/section';
 import { NoChildren } from '@/features/children/components/no-children';
 import { CommandNotices } from '@/features/commands/components/command-notices';
+import { NeedsYou } from '@/features/needs/components/needs-you';
 import { SwitchPersonButton } from '@/features/people/components/switch-person-button';
 import { LatestEntries } from '@/features/statement/components/latest-entries';
 import { useRefresher } from '@/features/sync/use-refresher';
@@ -18,7 +19,6 @@ import { usePhoneState } from '@/store/hooks';
 
 import { BankHero } from './bank-hero';
 import { ChildTile } from './child-tile';
-import { NeedsYou } from './needs-you';
 
 const LATEST_ENTRIES = 5;
 

@@ -1,5 +1,5 @@
 import { optionalText, TEXT_LIMITS, type MoneyRequest } from '@pataca/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
 import { AmountInput } from '@/components/amount-input';
@@ -9,6 +9,7 @@ import { Facts } from '@/components/facts';
 import { Field } from '@/components/field';
 import { Panel } from '@/components/layout';
 import { showToast } from '@/components/toasts';
+import { PICTURE_CATEGORIES } from '@/constants/category-pictures';
 import { useCommand } from '@/features/commands/use-command';
 import { useBankMoney } from '@/features/transfers/use-bank-money';
 import { useLeave } from '@/hooks/go-back';
@@ -21,14 +22,18 @@ import { usePhoneState } from '@/store/hooks';
 import { approveRequest } from '../answer-commands';
 
 import { AnswerPage } from './answer-page';
+import { SpendableCheck } from './spendable-check';
 
 export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode {
-  const { requests, answers, transfers, common, format } = useTexts();
+  const { requests, answers, transfers, restrictions, common, format } = useTexts();
   const leave = useLeave();
   const child = usePhoneState((state) => selectChild(state, request.childId));
   const name = child?.firstName ?? '';
   const bankMoney = useBankMoney();
   const guardian = usePhoneState(({ family }) => family.guardian);
+  const [switchesOn, setSwitchesOn] = useState(false);
+  const category = request.picture ? PICTURE_CATEGORIES[request.picture] : undefined;
+  const allowCategory = switchesOn && category && !child?.categories[category] ? category : undefined;
   const command = useCommand();
   const form = useCheckedForm({
     initialValues: { cents: format.money(request.amountCents), reply: '' },
@@ -38,16 +43,24 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
     }),
     command,
     onSubmit: ({ cents, reply }) =>
-      command.send(approveRequest(request, guardian?.id, { kind: 'money', amountCents: cents, reply }), {
-        confirm: { title: transfers.question.to_child(format.money(cents), name) },
-        onDone() {
-          showToast({
-            title: transfers.completed.to_child,
-            detail: transfers.summary.to_child(format.money(cents), name),
-          });
-          leave();
+      command.send(
+        approveRequest(request, guardian?.id, { kind: 'money', amountCents: cents, reply, allowCategory }),
+        {
+          confirm: {
+            title: transfers.question.to_child(format.money(cents), name),
+            detail:
+              allowCategory &&
+              answers.unspendable.alsoSwitchesOn(restrictions.categories[allowCategory].name),
+          },
+          onDone() {
+            showToast({
+              title: transfers.completed.to_child,
+              detail: transfers.summary.to_child(format.money(cents), name),
+            });
+            leave();
+          },
         },
-      }),
+      ),
   });
   const typedCents = format.centsOf(form.values.cents);
   const sendable = typedCents > 0 && typedCents <= request.amountCents;
@@ -69,6 +82,14 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
           </AppText>
         </AmountInput>
       </Panel>
+      {child && (
+        <SpendableCheck
+          child={child}
+          category={category}
+          amountCents={typedCents}
+          switchOn={{ on: switchesOn, onFlip: setSwitchesOn }}
+        />
+      )}
       <Facts
         facts={[
           [transfers.balanceOf(name), child && format.money(child.balanceCents)],

@@ -17,13 +17,14 @@ const EMBLEMS: Record<RequestStatus | 'unknown', Emblem> = {
 };
 
 export function RequestOutcome(request: MoneyRequest): ReactNode {
-  const { status, guardianReply } = request;
-  const { requests, format } = useTexts();
+  const { kind, status, approvedAmountCents: paid, guardianReply } = request;
+  const { requests, rescue, format } = useTexts();
   const lowered = loweredCentsOf(request);
   return (
     <>
       <ListItem
         emblem={EMBLEMS[status]}
+        detail={kind === 'purchase' && paid ? rescue.sent(format.money(paid)) : undefined}
         title={lowered ? requests.approvedAt(format.money(lowered)) : requests.statuses[status]}
       />
       {guardianReply && <Notice icon="guardian" ink="quiet" text={guardianReply} />}

@@ -1,4 +1,4 @@
-import type { Child, Entry, Purchase } from '@pataca/domain';
+import type { Child, Entry } from '@pataca/domain';
 import type { ReactNode } from 'react';
 
 import { Amount } from '@/components/amount';
@@ -10,12 +10,11 @@ import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Pill } from '@/components/pill';
 import { Spotlight } from '@/components/spotlight';
-import type { Emblem } from '@/constants/icons';
 import { ExplanationSection } from '@/features/explanations/components/explanation-section';
 import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
 
-import { describeDecline } from '../describe-decline';
+import { describeDecline, OBSTACLE_PICTURES } from '../describe-decline';
 import { isMainEntry, showsExplanation, stepOf } from '../purchase-steps';
 import { tellEntry } from '../tell-entry';
 import { useEntryWords } from '../use-entry-words';
@@ -24,13 +23,6 @@ import { DeclineRemedy } from './decline-remedy';
 import { disputeStage, DisputeState } from './dispute-state';
 import { EntryFacts } from './entry-facts';
 import { PurchaseStory } from './purchase-story';
-
-/** The picture shows what was in the way, which is the shop itself only when its kind is not allowed. */
-const OBSTACLES: Partial<Record<NonNullable<Purchase['declineReason']>, Emblem>> = {
-  blocked: { icon: 'lock', ink: 'waiting' },
-  abroad: { icon: 'abroad', ink: 'blue' },
-  funds: { icon: 'purse', ink: 'pink' },
-};
 
 export function ChildEntryScreen({ entry, child }: { entry: Entry; child: Child }): ReactNode {
   const t = useTexts();
@@ -49,7 +41,6 @@ export function ChildEntryScreen({ entry, child }: { entry: Entry; child: Child 
       purchase.chargedCents !== -entry.amountCents &&
       t.purchases.costInTheEnd(format.money(purchase.chargedCents)),
     purchase?.dispute && t.disputes.forChild[disputeStage(purchase.dispute)],
-    purchase?.declineReason === 'funds' && purchase.amountCents > child.balanceCents && spoken.askForMissing,
     !why &&
       showsExplanation(entry) &&
       (explained && detail ? spoken.youSaid(detail) : !purchase?.dispute && spoken.toExplain),
@@ -60,7 +51,7 @@ export function ChildEntryScreen({ entry, child }: { entry: Entry; child: Child 
       {purchase?.declineReason && why ? (
         <>
           <Spotlight
-            {...(OBSTACLES[purchase.declineReason] ?? emblem)}
+            {...(OBSTACLE_PICTURES[purchase.declineReason] ?? emblem)}
             title={purchase.cardLost ? t.purchases.lostCard.title : statement.notThisTime}
             detail={why}
             says={story}
@@ -76,7 +67,7 @@ export function ChildEntryScreen({ entry, child }: { entry: Entry; child: Child 
               trailing={<Amount size="card">{amount.children}</Amount>}
             />
           </Panel>
-          {!purchase.cardLost && <DeclineRemedy purchase={purchase} child={child} />}
+          <DeclineRemedy entry={entry} child={child} />
         </>
       ) : (
         <Spotlight {...emblem} title={title} says={story}>

@@ -1,114 +1,85 @@
-import { isAdultOnly, type Child, type Purchase } from '@pataca/domain';
+import { isAdultOnly, type Child, type Entry } from '@pataca/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/button';
-import { Notice } from '@/components/notice';
-import { useCardActions } from '@/features/card/use-card-actions';
 import { CommandNotices } from '@/features/commands/components/command-notices';
-import {
-  isAllowed,
-  restrictionSubject,
-  type Restriction,
-} from '@/features/restrictions/restriction-commands';
+import { RequestRow } from '@/features/requests/components/request-row';
+import { restrictionSubject } from '@/features/restrictions/restriction-commands';
 import { useRestrictions } from '@/features/restrictions/use-restrictions';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 import { selectIsGuardian } from '@/store/session.slice';
 
-import { shopTitle } from '../shop-title';
+import { isRetriable, type Decline } from '../retry-outlook';
+import { useRetryOutlook } from '../use-retry-outlook';
 
-function Allow({
-  child,
-  restriction,
-  label,
-}: {
+import { AskToAllow, canAsk } from './ask-to-allow';
+import { RetryVerdict } from './retry-verdict';
+import { UnblockCard } from './unblock-card';
+
+interface Props {
+  decline: Decline;
   child: Child;
-  restriction: Restriction;
-  label: string;
-}): ReactNode {
+  openTill: () => void;
+}
+
+function ForGuardian({ decline, child, openTill }: Props): ReactNode {
   const t = useTexts();
+  const outlook = useRetryOutlook(decline, child);
   const { isSaving, flip, problem, sheet } = useRestrictions(child);
-  if (isAllowed(child, restriction)) return <Notice icon="check" text={t.statement.allowedNow} />;
+  const { category, obstacles: then } = decline.purchase;
+  const obstacles = outlook.paid ? [] : outlook.obstacles;
+  const asThePageSays = obstacles.length === 1 && obstacles[0] === then[0];
+  const switches = [
+    ['category', category, t.statement.allowCategory(t.restrictions.categories[category].name)],
+    ['abroad', 'abroad', t.restrictions.allowAbroad],
+  ] as const;
+
   return (
     <>
-      <CommandNotices subjects={[restrictionSubject(child.id, restriction)]} />
-      <OnlineButton
-        icon="check"
-        label={label}
-        busy={isSaving(restriction)}
-        problem={problem}
-        onPress={() => flip(restriction, true)}
+      {!asThePageSays && <RetryVerdict outlook={outlook} child={child} />}
+      {obstacles.includes('blocked') ? (
+        <UnblockCard child={child} />
+      ) : (
+        outlook.passable &&
+        obstacles.length > 0 && <Button icon="check" label={t.rescue.allowThis} onPress={openTill} />
+      )}
+      <CommandNotices
+        subjects={switches.map(([, restriction]) => restrictionSubject(child.id, restriction))}
       />
+      {switches
+        .filter(([obstacle]) => obstacles.includes(obstacle))
+        .map(([obstacle, restriction, label], place) => (
+          <OnlineButton
+            key={obstacle}
+            look="tonal"
+            icon="switches"
+            label={label}
+            busy={isSaving(restriction)}
+            problem={place === 0 ? problem : null}
+            onPress={() => flip(restriction, true)}
+          />
+        ))}
       {sheet}
     </>
   );
 }
 
-function Unblock({ child }: { child: Child }): ReactNode {
-  const t = useTexts();
-  const { offered, perform, busy, problem, sheet } = useCardActions(child);
-  if (child.card?.state === 'active') return <Notice icon="check" text={t.statement.activeNow} />;
-  if (!offered.includes('unblock'))
-    return (
-      <Button
-        icon="card"
-        label={t.card.titleOf(child.firstName)}
-        onPress={() => router.navigate(`/child/${child.id}/card`)}
-      />
-    );
-  return (
-    <>
-      <OnlineButton
-        icon="unlock"
-        label={t.statement.unblockCard}
-        busy={busy}
-        problem={problem}
-        onPress={() => perform('unblock')}
-      />
-      {sheet}
-    </>
-  );
+function ForChild({ decline, child, openTill }: Props): ReactNode {
+  const { till } = useTexts();
+  const outlook = useRetryOutlook(decline, child);
+  const { paid, passable, obstacles, request } = outlook;
+  if (canAsk(outlook)) return <AskToAllow decline={decline} onAsked={openTill} />;
+  if (passable && !paid && obstacles.length === 0)
+    return <Button icon="card" label={till.tryAgain} onPress={openTill} />;
+  return request && <RequestRow request={request} />;
 }
 
 /** What can be done on the spot about a declined attempt. */
-export function DeclineRemedy({ purchase, child }: { purchase: Purchase; child: Child }): ReactNode {
-  const t = useTexts();
-  const isGuardian = usePhoneState(selectIsGuardian);
-  const { declineReason, category } = purchase;
-  if (declineReason === 'unknown' || isAdultOnly(purchase.mcc) || child.status === 'closed') return null;
-
-  if (declineReason === 'funds') {
-    const cents = purchase.amountCents - child.balanceCents;
-    if (cents <= 0) return <Notice icon="check" text={t.statement.enoughNow} />;
-    if (!isGuardian)
-      return (
-        <Button
-          icon="hand"
-          label={t.statement.askForMissing}
-          onPress={() =>
-            router.navigate({ pathname: '/ask', params: { cents, reason: shopTitle(purchase, t) } })
-          }
-        />
-      );
-    return (
-      <OnlineButton
-        icon="send"
-        label={t.transfers.title.to_child}
-        onPress={() => router.navigate({ pathname: '/send', params: { childId: child.id, cents } })}
-      />
-    );
-  }
-  if (!isGuardian || declineReason === 'shop' || declineReason === 'limit') return null;
-  if (declineReason === 'blocked') return <Unblock child={child} />;
-  if (declineReason === 'abroad')
-    return <Allow child={child} restriction="abroad" label={t.restrictions.allowAbroad} />;
-  return (
-    <Allow
-      child={child}
-      restriction={category}
-      label={t.statement.allowCategory(t.restrictions.categories[category].name)}
-    />
-  );
+export function DeclineRemedy({ entry, child }: { entry: Entry; child: Child }): ReactNode {
+  const Remedy = usePhoneState(selectIsGuardian) ? ForGuardian : ForChild;
+  if (!isRetriable(entry) || isAdultOnly(entry.purchase.mcc) || child.status === 'closed') return null;
+  return <Remedy decline={entry} child={child} openTill={() => router.navigate(`/till/${entry.id}`)} />;
 }

@@ -6,14 +6,11 @@ import { isFinalRefusal } from '@/api/problem';
 import { Awaiting } from '@/components/awaiting';
 import { MissingScreen } from '@/components/missing-screen';
 import { Page } from '@/components/page';
-import { useFetched } from '@/hooks/use-fetched';
 import { useTexts } from '@/i18n/use-texts';
-import { selectChild, selectEntry, selectFeedStarts } from '@/store/family.selectors';
-import { usePhoneState } from '@/store/hooks';
 
-import { loadEntry } from '../statement.service';
+import { useEntry } from '../use-entry';
 
-/** Hands a screen the entry that the route names, fetching it when a link points past what the phone holds. */
+/** Hands a screen the entry that the route names. */
 export function EntryRoute({
   screen: Screen,
 }: {
@@ -21,9 +18,7 @@ export function EntryRoute({
 }): ReactNode {
   const t = useTexts();
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
-  const { data, problem, retry } = useFetched(loadEntry(entryId), entryId, usePhoneState(selectFeedStarts));
-  const entry = usePhoneState((state) => selectEntry(state, entryId)) ?? data;
-  const child = usePhoneState((state) => selectChild(state, entry?.childId));
+  const { entry, child, problem, retry } = useEntry(entryId);
 
   if (entry && child) return <Screen key={entry.id} entry={entry} child={child} />;
   if (problem && isFinalRefusal(problem)) return <MissingScreen />;

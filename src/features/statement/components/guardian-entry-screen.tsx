@@ -16,6 +16,7 @@ import { useTexts } from '@/i18n/use-texts';
 import { describeDecline } from '../describe-decline';
 import { isMainEntry, showsExplanation, stepOf } from '../purchase-steps';
 import { useEntryWords } from '../use-entry-words';
+import { explanationKey, useSeen } from '../use-seen';
 
 import { DeclineRemedy } from './decline-remedy';
 import { DisputeState } from './dispute-state';
@@ -27,6 +28,8 @@ export function GuardianEntryScreen({ entry, child }: { entry: Entry; child: Chi
   const { emblem, title, status, statusInk, amount } = useEntryWords(entry);
   const { purchase } = entry;
   const decline = purchase && describeDecline(purchase, child, t);
+  useSeen(decline ? entry.id : undefined);
+  useSeen(explanationKey(entry));
   const canDispute = entry.kind === 'card_purchase' && purchase?.status === 'approved' && !purchase.dispute;
 
   return (
@@ -45,7 +48,7 @@ export function GuardianEntryScreen({ entry, child }: { entry: Entry; child: Chi
       {decline && (
         <>
           <Notice ink="waiting" title={decline.reason} text={decline.forGuardian} />
-          {!purchase.cardLost && <DeclineRemedy purchase={purchase} child={child} />}
+          <DeclineRemedy entry={entry} child={child} />
         </>
       )}
       {purchase?.dispute && <DisputeState dispute={purchase.dispute} />}

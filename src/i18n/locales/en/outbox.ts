@@ -5,6 +5,8 @@ const causes: Partial<Record<ProblemCode, string>> = {
   too_large: 'It is too big.',
   unsupported_media: "We couldn't open it.",
   audio_too_long: 'It is longer than one minute.',
+  already_asked: 'You have already asked for this.',
+  card_state: 'That card has already been stopped.',
   rate_limited: 'A lot was sent in a short time.',
   internal: 'Something went wrong on our side.',
   unavailable: 'Pataca is busy right now.',

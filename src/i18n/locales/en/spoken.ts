@@ -14,7 +14,6 @@ export const spoken = {
   youSaid: (words: string): string => `You said: ${words}`,
   leftWith: (amount: string): string => `After that you had ${amount}.`,
   statementActions: 'Tap a picture to know more. The calendar shows your month.',
-  askForMissing: 'To ask for what is missing, tap the raised hand.',
   month: (month: string, cameIn: string, wentOut: string): string =>
     `In ${month}, ${cameIn} came in and ${wentOut} went out.`,
   monthActions: 'The arrows show other months.',

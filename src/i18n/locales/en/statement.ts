@@ -50,10 +50,6 @@ export const statement = {
   adultOnly: "Children's cards never work in this kind of place. No money was taken.",
   allowCategory: (category: string): string => `Allow ${category.toLowerCase()}`,
   unblockCard: 'Unblock card',
-  activeNow: 'The card is active now.',
-  enoughNow: 'The balance covers this now.',
-  allowedNow: 'This is allowed now.',
-  askForMissing: "Ask for what's missing",
   detail: {
     title: 'Details',
     account: 'Account',

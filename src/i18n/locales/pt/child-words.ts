@@ -40,7 +40,6 @@ export const childWords: typeof en.childWords = {
       funds: 'Faltou dinheiro',
       limit: 'Passou do combinado',
     },
-    enoughNow: 'Agora seu dinheiro dá para essa compra.',
     detail: {
       ...statement.detail,
       category: 'Loja de',

@@ -15,6 +15,8 @@ export const outbox: typeof en.outbox = {
     too_large: 'Ficou grande demais.',
     unsupported_media: 'A gente não conseguiu abrir.',
     audio_too_long: 'Passou de um minuto.',
+    already_asked: 'Você já pediu isso.',
+    card_state: 'Esse cartão já não funciona.',
     rate_limited: 'Foi muita coisa em pouco tempo.',
     internal: 'Algo deu errado do nosso lado.',
     unavailable: 'O Pataca está ocupado agora.',

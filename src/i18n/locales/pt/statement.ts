@@ -52,10 +52,6 @@ export const statement: typeof en.statement = {
   adultOnly: 'Cartão de criança nunca funciona nesse tipo de lugar. Nada foi cobrado.',
   allowCategory: (category) => `Liberar ${category.toLowerCase()}`,
   unblockCard: 'Desbloquear cartão',
-  activeNow: 'Agora o cartão está ativo.',
-  enoughNow: 'Agora o saldo dá para essa compra.',
-  allowedNow: 'Agora isso está liberado.',
-  askForMissing: 'Pedir o que falta',
   detail: {
     title: 'Detalhes',
     account: 'Conta',

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { Button } from '@/components/button';
+import { Panel } from '@/components/layout';
+import { Section } from '@/components/section';
+import { tintOf } from '@/constants/tokens';
+import { CoverDebt } from '@/features/transfers/components/cover-debt';
+import { useNow } from '@/hooks/use-now';
+import { usePalette } from '@/hooks/use-palette';
+import { useTexts } from '@/i18n/use-texts';
+import { selectChildren } from '@/store/family.selectors';
+import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import { newsSeen } from '@/store/seen.slice';
+
+import type { Need } from '../need';
+import { selectNeeds } from '../select-needs';
+
+import { NeedRow } from './need-row';
+
+const FIRST_ROWS = 3;
+
+const areAlike = (some: Need[], others: Need[]): boolean =>
+  some.length === others.length && some.every((need, place) => shallowEqual(need, others[place]));
+
+/** The head of the guardian's Home: all that waits for them, the most pressing first. */
+export function NeedsYou(): ReactNode {
+  const t = useTexts();
+  const now = useNow();
+  const dispatch = usePhoneDispatch();
+  const backgroundColor = tintOf(usePalette().waiting);
+  const [showsAll, setShowsAll] = useState(false);
+  const children = usePhoneState(selectChildren);
+  const needs = usePhoneState((state) => selectNeeds(state, t, now), areAlike);
+  const rows = needs.filter(({ urgentAction }) => !urgentAction);
+  const shown = showsAll ? rows : rows.slice(0, FIRST_ROWS);
+  const more = rows.length - shown.length;
+  const news = rows.filter(({ isNews }) => isNews).map(({ key }) => key);
+
+  return (
+    <>
+      {(needs.length > 0 || children.some(({ balanceCents }) => balanceCents < 0)) && (
+        <Section title={t.needs.title}>
+          {needs.map(
+            (need) =>
+              need.urgentAction && (
+                <Panel key={need.key} role="group" aria-label={need.title} style={{ backgroundColor }}>
+                  <NeedRow need={need} />
+                  <Button label={need.urgentAction} onPress={() => router.navigate(need.href)} />
+                </Panel>
+              ),
+          )}
+          {rows.length > 0 && (
+            <Panel role="group" aria-label={t.needs.title}>
+              {shown.map((need) => (
+                <NeedRow key={need.key} need={need} />
+              ))}
+              {more > 0 && (
+                <Button look="tonal" label={t.needs.more(more)} onPress={() => setShowsAll(true)} />
+              )}
+              {more === 0 && news.length > 1 && (
+                <Button
+                  look="tonal"
+                  icon="check"
+                  label={t.needs.allSeen}
+                  onPress={() => dispatch(newsSeen(news))}
+                />
+              )}
+            </Panel>
+          )}
+        </Section>
+      )}
+      {/* Each draws nothing without a debt, and stays mounted so that it can tell of its transfer's arrival. */}
+      {children.map((child) => (
+        <CoverDebt key={child.id} child={child} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type * as en from '../en';
+
+export const lostCard: typeof en.lostCard = {
+  iLostIt: 'Perdi meu cartão',
+  question: 'Não acha o seu cartão?',
+  comfort: (guardian) => `Acontece com todo mundo. ${guardian} pode bloquear, para ninguém mais usar.`,
+  tell: (guardian) => `Avisar ${guardian}`,
+  iHaveIt: 'Ele está comigo',
+  says: {
+    start: 'Se você perdeu o cartão, toque na lupa.',
+    tell: 'Para avisar que perdeu, toque na mão levantada.',
+  },
+  title: 'Cartão perdido',
+  notBlockedYet: 'Falta bloquear',
+  stillWorks: (last4) => `O cartão de final ${last4} está funcionando`,
+  blocking: 'O bloqueio para as compras na hora, e dá para desfazer se o cartão aparecer.',
+  block: 'Bloquear o cartão',
+  turnedUp: 'Já apareceu',
+  stopped: 'Ninguém consegue usar este cartão',
+  next: {
+    blocked: 'Se ele aparecer, é só desbloquear. Se não, informe a perda e peça outro.',
+    cancelled: 'Ele foi cancelado de vez.',
+  },
+  letKnow: (name) => `Avisar ${name}`,
+};
