@@ -11,7 +11,14 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 import { Touchable } from './touchable';
 
-const INKS = { filled: 'onAccent', tonal: 'accent', plain: 'accent', danger: 'danger' } as const;
+const INKS = {
+  filled: 'onAccent',
+  coin: 'onCoin',
+  tonal: 'accent',
+  plain: 'accent',
+  danger: 'danger',
+} as const;
+const SOLID_FILLS: Partial<Record<keyof typeof INKS, Ink>> = { filled: 'accent', coin: 'coin' };
 
 interface Props {
   label: string;
@@ -38,9 +45,10 @@ export function Button({
 }: Props): ReactNode {
   const palette = usePalette();
   const { forChild } = useAppStatus();
-  const large = forChild && look === 'filled';
+  const solid = SOLID_FILLS[look];
+  const large = forChild && solid !== undefined;
   const ink: Ink = disabled ? 'quiet' : INKS[look];
-  const fill = look === 'filled' && !disabled ? palette.accent : tintOf(palette[ink]);
+  const fill = solid && !disabled ? palette[solid] : tintOf(palette[ink]);
   return (
     <Touchable
       aria-label={label}

@@ -14,25 +14,19 @@ const NOTE_HEIGHT = 40;
 /** More of one kind than this are drawn as a stack. */
 const MOST_LOOSE = 2;
 
-interface PieceProps {
+interface FaceProps {
   cents: Denomination;
   count?: number;
   scale?: number;
   /** In degrees. */
   tilt?: number;
-  onPress?: () => void;
   disabled?: boolean;
-  /** In place of its own worth. */
-  says?: Sentences;
 }
 
-/** One note or coin, or a stack of them. */
-export function CashPiece({ cents, count = 1, scale = 1, tilt = 0, ...touchable }: PieceProps): ReactNode {
-  const { pictures, format } = useTexts();
+/** The drawing of a note or coin. Whatever holds it gives it its name. */
+export function CashFace({ cents, count = 1, scale = 1, tilt = 0, disabled }: FaceProps): ReactNode {
   const { fill, edge, width } = CASH_LOOKS[cents];
   const note = isNote(cents);
-  const worth = pictures[note ? 'note' : 'coin'](format.roundMoney(cents));
-  const name = count > 1 ? `${worth}. ${pictures.times(count)}` : worth;
   const shape = {
     width: width * scale,
     height: (note ? NOTE_HEIGHT : width) * scale,
@@ -42,24 +36,44 @@ export function CashPiece({ cents, count = 1, scale = 1, tilt = 0, ...touchable 
     backgroundColor: fill,
     borderColor: edge,
   };
-  const turned = (degrees: number): object => ({ transform: [{ rotate: `${degrees}deg` }] });
 
   return (
-    <Touchable aria-label={name} says={name} style={styles.piece} {...touchable}>
-      <View style={[note && turned(tilt), touchable.disabled && styles.faded]}>
-        {count > 1 &&
-          [6, 3].map((offset) => (
-            <View key={offset} style={[shape, styles.beneath, { top: -offset, left: offset }]} />
-          ))}
-        <View style={[shape, styles.face]}>
-          <Text
-            allowFontScaling={false}
-            style={[styles.worth, { fontSize: (cents < 100 ? 14 : 21) * scale }]}
-          >
-            {cents < 100 ? cents : cents / 100}
-          </Text>
-        </View>
+    <View style={[note && { transform: [{ rotate: `${tilt}deg` }] }, disabled && styles.faded]}>
+      {count > 1 &&
+        [6, 3].map((offset) => (
+          <View key={offset} style={[shape, styles.beneath, { top: -offset, left: offset }]} />
+        ))}
+      <View style={[shape, styles.face]}>
+        <Text allowFontScaling={false} style={[styles.worth, { fontSize: (cents < 100 ? 14 : 21) * scale }]}>
+          {cents < 100 ? cents : cents / 100}
+        </Text>
       </View>
+    </View>
+  );
+}
+
+interface PieceProps extends FaceProps {
+  onPress?: () => void;
+  /** In place of its own worth. */
+  says?: Sentences;
+}
+
+/** One note or coin, or a stack of them. */
+export function CashPiece({ onPress, says, ...face }: PieceProps): ReactNode {
+  const { pictures, format } = useTexts();
+  const { cents, count = 1, disabled } = face;
+  const worth = pictures[isNote(cents) ? 'note' : 'coin'](format.roundMoney(cents));
+  const name = count > 1 ? `${worth}. ${pictures.times(count)}` : worth;
+
+  return (
+    <Touchable
+      aria-label={name}
+      says={says ?? name}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.piece}
+    >
+      <CashFace {...face} />
       {count > 1 && (
         <Text allowFontScaling={false} style={[styles.worth, styles.count]}>
           {`×${count}`}

@@ -1,4 +1,5 @@
 import night from '@lobehub/fluent-emoji-3d/assets/1f319.webp';
+import bonus from '@lobehub/fluent-emoji-3d/assets/1f331.webp';
 import meal from '@lobehub/fluent-emoji-3d/assets/1f35d.webp';
 import iceCream from '@lobehub/fluent-emoji-3d/assets/1f366.webp';
 import sweet from '@lobehub/fluent-emoji-3d/assets/1f36d.webp';
@@ -16,6 +17,7 @@ import cat from '@lobehub/fluent-emoji-3d/assets/1f431.webp';
 import whale from '@lobehub/fluent-emoji-3d/assets/1f433.webp';
 import monkey from '@lobehub/fluent-emoji-3d/assets/1f435.webp';
 import dog from '@lobehub/fluent-emoji-3d/assets/1f436.webp';
+import piggy from '@lobehub/fluent-emoji-3d/assets/1f437.webp';
 import frog from '@lobehub/fluent-emoji-3d/assets/1f438.webp';
 import panda from '@lobehub/fluent-emoji-3d/assets/1f43c.webp';
 import hello from '@lobehub/fluent-emoji-3d/assets/1f44b.webp';
@@ -64,6 +66,7 @@ import sport from '@lobehub/fluent-emoji-3d/assets/26bd.webp';
 import abroad from '@lobehub/fluent-emoji-3d/assets/2708-fe0f.webp';
 import no from '@lobehub/fluent-emoji-3d/assets/270b.webp';
 import edit from '@lobehub/fluent-emoji-3d/assets/270f-fe0f.webp';
+import task from '@lobehub/fluent-emoji-3d/assets/2b50.webp';
 import type { Picture } from '@pataca/domain';
 
 // The pictures are Microsoft's Fluent Emoji (MIT). Each has one meaning, and one name in the catalogues.
@@ -117,6 +120,9 @@ const SIGNS = {
   moneyOut,
   moneyBack,
   purse,
+  piggy,
+  bonus,
+  task,
   waiting,
   yes,
   no,
