@@ -1,5 +1,7 @@
 import {
   uploadPath,
+  type AllowanceEditInput,
+  type AllowanceInput,
   type CardActionInput,
   type CardReply,
   type CardRequestInput,
@@ -93,6 +95,13 @@ export class PatacaApi {
     this.send('post', '/card/request', input, pinHash);
   actOnCard = (action: GuardianCardAction, input: CardActionInput, pinHash: string): Promise<CardReply> =>
     this.send('post', `/card/${action}`, input, pinHash);
+
+  addAllowance = (input: AllowanceInput, pinHash: string): Promise<{ child: Child }> =>
+    this.send('post', '/allowances', input, pinHash);
+  editAllowance = (id: string, edits: AllowanceEditInput, pinHash: string): Promise<{ child: Child }> =>
+    this.send('patch', `/allowances/${id}`, edits, pinHash);
+  endAllowance = (id: string, pinHash: string): Promise<{ child: Child }> =>
+    this.send('delete', `/allowances/${id}`, undefined, pinHash);
 
   statementPage = (query: Partial<StatementQuery>): Promise<StatementPage> => this.get('/statement', query);
   changes = (childId: string, since: number): Promise<Changes> => this.get('/statement', { childId, since });

@@ -1,6 +1,7 @@
 import { selectOpenChildren } from '@/store/family.selectors';
 import { selectIsSeen } from '@/store/seen.slice';
 
+import { allowanceNeeds } from './allowance-needs';
 import type { NeedSource } from './need';
 import { requestNeeds } from './request-needs';
 import { declineNeeds, explanationNeeds } from './statement-needs';
@@ -17,7 +18,7 @@ const cardNeeds: NeedSource = (state, t) =>
     }));
 
 /** In the order that Home shows them. */
-const SOURCES: NeedSource[] = [requestNeeds, cardNeeds, declineNeeds, explanationNeeds];
+const SOURCES: NeedSource[] = [requestNeeds, allowanceNeeds, cardNeeds, declineNeeds, explanationNeeds];
 
 export const selectNeeds: NeedSource = (state, t, now) =>
   SOURCES.flatMap((source) => source(state, t, now)).filter(

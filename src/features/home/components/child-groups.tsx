@@ -7,8 +7,11 @@ import { ListAction } from '@/components/list-item';
 import { Section } from '@/components/section';
 import type { Emblem } from '@/constants/icons';
 import { gaps } from '@/constants/tokens';
+import { allowancesGist } from '@/features/allowances/describe-allowance';
+import { openAllowances } from '@/features/allowances/open-allowance';
 import { CARD_EMBLEMS } from '@/features/card/card-emblems';
 import { useOfflineReason } from '@/features/sync/use-offline-reason';
+import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
 
 interface Link {
@@ -34,6 +37,7 @@ function Group({ title, links }: { title: string; links: Link[] }): ReactNode {
 /** All that a guardian can open about one child, by subject. A closed account keeps only its statement. */
 export function ChildGroups({ child }: { child: Child }): ReactNode {
   const t = useTexts();
+  const now = useNow();
   const offline = useOfflineReason();
   const cardState = child.card?.state ?? 'none';
   const open = (page: 'card' | 'restrictions' | 'statement' | 'devices' | 'edit') => (): void =>
@@ -51,6 +55,12 @@ export function ChildGroups({ child }: { child: Child }): ReactNode {
       <Group
         title={t.home.groups.money}
         links={[
+          {
+            emblem: { icon: 'repeat', ink: 'accent' },
+            title: t.allowances.title,
+            detail: allowancesGist(child, now, t),
+            onPress: () => openAllowances(child),
+          },
           statement,
           {
             emblem: { icon: 'undo', ink: offline ? 'switchOff' : 'accent' },

@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Shortcuts, type Shortcut } from '@/components/shortcuts';
+import { Moons } from '@/features/allowances/components/moons';
+import { useCountdown } from '@/features/allowances/use-countdown';
 import { cardStory } from '@/features/card/card-story';
 import { CommandNotices } from '@/features/commands/components/command-notices';
 import { selectUnexplainedCount } from '@/features/explanations/explanation.selectors';
@@ -34,10 +36,12 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
   const belowZero = belowZeroStory(child, t);
   // An overall limit that leaves more than the money there is would only repeat the balance.
   const rooms = useRooms(child).filter(({ category, period }) => category ?? period);
+  const countdown = useCountdown(child);
   const says = [
     t.home.greeting(child.firstName),
     child.balanceCents > 0 ? t.spoken.youHave(t.format.money(child.balanceCents)) : t.spoken.noMoney,
     ...(belowZero ? Object.values(belowZero) : []),
+    countdown?.sentence,
     ...rooms.map(({ sentence }) => sentence),
     child.card && child.card.state !== 'active' && cardStory(child, t),
     usePhoneState(selectUnseenAnswers).length > 0 && t.spoken.newAnswer,
@@ -63,6 +67,7 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
       <PassTiles child={child} />
       <ChildHero child={child} />
       {belowZero && <Notice icon="purse" ink="waiting" {...belowZero} />}
+      <Moons countdown={countdown} />
       <RoomTiles rooms={rooms} />
       <Shortcuts items={[shortcut('ask', t.requests.ask), shortcut('statement', t.statement.title)]} />
       <ExplainPrompt child={child} />

@@ -8,6 +8,7 @@ import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Pill } from '@/components/pill';
 import { Spotlight } from '@/components/spotlight';
+import { RepeatTransfer } from '@/features/allowances/components/repeat-transfer';
 import { ExplanationSection } from '@/features/explanations/components/explanation-section';
 import { EntryShop } from '@/features/shops/components/entry-shop';
 import { CoverDebt } from '@/features/transfers/components/cover-debt';
@@ -56,6 +57,7 @@ export function GuardianEntryScreen({ entry, child }: { entry: Entry; child: Chi
       <PurchaseStory entry={entry} />
       {showsExplanation(entry) && <ExplanationSection entry={entry} childName={child.firstName} />}
       <EntryFacts entry={entry} child={child} />
+      <RepeatTransfer transfer={entry.transfer} child={child} />
       <EntryShop entry={entry} child={child} />
       {canDispute && (
         <Button

@@ -6,6 +6,7 @@ import { Button } from '@/components/button';
 import { Facts } from '@/components/facts';
 import { Page } from '@/components/page';
 import { Spotlight } from '@/components/spotlight';
+import { RepeatTransfer } from '@/features/allowances/components/repeat-transfer';
 import { goBack } from '@/hooks/go-back';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { useFetched } from '@/hooks/use-fetched';
@@ -61,6 +62,7 @@ export function TransferResult({ tracked, child }: { tracked: TrackedTransfer; c
           ]}
         />
       )}
+      <RepeatTransfer transfer={outcome} child={child} />
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+export { allowances } from './allowances';
 export { amounts } from './amounts';
 export { answers } from './answers';
 export { card } from './card';

@@ -1,0 +1,25 @@
+import { saoPauloDate, scheduleDayOf, type Allowance, type Child, type Schedule } from '@pataca/domain';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { Texts } from '@/i18n/use-texts';
+
+import { promisedPayday } from './paydays';
+
+/** Due dates are São Paulo's, wherever the phone is. */
+export function dateName(date: string, now: Date, t: Texts): string {
+  const today = saoPauloDate(now);
+  const day = t.format.day(parseISO(date), parseISO(today));
+  return date > today ? `${t.allowances.weekdays[scheduleDayOf('week', date) - 1]}, ${day}` : day;
+}
+
+export function allowanceRule(terms: Schedule & Pick<Allowance, 'amountCents'>, t: Texts): string {
+  return `${t.format.roundMoney(terms.amountCents)} ${t.allowances.schedule[terms.every](terms.day)}`;
+}
+
+/** One line on all of a child's allowances, for a guardian. */
+export function allowancesGist(child: Child, now: Date, t: Texts): string {
+  if (child.allowances.some(({ unpaidOn }) => unpaidOn)) return t.allowances.unpaid;
+  const payday = promisedPayday(child, now);
+  if (payday) return `${t.format.roundMoney(payday.cents)} · ${dateName(payday.date, now, t)}`;
+  return child.allowances.length > 0 ? t.allowances.paused : t.allowances.invitation;
+}
