@@ -1,14 +1,16 @@
 import { countedSince, limitAt, limitCovers, type Category, type Limit } from '@pataca/domain';
-import { max } from 'date-fns/max';
 
 import type { ChildAccount } from '../../core/ledger/child-account';
+
+const later = (one: Date, other: Date | null): Date =>
+  other && other.getTime() > one.getTime() ? other : one;
 
 /**
  * The time by which an account's limits go. Once one process has begun a new day for them, another
  * whose clock is a little behind must not spend in the old one, which is no longer counted.
  */
 export function spendingTime({ booking, child }: ChildAccount): Date {
-  return max([booking.now, ...child.limits.flatMap((limit) => countedSince(limit) ?? [])]);
+  return child.limits.map(countedSince).reduce(later, booking.now);
 }
 
 /** Follows a change in what a purchase costs, in each limit whose period the purchase was first made in. */
@@ -22,9 +24,9 @@ export function countSpending(
 
   function counted(stored: Limit): Limit {
     if (!limitCovers(stored, category)) return stored;
-    const limit = limitAt(stored, max([createdAt, account.booking.now]));
+    const limit = limitAt(stored, later(createdAt, account.booking.now));
     const since = countedSince(limit);
-    if (since === null || createdAt < since) return limit;
+    if (since === null || createdAt.getTime() < since.getTime()) return limit;
     return { ...limit, spentCents: Math.max(0, limit.spentCents + changeCents) };
   }
   account.change({ limits: limits.map(counted) });
