@@ -19,6 +19,14 @@ const THINGS = [
   'internet',
   'bicycle',
   'bed',
+  'dog_walk',
+  'plant',
+  'table',
+  'dishes',
+  'broom',
+  'laundry',
+  'rubbish',
+  'homework',
   'other',
 ] as const;
 

@@ -3,6 +3,7 @@ import bonus from '@lobehub/fluent-emoji-3d/assets/1f331.webp';
 import meal from '@lobehub/fluent-emoji-3d/assets/1f35d.webp';
 import iceCream from '@lobehub/fluent-emoji-3d/assets/1f366.webp';
 import sweet from '@lobehub/fluent-emoji-3d/assets/1f36d.webp';
+import table from '@lobehub/fluent-emoji-3d/assets/1f37d-fe0f.webp';
 import outing from '@lobehub/fluent-emoji-3d/assets/1f37f.webp';
 import gift from '@lobehub/fluent-emoji-3d/assets/1f381.webp';
 import thanks from '@lobehub/fluent-emoji-3d/assets/1f389.webp';
@@ -11,6 +12,7 @@ import microphone from '@lobehub/fluent-emoji-3d/assets/1f3a4.webp';
 import making from '@lobehub/fluent-emoji-3d/assets/1f3a8.webp';
 import game from '@lobehub/fluent-emoji-3d/assets/1f3ae.webp';
 import home from '@lobehub/fluent-emoji-3d/assets/1f3e0.webp';
+import dogWalk from '@lobehub/fluent-emoji-3d/assets/1f415.webp';
 import penguin from '@lobehub/fluent-emoji-3d/assets/1f427.webp';
 import rabbit from '@lobehub/fluent-emoji-3d/assets/1f430.webp';
 import cat from '@lobehub/fluent-emoji-3d/assets/1f431.webp';
@@ -31,6 +33,7 @@ import moneyOut from '@lobehub/fluent-emoji-3d/assets/1f4b8.webp';
 import internet from '@lobehub/fluent-emoji-3d/assets/1f4bb.webp';
 import month from '@lobehub/fluent-emoji-3d/assets/1f4c5.webp';
 import book from '@lobehub/fluent-emoji-3d/assets/1f4da.webp';
+import homework from '@lobehub/fluent-emoji-3d/assets/1f4dd.webp';
 import requests from '@lobehub/fluent-emoji-3d/assets/1f4ec.webp';
 import device from '@lobehub/fluent-emoji-3d/assets/1f4f1.webp';
 import camera from '@lobehub/fluent-emoji-3d/assets/1f4f7.webp';
@@ -57,10 +60,15 @@ import fox from '@lobehub/fluent-emoji-3d/assets/1f98a.webp';
 import dinosaur from '@lobehub/fluent-emoji-3d/assets/1f996.webp';
 import drink from '@lobehub/fluent-emoji-3d/assets/1f9c3.webp';
 import toy from '@lobehub/fluent-emoji-3d/assets/1f9f8.webp';
+import broom from '@lobehub/fluent-emoji-3d/assets/1f9f9.webp';
+import laundry from '@lobehub/fluent-emoji-3d/assets/1f9fa.webp';
+import dishes from '@lobehub/fluent-emoji-3d/assets/1f9fd.webp';
 import statement from '@lobehub/fluent-emoji-3d/assets/1f9fe.webp';
 import pharmacy from '@lobehub/fluent-emoji-3d/assets/1fa79.webp';
 import moneyBack from '@lobehub/fluent-emoji-3d/assets/1fa83.webp';
+import plant from '@lobehub/fluent-emoji-3d/assets/1fab4.webp';
 import waiting from '@lobehub/fluent-emoji-3d/assets/23f3.webp';
+import rubbish from '@lobehub/fluent-emoji-3d/assets/267b-fe0f.webp';
 import settings from '@lobehub/fluent-emoji-3d/assets/2699-fe0f.webp';
 import sport from '@lobehub/fluent-emoji-3d/assets/26bd.webp';
 import abroad from '@lobehub/fluent-emoji-3d/assets/2708-fe0f.webp';
@@ -91,6 +99,14 @@ const CHOSEN: Record<Picture, number> = {
   internet,
   bicycle,
   bed,
+  dog_walk: dogWalk,
+  plant,
+  table,
+  dishes,
+  broom,
+  laundry,
+  rubbish,
+  homework,
   other,
   fox,
   unicorn,
