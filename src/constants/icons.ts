@@ -58,6 +58,7 @@ export const GLYPHS = {
   play: ['play.fill', 'play_arrow'],
   plus: ['plus', 'add'],
   previous: ['chevron.left', 'chevron_left'],
+  purse: ['wallet.pass', 'account_balance_wallet'],
   qr: ['qrcode.viewfinder', 'qr_code_scanner'],
   repeat: ['repeat', 'repeat'],
   requests: ['tray', 'inbox'],

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ChildRoute } from '@/features/children/components/child-route';
-import { MonthScreen } from '@/features/statement/components/month-screen';
+import { MonthScreen } from '@/features/month/components/month-screen';
 
 export default function Month(): ReactNode {
   return <ChildRoute screen={MonthScreen} evenIfClosed />;

@@ -1,12 +1,5 @@
-import {
-  awaitsExplanation,
-  passesFilter,
-  type Entry,
-  type StatementFilter,
-  type StatementTotals,
-} from '@pataca/domain';
+import { awaitsExplanation, passesFilter, type Entry, type StatementFilter } from '@pataca/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import { addMonths } from 'date-fns/addMonths';
 
 import { selectEntries } from '@/store/family.selectors';
 import { olderPageReceived, received } from '@/store/family.slice';
@@ -52,12 +45,6 @@ export function loadEntry(id: string): Thunk<Promise<Entry>> {
     if (requestId) dispatch(received({ requests: [(await api.request(requestId)).request] }));
     return entry;
   };
-}
-
-/** `monthStart` is in epoch milliseconds. */
-export function loadMonthTotals(childId: string, monthStart: number): Thunk<Promise<StatementTotals>> {
-  return (_dispatch, _getState, { api }) =>
-    api.totals({ childId, from: new Date(monthStart), to: addMonths(monthStart, 1) });
 }
 
 /** The newest purchase that waits for an explanation, however far back it is. */

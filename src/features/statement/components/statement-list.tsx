@@ -25,7 +25,7 @@ import { loadOlderEntries, selectStatement, selectCompleteFrom } from '../statem
 import type { ReadingPlace } from '../use-reading-place';
 
 import { ArrivingRow } from './arriving-row';
-import { MonthGlance } from './month-glance';
+import { MonthGlance } from '@/features/month/components/month-glance';
 
 const ROWS_PER_SCREEN = 15;
 const FILTER_PICTURES = { all: 'statement', in: 'moneyIn', out: 'moneyOut' } as const;

@@ -14,9 +14,6 @@ export const spoken = {
   youSaid: (words: string): string => `You said: ${words}`,
   leftWith: (amount: string): string => `After that you had ${amount}.`,
   statementActions: 'Tap a picture to know more. The calendar shows your month.',
-  month: (month: string, cameIn: string, wentOut: string): string =>
-    `In ${month}, ${cameIn} came in and ${wentOut} went out.`,
-  monthActions: 'The arrows show other months.',
   cardWorks: 'Your card is working.',
   cardWorksFor: (places: string): string => `You can use it for: ${places}.`,
   allowed: 'Your card works here.',

@@ -59,21 +59,4 @@ export const statement = {
     request: 'Request',
     balanceAfter: 'Balance after',
   },
-  month: {
-    title: 'Where the money went',
-    titleOf: (name: string): string => `Where ${name}'s money went`,
-    netOfRefunds: 'Purchases only, with their refunds taken off.',
-    spentIn: (month: string): string => `Spent in ${month}`,
-    mostly: (category: string, amount: string): string => `Most on ${category.toLowerCase()}: ${amount}`,
-    nothingSpent: 'Nothing spent this month',
-    unavailable: 'Shown when you are back online',
-    cameIn: 'Came in',
-    wentOut: 'Went out',
-    saved: (amount: string): string => `${amount} more came in than went out. That's saving!`,
-    usedSavings: (amount: string): string =>
-      `${amount} more went out than came in. It came from what was saved before.`,
-    byCategory: 'Spent on',
-    previous: 'Previous month',
-    next: 'Next month',
-  },
 };

@@ -46,14 +46,5 @@ export const childWords: typeof en.childWords = {
       originalAmount: 'Preço lá',
       balanceAfter: 'Você ficou com',
     },
-    month: {
-      ...statement.month,
-      title: 'Meu mês',
-      netOfRefunds: 'Só as compras, sem o dinheiro que voltou.',
-      cameIn: 'Chegou',
-      saved: (amount) => `Você juntou ${amount} neste mês!`,
-      usedSavings: (amount) => `Você usou ${amount} do que já tinha.`,
-      byCategory: 'Você gastou com',
-    },
   },
 };

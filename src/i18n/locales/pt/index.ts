@@ -13,6 +13,7 @@ export { home } from './home';
 export { limits } from './limits';
 export { lock } from './lock';
 export { lostCard } from './lost-card';
+export { month } from './month';
 export { needs } from './needs';
 export { notifications } from './notifications';
 export { outbox } from './outbox';

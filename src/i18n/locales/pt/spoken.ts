@@ -14,8 +14,6 @@ export const spoken: typeof en.spoken = {
   youSaid: (words) => `Você contou: ${words}`,
   leftWith: (amount) => `Você ficou com ${amount}.`,
   statementActions: 'Toque numa figura para saber mais. O calendário mostra o seu mês.',
-  month: (month, cameIn, wentOut) => `Em ${month}, você recebeu ${cameIn}. O que saiu foi ${wentOut}.`,
-  monthActions: 'As setas mostram os outros meses.',
   cardWorks: 'Seu cartão está funcionando.',
   cardWorksFor: (places) => `Você pode usar para: ${places}.`,
   allowed: 'Aqui seu cartão funciona.',

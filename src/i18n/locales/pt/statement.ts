@@ -61,21 +61,4 @@ export const statement: typeof en.statement = {
     request: 'Pedido',
     balanceAfter: 'Saldo depois',
   },
-  month: {
-    title: 'Para onde foi o dinheiro',
-    titleOf: (name) => `O dinheiro de ${name}`,
-    netOfRefunds: 'Só as compras, já descontados os estornos.',
-    spentIn: (month) => `Gastos de ${month}`,
-    mostly: (category, amount) => `Maior gasto: ${category.toLowerCase()}, ${amount}`,
-    nothingSpent: 'Nenhum gasto neste mês',
-    unavailable: 'Aparece quando a conexão voltar',
-    cameIn: 'Entrou',
-    wentOut: 'Saiu',
-    saved: (amount) => `Entrou ${amount} a mais do que saiu. Isso é poupar!`,
-    usedSavings: (amount) =>
-      `Saiu ${amount} a mais do que entrou. A diferença veio do que já estava guardado.`,
-    byCategory: 'Gastou com',
-    previous: 'Mês anterior',
-    next: 'Próximo mês',
-  },
 };

@@ -1,4 +1,3 @@
-import { startOfMonth } from 'date-fns/startOfMonth';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,24 +14,25 @@ import { useAppStatus } from '@/hooks/use-app-status';
 import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 
-import { useMonthSpending } from '../use-month-spending';
+import { slicesOf } from '../figures';
+import { monthAround } from '../months';
+import { useMonthTotals } from '../use-month-totals';
 
 /** This month's spending in brief. It opens the month's page. */
 export function MonthGlance({ childId, now }: { childId: string; now: Date }): ReactNode {
-  const { statement, restrictions, common, pictures, format } = useTexts();
+  const { month: words, restrictions, common, pictures, format } = useTexts();
   const palette = usePalette();
   const { forChild } = useAppStatus();
-  const { data, problem, slices, spentCents } = useMonthSpending(childId, startOfMonth(now));
+  const month = monthAround(now);
+  const { data, problem } = useMonthTotals(childId, month);
+  const slices = data ? slicesOf(data) : [];
 
   function remark(): string {
     const [largest] = slices;
     if (largest)
-      return statement.month.mostly(
-        restrictions.categories[largest.category].name,
-        format.money(largest.cents),
-      );
-    if (data) return statement.month.nothingSpent;
-    return problem ? statement.month.unavailable : common.loading;
+      return words.mostly(restrictions.categories[largest.category].name, format.money(largest.cents));
+    if (data) return words.nothingSpent;
+    return problem ? words.unavailable : common.loading;
   }
 
   return (
@@ -46,10 +46,10 @@ export function MonthGlance({ childId, now }: { childId: string; now: Date }): R
         <Row gap="sm">
           {forChild && <Drawing name="month" size={36} />}
           <AppText kind="eyebrow" ink={forChild ? 'text' : 'quiet'}>
-            {statement.month.spentIn(format.month(now))}
+            {words.spentIn(format.month(month.middle))}
           </AppText>
         </Row>
-        <Amount>{data ? format.money(spentCents) : '–'}</Amount>
+        <Amount>{data ? format.money(data.spentCents) : '–'}</Amount>
       </Row>
       <View style={styles.bar}>
         {slices.length === 0 && <View style={[styles.slice, { backgroundColor: palette.track }]} />}
@@ -68,6 +68,11 @@ export function MonthGlance({ childId, now }: { childId: string; now: Date }): R
           <AppText kind="detail" ink="quiet">
             {remark()}
           </AppText>
+          {data && data.refundedCents > 0 && (
+            <AppText kind="detail" ink="quiet">
+              {`${words.figures.refunded}: ${format.money(data.refundedCents)}`}
+            </AppText>
+          )}
         </Column>
         <Icon name="next" ink="quiet" size={20} />
       </Row>
