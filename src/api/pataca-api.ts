@@ -32,6 +32,8 @@ import {
   type StatementPage,
   type StatementQuery,
   type StatementTotals,
+  type TaskEditInput,
+  type TaskInput,
   type TotalsQuery,
   type Transfer,
   type TransferOrder,
@@ -84,6 +86,13 @@ export class PatacaApi {
   transfer = (id: string): Promise<{ transfer: Transfer }> => this.get(`/transfers/${id}`);
   cancelTransfer = (id: string): Promise<{ transfer: Transfer | null }> =>
     this.send('post', `/transfers/${id}/cancel`, {});
+
+  addTask = (input: TaskInput, pinHash: string): Promise<{ child: Child }> =>
+    this.send('post', '/tasks', input, pinHash);
+  editTask = (id: string, edits: TaskEditInput, pinHash: string): Promise<{ child: Child }> =>
+    this.send('patch', `/tasks/${id}`, edits, pinHash);
+  deleteTask = (id: string, pinHash: string): Promise<{ child: Child }> =>
+    this.send('delete', `/tasks/${id}`, undefined, pinHash);
 
   restrict = (input: RestrictionsInput, pinHash: string): Promise<{ child: Child }> =>
     this.send('put', '/restrictions', input, pinHash);

@@ -7,6 +7,7 @@ import { ApproveScreen } from '@/features/requests/components/approve-screen';
 import { DeclineScreen } from '@/features/requests/components/decline-screen';
 import type { KindScreens } from '@/features/requests/components/request-screen';
 import { PurchaseAnswerScreen, PurchaseRequestPage } from '@/features/rescue/components/till-screens';
+import { ClaimPage } from '@/features/tasks/components/claim-page';
 
 /** Each kind's feature imports `requests`, so they meet here. */
 export const REQUEST_SCREENS: Record<MoneyRequest['kind'], KindScreens> = {
@@ -16,7 +17,7 @@ export const REQUEST_SCREENS: Record<MoneyRequest['kind'], KindScreens> = {
   goal: { Answer: DeclineScreen },
   save: { Answer: DeclineScreen },
   withdraw: { Answer: DeclineScreen },
-  task: { Answer: DeclineScreen },
+  task: { Answer: ApproveScreen, ChildsPage: ClaimPage },
   unknown: { Answer: ({ request }) => <Redirect href={`/request/${request.id}`} /> },
 };
 

@@ -8,7 +8,7 @@ export const requestNeeds: NeedSource = (state, t, now) =>
   selectPendingRequests(state).flatMap((request) => {
     const { id, kind, reason, amountCents, createdAt, expiresAt, cardId } = request;
     const child = selectChild(state, request.childId);
-    if (!child || (expiresAt && Date.parse(expiresAt) <= now.getTime())) return [];
+    if (!child || kind === 'task' || (expiresAt && Date.parse(expiresAt) <= now.getTime())) return [];
     const cardIsStopped = cardId !== null && (child.card?.id !== cardId || child.card.state !== 'active');
     const urgent = KIND_LOOKS[kind].urgent && !cardIsStopped;
     const what = cardId === null ? reason : t.lostCard[cardIsStopped ? 'stopped' : 'notBlockedYet'];

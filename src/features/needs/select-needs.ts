@@ -5,6 +5,7 @@ import { allowanceNeeds } from './allowance-needs';
 import type { NeedSource } from './need';
 import { requestNeeds } from './request-needs';
 import { declineNeeds, explanationNeeds } from './statement-needs';
+import { taskNeeds } from './task-needs';
 
 const cardNeeds: NeedSource = (state, t) =>
   selectOpenChildren(state)
@@ -18,7 +19,14 @@ const cardNeeds: NeedSource = (state, t) =>
     }));
 
 /** In the order that Home shows them. */
-const SOURCES: NeedSource[] = [requestNeeds, allowanceNeeds, cardNeeds, declineNeeds, explanationNeeds];
+const SOURCES: NeedSource[] = [
+  requestNeeds,
+  taskNeeds,
+  allowanceNeeds,
+  cardNeeds,
+  declineNeeds,
+  explanationNeeds,
+];
 
 export const selectNeeds: NeedSource = (state, t, now) =>
   SOURCES.flatMap((source) => source(state, t, now)).filter(

@@ -120,6 +120,11 @@ export function keepSending(): Thunk<StopWatching> {
         predicate: (_action, state, before) => selectReachable(state) && !selectReachable(before),
         effect: () => send(),
       }),
+      // An answer may make room for a task.
+      listeners.startListening({
+        predicate: (_action, { family }, before) => family.requests !== before.family.requests,
+        effect: () => dispatch(sendQueue()),
+      }),
       listeners.startListening({
         actionCreator: itemSetBack,
         async effect({ payload: { id, restMs } }, { condition }) {

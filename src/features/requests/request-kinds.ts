@@ -20,7 +20,7 @@ export const KIND_LOOKS: Record<MoneyRequest['kind'], KindLook> = {
   goal: { icon: 'gift', picture: 'gift' },
   save: { icon: 'moneyIn', picture: 'purse' },
   withdraw: { icon: 'moneyOut', picture: 'purse' },
-  task: { icon: 'check', picture: 'yes' },
+  task: { icon: 'task', picture: 'task' },
   unknown: { icon: 'hand', picture: 'other' },
 };
 

@@ -19,7 +19,7 @@ export interface ShownRequest
   extends
     Attachments,
     Pick<MoneyRequest, 'id' | 'childId' | 'kind' | 'amountCents' | 'reason' | 'picture' | 'createdAt'>,
-    Partial<Pick<MoneyRequest, 'entryId' | 'cardId' | 'goalId' | 'taskId'>> {
+    Partial<Pick<MoneyRequest, 'entryId' | 'cardId' | 'goalId' | 'taskId' | 'doneOn'>> {
   standing: Standing;
   onServer: MoneyRequest | null;
 }

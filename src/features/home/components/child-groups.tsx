@@ -40,7 +40,7 @@ export function ChildGroups({ child }: { child: Child }): ReactNode {
   const now = useNow();
   const offline = useOfflineReason();
   const cardState = child.card?.state ?? 'none';
-  const open = (page: 'card' | 'restrictions' | 'statement' | 'devices' | 'edit') => (): void =>
+  const open = (page: 'tasks' | 'card' | 'restrictions' | 'statement' | 'devices' | 'edit') => (): void =>
     router.navigate(`/child/${child.id}/${page}`);
 
   const statement: Link = {
@@ -60,6 +60,12 @@ export function ChildGroups({ child }: { child: Child }): ReactNode {
             title: t.allowances.title,
             detail: allowancesGist(child, now, t),
             onPress: () => openAllowances(child),
+          },
+          {
+            emblem: { icon: 'task', ink: 'accent' },
+            title: t.tasks.title,
+            detail: t.tasks.count(child.tasks.length),
+            onPress: open('tasks'),
           },
           statement,
           {

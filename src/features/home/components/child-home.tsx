@@ -19,6 +19,8 @@ import { PassTiles } from '@/features/rescue/components/pass-tiles';
 import { PlaceGrid } from '@/features/restrictions/components/place-grid';
 import { LatestEntries } from '@/features/statement/components/latest-entries';
 import { useRefresher } from '@/features/sync/use-refresher';
+import { TaskTiles } from '@/features/tasks/components/task-tiles';
+import { useTodaysTasks } from '@/features/tasks/use-todays-tasks';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
@@ -37,6 +39,8 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
   // An overall limit that leaves more than the money there is would only repeat the balance.
   const rooms = useRooms(child).filter(({ category, period }) => category ?? period);
   const countdown = useCountdown(child);
+  const tasks = useTodaysTasks(child);
+  const toDo = tasks.filter(({ standing }) => standing === 'toDo').length;
   const says = [
     t.home.greeting(child.firstName),
     child.balanceCents > 0 ? t.spoken.youHave(t.format.money(child.balanceCents)) : t.spoken.noMoney,
@@ -46,6 +50,7 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
     child.card && child.card.state !== 'active' && cardStory(child, t),
     usePhoneState(selectUnseenAnswers).length > 0 && t.spoken.newAnswer,
     usePhoneState((state) => selectUnexplainedCount(state, child)) > 0 && t.spoken.toExplain,
+    toDo > 0 && t.tasks.mine.says.toDo(toDo),
     t.spoken.homeActions,
   ];
   const shortcut = (icon: 'ask' | 'statement', label: string): Shortcut => ({
@@ -69,6 +74,7 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
       {belowZero && <Notice icon="purse" ink="waiting" {...belowZero} />}
       <Moons countdown={countdown} />
       <RoomTiles rooms={rooms} />
+      <TaskTiles tasks={tasks} />
       <Shortcuts items={[shortcut('ask', t.requests.ask), shortcut('statement', t.statement.title)]} />
       <ExplainPrompt child={child} />
       <RequestsGlance />

@@ -24,6 +24,7 @@ import { approveRequest } from '../answer-commands';
 import { AnswerPage } from './answer-page';
 import { SpendableCheck } from './spendable-check';
 
+/** Pays a request for money or a task's reward, in full or in part. */
 export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode {
   const { requests, answers, transfers, restrictions, common, format } = useTexts();
   const leave = useLeave();
@@ -32,7 +33,8 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
   const bankMoney = useBankMoney();
   const guardian = usePhoneState(({ family }) => family.guardian);
   const [switchesOn, setSwitchesOn] = useState(false);
-  const category = request.picture ? PICTURE_CATEGORIES[request.picture] : undefined;
+  const kind = request.kind === 'task' ? 'task' : 'money';
+  const category = kind === 'money' && request.picture ? PICTURE_CATEGORIES[request.picture] : undefined;
   const allowCategory = switchesOn && category && !child?.categories[category] ? category : undefined;
   const command = useCommand();
   const form = useCheckedForm({
@@ -44,7 +46,7 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
     command,
     onSubmit: ({ cents, reply }) =>
       command.send(
-        approveRequest(request, guardian?.id, { kind: 'money', amountCents: cents, reply, allowCategory }),
+        approveRequest(request, guardian?.id, { kind, amountCents: cents, reply, allowCategory }),
         {
           confirm: {
             title: transfers.question.to_child(format.money(cents), name),

@@ -1,5 +1,5 @@
 import type { Child } from '@pataca/domain';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -24,8 +24,15 @@ import { CancelButton } from './cancel-button';
 import { GuardianReply } from './guardian-reply';
 import { WishLine } from './wish-line';
 
+interface Props {
+  request: ShownRequest;
+  child: Child;
+  /** The form that reopens it when it can't be sent, for a kind other than `money`. */
+  mendAt?: Href;
+}
+
 /** One of a child's own requests, from the moment it is sent to its answer. */
-export function MyRequestPage({ request, child }: { request: ShownRequest; child: Child }): ReactNode {
+export function MyRequestPage({ request, child, mendAt }: Props): ReactNode {
   const t = useTexts();
   const words = t.requests;
   const { id, kind, standing, reason, amountCents, onServer } = request;
@@ -36,6 +43,7 @@ export function MyRequestPage({ request, child }: { request: ShownRequest; child
   const asked = t.requestKinds[kind].asked(t.format.money(amountCents), reason);
   const shownCents = onServer?.approvedAmountCents ?? amountCents;
   const unpaid = standing === 'declined' || standing === 'cancelled';
+  const form: Href | undefined = kind === 'money' ? { pathname: '/ask', params: { mend: id } } : mendAt;
 
   const says = [
     asked,
@@ -51,11 +59,7 @@ export function MyRequestPage({ request, child }: { request: ShownRequest; child
         <Spotlight icon={sign} ink={ink} title={title} detail={trouble ? undefined : detail} />
         <QueueTrouble
           itemId={id}
-          onMend={
-            standing === 'cancelling' || kind !== 'money'
-              ? undefined
-              : () => router.replace({ pathname: '/ask', params: { mend: id } })
-          }
+          onMend={form && standing !== 'cancelling' ? () => router.replace(form) : undefined}
         />
         <GuardianReply request={request} />
         <Panel style={styles.wish}>

@@ -7,7 +7,7 @@ import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
 import { selectUnseenAnswers } from '../request.service';
-import { isOpen, selectShownRequests } from '../shown-request';
+import { isOpen, isWaiting, selectShownRequests } from '../shown-request';
 
 import { RequestRow } from './request-row';
 
@@ -20,7 +20,8 @@ export function RequestsGlance(): ReactNode {
   const unseen = usePhoneState(selectUnseenAnswers);
   const current = [
     ...requests.filter(({ onServer }) => onServer && unseen.includes(onServer)),
-    ...requests.filter(isOpen),
+    // A task that is waiting has its tile.
+    ...requests.filter((request) => isOpen(request) && !(request.kind === 'task' && isWaiting(request))),
   ];
   const more = current.length - MOST_ROWS;
 

@@ -32,4 +32,5 @@ export { shops } from './shops';
 export { signIn } from './sign-in';
 export { spoken } from './spoken';
 export { statement } from './statement';
+export { tasks } from './tasks';
 export { transfers } from './transfers';
