@@ -7,6 +7,7 @@ import { expoPhone } from '@/device/expo-phone';
 import { registerApp } from '@/register-app';
 
 import { browserStandIns } from './browser-stand-ins';
+import { followServerClock } from './follow-server-clock';
 import { handWorkedAlerts } from './hand-worked-alerts';
 
 declare global {
@@ -16,8 +17,10 @@ declare global {
 
 const inBrowser = Platform.OS === 'web';
 const devMachine = inBrowser ? '127.0.0.1' : Constants.expoConfig?.hostUri?.split(':')[0];
+const workbenchUrl = `http://${devMachine}:${process.env.EXPO_PUBLIC_API_PORT}`;
+if (!globalThis.patacaApiUrl) followServerClock(workbenchUrl);
 const phone = expoPhone({
-  apiUrl: globalThis.patacaApiUrl ?? `http://${devMachine}:${process.env.EXPO_PUBLIC_API_PORT}`,
+  apiUrl: globalThis.patacaApiUrl ?? workbenchUrl,
   alerts: handWorkedAlerts,
   reportCrash: console.error,
 });

@@ -2,13 +2,14 @@ import type { AvatarColor, LimitChoice, Picture, ShopRule } from '@pataca/domain
 
 import { CARD_STORIES, type CardStory } from './card-stories';
 import { DEMO_SHOPS, type DemoShop } from './demo-family';
+import type { DemoPocketMoney } from './pocket-money';
 
 export interface DemoChild {
   firstName: string;
   age: number;
   avatarColor: AvatarColor;
   last4: string;
-  weeklyCents: number;
+  pocketMoney: DemoPocketMoney;
   limits: LimitChoice[];
   habits: {
     everyDays: number;
@@ -38,7 +39,25 @@ export const DEMO_CHILDREN: DemoChild[] = [
     age: 9,
     avatarColor: 'grape',
     last4: '4821',
-    weeklyCents: 6000,
+    pocketMoney: {
+      allowance: { amountCents: 6000, savePercent: 0, nightsAway: 1 },
+      goal: { name: 'Patins novos', targetCents: 18_000, picture: 'sport' },
+      saves: [
+        { daysAgo: 38, amountCents: 2000 },
+        { daysAgo: 19, amountCents: 2500 },
+        { daysAgo: 4, amountCents: 1500 },
+      ],
+      tasks: [
+        {
+          title: 'Passear com o cachorro',
+          rewardCents: 300,
+          repeat: 'day',
+          picture: 'dog',
+          doneDaysAgo: [9, 5, 3, 1],
+        },
+        { title: 'Ler um livro', rewardCents: 1000, repeat: 'once', picture: 'book', doneDaysAgo: [] },
+      ],
+    },
     limits: [],
     habits: [
       {
@@ -86,7 +105,21 @@ export const DEMO_CHILDREN: DemoChild[] = [
     age: 6,
     avatarColor: 'orange',
     last4: '7305',
-    weeklyCents: 2000,
+    pocketMoney: {
+      allowance: { amountCents: 3000, savePercent: 25, nightsAway: 3 },
+      goal: { name: 'Minha bicicleta', targetCents: 30_000, picture: 'bicycle', bonusPercent: 2 },
+      saves: [{ daysAgo: 10, amountCents: 500 }],
+      tasks: [
+        { title: 'Arrumar a cama', rewardCents: 100, repeat: 'day', picture: 'bed', doneDaysAgo: [6, 4, 2] },
+        {
+          title: 'Guardar os brinquedos',
+          rewardCents: 200,
+          repeat: 'week',
+          picture: 'toy',
+          doneDaysAgo: [15, 8],
+        },
+      ],
+    },
     limits: [
       { category: 'snack_bars', period: 'day', amountCents: 1200 },
       { category: null, period: 'week', amountCents: 6000 },

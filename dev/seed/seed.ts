@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { saoPauloDate, switchesAllowing, type ShopRuleInput } from '@pataca/domain';
+import { periodAround, saoPauloDate, switchesAllowing, type ShopRuleInput } from '@pataca/domain';
 import type { Caller } from '@pataca/server/core/families/access';
 import { bank } from '@pataca/server/features/bank/bank';
 import { cards } from '@pataca/server/features/cards/cards';
@@ -14,13 +14,14 @@ import { signIn } from '@pataca/server/features/sign-in/sign-in';
 import { statement } from '@pataca/server/features/statement/statement';
 import { transfers } from '@pataca/server/features/transfers/transfers';
 import type { Services } from '@pataca/server/services';
-import { set, subDays, subMonths } from 'date-fns';
+import { add, min, subDays, subMonths } from 'date-fns';
 
 import type { DevServer } from '../server/dev-server';
 
 import { playCardStory } from './card-stories';
 import { DEMO_CHILDREN, type DemoChild } from './demo-children';
 import { DEMO_GUARDIAN } from './demo-family';
+import { setUpPocketMoney } from './pocket-money';
 
 const HISTORY_DAYS = 92;
 
@@ -56,23 +57,19 @@ async function liveThreeMonths(server: DevServer, guardianId: string, child: Dem
   const device = { guardianId, childId };
   const noFiles = { audioPath: null, photoPath: null };
   const shopRules = new Map<string, ShopRuleInput>();
+  const playPocketMoney = await setUpPocketMoney(services, device, child.pocketMoney, saoPauloDate(today));
 
   for (let day = 1; day <= HISTORY_DAYS; day++) {
     const daysAgo = HISTORY_DAYS - day;
     const hasComeTo = (hours: number): boolean => {
-      clock.set(set(subDays(today, daysAgo), { hours, minutes: (day * 7 + hours * 11) % 60 }));
-      return clock.now() < today;
+      const midnight = periodAround('day', subDays(today, daysAgo)).from;
+      const time = add(midnight, { hours, minutes: (day * 7 + hours * 11) % 60 });
+      // Due work follows the clock, so it must never run ahead.
+      clock.set(min([time, today]));
+      return time < today;
     };
 
-    if (day % 7 === 1 && hasComeTo(7)) {
-      await services.serviceOf(transfers).send(guardian, {
-        id: randomUUID(),
-        childId,
-        amountCents: child.weeklyCents,
-        note: 'Lanche da semana',
-        direction: 'to_child',
-      });
-    }
+    if (hasComeTo(6)) await services.dueWork.catchUp();
     for (const { everyDays, hours, shop, says = null, picture = null, reversed, rule } of child.habits) {
       if (day % everyDays !== 0 || !hasComeTo(hours)) continue;
       const id = randomUUID();
@@ -122,6 +119,7 @@ async function liveThreeMonths(server: DevServer, guardianId: string, child: Dem
           .approve(guardian, id, { kind: 'money', amountCents: approvedCents, reply: null });
       if (reply) await services.serviceOf(requests).decline(guardian, id, reply);
     }
+    if (hasComeTo(21)) await playPocketMoney(daysAgo);
   }
   clock.reset();
   await services.serviceOf(restrictions).restrict(guardian, { childId, limits: child.limits });

@@ -2,7 +2,7 @@ import type { Clock } from '@pataca/server/platform/clock';
 
 /** Keeps running from wherever it was set. */
 export class SettableClock implements Clock {
-  private offsetMs = 0;
+  offsetMs = 0;
 
   now(): Date {
     return new Date(Date.now() + this.offsetMs);

@@ -7,16 +7,18 @@ import { pairing } from '@pataca/server/features/pairing/pairing';
 import { statement } from '@pataca/server/features/statement/statement';
 import { build } from 'esbuild';
 import { static as serveFiles } from 'express';
+import { z } from 'zod';
 
 import type { DevServer } from '../server/dev-server';
 
 import type { WorkbenchChild, WorkbenchState } from './workbench-state';
 
 const MAILS_SHOWN = 8;
+const clockMove = z.object({ days: z.int().min(1).max(366) });
 const besideThisFile = (name: string): string => fileURLToPath(new URL(name, import.meta.url));
 
 export async function mountWorkbench(
-  { devRoutes, services, inbox }: DevServer,
+  { devRoutes, services, inbox, clock }: DevServer,
   { appPort, guardianId }: { appPort: number; guardianId: string },
 ): Promise<void> {
   const guardian = { guardianId, childId: null };
@@ -53,10 +55,17 @@ export async function mountWorkbench(
     .post('/pairing-code/:childId', async ({ params }, reply) =>
       reply.json(await services.serviceOf(pairing).regenerate(guardian, params.childId)),
     )
+    .get('/clock', (_request, reply) => reply.json({ offsetMs: clock.offsetMs }))
+    .post('/clock', async ({ body }, reply) => {
+      clock.advanceMinutes(clockMove.parse(body).days * 24 * 60);
+      await services.dueWork.catchUp();
+      reply.json({ offsetMs: clock.offsetMs });
+    })
     .get('/state', async (_request, reply) => {
       const open = (await services.accounts.children(guardian)).filter(({ status }) => status === 'active');
       reply.json({
         appPort,
+        now: clock.now().toISOString(),
         children: await Promise.all(open.map(withHistory)),
         mails: inbox.mails.slice(-MAILS_SHOWN).reverse(),
       } satisfies WorkbenchState);

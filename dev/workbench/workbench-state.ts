@@ -11,6 +11,7 @@ export interface WorkbenchChild extends Child {
 
 export interface WorkbenchState {
   appPort: number;
+  now: string;
   children: WorkbenchChild[];
   /** Newest first. */
   mails: ReceivedMail[];

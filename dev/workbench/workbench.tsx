@@ -6,6 +6,7 @@ import type { PushMessage, PushTopic } from '@/device/push.adapter';
 
 import { DEMO_GUARDIAN } from '../seed/demo-family';
 
+import { Calendar } from './calendar';
 import { CardTerminal } from './card-terminal';
 import { postToDev } from './post-to-dev';
 import type { WorkbenchChild, WorkbenchState } from './workbench-state';
@@ -43,7 +44,7 @@ function PushButtons({ phone, topic }: { phone: Role; topic: PushTopic }): React
   );
 }
 
-function Tools({ children, mails }: WorkbenchState): ReactNode {
+function Tools({ children, mails, now }: WorkbenchState): ReactNode {
   const [childId, setChildId] = useState<string>();
   const child = children.find(({ id }) => id === childId) ?? children[0];
   const [bankRefusal, setBankRefusal] = useState<string>();
@@ -71,6 +72,7 @@ function Tools({ children, mails }: WorkbenchState): ReactNode {
         {child && <PairingCodeButton key={child.id} child={child} />}
       </section>
       {child && <CardTerminal child={child} />}
+      <Calendar now={now} />
       <section>
         <h2>Bank</h2>
         <button onClick={() => move(100_000)}>Deposit R$1,000</button>
