@@ -47,6 +47,19 @@ test('its accounts and transfers gain their guardian, and its books still balanc
   expect((await command('admin', 'reconcile')).code).toBe(0);
 });
 
+test('its transfers gain their origin', async () => {
+  const kinds = await runSql(
+    database.url,
+    `SELECT DISTINCT origin || ' ' || direction AS kind FROM transfers ORDER BY 1`,
+  );
+  expect(kinds.map(({ kind }) => kind)).toEqual([
+    'closing to_guardian',
+    'guardian to_child',
+    'guardian to_guardian',
+    'request to_child',
+  ]);
+});
+
 test('its purchases gain their cost, card and main entry, and reconcile names one whose sums were altered', async () => {
   const { child } = await as(facts.childToken).get('/me');
   const { entries } = await as(facts.childToken).get(`/statement?childId=${child.id}`);

@@ -69,12 +69,38 @@ const passesAnswerADecline = check<{ id: string }>(
   ({ id }) => `pass ${id}: it answers no decline of that amount on an open account`,
 );
 
+const savingsMatchTheirMoves = check<{ owner: string; id: string; stored: number; recomputed: number }>(
+  `SELECT * FROM (
+    SELECT 'goal' AS owner, g.id, g."savedCents" AS stored, coalesce(sum(m."amountCents"), 0)::bigint AS recomputed
+    FROM goals g LEFT JOIN goal_moves m ON m."goalId" = g.id GROUP BY g.id
+    UNION ALL
+    SELECT 'child', c.id, c."savedCents", coalesce(sum(g."savedCents"), 0)::bigint
+    FROM children c LEFT JOIN goals g ON g."childId" = c.id GROUP BY c.id
+  ) savings WHERE stored <> recomputed ORDER BY owner, id`,
+  ({ owner, id, stored, recomputed }) =>
+    `${owner} ${id}: saved ${formatReais(stored, 'en')}, recomputed ${formatReais(recomputed, 'en')}`,
+);
+
+const paymentsWereAgreed = check<{ id: string; origin: string }>(
+  `SELECT t.id, t.origin FROM transfers t WHERE t.origin IN ('allowance', 'bonus') AND NOT EXISTS (
+    SELECT FROM standing_orders o
+    WHERE o.id = t."orderId" AND o.origin = t.origin AND o."childId" = t."childId" AND o."nextDueOn" > t."dueOn")
+  UNION ALL
+  SELECT t.id, t.origin FROM transfers t WHERE t.origin = 'task' AND t.status = 'completed' AND NOT EXISTS (
+    SELECT FROM requests r
+    WHERE r.id = t."requestId" AND r."decidedBy" = t."guardianId" AND r."approvedAmountCents" = t."amountCents")
+  ORDER BY 1`,
+  ({ id, origin }) => `transfer ${id}: no ${origin} counts it as paid`,
+);
+
 const CHECKS = [
   balancesMatchTheirRows,
   transfersHaveBothSides,
   purchasesMatchTheirEntries,
   limitsMatchTheirPurchases,
   passesAnswerADecline,
+  savingsMatchTheirMoves,
+  paymentsWereAgreed,
 ];
 
 export async function findDiscrepancies(sequelize: Sequelize): Promise<string[]> {
