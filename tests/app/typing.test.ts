@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 
-import { maskDate } from '@/i18n/typed-date';
 import { maskPairingCode } from '@/features/pairing/code-mask';
+import { maskDate } from '@/i18n/typed-date';
 
 const keyByKey = (mask, keys) => Array.from(keys).reduce((shown, key) => mask(shown + key), '');
 

@@ -14,6 +14,10 @@ test("a new child's tile leads through what is left, and one confirmation sets t
   await expect(steps).toHaveText([/Pair/, /Request the card/, /Choose where/, /first money/]);
 
   await phone.tap(/^Choose where it works/);
+  await phone.tap('Choose one by one');
+  await expect(phone.button(/^Start from a suggestion/)).toBeVisible();
+  await phone.tap('Back');
+  await phone.tap(/^Choose where it works/);
   await phone.toggle('Cinema and entertainment').click();
   await phone.toggle('Up to R\\$90 per week').click();
   const untouched = await child.state();
