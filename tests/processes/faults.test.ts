@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { lastPayableDate, scheduleDayOf } from '@pataca/domain';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -103,6 +104,33 @@ const ACTIONS = {
     await issuer(child.purchase(amountCents, { type: 'card.credited', purchaseId, merchant: purchaseId }));
     return `reversal ${purchaseId} ${amountCents}`;
   },
+  /** Ending it pays what is due, unless either server's due work gets there first. */
+  async allowance({ guardian, child, goalId }, amountCents) {
+    const [id, today] = [newId(), lastPayableDate(new Date())];
+    const terms = { amountCents, every: 'week', day: scheduleDayOf('week', today), goalId, savePercent: 10 };
+    const { outcome } = await post(guardian, '/allowances', { id, childId: child.id, note: id, ...terms });
+    if (outcome === 'too_many') return null;
+    await cluster.sql('UPDATE standing_orders SET "nextDueOn" = $1 WHERE id = $2', [today, id]);
+    await untilAnswered(({ url }) => guardian.with({ url }).delete(`/allowances/${id}`));
+    return `transfer_in ${id} ${amountCents}`;
+  },
+  async save({ child, goalId, saveIds }, amountCents) {
+    const { request } = await post(child, '/requests', { id: newId(), kind: 'save', goalId, amountCents });
+    if (request) saveIds.push(request.id);
+  },
+  async task({ guardian, child }, rewardCents) {
+    const taskId = newId();
+    await post(guardian, '/tasks', {
+      id: taskId,
+      childId: child.id,
+      title: 'Cama',
+      rewardCents,
+      repeat: 'once',
+    });
+    const { request } = await post(child, '/requests', { id: newId(), kind: 'task', taskId });
+    await post(guardian, `/requests/${request.id}/decision`, { decision: 'approve', kind: 'task' });
+    return `transfer_in ${request.id} ${rewardCents}`;
+  },
   async approval({ guardian, child }, amountCents) {
     const { request } = await post(child, '/requests', { id: newId(), amountCents, reason: 'Lanche' });
     if (request)
@@ -114,7 +142,7 @@ const ACTIONS = {
 };
 
 const describeEntry = ({ kind, amountCents, transfer, purchase }) =>
-  `${kind} ${purchase?.merchantName ?? transfer.requestId ?? transfer.id} ${amountCents}`;
+  `${kind} ${purchase?.merchantName ?? transfer.requestId ?? transfer.note ?? transfer.id} ${amountCents}`;
 
 async function strike(fault) {
   if (fault === 'cut') return cluster.cutConnections();
@@ -134,12 +162,22 @@ test(`${OPERATIONS} operations through ${FAULTS} kills and cuts are each stored 
       categories: { toys_games: false },
       limits: LIMITS,
     });
+    const goalId = newId();
+    await guardian.post('/goals', { id: goalId, childId: child.id, name: 'Bola', targetCents: 1_000_000 });
     const phones = [
       await signedInApp('guardian', guardian),
       await signedInApp('child', child.with({ url: cluster.at(1).url })),
     ];
     phones.forEach((phone) => phone.keep(stayLive()));
-    return { guardian, child, phones, purchaseIds: [], promised: (await child.entries()).map(describeEntry) };
+    return {
+      guardian,
+      child,
+      phones,
+      goalId,
+      saveIds: [],
+      purchaseIds: [],
+      promised: (await child.entries()).map(describeEntry),
+    };
   });
   const plan = fc.sample(
     fc.tuple(
@@ -165,10 +203,14 @@ test(`${OPERATIONS} operations through ${FAULTS} kills and cuts are each stored 
 
   expect(struck).toBe(FAULTS);
   expect((await runBuilt('admin', ['reconcile'], cluster.settings)).code).toBe(0);
-  for (const { guardian, child, phones, promised } of families) {
+  for (const { guardian, child, phones, promised, goalId, saveIds } of families) {
     const truth = await serverView(child);
     expect(truth.entries.map(describeEntry).sort()).toEqual(promised.sort());
     expect(truth.child.limits[0].spentCents).toBeLessThanOrEqual(BOOKS_CENTS);
+    const saves = await cluster.sql(`SELECT id FROM goal_moves WHERE origin = 'request' AND "goalId" = $1`, [
+      goalId,
+    ]);
+    expect(saves.map(({ id }) => id).sort()).toEqual(saveIds.sort());
     const bankCents = truth.entries.reduce(
       (cents, { transfer, amountCents }) => (transfer ? cents - amountCents : cents),
       BANK_CENTS,

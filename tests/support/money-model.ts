@@ -2,14 +2,25 @@ import * as fc from 'fast-check';
 import { expect } from 'vitest';
 
 import { newId } from './api';
+import {
+  checkSummaries,
+  payArrears,
+  POCKET_MONEY_OPERATIONS,
+  setUpPocketMoney,
+  startLateInMonth,
+} from './pocket-money-model';
 import { newRuledChild } from './ruled-child';
 
 /** Every purchase here is a snack, at one shop. */
 const spentOf = ({ purchases }) =>
-  purchases.reduce((sum, { cost, credits }) => sum + Math.max(0, cost - credits), 0);
+  purchases.reduce(
+    (sum, { cost, credits, lastMonth }) => sum + (lastMonth ? 0 : Math.max(0, cost - credits)),
+    0,
+  );
 
 /** Each operation acts on the server, and then on a model made of plain numbers. */
 const OPERATIONS = {
+  ...POCKET_MONEY_OPERATIONS,
   async deposit({ guardian }, model, cents, twice) {
     await twice((id) => guardian.deposit(cents, id));
     model.bank += cents;
@@ -24,12 +35,13 @@ const OPERATIONS = {
   },
   async takeBack({ child }, model, cents, twice) {
     await twice((id) => child.receive(cents, { id, direction: 'to_guardian' }));
-    if (cents <= model.child) model.move(-cents);
+    if (cents <= model.child - model.saved) model.move(-cents);
   },
   async buy({ child }, model, cents, twice) {
     const id = newId();
     const needsPass = model.limit !== null && spentOf(model) + cents > model.limit;
-    const approved = !model.blocked && cents <= model.child && (!needsPass || cents <= model.pass);
+    const approved =
+      !model.blocked && cents <= model.child - model.saved && (!needsPass || cents <= model.pass);
     expect((await twice(() => child.buy(cents, { id }))).status).toBe(approved ? 'approved' : 'declined');
     if (!approved) return false;
     if (needsPass) model.pass = 0;
@@ -95,7 +107,7 @@ const OPERATIONS = {
     await twice(() => guardian.post(`/children/${child.id}/close`));
     if (model.closed || -model.child > model.bank) return;
     model.move(-model.child);
-    Object.assign(model, { closed: true, pass: 0 });
+    Object.assign(model, { closed: true, pass: 0, saved: 0, unpaid: [] });
   },
 };
 
@@ -106,35 +118,46 @@ export async function checkAgainstMoneyModel(server, runs) {
   );
   await fc.assert(
     fc.asyncProperty(operations, async (steps) => {
+      startLateInMonth(server);
       const family = await newRuledChild(server, { bankCents: 12_000, childCents: 4000 });
+      Object.assign(family, await setUpPocketMoney(server, family));
       const model = {
         bank: 8000,
         child: 4000,
         purchases: [],
         limit: null,
         pass: 0,
+        saved: 0,
+        unpaid: [],
         move: (cents) => Object.assign(model, { bank: model.bank - cents, child: model.child + cents }),
         charge(cents) {
           model.child -= cents;
+          model.saved = Math.max(0, Math.min(model.saved, model.child));
           if (model.closed && model.child > 0) model.move(-model.child);
         },
       };
       const twice = async (call, id = newId()) => (await Promise.all([call(id), call(id)]))[0];
-      for (const [name, cents] of steps) await OPERATIONS[name](family, model, cents, twice);
+      for (const [name, cents] of steps) {
+        await OPERATIONS[name](family, model, cents, twice);
+        await payArrears(family, model);
+      }
 
       expect(await family.guardian.balance()).toBe(model.bank);
       expect(await family.child.state()).toMatchObject({
         balanceCents: model.child,
+        savedCents: model.saved,
         limits: model.limit ? [{ amountCents: model.limit, spentCents: spentOf(model) }] : [],
         passes: model.pass ? [{ amountCents: model.pass }] : [],
         unexplainedCount: model.purchases.filter(({ cost, credits }) => cost > credits).length,
       });
       let balance = 0;
-      for (const [index, entry] of (await family.child.entries()).reverse().entries()) {
+      const entries = (await family.child.entries()).reverse();
+      for (const [index, entry] of entries.entries()) {
         balance += entry.amountCents;
         expect(entry).toMatchObject({ sequence: index + 1, balanceAfterCents: balance });
       }
       expect(balance).toBe(model.child);
+      await checkSummaries(family, model, entries[entries.length >> 1].occurredAt);
     }),
     runs,
   );
