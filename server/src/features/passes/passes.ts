@@ -52,5 +52,7 @@ export function passes(core: Core & LinkNeeds): void {
       child: await passUnasked(core, caller, body(passInput)),
     })),
   );
-  core.onClosing.push((account) => account.change({ passes: [] }));
+  // A pass in a backup may have been used since.
+  for (const steps of [core.onClosing, core.onRestore.child])
+    steps.push((account) => account.change({ passes: [] }));
 }
