@@ -2,6 +2,7 @@ import { found, Refusal } from '../../platform/refusal';
 import { mailGuardians } from '../../core/ledger/mail';
 import { askedUnlessCorrected, type KindRules, type Wish } from '../requests/kind-rules';
 import { USUAL_MAIL } from '../requests/request.letters';
+import { allowCategory } from '../requests/money-requests';
 
 import { openGoal } from './goal-changes';
 import { goalWishLetters, withdrawalLetters } from './goal.letters';
@@ -52,11 +53,12 @@ export const withdrawRequests: KindRules<'withdraw'> = {
     mailGuardians(account, withdrawalLetters(account.child.firstName, amountCents), USUAL_MAIL),
   answer: {
     approvedCents: askedUnlessCorrected,
-    async approve({ account, request, cents }) {
+    async approve({ account, request, approval, cents }) {
       const freedCents = found(cents);
       if (freedCents > request.amountCents) throw new Refusal('amount_above_request');
       const goal = await findOpenGoal(account, found(request.goalId));
       moveSavings(account, goal, -freedCents, 'request', request.id);
+      await allowCategory(account, approval);
     },
   },
 };

@@ -1,8 +1,20 @@
+import type { Approval } from '@pataca/domain';
+
+import type { ChildAccount } from '../../core/ledger/child-account';
 import { mailGuardians } from '../../core/ledger/mail';
 import { applyRestrictions } from '../restrictions/restrictions';
 
 import { askedUnlessCorrected, payUpTo, type KindRules } from './kind-rules';
 import { newRequestLetters, USUAL_MAIL } from './request.letters';
+
+/** Switches on the category that an approval names, if any, so that its money can be spent. */
+export async function allowCategory(
+  account: ChildAccount,
+  { allowCategory: category }: Approval,
+): Promise<void> {
+  if (category)
+    await applyRestrictions(account, { childId: account.child.id, categories: { [category]: true } });
+}
 
 export const moneyRequests: KindRules<'money'> = {
   wish: (_account, { amountCents, reason }) => ({ amountCents, reason }),
@@ -10,14 +22,6 @@ export const moneyRequests: KindRules<'money'> = {
     mailGuardians(account, newRequestLetters(account.child.firstName, amountCents), USUAL_MAIL),
   answer: {
     approvedCents: askedUnlessCorrected,
-    approve(answer) {
-      const { account, request, approval } = answer;
-      const unpaid = payUpTo(request, answer);
-      if (unpaid || !approval.allowCategory) return unpaid;
-      return applyRestrictions(account, {
-        childId: request.childId,
-        categories: { [approval.allowCategory]: true },
-      });
-    },
+    approve: (answer) => payUpTo(answer.request, answer) ?? allowCategory(answer.account, answer.approval),
   },
 };

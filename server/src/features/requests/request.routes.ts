@@ -13,9 +13,7 @@ export function requestRoutes(requests: RequestService): Route[] {
     route('get', '/requests/:id', 'family', async ({ caller, pathId }) => ({
       request: await requests.find(caller, pathId()),
     })),
-    route('post', '/requests', 'child', async ({ caller, body }) => ({
-      request: await requests.ask(caller, body(requestInput)),
-    })),
+    route('post', '/requests', 'child', ({ caller, body }) => requests.ask(caller, body(requestInput))),
     route('post', '/requests/:id/cancel', 'child', async ({ caller, pathId }) => ({
       request: await requests.cancel(caller, pathId()),
     })),

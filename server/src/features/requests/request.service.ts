@@ -1,5 +1,6 @@
 import type {
   Approval,
+  Child,
   MoneyRequest,
   RequestInput,
   RequestKind,
@@ -39,7 +40,8 @@ export class RequestService {
     this.kinds.set(kind, rules);
   }
 
-  async ask(caller: ChildCaller, input: RequestInput): Promise<MoneyRequest> {
+  /** A kind that needs no answer has already changed the account, so that comes too. */
+  async ask(caller: ChildCaller, input: RequestInput): Promise<{ request: MoneyRequest; child?: Child }> {
     const { childId } = caller;
     // The fingerprints that release 1 stored name no kind.
     const kind = input.kind === 'money' ? null : input.kind;
@@ -50,7 +52,9 @@ export class RequestService {
       }),
       ({ account, outcome }) => outcome.once(() => addRequest(account, input, this.rulesOf(input))),
     );
-    return this.find(caller, input.id);
+    const request = await this.find(caller, input.id);
+    if (this.rulesOf(input).answer) return { request };
+    return { request, child: await this.core.accounts.child(caller, childId) };
   }
 
   async approve(caller: Caller, id: string, approval: Approval): Promise<MoneyRequest> {
