@@ -11,6 +11,10 @@ import {
   type DecisionInput,
   type DisputeInput,
   type Entry,
+  type GoalEditInput,
+  type GoalInput,
+  type GoalMoveInput,
+  type GoalMovePage,
   type Guardian,
   type GuardianCardAction,
   type JustificationInput,
@@ -22,6 +26,7 @@ import {
   type PassInput,
   type RequestInput,
   type NewChildInput,
+  type PageQuery,
   type PairedDevice,
   type PairingCode,
   type PairInput,
@@ -112,6 +117,17 @@ export class PatacaApi {
   endAllowance = (id: string, pinHash: string): Promise<{ child: Child }> =>
     this.send('delete', `/allowances/${id}`, undefined, pinHash);
 
+  openGoal = (input: GoalInput, pinHash: string): Promise<{ child: Child }> =>
+    this.send('post', '/goals', input, pinHash);
+  editGoal = (id: string, edits: GoalEditInput, pinHash: string): Promise<{ child: Child }> =>
+    this.send('patch', `/goals/${id}`, edits, pinHash);
+  closeGoal = (id: string, pinHash: string): Promise<{ child: Child }> =>
+    this.send('delete', `/goals/${id}`, undefined, pinHash);
+  moveSavings = (goalId: string, move: GoalMoveInput, pinHash: string): Promise<{ child: Child }> =>
+    this.send('post', `/goals/${goalId}/moves`, move, pinHash);
+  goalMoves = (goalId: string, query: Partial<PageQuery>): Promise<GoalMovePage> =>
+    this.get(`/goals/${goalId}/moves`, query);
+
   statementPage = (query: Partial<StatementQuery>): Promise<StatementPage> => this.get('/statement', query);
   changes = (childId: string, since: number): Promise<Changes> => this.get('/statement', { childId, since });
   totals = (period: TotalsQuery): Promise<StatementTotals> => this.get('/statement/summary', period);
@@ -121,7 +137,8 @@ export class PatacaApi {
 
   requests = (query: Partial<RequestsQuery>): Promise<RequestPage> => this.get('/requests', query);
   request = (id: string): Promise<{ request: MoneyRequest }> => this.get(`/requests/${id}`);
-  ask = (input: RequestInput): Promise<{ request: MoneyRequest }> => this.send('post', '/requests', input);
+  ask = (input: RequestInput): Promise<{ request: MoneyRequest; child?: Child }> =>
+    this.send('post', '/requests', input);
   cancelRequest = (id: string): Promise<{ request: MoneyRequest }> =>
     this.send('post', `/requests/${id}/cancel`, {});
   decide = (id: string, decision: DecisionInput, pinHash?: string): Promise<{ request: MoneyRequest }> =>

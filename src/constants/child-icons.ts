@@ -13,7 +13,7 @@ const PICTURED_AS: Partial<Record<Glyph, DrawingName>> = {
   globe: 'internet',
   hand: 'ask',
   keypad: 'key',
-  repeat: 'night',
+  repeat: 'allowance',
   shapes: 'other',
   undo: 'moneyBack',
 };

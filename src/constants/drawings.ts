@@ -1,4 +1,5 @@
 import night from '@lobehub/fluent-emoji-3d/assets/1f319.webp';
+import wish from '@lobehub/fluent-emoji-3d/assets/1f320.webp';
 import bonus from '@lobehub/fluent-emoji-3d/assets/1f331.webp';
 import meal from '@lobehub/fluent-emoji-3d/assets/1f35d.webp';
 import iceCream from '@lobehub/fluent-emoji-3d/assets/1f366.webp';
@@ -41,6 +42,7 @@ import search from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
 import key from '@lobehub/fluent-emoji-3d/assets/1f511.webp';
 import lock from '@lobehub/fluent-emoji-3d/assets/1f512.webp';
 import trash from '@lobehub/fluent-emoji-3d/assets/1f5d1-fe0f.webp';
+import allowance from '@lobehub/fluent-emoji-3d/assets/1f5d3-fe0f.webp';
 import ask from '@lobehub/fluent-emoji-3d/assets/1f64b.webp';
 import send from '@lobehub/fluent-emoji-3d/assets/1f680.webp';
 import transport from '@lobehub/fluent-emoji-3d/assets/1f68c.webp';
@@ -137,6 +139,8 @@ const SIGNS = {
   moneyBack,
   purse,
   piggy,
+  wish,
+  allowance,
   bonus,
   task,
   waiting,

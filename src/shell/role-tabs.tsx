@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { TabStrip, type TabSpec } from '@/components/tab-strip';
 import { selectUnexplainedCount } from '@/features/explanations/explanation.selectors';
+import { selectNewlyReachedCount } from '@/features/goals/reached-news';
 import { selectUnseenAnswers } from '@/features/requests/request.service';
 import { useTexts } from '@/i18n/use-texts';
 import { selectOwnAccount, selectPendingCount } from '@/store/family.selectors';
@@ -16,6 +17,7 @@ function RoleTabStrip({ current }: { current: string | undefined }): ReactNode {
   const pending = usePhoneState(selectPendingCount);
   const unseenAnswers = usePhoneState(selectUnseenAnswers).length;
   const unexplained = usePhoneState((state) => selectUnexplainedCount(state, selectOwnAccount(state)));
+  const newlyReached = usePhoneState(selectNewlyReachedCount);
   const tab = (
     label: keyof typeof labels,
     icon: TabSpec['icon'],
@@ -39,10 +41,10 @@ function RoleTabStrip({ current }: { current: string | undefined }): ReactNode {
     : [
         tab('statement', 'statement', '/statement', { count: unexplained }),
         tab('ask', 'ask', '/ask', { main: true }),
-        tab('requests', 'requests', '/requests', { count: unseenAnswers }),
+        tab('piggyBank', 'piggy', '/piggy-bank', { count: newlyReached }),
         tab('card', 'card', '/my-card'),
       ];
-  return <TabStrip tabs={[tab('home', 'home', '/'), ...tabs]} />;
+  return <TabStrip tabs={[tab('home', 'home', '/', { count: isGuardian ? 0 : unseenAnswers }), ...tabs]} />;
 }
 
 export function RoleTabs(): ReactNode {
@@ -57,6 +59,7 @@ export function RoleTabs(): ReactNode {
         <Tabs.Screen name="settings" />
       </Tabs.Protected>
       <Tabs.Protected guard={!isGuardian}>
+        <Tabs.Screen name="piggy-bank" />
         <Tabs.Screen name="my-card" />
       </Tabs.Protected>
     </Tabs>

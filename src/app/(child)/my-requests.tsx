@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { MyRequestsScreen } from '@/features/requests/components/my-requests-screen';
-
-export default function MyRequests(): ReactNode {
-  return <MyRequestsScreen exit="back" />;
-}
+export { MyRequestsScreen as default } from '@/features/requests/components/my-requests-screen';

@@ -19,6 +19,17 @@ const USUAL: Picture[] = [
   'drink',
 ];
 
+export const SAVED_UP_FOR: Picture[] = [
+  'bicycle',
+  'toy',
+  'game',
+  'sport',
+  'book',
+  'outing',
+  'clothes',
+  'gift',
+];
+
 const ALSO_SOLD: Partial<Record<Category, Picture[]>> = {
   restaurants: ['snack', 'drink', 'ice_cream'],
   snack_bars: ['drink', 'ice_cream', 'sweet'],

@@ -44,7 +44,9 @@ function post({ id, message, audio, photo }: QueuedItem): Thunk {
     if (message.kind === 'request') {
       const { about, ...wish } = message;
       const input = { id, ...wish, ...paths, kind: 'money', ...about } as RequestInput;
-      dispatch(received({ requests: [(await api.ask(input)).request] }));
+      const { request, child } = await api.ask(input);
+      // A saving is in no list of requests. It shows in the account that comes with it.
+      dispatch(received({ children: child && [child], requests: request.kind === 'save' ? [] : [request] }));
       return;
     }
     const target = { id, targetType: 'entry', targetId: message.entryId } as const;

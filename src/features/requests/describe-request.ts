@@ -43,6 +43,9 @@ export function storyOf(
   const paid = loweredCentsOf(onServer);
   return {
     title: nickname && titleNaming ? titleNaming(nickname) : title,
-    detail: paid ? t.requests.gotLess(t.format.money(amountCents), t.format.money(paid)) : detail,
+    detail:
+      paid && kind !== 'goal'
+        ? t.requests.gotLess(t.format.money(amountCents), t.format.money(paid))
+        : detail,
   };
 }

@@ -17,9 +17,9 @@ export const KIND_LOOKS: Record<MoneyRequest['kind'], KindLook> = {
   money: { icon: 'hand', picture: 'other' },
   purchase: { icon: 'shop', picture: 'market', urgent: true },
   lost_card: { icon: 'card', picture: 'card', urgent: true },
-  goal: { icon: 'gift', picture: 'gift' },
-  save: { icon: 'moneyIn', picture: 'purse' },
-  withdraw: { icon: 'moneyOut', picture: 'purse' },
+  goal: { icon: 'piggy', picture: 'wish' },
+  save: { icon: 'piggy', picture: 'piggy' },
+  withdraw: { icon: 'piggy', picture: 'piggy' },
   task: { icon: 'task', picture: 'task' },
   unknown: { icon: 'hand', picture: 'other' },
 };

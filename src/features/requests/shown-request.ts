@@ -34,7 +34,8 @@ function shownFromQueue({
   cancelled,
   refusal,
 }: QueuedItem): ShownRequest[] {
-  if (message.kind !== 'request') return [];
+  // A saving shows in its goal, unless it was refused.
+  if (message.kind !== 'request' || (message.about?.kind === 'save' && !refusal)) return [];
   const standing = cancelled ? 'cancelling' : refusal ? 'unsent' : 'queued';
   return [
     {

@@ -40,8 +40,9 @@ export function ChildGroups({ child }: { child: Child }): ReactNode {
   const now = useNow();
   const offline = useOfflineReason();
   const cardState = child.card?.state ?? 'none';
-  const open = (page: 'tasks' | 'card' | 'restrictions' | 'statement' | 'devices' | 'edit') => (): void =>
-    router.navigate(`/child/${child.id}/${page}`);
+  const open =
+    (page: 'goals' | 'tasks' | 'card' | 'restrictions' | 'statement' | 'devices' | 'edit') => (): void =>
+      router.navigate(`/child/${child.id}/${page}`);
 
   const statement: Link = {
     emblem: { icon: 'statement', ink: 'accent' },
@@ -60,6 +61,15 @@ export function ChildGroups({ child }: { child: Child }): ReactNode {
             title: t.allowances.title,
             detail: allowancesGist(child, now, t),
             onPress: () => openAllowances(child),
+          },
+          {
+            emblem: { icon: 'piggy', ink: 'accent' },
+            title: t.goals.title,
+            detail:
+              child.goals.length > 0
+                ? t.goals.gist(child.goals.length, t.format.money(child.savedCents))
+                : t.goals.invitation,
+            onPress: open('goals'),
           },
           {
             emblem: { icon: 'task', ink: 'accent' },

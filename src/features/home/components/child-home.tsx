@@ -10,6 +10,7 @@ import { useCountdown } from '@/features/allowances/use-countdown';
 import { cardStory } from '@/features/card/card-story';
 import { CommandNotices } from '@/features/commands/components/command-notices';
 import { selectUnexplainedCount } from '@/features/explanations/explanation.selectors';
+import { NearestGoal } from '@/features/goals/components/nearest-goal';
 import { RoomTiles } from '@/features/limits/components/room-tiles';
 import { useRooms } from '@/features/limits/use-rooms';
 import { SwitchPersonButton } from '@/features/people/components/switch-person-button';
@@ -43,7 +44,8 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
   const toDo = tasks.filter(({ standing }) => standing === 'toDo').length;
   const says = [
     t.home.greeting(child.firstName),
-    child.balanceCents > 0 ? t.spoken.youHave(t.format.money(child.balanceCents)) : t.spoken.noMoney,
+    child.availableCents > 0 ? t.spoken.youHave(t.format.money(child.availableCents)) : t.spoken.noMoney,
+    child.savedCents > 0 && t.piggy.total(t.format.money(child.savedCents)),
     ...(belowZero ? Object.values(belowZero) : []),
     countdown?.sentence,
     ...rooms.map(({ sentence }) => sentence),
@@ -74,6 +76,7 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
       {belowZero && <Notice icon="purse" ink="waiting" {...belowZero} />}
       <Moons countdown={countdown} />
       <RoomTiles rooms={rooms} />
+      <NearestGoal child={child} />
       <TaskTiles tasks={tasks} />
       <Shortcuts items={[shortcut('ask', t.requests.ask), shortcut('statement', t.statement.title)]} />
       <ExplainPrompt child={child} />

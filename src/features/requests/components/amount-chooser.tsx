@@ -19,7 +19,12 @@ import { CashBuilder } from './cash-builder';
 const QUICK_CENTS = [500, 1000, 2000, 5000];
 const KEYPAD_FACE = '123';
 
-export function AmountChooser({ error, ...amount }: FieldBinding): ReactNode {
+interface Props extends FieldBinding {
+  question: string;
+  quickCents?: number[];
+}
+
+export function AmountChooser({ question, quickCents = QUICK_CENTS, error, ...amount }: Props): ReactNode {
   const words = useTexts().requests;
   const { earlyReader } = useAppStatus();
   const [keypadOpen, setKeypadOpen] = useState(false);
@@ -28,7 +33,7 @@ export function AmountChooser({ error, ...amount }: FieldBinding): ReactNode {
     <TintedCard ink="waiting" style={styles.chooser}>
       <Column>
         <AppText role="heading" kind="heading" centred style={styles.question}>
-          {words.howMuch}
+          {question}
         </AppText>
         <AmountInput
           ownKeypad
@@ -59,7 +64,7 @@ export function AmountChooser({ error, ...amount }: FieldBinding): ReactNode {
           />
         )}
       </Row>
-      {!earlyReader && <QuickAmounts options={QUICK_CENTS} {...amount} />}
+      {!earlyReader && <QuickAmounts options={quickCents} {...amount} />}
       {keypadOpen ? <AmountKeypad {...amount} /> : earlyReader && <CashBuilder {...amount} />}
     </TintedCard>
   );

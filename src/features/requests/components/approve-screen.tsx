@@ -1,5 +1,5 @@
 import { optionalText, TEXT_LIMITS, type MoneyRequest } from '@pataca/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { AmountInput } from '@/components/amount-input';
@@ -9,7 +9,7 @@ import { Facts } from '@/components/facts';
 import { Field } from '@/components/field';
 import { Panel } from '@/components/layout';
 import { showToast } from '@/components/toasts';
-import { PICTURE_CATEGORIES } from '@/constants/category-pictures';
+import { moneyFacts } from '@/features/children/money-facts';
 import { useCommand } from '@/features/commands/use-command';
 import { useBankMoney } from '@/features/transfers/use-bank-money';
 import { useLeave } from '@/hooks/go-back';
@@ -20,22 +20,25 @@ import { selectChild } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 import { approveRequest } from '../answer-commands';
+import { useSwitchOn } from '../use-switch-on';
 
 import { AnswerPage } from './answer-page';
 import { SpendableCheck } from './spendable-check';
 
 /** Pays a request for money or a task's reward, in full or in part. */
 export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode {
-  const { requests, answers, transfers, restrictions, common, format } = useTexts();
+  const t = useTexts();
+  const { requests, answers, transfers, common, format } = t;
   const leave = useLeave();
   const child = usePhoneState((state) => selectChild(state, request.childId));
   const name = child?.firstName ?? '';
   const bankMoney = useBankMoney();
   const guardian = usePhoneState(({ family }) => family.guardian);
-  const [switchesOn, setSwitchesOn] = useState(false);
   const kind = request.kind === 'task' ? 'task' : 'money';
-  const category = kind === 'money' && request.picture ? PICTURE_CATEGORIES[request.picture] : undefined;
-  const allowCategory = switchesOn && category && !child?.categories[category] ? category : undefined;
+  const { allowCategory, consequence, ...spendable } = useSwitchOn(
+    kind === 'money' ? request.picture : null,
+    child,
+  );
   const command = useCommand();
   const form = useCheckedForm({
     initialValues: { cents: format.money(request.amountCents), reply: '' },
@@ -50,9 +53,7 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
         {
           confirm: {
             title: transfers.question.to_child(format.money(cents), name),
-            detail:
-              allowCategory &&
-              answers.unspendable.alsoSwitchesOn(restrictions.categories[allowCategory].name),
+            detail: consequence,
           },
           onDone() {
             showToast({
@@ -66,6 +67,7 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
   });
   const typedCents = format.centsOf(form.values.cents);
   const sendable = typedCents > 0 && typedCents <= request.amountCents;
+  const [toSpend, saved] = moneyFacts(child, t);
   const label = sendable ? answers.approveAndSend(format.money(typedCents)) : requests.approve;
 
   return (
@@ -84,18 +86,12 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
           </AppText>
         </AmountInput>
       </Panel>
-      {child && (
-        <SpendableCheck
-          child={child}
-          category={category}
-          amountCents={typedCents}
-          switchOn={{ on: switchesOn, onFlip: setSwitchesOn }}
-        />
-      )}
+      {child && <SpendableCheck child={child} amountCents={typedCents} {...spendable} />}
       <Facts
         facts={[
-          [transfers.balanceOf(name), child && format.money(child.balanceCents)],
-          [answers.afterwards, child && sendable && format.money(child.balanceCents + typedCents)],
+          toSpend,
+          [answers.afterwards, child && sendable && format.money(child.availableCents + typedCents)],
+          saved,
           [transfers.yourBalance, guardian && bankMoney(guardian.balanceCents)],
         ]}
       />

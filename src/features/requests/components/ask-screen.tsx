@@ -1,4 +1,11 @@
-import { MAX_AMOUNT_CENTS, MAX_PENDING_REQUESTS, TEXT_LIMITS, type Child } from '@pataca/domain';
+import {
+  countCodePoints,
+  MAX_AMOUNT_CENTS,
+  MAX_PENDING_REQUESTS,
+  PICTURES,
+  TEXT_LIMITS,
+  type Child,
+} from '@pataca/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -16,6 +23,7 @@ import { AttachmentComposer } from '@/features/explanations/components/attachmen
 import { PictureChoices } from '@/features/explanations/components/picture-choices';
 import type { Said } from '@/features/explanations/explanation.selectors';
 import { gistOf } from '@/features/explanations/gist';
+import { SAVED_UP_FOR } from '@/features/explanations/offered-pictures';
 import { useMessageForm } from '@/features/explanations/use-message-form';
 import { enqueue } from '@/features/outbox/outbox.service';
 import { useLeave } from '@/hooks/go-back';
@@ -28,38 +36,51 @@ import { cancelRequest, selectShownRequest, selectWaitingCount, type ShownReques
 
 import { AmountChooser } from './amount-chooser';
 
-/** Leaves out a reason that the app filled in, which would not follow a change of picture. */
-function saidIn({ reason, picture, audio, photo }: ShownRequest, t: Texts): Said {
+const FORMS = {
+  money: { textLimit: TEXT_LIMITS.reason, likely: undefined, quickCents: undefined },
+  goal: { textLimit: TEXT_LIMITS.goalName, likely: SAVED_UP_FOR, quickCents: [2000, 5000, 10_000, 20_000] },
+};
+
+/** Leaves out a reason that the app filled in, which would not follow a change of picture, and one too long for this form. */
+function saidIn({ reason, picture, audio, photo }: ShownRequest, t: Texts, textLimit: number): Said {
   const wordless = { text: null, picture, audio, photo };
-  return gistOf(wordless, t) === reason ? wordless : { ...wordless, text: reason };
+  return gistOf(wordless, t) === reason || countCodePoints(reason) > textLimit
+    ? wordless
+    : { ...wordless, text: reason };
 }
 
-/** The route may suggest `cents` and a `reason`, or name in `mend` an unsent request that this one replaces. */
-export function AskScreen({ child }: { child: Child }): ReactNode {
+/**
+ * The route may suggest `cents` and a `picture`, name a request to start from in `like`,
+ * or name in `mend` an unsent one that this replaces.
+ */
+export function AskScreen({ child, kind = 'money' }: { child: Child; kind?: keyof typeof FORMS }): ReactNode {
   const t = useTexts();
-  const words = t.requests;
+  const words = { ...t.requests, ...(kind === 'goal' && t.piggy.wish) };
+  const { textLimit, likely, quickCents } = FORMS[kind];
   const dispatch = usePhoneDispatch();
-  const { reason, mend } = useLocalSearchParams<{ reason?: string; mend?: string }>();
+  const { picture, like, mend } = useLocalSearchParams<{ picture?: string; like?: string; mend?: string }>();
   const replaced = usePhoneState((state) => selectShownRequest(state, mend));
+  const model = usePhoneState((state) => selectShownRequest(state, mend ?? like));
   const suggestedCents = useSuggestedCents();
-  const waiting = usePhoneState(selectWaitingCount) - Number(replaced?.standing === 'queued');
+  const waiting =
+    usePhoneState((state) => selectWaitingCount(state, kind)) - Number(replaced?.standing === 'queued');
   const showRequest = useLeave((id: string) => router.replace(`/request/${id}`));
   const amount = useAmountRule({
     missing: words.needsAmount,
     tooMuch: words.aboveCeiling(t.format.roundMoney(MAX_AMOUNT_CENTS)),
   });
   const form = useMessageForm({
-    name: ['ask', mend, suggestedCents, reason].join(' '),
-    said: replaced ? saidIn(replaced, t) : { text: reason && String(reason) },
+    name: ['ask', kind, mend, like, suggestedCents, picture].join(' '),
+    said: model ? saidIn(model, t, textLimit) : { picture: PICTURES.find((each) => each === picture) },
     queuedId: mend,
-    textLimit: TEXT_LIMITS.reason,
+    textLimit,
     more: {
       schema: z.object({ amount }),
-      values: { amount: useAmountText()(replaced?.amountCents ?? suggestedCents) },
+      values: { amount: useAmountText()(model?.amountCents ?? suggestedCents) },
     },
     async onSubmit(said, { amount: amountCents }) {
       const wish = { amountCents, reason: gistOf(said, t), picture: said.picture ?? 'other' };
-      const id = await dispatch(enqueue(child.id, { kind: 'request', ...wish }, said));
+      const id = await dispatch(enqueue(child.id, { kind: 'request', ...wish, about: { kind } }, said));
       if (replaced) await dispatch(cancelRequest(replaced.id));
       showRequest(id);
     },
@@ -94,16 +115,16 @@ export function AskScreen({ child }: { child: Child }): ReactNode {
   );
   return (
     <Page title={words.ask} exit="close" says={says} action={<IconButton {...myRequests} />} footer={footer}>
-      <AmountChooser {...form.field('amount')} />
+      <AmountChooser question={words.howMuch} quickCents={quickCents} {...form.field('amount')} />
       <Section title={words.whatFor}>
-        <PictureChoices label={words.whatFor} chosen={form.picture} onChoose={form.choose} />
+        <PictureChoices label={words.whatFor} likely={likely} chosen={form.picture} onChoose={form.choose} />
         {form.lacksContent && <ErrorLine>{words.needsReason}</ErrorLine>}
         <AttachmentComposer draft={form.media} trouble={form.fileTrouble} />
         <Field
           icon="edit"
           label={words.reason}
           placeholder={words.reasonHint}
-          limit={TEXT_LIMITS.reason}
+          limit={textLimit}
           {...form.field('text')}
         />
       </Section>
@@ -111,3 +132,5 @@ export function AskScreen({ child }: { child: Child }): ReactNode {
     </Page>
   );
 }
+
+export const WishScreen = ({ child }: { child: Child }): ReactNode => <AskScreen child={child} kind="goal" />;

@@ -22,6 +22,7 @@ import { useAnswerSeen } from '../use-answer-seen';
 
 import { CancelButton } from './cancel-button';
 import { GuardianReply } from './guardian-reply';
+import { canWish, SaveUpButton } from './save-up-button';
 import { WishLine } from './wish-line';
 
 interface Props {
@@ -29,10 +30,12 @@ interface Props {
   child: Child;
   /** The form that reopens it when it can't be sent, for a kind other than `money`. */
   mendAt?: Href;
+  /** What the answer leads to, in place of Done. */
+  next?: { says: string; button: ReactNode };
 }
 
 /** One of a child's own requests, from the moment it is sent to its answer. */
-export function MyRequestPage({ request, child, mendAt }: Props): ReactNode {
+export function MyRequestPage({ request, child, mendAt, next }: Props): ReactNode {
   const t = useTexts();
   const words = t.requests;
   const { id, kind, standing, reason, amountCents, onServer } = request;
@@ -42,6 +45,8 @@ export function MyRequestPage({ request, child, mendAt }: Props): ReactNode {
   const { title, detail } = storyOf(request, child, t);
   const asked = t.requestKinds[kind].asked(t.format.money(amountCents), reason);
   const shownCents = onServer?.approvedAmountCents ?? amountCents;
+  const arrived = standing === 'approved' && kind !== 'goal';
+  const offersSaving = standing === 'declined' && (kind === 'money' || kind === 'purchase') && canWish(child);
   const unpaid = standing === 'declined' || standing === 'cancelled';
   const form: Href | undefined = kind === 'money' ? { pathname: '/ask', params: { mend: id } } : mendAt;
 
@@ -50,8 +55,15 @@ export function MyRequestPage({ request, child, mendAt }: Props): ReactNode {
     ...(trouble ? [trouble.title, trouble.reason, trouble.refused && t.outbox.says.mend] : [title, detail]),
     onServer?.guardianReply && words.says.reply(onServer.guardianReply),
     isWaiting(request) && words.says.cancel,
+    offersSaving && t.piggy.says.saveUp,
+    next?.says,
   ];
-  const footer = standing !== 'unsent' && <Button icon="check" label={t.common.done} onPress={goBack} />;
+  const footer = standing !== 'unsent' && (
+    <>
+      {offersSaving && <SaveUpButton like={id} />}
+      {next?.button ?? <Button icon="check" label={t.common.done} onPress={goBack} />}
+    </>
+  );
 
   return (
     <Page title={words.one} exit="close" says={says} footer={footer}>
@@ -64,12 +76,8 @@ export function MyRequestPage({ request, child, mendAt }: Props): ReactNode {
         <GuardianReply request={request} />
         <Panel style={styles.wish}>
           <WishLine request={request} says={asked}>
-            <Amount
-              size="card"
-              ink={standing === 'approved' ? 'moneyIn' : unpaid ? 'quiet' : 'text'}
-              struck={unpaid}
-            >
-              {t.format[standing === 'approved' ? 'signedMoney' : 'money'](shownCents)}
+            <Amount size="card" ink={arrived ? 'moneyIn' : unpaid ? 'quiet' : 'text'} struck={unpaid}>
+              {t.format[arrived ? 'signedMoney' : 'money'](shownCents)}
             </Amount>
           </WishLine>
           {!unpaid && <Cash cents={shownCents} centred />}

@@ -15,7 +15,7 @@ import { RequestRow } from './request-row';
 
 const MOST_SPOKEN = 3;
 
-export function MyRequestsScreen({ exit }: { exit?: 'back' }): ReactNode {
+export function MyRequestsScreen(): ReactNode {
   const t = useTexts();
   const words = t.requests;
   const requests = usePhoneState(selectShownRequests);
@@ -30,11 +30,11 @@ export function MyRequestsScreen({ exit }: { exit?: 'back' }): ReactNode {
 
   const empty = (
     <Spotlight icon="requests" title={words.noneOfMine} detail={words.noneOfMineDetail}>
-      <Button icon="hand" label={words.ask} onPress={() => router[exit ? 'dismissTo' : 'navigate']('/ask')} />
+      <Button icon="hand" label={words.ask} onPress={() => router.dismissTo('/ask')} />
     </Spotlight>
   );
   return (
-    <Page title={words.mine} exit={exit} says={says} holdsList>
+    <Page title={words.mine} exit="back" says={says} holdsList>
       <RequestList items={requests} empty={empty} offsetRef={offsetRef} withHistory>
         {(request, onScreen) => <RequestRow request={request} onScreen={onScreen} />}
       </RequestList>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Drawing } from '@/components/drawing';
@@ -26,9 +26,18 @@ interface Props {
 export function WishLine({ request, numberOfLines, children, ...touchable }: Props): ReactNode {
   const { format } = useTexts();
   const now = useNow();
+  const { icon, picture } = KIND_LOOKS[request.kind];
   return (
     <Touchable style={styles.line} {...touchable}>
-      <Drawing name={request.picture ?? KIND_LOOKS[request.kind].picture} size={52} />
+      <View>
+        <Drawing name={request.picture ?? picture} size={52} />
+        {/* Without words, a wish or a withdrawal would look like a request for money. */}
+        {request.picture && icon === 'piggy' && (
+          <View style={styles.badge}>
+            <Drawing name={picture} size={26} />
+          </View>
+        )}
+      </View>
       <Column style={styles.words}>
         <AppText kind="strong" numberOfLines={numberOfLines}>
           {request.reason}
@@ -50,5 +59,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: gaps.md,
   },
+  badge: { position: 'absolute', right: -gaps.xs, bottom: -gaps.xs },
   words: { flexGrow: 1, flexBasis: 104 },
 });

@@ -59,6 +59,7 @@ export const common = {
     ask: 'Ask',
     requests: 'Requests',
     settings: 'Settings',
+    piggyBank: 'Piggy bank',
     card: 'Card',
   },
   discard: {

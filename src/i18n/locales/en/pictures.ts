@@ -54,6 +54,8 @@ export const pictures = {
     moneyBack: 'Money came back',
     purse: 'My money',
     piggy: 'Piggy bank',
+    wish: 'Wish',
+    allowance: 'Allowance',
     bonus: 'Prize for saving',
     task: 'Task',
     waiting: 'Waiting',

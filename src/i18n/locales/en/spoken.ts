@@ -1,7 +1,7 @@
 /** What the speaker button says. It points at pictures, since whoever listens may not read. */
 export const spoken = {
   youHave: (amount: string): string => `You have ${amount} to spend.`,
-  noMoney: 'You have no money right now.',
+  noMoney: 'You have no money to spend right now.',
   newAnswer: 'Your request has an answer! Tap the mailbox to see it.',
   toExplain: 'Tap the thinking face to tell what you bought.',
   homeActions: 'To ask for money, tap the raised hand. To see what happened, tap the paper.',

@@ -5,8 +5,12 @@ export const statement = {
   emptyDetail: 'Money that comes in or goes out shows here at once.',
   showAll: 'Show all',
   kinds: {
-    transfer_in: (_guardian: string): string => 'Transfer',
+    transfer_in: (guardian: string, isOneOfSeveral: boolean): string =>
+      isOneOfSeveral ? `Transfer from ${guardian}` : 'Transfer',
     transfer_out: (_guardian: string): string => 'Back to guardian',
+    allowance: 'Allowance',
+    task: 'Task',
+    bonus: 'Savings bonus',
     unknown: 'Movement',
   },
   approvedRequest: 'Request approved',

@@ -1,12 +1,14 @@
 import type * as en from '../en';
 
 import { disputesForChild } from './disputes';
+import { goalsForChild } from './goals';
 import { home } from './home';
 import { purchasesForChild } from './purchases';
 import { statement } from './statement';
 
 export const childWords: typeof en.childWords = {
   disputes: disputesForChild,
+  goals: goalsForChild,
   purchases: purchasesForChild,
   home: { ...home, balance: 'Para gastar', latest: 'O que aconteceu' },
   statement: {
@@ -20,6 +22,7 @@ export const childWords: typeof en.childWords = {
     emptyDetail: 'O dinheiro que chega e que sai aparece aqui na hora.',
     kinds: {
       ...statement.kinds,
+      bonus: 'Prêmio por guardar',
       transfer_in: (guardian) => `${guardian} mandou`,
       transfer_out: (guardian) => `${guardian} pegou de volta`,
     },

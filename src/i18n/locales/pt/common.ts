@@ -22,6 +22,7 @@ export const common: typeof en.common = {
     ask: 'Pedir',
     requests: 'Pedidos',
     settings: 'Ajustes',
+    piggyBank: 'Cofrinho',
     card: 'Cartão',
   },
   discard: {

@@ -9,6 +9,7 @@ export { common } from './common';
 export { disputes } from './disputes';
 export { explanations } from './explanations';
 export { format } from './format';
+export { goals, piggy } from './goals';
 export { home } from './home';
 export { limits } from './limits';
 export { lock } from './lock';

@@ -54,6 +54,8 @@ export const pictures: typeof en.pictures = {
     moneyBack: 'O dinheiro voltou',
     purse: 'Meu dinheiro',
     piggy: 'Cofrinho',
+    wish: 'Desejo',
+    allowance: 'Mesada',
     bonus: 'Prêmio por guardar',
     task: 'Tarefa',
     waiting: 'Esperando',

@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const spoken: typeof en.spoken = {
   youHave: (amount) => `Você tem ${amount} para gastar.`,
-  noMoney: 'Agora você está sem dinheiro.',
+  noMoney: 'Agora você está sem dinheiro para gastar.',
   newAnswer: 'Seu pedido tem resposta! Toque na caixa de correio para ver.',
   toExplain: 'Toque na carinha pensando para contar o que você comprou.',
   homeActions: 'Para pedir dinheiro, toque na mão levantada. Para ver o que aconteceu, toque no papelzinho.',

@@ -7,8 +7,12 @@ export const statement: typeof en.statement = {
   emptyDetail: 'O dinheiro que entra e sai aparece aqui na hora.',
   showAll: 'Mostrar tudo',
   kinds: {
-    transfer_in: () => 'Transferência',
+    transfer_in: (guardian, isOneOfSeveral) =>
+      isOneOfSeveral ? `Transferência de ${guardian}` : 'Transferência',
     transfer_out: () => 'Devolução ao responsável',
+    allowance: 'Mesada',
+    task: 'Tarefa',
+    bonus: 'Bônus do cofrinho',
     unknown: 'Movimentação',
   },
   approvedRequest: 'Pedido aprovado',

@@ -1,0 +1,14 @@
+import type { Child } from '@pataca/domain';
+
+import type { Texts } from '@/i18n/use-texts';
+
+type Fact = [label: string, amount: string | undefined];
+
+/** A child's money for a guardian: what can be spent, and any savings beside it. */
+export function moneyFacts(child: Child | undefined, { transfers, goals, format }: Texts): [Fact, Fact] {
+  const label = child?.savedCents ? goals.canSpend : transfers.balanceOf;
+  return [
+    [label(child?.firstName ?? ''), child && format.money(child.availableCents)],
+    [goals.inPiggyBank, child?.savedCents ? format.money(child.savedCents) : undefined],
+  ];
+}

@@ -1,0 +1,127 @@
+import { bonusCentsOf, roomInGoal } from '@pataca/domain';
+import { parseISO } from 'date-fns/parseISO';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { Panel, Row } from '@/components/layout';
+import { ListAction } from '@/components/list-item';
+import { Notice } from '@/components/notice';
+import { Page } from '@/components/page';
+import { openAllowances } from '@/features/allowances/open-allowance';
+import { nicknameOf } from '@/features/children/nickname-of';
+import { useCommand } from '@/features/commands/use-command';
+import { RequestCard } from '@/features/requests/components/request-card';
+import { selectPendingRequests } from '@/features/requests/request.service';
+import { OnlineButton } from '@/features/sync/components/online-button';
+import { useRefresher } from '@/features/sync/use-refresher';
+import { useNow } from '@/hooks/use-now';
+import { useTexts } from '@/i18n/use-texts';
+import { usePhoneState } from '@/store/hooks';
+
+import { allowancesToGo } from '../allowances-to-go';
+import { describeOutlook } from '../describe-goal';
+import { closeGoal } from '../goal-commands';
+
+import { GoalHero } from './goal-hero';
+import { GoalMoves } from './goal-moves';
+import type { GoalProps } from './goal-route';
+
+/** What goes in by itself, or the way to set that up. */
+function StandingIncome({ goal, child }: GoalProps): ReactNode {
+  const t = useTexts();
+  const { bonus, fromAllowance } = t.goals;
+  const now = useNow();
+  const isPayer = usePhoneState(({ family }) => family.guardian?.id === goal.bonusGuardianId);
+  const { bonusPercent, bonusDueOn, unpaidOn, unpaidCents } = goal;
+  const dayOf = (date: string): string => t.format.date(parseISO(date));
+  const outlook = allowancesToGo(goal, child.allowances, now);
+  const terms = bonusDueOn && [
+    bonus.rate(bonusPercent),
+    bonusCentsOf(goal) > 0 && bonus.next(t.format.money(bonusCentsOf(goal)), dayOf(bonusDueOn)),
+    !isPayer && bonus.paidBy(nicknameOf(child, t, goal.bonusGuardianId)),
+  ];
+
+  return (
+    <Panel>
+      <ListAction
+        emblem={{ icon: 'repeat', ink: 'accent' }}
+        {...(outlook?.automaticCents.length ? describeOutlook(outlook, t) : fromAllowance)}
+        onPress={() => openAllowances(child)}
+      />
+      <ListAction
+        emblem={{ icon: 'bonus', ink: 'accent' }}
+        title={bonus.title}
+        detail={terms ? terms.filter(Boolean).join(' · ') : bonus.none}
+        onPress={() => router.navigate(`/goal/${goal.id}/edit`)}
+      />
+      {unpaidOn && (
+        <Notice
+          icon="clock"
+          ink="waiting"
+          text={bonus.unpaid(t.format.money(unpaidCents), dayOf(unpaidOn))}
+        />
+      )}
+    </Panel>
+  );
+}
+
+export function GuardianGoalScreen({ goal, child }: GoalProps): ReactNode {
+  const t = useTexts();
+  const words = t.goals;
+  const closing = useCommand();
+  const refresher = useRefresher();
+  const asked = usePhoneState(selectPendingRequests).filter(({ goalId }) => goalId === goal.id);
+  const open = (page: 'put-in' | 'take-out' | 'edit') => (): void =>
+    router.navigate(`/goal/${goal.id}/${page}`);
+  const [reached, hasNoMoney] = [roomInGoal(goal) === 0, child.availableCents <= 0];
+
+  function close(): void {
+    const command = closeGoal(goal);
+    const detail =
+      goal.savedCents > 0 ? words.close.detail(child.firstName, t.format.money(goal.savedCents)) : undefined;
+    void closing.send(command, { confirm: { title: `${command.label(t, child.firstName)}?`, detail } });
+  }
+
+  return (
+    <Page
+      title={goal.name}
+      exit="back"
+      action={<IconButton icon="edit" label={words.edit} onPress={open('edit')} />}
+      refreshControl={refresher}
+    >
+      <GoalHero goal={goal} />
+      <Row gap="sm" wrap>
+        <Button
+          grow
+          look="tonal"
+          icon="moneyOut"
+          label={words.move.out.title}
+          disabled={goal.savedCents === 0}
+          onPress={open('take-out')}
+        />
+        <Button
+          grow
+          icon="piggy"
+          label={words.move.in.title}
+          disabled={reached || hasNoMoney}
+          onPress={open('put-in')}
+        />
+      </Row>
+      {hasNoMoney && !reached && (
+        <AppText kind="detail" ink="quiet" centred>
+          {words.move.nothingToSave(child.firstName)}
+        </AppText>
+      )}
+      {asked.map((request) => (
+        <RequestCard key={request.id} request={request} />
+      ))}
+      {!reached && <StandingIncome goal={goal} child={child} />}
+      <GoalMoves goal={goal} child={child} />
+      <OnlineButton look="danger" label={words.close.label} {...closing.button} onPress={close} />
+      {closing.sheet}
+    </Page>
+  );
+}
