@@ -17,7 +17,7 @@ const REMEDIES: Partial<Record<ProblemCode, Measure[]>> = {
     ({ family }, childId) =>
       family.children
         .filter(({ id }) => id === (childId ?? id))
-        .reduce((sum, child) => sum + child.balanceCents, 0),
+        .reduce((sum, child) => sum + child.availableCents, 0),
   ],
 };
 

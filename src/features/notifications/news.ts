@@ -1,4 +1,4 @@
-import type { Changes, Child, Entry } from '@pataca/domain';
+import { roomInGoal, type Changes, type Child, type Entry } from '@pataca/domain';
 import type { Href } from 'expo-router';
 
 import type { ToastSpec } from '@/components/toasts';
@@ -9,7 +9,7 @@ import { isFreshDecline } from '@/features/rescue/till-news';
 import { describeEntry } from '@/features/statement/describe-entry';
 import { isMainEntry } from '@/features/statement/purchase-steps';
 import type { Texts } from '@/i18n/use-texts';
-import { selectEntries } from '@/store/family.selectors';
+import { selectChild, selectEntries } from '@/store/family.selectors';
 import type { PhoneState } from '@/store/root-reducer';
 import { selectIsGuardian } from '@/store/session.slice';
 
@@ -45,13 +45,15 @@ function forGuardian({ child, entries, requests }: Changes, t: Texts): News | nu
 
 function forChild({ child, entries, requests }: Changes, t: Texts): News | null {
   const entry = entries.find(({ kind }) => kind === 'transfer_in');
-  if (entry)
+  if (entry) {
+    const { emblem, title } = describeEntry(entry, t, child);
     return {
-      icon: 'moneyIn',
+      icon: emblem.icon,
       title: t.notifications.moneyArrived(t.format.money(entry.amountCents)),
-      detail: entry.transfer?.note ?? describeEntry(entry, t, child).title,
+      detail: entry.transfer?.note ? `${title}: ${entry.transfer.note}` : title,
       href: entry.transfer?.requestId ? `/request/${entry.transfer.requestId}` : `/entry/${entry.id}`,
     };
+  }
 
   const refused = entries.find(({ kind, purchase }) => kind === 'card_decline' && !purchase?.cardLost);
   // A fresh one comes up by itself.
@@ -67,6 +69,17 @@ function forChild({ child, entries, requests }: Changes, t: Texts): News | null 
   if (blocked)
     return { icon: 'lock', title: t.requestKinds.lost_card.approved, href: `/request/${blocked.id}` };
 
+  const granted = requests.find(
+    ({ kind, status }) => (kind === 'goal' || kind === 'withdraw') && status === 'approved',
+  );
+  if (granted)
+    return {
+      icon: 'piggy',
+      title: t.requests.stories.approved.title,
+      detail: t.requestKinds[granted.kind].approved,
+      href: `/request/${granted.id}`,
+    };
+
   const declined = requests.find(({ status }) => status === 'declined');
   return declined
     ? {
@@ -76,6 +89,15 @@ function forChild({ child, entries, requests }: Changes, t: Texts): News | null 
         href: `/request/${declined.id}`,
       }
     : null;
+}
+
+function goalReached({ child }: Changes, before: PhoneState, t: Texts): News | null {
+  const held = selectChild(before, child.id);
+  if (!held || held.revision >= child.revision) return null;
+  const unreached = held.goals.filter((goal) => roomInGoal(goal) > 0).map(({ id }) => id);
+  const goal = child.goals.find((each) => roomInGoal(each) === 0 && unreached.includes(each.id));
+  const title = selectIsGuardian(before) ? t.goals.reachedBy(child.firstName) : t.goals.reached;
+  return goal ? { icon: 'piggy', title, detail: goal.name, href: `/goal/${goal.id}` } : null;
 }
 
 /** The newest thing in these changes that this phone's owner didn't do and hasn't seen. */
@@ -89,7 +111,8 @@ export function newsIn(changes: Changes, before: PhoneState, t: Texts): News | n
       .filter(({ id, status }) => !seenRequests.some((seen) => seen.id === id && seen.status === status))
       .reverse(),
   };
-  return selectIsGuardian(before) ? forGuardian(unseen, t) : forChild(unseen, t);
+  const reached = goalReached(changes, before, t);
+  return selectIsGuardian(before) ? (forGuardian(unseen, t) ?? reached) : (reached ?? forChild(unseen, t));
 }
 
 export function screenAbout(topic: PushTopic): Href {

@@ -1,11 +1,11 @@
 import { passFor, PASS_MINUTES, type Child, type Pass } from '@pataca/domain';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
-import { CATEGORY_EMBLEMS, type Emblem } from '@/constants/icons';
+import type { Emblem } from '@/constants/icons';
 import { nicknameOf } from '@/features/children/nickname-of';
 import { STANDING_LOOKS, storyOf } from '@/features/requests/describe-request';
 import { isOpen } from '@/features/requests/shown-request';
-import { describeDecline, OBSTACLE_PICTURES } from '@/features/statement/describe-decline';
+import { describeDecline, obstaclePicture } from '@/features/statement/describe-decline';
 import type { Decline, RetryOutlook } from '@/features/statement/retry-outlook';
 import type { Texts } from '@/i18n/use-texts';
 
@@ -49,7 +49,7 @@ export function tillStory(
 
   const stopped = {
     stage: 'stopped',
-    ...(OBSTACLE_PICTURES[obstacle] ?? CATEGORY_EMBLEMS[purchase.category]),
+    ...obstaclePicture(obstacle, purchase, child),
   } as const;
   if (obstacle === 'funds' && passFor(child.passes, purchase, now))
     return {

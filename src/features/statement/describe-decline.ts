@@ -1,15 +1,28 @@
 import { isAdultOnly, type Child, type Purchase } from '@pataca/domain';
 
-import type { Emblem } from '@/constants/icons';
+import { CATEGORY_EMBLEMS, type Emblem } from '@/constants/icons';
 import { nicknameOf } from '@/features/children/nickname-of';
 import type { Texts } from '@/i18n/use-texts';
 
-/** For a child, the picture shows what was in the way. Where there is none here, that is the shop itself. */
-export const OBSTACLE_PICTURES: Partial<Record<NonNullable<Purchase['declineReason']>, Emblem>> = {
+const OBSTACLE_PICTURES: Partial<Record<NonNullable<Purchase['declineReason']>, Emblem>> = {
   blocked: { icon: 'lock', ink: 'waiting' },
   abroad: { icon: 'abroad', ink: 'blue' },
   funds: { icon: 'purse', ink: 'pink' },
 };
+
+/** The child has the money, but some of it is saved. */
+export const restIsSaved = ({ amountCents }: Purchase, child: Child): boolean =>
+  amountCents > child.availableCents && amountCents <= child.balanceCents;
+
+/** For a child, the picture shows what was in the way, which is otherwise the shop itself. */
+export function obstaclePicture(
+  obstacle: keyof typeof OBSTACLE_PICTURES,
+  purchase: Purchase,
+  child: Child,
+): Emblem {
+  if (obstacle === 'funds' && restIsSaved(purchase, child)) return { icon: 'piggy', ink: 'waiting' };
+  return OBSTACLE_PICTURES[obstacle] ?? CATEGORY_EMBLEMS[purchase.category];
+}
 
 interface DeclineWords {
   reason: string;
@@ -33,5 +46,7 @@ export function describeDecline(purchase: Purchase, child: Child | undefined, t:
 
   const reason = declineReasons[declineReason];
   if (isAdultOnly(mcc)) return { reason, forGuardian: adultOnly, forChild: adultOnly };
+  if (declineReason === 'funds' && child && restIsSaved(purchase, child))
+    return { reason, forGuardian: t.goals.restIsSaved, forChild: t.goals.restIsSaved };
   return { reason, forGuardian: declineForGuardian[declineReason], forChild: declineForChild[declineReason] };
 }

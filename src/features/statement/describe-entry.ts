@@ -2,13 +2,13 @@ import { priceOf, type Child, type Entry, type Purchase } from '@pataca/domain';
 
 import { CATEGORY_EMBLEMS, type Emblem } from '@/constants/icons';
 import type { Ink } from '@/constants/tokens';
-import { nicknameOf } from '@/features/children/nickname-of';
 import { explanationOf, type ShownExplanation } from '@/features/explanations/explanation.selectors';
 import { gistOf } from '@/features/explanations/gist';
 import type { Texts } from '@/i18n/use-texts';
 import type { QueuedItem } from '@/store/outbox.slice';
 
 import { describeDecline } from './describe-decline';
+import { nameTransfer } from './name-transfer';
 import { isMainEntry, stepOf } from './purchase-steps';
 import { shopTitle } from './shop-title';
 
@@ -92,15 +92,12 @@ export function describeEntry(
     : { children: t.format.signedMoney(amountCents), ink, struck: false };
   if (purchase)
     return { ...describePurchase(entry, purchase, child, explanationOf(entry, queue), t), amount };
-  const { kinds, statuses } = t.statement;
-  const known = entry.kind !== 'unknown';
-  return {
-    emblem: { icon: ink, ink },
-    title: known
-      ? kinds[amountCents > 0 ? 'transfer_in' : 'transfer_out'](nicknameOf(child, t, transfer?.guardianId))
-      : kinds.unknown,
-    detail: transfer?.requestId ? t.statement.approvedRequest : (transfer?.note ?? null),
-    status: known && transfer?.status !== 'unknown' ? statuses.completed : '',
-    amount,
-  };
+  const known = entry.kind !== 'unknown' && transfer?.status !== 'unknown';
+  return { ...nameTransfer(entry, child, t), status: known ? t.statement.statuses.completed : '', amount };
+}
+
+/** The ledger counts savings too, unlike the large figure. */
+export function balanceAfter({ balanceAfterCents }: Entry, { savedCents }: Child, t: Texts): string {
+  const balance = t.format.money(balanceAfterCents);
+  return savedCents > 0 ? t.goals.withPiggyBank(balance) : balance;
 }

@@ -2,6 +2,7 @@ import type { Entry } from '@pataca/domain';
 
 import type { Texts } from '@/i18n/use-texts';
 
+import { namedCreditOf } from './name-transfer';
 import { stepOf } from './purchase-steps';
 
 /** An entry as one sentence for a child to hear. `title` is its row's. */
@@ -10,7 +11,7 @@ export function tellEntry(entry: Entry, title: string, t: Texts, now: Date): str
   const { spoken, format } = t;
   const day = format.day(occurredAt, now);
   const amount = format.money(Math.abs(amountCents));
-  if (!purchase) return spoken.transfer(day, title, amount);
+  if (!purchase) return spoken.transfer(day, namedCreditOf(entry.transfer) ? `${title}:` : title, amount);
   if (purchase.declineReason) return spoken.declined(day, format.money(purchase.amountCents), title);
   if (stepOf(entry) === 'chargedLater') return t.purchases.chargedMore(day, amount, title);
   return (amountCents > 0 ? spoken.cameBack : spoken.spent)(day, amount, title);

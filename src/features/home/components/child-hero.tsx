@@ -6,6 +6,7 @@ import { Amount } from '@/components/amount';
 import { AppText } from '@/components/app-text';
 import { Cash } from '@/components/cash';
 import { Column, Row } from '@/components/layout';
+import { Pill } from '@/components/pill';
 import { Sayable } from '@/components/sayable';
 import { avatarPaints, corners, gaps, ON_PAINT } from '@/constants/tokens';
 import { CardStatus } from '@/features/card/components/card-status';
@@ -14,34 +15,44 @@ import { useAppStatus } from '@/hooks/use-app-status';
 import { useCounting } from '@/hooks/use-counting';
 import { useTexts } from '@/i18n/use-texts';
 
-/** The balance on the child's colour. Under it stand their animal or, for an early reader, the notes and coins. */
+/** What can be spent, on the child's colour. Under it stand their animal or, for an early reader, the notes and coins. */
 export function ChildHero({ child }: { child: Child }): ReactNode {
-  const { home, format } = useTexts();
+  const { home, goals, format } = useTexts();
   const { earlyReader } = useAppStatus();
   // An early reader would overlook a minus sign, and take a debt for money to spend.
-  const shownCents = earlyReader ? Math.max(0, child.balanceCents) : child.balanceCents;
+  const shownCents = earlyReader ? Math.max(0, child.availableCents) : child.availableCents;
   const cents = useCounting(shownCents);
-  const showsCash = earlyReader && child.balanceCents > 0;
+  const showsCash = earlyReader && shownCents > 0;
+  const label = child.savedCents > 0 ? goals.toSpend : home.balance;
+  const saved = goals.saved(format.money(child.savedCents));
+  const savings = child.savedCents > 0 && (
+    <Sayable says={saved}>
+      <Pill solid icon="piggy" ink="text" label={saved} />
+    </Sayable>
+  );
   const status = <CardStatus card={child.card} solid />;
 
   return (
     <Column testID="balance" style={[styles.hero, { backgroundColor: avatarPaints[child.avatarColor].fill }]}>
       <Row spread gap="sm">
         <AppText aria-hidden kind="strong" style={styles.ink}>
-          {home.balance}
+          {label}
         </AppText>
         {showsCash && status}
       </Row>
-      <Sayable says={`${home.balance}: ${format.money(shownCents)}`}>
+      <Sayable says={`${label}: ${format.money(shownCents)}`}>
         <Amount size="giant" style={styles.ink}>
           {format.money(cents)}
         </Amount>
       </Sayable>
       {showsCash ? (
-        <Cash cents={child.balanceCents} />
+        <>
+          <Cash cents={shownCents} />
+          <Row>{savings}</Row>
+        </>
       ) : (
-        <Row style={styles.foot}>
-          {status}
+        <Row gap="sm" wrap style={styles.foot}>
+          {savings} {status}
           <View style={styles.animal}>
             <Avatar child={child} size={ANIMAL} />
           </View>

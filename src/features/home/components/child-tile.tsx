@@ -21,12 +21,15 @@ export function ChildTile({ child }: { child: Child }): ReactNode {
   return (
     <Panel gap="none" style={styles.tile}>
       <Touchable onPress={() => router.navigate(`/child/${child.id}`)} style={styles.account}>
-        <ChildLine child={child} detail={t.children.age(age)} amount={t.format.money(child.balanceCents)} />
+        <ChildLine child={child} detail={t.children.age(age)} amount={t.format.money(child.availableCents)} />
         <Row gap="sm" wrap>
           {open ? (
             <CardStatus card={child.card} />
           ) : (
             <Pill icon="forbidden" ink="quiet" label={t.children.closed} />
+          )}
+          {child.savedCents > 0 && (
+            <Pill icon="piggy" ink="pink" label={t.goals.saved(t.format.money(child.savedCents))} />
           )}
           {child.pendingRequestCount > 0 && (
             <Pill icon="hand" ink="waiting" label={t.home.pendingCount(child.pendingRequestCount)} />

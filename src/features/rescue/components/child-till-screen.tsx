@@ -16,6 +16,7 @@ import { CancelButton } from '@/features/requests/components/cancel-button';
 import { GuardianReply } from '@/features/requests/components/guardian-reply';
 import { useAnswerSeen } from '@/features/requests/use-answer-seen';
 import { AskToAllow, canAsk } from '@/features/statement/components/ask-to-allow';
+import { SavingRemedy, savingRemedyOf } from '@/features/statement/components/saving-remedy';
 import type { Decline } from '@/features/statement/retry-outlook';
 import { shopTitle } from '@/features/statement/shop-title';
 import { useSeen } from '@/features/statement/use-seen';
@@ -44,15 +45,23 @@ export function ChildTillScreen({ decline, child }: { decline: Decline; child: C
   const [shop, price] = [shopTitle(decline.purchase, t), format.money(decline.purchase.amountCents)];
   const minutes = stage === 'clear' && pass ? minutesLeftOf(pass, now) : null;
   const reply = request?.onServer?.guardianReply;
+  // The wait has no Done, which the second half of a double tap on Ask would press.
+  const waiting = stage === 'asked' && request?.standing !== 'declined';
+  const saving = { purchase: decline.purchase, child, outlook };
+  const savingRemedy = !waiting && savingRemedyOf(saving);
   const says = [
     ...(trouble ? [trouble.title, trouble.reason] : [story.title, story.detail]),
     stage === 'stopped' && statement.moneyIsSafe,
     minutes !== null && till.minutesLeft(minutes),
     reply && t.requests.says.reply(reply),
     canAsk(outlook) && till.says.ask,
+    savingRemedy && t.piggy.says[savingRemedy],
   ];
   const footer = canAsk(outlook) ? (
-    <AskToAllow decline={decline} />
+    <>
+      <AskToAllow decline={decline} />
+      <SavingRemedy {...saving} />
+    </>
   ) : (
     <>
       {paid && !paid.justification && (
@@ -63,6 +72,7 @@ export function ChildTillScreen({ decline, child }: { decline: Decline; child: C
           onPress={() => router.replace(`/explain/${paid.id}`)}
         />
       )}
+      <SavingRemedy {...saving} />
       <Button
         look={stage === 'clear' ? 'filled' : 'tonal'}
         icon="check"
@@ -71,8 +81,6 @@ export function ChildTillScreen({ decline, child }: { decline: Decline; child: C
       />
     </>
   );
-  // The wait has no Done, which the second half of a double tap on Ask would press.
-  const waiting = stage === 'asked' && request?.standing !== 'declined';
 
   return (
     <Page title="" exit="close" says={says} footer={!waiting && footer}>

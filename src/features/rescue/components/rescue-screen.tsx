@@ -11,6 +11,8 @@ import { Section } from '@/components/section';
 import { RequestOutcome } from '@/features/requests/components/request-outcome';
 import { headlineOf } from '@/features/requests/request-kinds';
 import { RetryVerdict } from '@/features/statement/components/retry-verdict';
+import { SavingRemedy } from '@/features/statement/components/saving-remedy';
+import { restIsSaved } from '@/features/statement/describe-decline';
 import { UnblockCard } from '@/features/statement/components/unblock-card';
 import type { Decline } from '@/features/statement/retry-outlook';
 import { useRetryOutlook } from '@/features/statement/use-retry-outlook';
@@ -107,6 +109,9 @@ export function RescueScreen({ decline, child, request }: Props): ReactNode {
               ))}
             </Panel>
           </Section>
+          {restIsSaved(decline.purchase, child) && (
+            <Notice icon="piggy" ink="quiet" text={t.goals.restIsSaved} />
+          )}
           {hitch === 'bank' && (
             <Notice icon="alert" ink="waiting" text={words.bankIsShort(format.money(missingCents))} />
           )}
@@ -115,6 +120,7 @@ export function RescueScreen({ decline, child, request }: Props): ReactNode {
       ) : (
         <RetryVerdict outlook={outlook} child={child} />
       )}
+      <SavingRemedy purchase={decline.purchase} child={child} outlook={outlook} />
       <CoverDebt child={child} />
       {stopped && passable && !deciding && (
         <Button look="tonal" label={words.allowThis} onPress={() => router.replace(`/till/${decline.id}`)} />

@@ -12,7 +12,7 @@ import { newsSeen } from '@/store/seen.slice';
 import { selectTillNews, type TillNews } from '../till-news';
 
 /** Here a child may be recording, aiming the camera or typing a PIN before any draft exists. */
-const FORMS = ['ask', 'explain', 'change-pin'];
+const FORMS = ['ask', 'wish', 'explain', 'change-pin'];
 
 /** Brings the till screen up by itself. Over a form it shows a banner, and waits until the form is left. */
 export function TillWatch(): null {

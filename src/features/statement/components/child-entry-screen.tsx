@@ -14,7 +14,8 @@ import { ExplanationSection } from '@/features/explanations/components/explanati
 import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
 
-import { describeDecline, OBSTACLE_PICTURES } from '../describe-decline';
+import { describeDecline, obstaclePicture } from '../describe-decline';
+import { balanceAfter } from '../describe-entry';
 import { isMainEntry, showsExplanation, stepOf } from '../purchase-steps';
 import { tellEntry } from '../tell-entry';
 import { useEntryWords } from '../use-entry-words';
@@ -35,7 +36,7 @@ export function ChildEntryScreen({ entry, child }: { entry: Entry; child: Child 
   const says = [
     ...story,
     transfer?.note && spoken.message(transfer.note),
-    !why && spoken.leftWith(format.money(entry.balanceAfterCents)),
+    !why && spoken.leftWith(balanceAfter(entry, child, t)),
     !why &&
       purchase?.entryId &&
       purchase.chargedCents !== -entry.amountCents &&
@@ -51,7 +52,7 @@ export function ChildEntryScreen({ entry, child }: { entry: Entry; child: Child 
       {purchase?.declineReason && why ? (
         <>
           <Spotlight
-            {...(OBSTACLE_PICTURES[purchase.declineReason] ?? emblem)}
+            {...obstaclePicture(purchase.declineReason, purchase, child)}
             title={purchase.cardLost ? t.purchases.lostCard.title : statement.notThisTime}
             detail={why}
             says={story}

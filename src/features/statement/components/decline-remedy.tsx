@@ -17,6 +17,7 @@ import { useRetryOutlook } from '../use-retry-outlook';
 
 import { AskToAllow, canAsk } from './ask-to-allow';
 import { RetryVerdict } from './retry-verdict';
+import { SavingRemedy } from './saving-remedy';
 import { UnblockCard } from './unblock-card';
 
 interface Props {
@@ -62,6 +63,7 @@ function ForGuardian({ decline, child, openTill }: Props): ReactNode {
             onPress={() => flip(restriction, true)}
           />
         ))}
+      <SavingRemedy purchase={decline.purchase} child={child} outlook={outlook} />
       {sheet}
     </>
   );
@@ -71,10 +73,18 @@ function ForChild({ decline, child, openTill }: Props): ReactNode {
   const { till } = useTexts();
   const outlook = useRetryOutlook(decline, child);
   const { paid, passable, obstacles, request } = outlook;
-  if (canAsk(outlook)) return <AskToAllow decline={decline} onAsked={openTill} />;
   if (passable && !paid && obstacles.length === 0)
     return <Button icon="card" label={till.tryAgain} onPress={openTill} />;
-  return request && <RequestRow request={request} />;
+  return (
+    <>
+      {canAsk(outlook) ? (
+        <AskToAllow decline={decline} onAsked={openTill} />
+      ) : (
+        request && <RequestRow request={request} />
+      )}
+      <SavingRemedy purchase={decline.purchase} child={child} outlook={outlook} />
+    </>
+  );
 }
 
 /** What can be done on the spot about a declined attempt. */

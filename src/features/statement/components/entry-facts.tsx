@@ -10,6 +10,7 @@ import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 import { selectIsGuardian } from '@/store/session.slice';
 
+import { balanceAfter } from '../describe-entry';
 import { purchaseFacts } from '../purchase-facts';
 
 /** An entry's particulars, and the request that it answered. */
@@ -33,7 +34,7 @@ export function EntryFacts({ entry, child }: { entry: Entry; child: Child }): Re
           ...plain,
           ...(earlyReader ? [] : fine),
           [t.purchases.reference, isGuardian && entry.purchase?.reference],
-          [labels.balanceAfter, format.money(entry.balanceAfterCents)],
+          [labels.balanceAfter, balanceAfter(entry, child, t)],
         ]}
       />
       {request && (

@@ -18,11 +18,11 @@ interface Props extends TypedAmount {
 
 /** The amount being typed, over what it would do or why it can't be sent. */
 export function AmountPreview({ child, direction, ...amount }: Props): ReactNode {
-  const { transfers, format } = useTexts();
+  const { transfers, goals, format } = useTexts();
   const bankCents = usePhoneState(({ family }) => family.guardian?.balanceCents ?? 0);
   const amountCents = format.centsOf(amount.value);
   const toChild = direction === 'to_child';
-  const availableCents = toChild ? bankCents : child.balanceCents;
+  const availableCents = toChild ? bankCents : child.availableCents;
   const bankMoney = useBankMoney();
   const available = (toChild ? bankMoney : format.money)(availableCents);
 
@@ -34,7 +34,7 @@ export function AmountPreview({ child, direction, ...amount }: Props): ReactNode
     return [
       transfers.afterwards(
         child.firstName,
-        format.money(child.balanceCents + (toChild ? amountCents : -amountCents)),
+        format.money(child.availableCents + (toChild ? amountCents : -amountCents)),
       ),
       'quiet',
     ];
@@ -47,6 +47,11 @@ export function AmountPreview({ child, direction, ...amount }: Props): ReactNode
         <AppText aria-live="polite" kind="detail" ink={ink} centred>
           {text}
         </AppText>
+        {child.savedCents > 0 && (amountCents > 0 || !toChild) && (
+          <AppText kind="detail" ink="quiet" centred>
+            {goals.alsoSaved(format.money(child.savedCents))}
+          </AppText>
+        )}
       </AmountInput>
     </Column>
   );

@@ -7,6 +7,7 @@ import { Facts } from '@/components/facts';
 import { Page } from '@/components/page';
 import { Spotlight } from '@/components/spotlight';
 import { RepeatTransfer } from '@/features/allowances/components/repeat-transfer';
+import { moneyFacts } from '@/features/children/money-facts';
 import { goBack } from '@/hooks/go-back';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { useFetched } from '@/hooks/use-fetched';
@@ -55,12 +56,7 @@ export function TransferResult({ tracked, child }: { tracked: TrackedTransfer; c
         ]}
       />
       {balancesAreNew && guardian && (
-        <Facts
-          facts={[
-            [transfers.balanceOf(child.firstName), format.money(child.balanceCents)],
-            [transfers.yourBalance, bankMoney(guardian.balanceCents)],
-          ]}
-        />
+        <Facts facts={[...moneyFacts(child, t), [transfers.yourBalance, bankMoney(guardian.balanceCents)]]} />
       )}
       <RepeatTransfer transfer={outcome} child={child} />
     </Page>

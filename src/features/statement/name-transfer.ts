@@ -1,0 +1,36 @@
+import type { Child, Entry, Transfer } from '@pataca/domain';
+
+import type { Emblem } from '@/constants/icons';
+import { nicknameOf } from '@/features/children/nickname-of';
+import type { Texts } from '@/i18n/use-texts';
+
+const CREDIT_ICONS = { allowance: 'repeat', task: 'task', bonus: 'bonus' } as const;
+
+/** A credit that is known by what it is for, and not by who sent it. */
+export function namedCreditOf(transfer: Transfer | null): keyof typeof CREDIT_ICONS | null {
+  const origin = transfer?.origin;
+  return origin === 'allowance' || origin === 'task' || origin === 'bonus' ? origin : null;
+}
+
+export function nameTransfer(
+  { kind, transfer, amountCents }: Entry,
+  child: Child | undefined,
+  t: Texts,
+): { emblem: Emblem; title: string; detail: string | null } {
+  const { kinds, approvedRequest } = t.statement;
+  const ink = amountCents > 0 ? 'moneyIn' : 'moneyOut';
+  const note = transfer?.note ?? null;
+  const credit = namedCreditOf(transfer);
+  if (credit) return { emblem: { icon: CREDIT_ICONS[credit], ink }, title: kinds[credit], detail: note };
+
+  const senderId = transfer?.guardianId;
+  const sender = nicknameOf(child, t, senderId);
+  const guardians = child?.guardians ?? [];
+  const isOneOfSeveral = guardians.length > 1 && guardians.some(({ id }) => id === senderId);
+  const title = kinds[amountCents > 0 ? 'transfer_in' : 'transfer_out'](sender, isOneOfSeveral);
+  return {
+    emblem: { icon: ink, ink },
+    title: kind === 'unknown' ? kinds.unknown : title,
+    detail: transfer?.requestId ? approvedRequest : note,
+  };
+}
