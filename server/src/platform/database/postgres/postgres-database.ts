@@ -16,6 +16,11 @@ import { sequelizeRepository } from './sequelize-repository';
 /** One commit that waits for a row keeps its whole group waiting, so a group soon gives up. */
 const GROUP_LOCK_WAIT_MS = 300;
 
+/** No revision keeps other commits off its rows, and of two writes to one row a statement keeps only one. */
+function mustGoAlone({ restsOn, writes }: Commit): boolean {
+  return restsOn.length === 0 && writes.some(({ kind }) => kind === 'update' || kind === 'save');
+}
+
 export class PostgresDatabase implements Database {
   private readonly readers = new Map<string, (values: object) => Promise<unknown>>();
   /** Calls that wait for a row may take only half of the pool, so that they hold up no one else. */
@@ -84,6 +89,7 @@ export class PostgresDatabase implements Database {
     const claimed = new Set<string>();
     const withdrawn = new Map<Commit, Error>();
     const sent = group.filter((commit) => {
+      if (group.length > 1 && mustGoAlone(commit)) return false;
       // Two commits on one revision would both find it standing.
       const rows = commit.restsOn.map(({ table, id }) => table.name + id);
       if (rows.some((row) => claimed.has(row))) return false;
