@@ -24,8 +24,8 @@ export async function connectToDatabase(url: string, servingConnections?: number
     keepDefaultTimezone: true,
     logging: false,
     define: { timestamps: false, freezeTableName: true },
-    // A connection keeps the statements that it has prepared, so it is replaced now and then.
-    pool: { max: servingConnections ?? 5, idle: 60_000, acquire: DATABASE_PATIENCE_MS, maxUses: 50_000 },
+    // A connection prepares only so many statements, so it is replaced now and then.
+    pool: { max: servingConnections ?? 5, idle: 60_000, acquire: DATABASE_PATIENCE_MS, maxUses: 20_000 },
     dialectOptions: {
       application_name: 'pataca',
       // Compiling a query takes longer than any of ours runs.
