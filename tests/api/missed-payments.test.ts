@@ -72,6 +72,14 @@ test('raising the allowance does not raise what is owed, and lowering it to what
   expect(await payments()).toEqual(['allowance 1000']);
 });
 
+test('an edit that pays at once saves into the goal that it names', async () => {
+  const { allowance, addGoal, movesOf } = await shortOnMonday();
+  const [former, chosen] = [await addGoal(), await addGoal()];
+  await allowance.edit({ goalId: former.id, savePercent: 10 });
+  await allowance.edit({ amountCents: 1000, goalId: chosen.id, savePercent: 50 });
+  expect([await movesOf(former), await movesOf(chosen)]).toEqual([[], ['allowance 500']]);
+});
+
 test("after three weeks with no server, two children's dates are tried oldest first, and only the newest is told of", async () => {
   const { guardian, addAllowance, goTo, mails, payments } = await newSaver(server, { bankCents: 11_000 });
   const sibling = await addChild(server, guardian, { birthDate: '2019-03-01' });

@@ -10,6 +10,7 @@ import {
 import type { ChildAccount } from '../../core/ledger/child-account';
 import { givenFields } from '../../platform/database/writes';
 import { invalidFields, Refusal } from '../../platform/refusal';
+import type { GoalRecord } from '../goals/goal.model';
 import { findOpenGoal } from '../goals/savings';
 import type { StandingOrder } from '../standing-orders/standing-order';
 import {
@@ -19,14 +20,15 @@ import {
   type OrderRecord,
 } from '../standing-orders/standing-order.model';
 
-/** The rules between fields, which an edit can break with just one of them. */
+/** Checks the rules between fields, which an edit can break with just one of them. Gives the goal that they name. */
 async function requireSoundTerms(
   account: ChildAccount,
   { every, day, goalId, percent }: Pick<OrderRecord, 'every' | 'day' | 'goalId' | 'percent'>,
-): Promise<void> {
+): Promise<GoalRecord | null> {
   if (day > LAST_DAY[every]) throw invalidFields({ day: 'Expected 1 for Monday to 7 for Sunday' });
-  if (goalId) await findOpenGoal(account, goalId);
-  else if (percent > 0) throw invalidFields({ goalId: 'Expected a goal for savePercent to go to' });
+  if (goalId) return findOpenGoal(account, goalId);
+  if (percent > 0) throw invalidFields({ goalId: 'Expected a goal for savePercent to go to' });
+  return null;
 }
 
 export async function addAllowance(
@@ -68,7 +70,8 @@ export async function editAllowance(
     percent: savePercent ?? (input.goalId === null ? 0 : before.percent),
   });
   const terms = { ...before, ...edits };
-  await requireSoundTerms(account, terms);
+  const goal = await requireSoundTerms(account, terms);
+  if (terms.goalId !== before.goalId) order.goal = goal;
   order.change({ ...edits, nextDueOn: nextDueDate(terms, account.booking.now, before) });
 
   const skipOn = skippedDate(order.row, before.skipOn);

@@ -20,7 +20,7 @@ export class StandingOrder {
     public row: OrderRecord,
     private readonly bank: GuardianAccount,
     private readonly account: ChildAccount,
-    readonly goal: GoalRecord | null,
+    public goal: GoalRecord | null,
   ) {}
 
   private get isDue(): boolean {
