@@ -42,3 +42,11 @@ test('a card request repeats under its id, whatever revision the repeat names', 
     'ok',
   ]);
 });
+
+test('a call that is both wrong and late is told what is wrong, which reading again would not mend', async () => {
+  const { guardian, child } = await newFamily(server);
+  const late = { childId: child.id, rulesRevision: 7 };
+  expect(
+    (await guardian.put('/restrictions', { ...late, allowAbroad: true, abroadUntil: '2020-01-01' })).outcome,
+  ).toBe('invalid_input');
+});

@@ -21,9 +21,9 @@ type Restrict = (caller: Caller, input: RestrictionsInput) => Promise<Child>;
 
 export async function applyRestrictions(account: ChildAccount, input: RestrictionsInput): Promise<void> {
   const { categories, allowAbroad, abroadUntil = null, limits = [] } = input;
-  account.reviseRules(input);
   if (abroadUntil !== null && abroadUntil < saoPauloDate(account.booking.now))
     throw invalidFields({ abroadUntil: 'That day is over' });
+  account.reviseRules(input);
 
   const switches = { ...switchesAllowing(account.child.allowedCategories), ...categories };
   account.change({ allowedCategories: allowedCategories(switches) });
