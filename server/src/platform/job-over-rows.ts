@@ -5,7 +5,7 @@ import type { Job } from './due-work';
 const AT_A_TIME = 64;
 
 interface RowWork<Row> extends Omit<Job, 'run'> {
-  /** Reads at most `limit` rows that are due, and gives those of them that are wanted. */
+  /** Reads at most `limit` rows that are due. One that chooses among them must choose among those wanted. */
   find(now: Date, limit: number, isWanted: (row: Row) => boolean): Promise<Row[]>;
   /** Leaves the row no longer due. */
   work(row: Row): Promise<void>;
@@ -17,6 +17,7 @@ export function jobOverRows<Row extends { id: string }>(
   { name, every, find, work }: RowWork<Row>,
 ): Job {
   const setAside = new Set<string>();
+  const isWanted = ({ id }: Row): boolean => !setAside.has(id);
   const attempt = (row: Row): Promise<void> =>
     work(row).catch((error: unknown) => {
       setAside.add(row.id);
@@ -27,7 +28,7 @@ export function jobOverRows<Row extends { id: string }>(
     name,
     every,
     async run(now): Promise<boolean> {
-      const rows = await find(now, AT_A_TIME + setAside.size, ({ id }) => !setAside.has(id));
+      const rows = (await find(now, AT_A_TIME + setAside.size, isWanted)).filter(isWanted);
       await Promise.all(rows.slice(0, AT_A_TIME).map(attempt));
       if (rows.length === 0) setAside.clear();
       return rows.length > 0;

@@ -39,7 +39,7 @@ async function findDue(
       { orderBy: 'id', limit },
     ),
   );
-  return anywhere.length === limit ? anywhere.filter(isWanted) : first;
+  return anywhere.length === limit ? anywhere : first;
 }
 
 function payDate({ ledger }: Core, due: OrderRecord): Promise<void> {
@@ -85,8 +85,7 @@ export function payStandingOrders(core: Core): void {
     jobOverRows(log, {
       name: 'pay arrears',
       every: EVERY,
-      find: async (_now, limit, isWanted) =>
-        (await database.read(Guardians.all({ arrears: 'funded' }, { limit }))).filter(isWanted),
+      find: (_now, limit) => database.read(Guardians.all({ arrears: 'funded' }, { limit })),
       work: ({ id }) => payArrears(core, id),
     }),
   );
