@@ -70,6 +70,7 @@ export async function startDevServer({
     host,
     port,
     trustedProxies: 0,
+    bankContact: '0800 000 0000 · ajuda@example.com',
     // In a browser the app comes from another port, so it needs CORS, which phones don't.
     wrap: (api) =>
       express()

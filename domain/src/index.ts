@@ -24,6 +24,7 @@ export * from './typed-amount';
 export * from './wire/bank-events';
 export * from './wire/child-inputs';
 export * from './wire/errors';
+export * from './wire/family-inputs';
 export * from './wire/fields';
 export * from './wire/guardian-inputs';
 export * from './wire/issuer-events';

@@ -26,9 +26,11 @@ export const SIGN_IN_CODE_TRIES = 5;
 export const PAIRING_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const PAIRING_CODE_LENGTH = 8;
 export const PAIRING_CODE_MINUTES = 15;
+export const INVITATION_HOURS = 24;
 
 export const MAX_ACCOUNTS = { open: 20, ever: 100 } as const;
 export const MAX_DEVICES = 10;
+export const MAX_GUARDIANS = 4;
 /** Of each kind. */
 export const MAX_PENDING_REQUESTS = 5;
 export const MAX_SHOP_RULES = 100;

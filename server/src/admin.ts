@@ -6,6 +6,7 @@ import type { Sequelize } from 'sequelize';
 
 import { findDiscrepancies } from './core/ledger/reconcile';
 import { bank } from './features/bank/bank';
+import { describeAccounts, eraseAsOperator } from './features/privacy/operator-commands';
 import { secureAfterRestore } from './features/restore/secure-after-restore';
 import { readAacClip } from './features/uploads/aac-clip-reader';
 import { requireMigrated } from './migrations/migrator';
@@ -92,6 +93,21 @@ program
   .option('--id <id>', 'repeating the command with the same id moves the money once')
   .action(({ account, cents, ...id }: Record<string, unknown>) =>
     actAsBank({ type: 'account.moved', bankAccountId: account, amountCents: cents, ...id }),
+  );
+program
+  .command('accounts')
+  .description("list the children's accounts that a customer holds")
+  .requiredOption('--account <id>', "the bank's id for the customer's account")
+  .action(async ({ account }: { account: string }) =>
+    console.log(await withServices((services) => describeAccounts(services, account))),
+  );
+program
+  .command('erase')
+  .description("erase a closed account's name, birth date, words, voices and photos, for good")
+  .requiredOption('--child <id>', 'as `accounts` lists it')
+  .option('--yes', 'without this, only say what would be erased')
+  .action(async (options: object) =>
+    console.log(await withServices((services) => eraseAsOperator(services, options))),
   );
 program.command('reconcile').description('recompute every balance from its rows').action(reconcile);
 program

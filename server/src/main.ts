@@ -20,6 +20,7 @@ runCommand(async () => {
     log,
     secrets: { bank: settings.BANK_SECRET, issuer: settings.ISSUER_SECRET },
     publicUrl: settings.PUBLIC_URL,
+    bankContact: settings.BANK_CONTACT,
     host: settings.HOST,
     port: settings.PORT,
     trustedProxies: settings.TRUST_PROXY,

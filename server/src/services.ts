@@ -6,6 +6,7 @@ import { children } from './features/children/children';
 import { disputes } from './features/disputes/disputes';
 import { explanations } from './features/explanations/explanations';
 import { goals } from './features/goals/goals';
+import { guardians } from './features/guardians/guardians';
 import { health } from './features/health/health';
 import { issuer } from './features/issuer/issuer';
 import { limits } from './features/limits/limits';
@@ -14,12 +15,14 @@ import { lostCards } from './features/lost-cards/lost-cards';
 import { notices } from './features/notices/notices';
 import { pairing } from './features/pairing/pairing';
 import { passes } from './features/passes/passes';
+import { privacy } from './features/privacy/privacy';
 import { purchases } from './features/purchases/purchases';
 import { requests } from './features/requests/requests';
 import { restrictions } from './features/restrictions/restrictions';
 import { shops } from './features/shops/shops';
 import { signIn } from './features/sign-in/sign-in';
 import { payStandingOrders } from './features/standing-orders/pay-standing-orders';
+import type { ContactNeeds } from './features/sign-in/signed-in.routes';
 import { statement } from './features/statement/statement';
 import { tasks } from './features/tasks/tasks';
 import { transfers } from './features/transfers/transfers';
@@ -50,12 +53,15 @@ const FEATURES: ((services: Services) => unknown)[] = [
   notices,
   pairing,
   signIn,
+  guardians,
+  privacy,
   bank,
   health,
 ];
 
-export type HandedIn = Surroundings & UploadNeeds & LinkNeeds;
-export type Services = Core & UploadNeeds & LinkNeeds;
+type FeatureNeeds = UploadNeeds & LinkNeeds & ContactNeeds;
+export type HandedIn = Surroundings & FeatureNeeds;
+export type Services = Core & FeatureNeeds;
 
 /** The core, with every feature wired into it. */
 export function createServices(handedIn: HandedIn): Services {

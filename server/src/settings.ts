@@ -22,6 +22,7 @@ export const serverSettings = databaseSettings.extend({
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, ...expecting('the address that phones use, https://host') })
     .optional(),
+  BANK_CONTACT: z.string().trim().max(500, expecting('at most 500 characters')).optional(),
   BANK_SECRET: partnerSecret,
   ISSUER_SECRET: partnerSecret,
   HOST: z.string().default('127.0.0.1'),

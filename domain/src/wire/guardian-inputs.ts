@@ -19,6 +19,8 @@ export const newChildInput = childProfileInput.extend({
   earlyReader: orNull(z.boolean())
     .transform((chosen) => chosen ?? undefined)
     .optional(),
+  /** The guardian agrees to what is kept about the child. */
+  consent: z.literal(true).nullish(),
   // For these two, null brings the default back.
   picture: z.enum(PICTURES).nullish(),
   nickname: z

@@ -5,7 +5,8 @@ import type { DisputeReason } from '../purchase-cost';
 
 import type { Card, Child, Entry, GoalMove, Guardian, MoneyRequest } from './shapes';
 
-export type Me = { role: 'guardian'; guardian: Guardian } | { role: 'child'; child: Child };
+export type Identity = { role: 'guardian'; guardian: Guardian } | { role: 'child'; child: Child };
+export type Me = Identity & { bankContact: string | null };
 
 export interface PairingCode {
   code: string;
@@ -18,6 +19,22 @@ export interface PairedDevice {
   pairedAt: string;
   lastUsedAt: string;
 }
+
+export type Invitation = PairingCode;
+
+export interface SignIn {
+  id: string;
+  deviceLabel: string | null;
+  createdAt: string;
+  lastUsedAt: string;
+  current: boolean;
+}
+
+/** How much is stored about a child. */
+export type StoredData = Record<
+  `${'entry' | 'request' | 'explanation' | 'clip' | 'photo' | 'openDispute'}Count`,
+  number
+>;
 
 /** What changed after revision `since`, up to `until`. More remain while `until < child.revision`. */
 export interface Changes {

@@ -53,6 +53,7 @@ export const guardianSchema = z.object({
   id: z.string(),
   fullName: z.string(),
   email: z.string(),
+  lastSignInAt: instant.nullable().default(null),
   balanceCents: z.int(),
   revision: z.int(),
 });
@@ -187,6 +188,12 @@ const sentChildSchema = z.object({
   pendingRequestCount: z.int(),
   unexplainedCount: z.int(),
   deviceCount: z.int(),
+  /** When the invitation that nobody has accepted ends, or ended. */
+  invitedUntil: instant.nullable().default(null),
+  consentedAt: instant.nullable().default(null),
+  mediaErasedAt: instant.nullable().default(null),
+  /** From then on it has no name, and is listed only while it owes something. */
+  erasedAt: instant.nullable().default(null),
   /** Null only in a cache from release 1. */
   createdAt: instant.nullable().default(null),
 });
@@ -280,6 +287,8 @@ const justificationSchema = z.object({
   audioPath: z.string().nullable(),
   audioSeconds: z.number().nullable(),
   photoPath: z.string().nullable(),
+  /** It had a clip or a photo, which the holder erased. */
+  erased: z.boolean().default(false),
   updatedAt: instant,
 });
 export type Justification = z.infer<typeof justificationSchema>;

@@ -6,6 +6,7 @@ import { PASSWORD_LENGTH, TEXT_LIMITS } from '../limits';
 import {
   emailField,
   nameText,
+  orBlank,
   orNull,
   pairingCodeField,
   pinHashField,
@@ -14,9 +15,11 @@ import {
   verbatimText,
 } from './fields';
 
-export const loginInput = z.object({ email: emailField, password: verbatimText(1, PASSWORD_LENGTH.max) });
+const signingIn = z.object({ email: emailField, deviceLabel: orBlank(nameText(TEXT_LIMITS.deviceLabel)) });
+
+export const loginInput = signingIn.extend({ password: verbatimText(1, PASSWORD_LENGTH.max) });
 export const codeRequestInput = z.object({ email: emailField });
-export const codeVerifyInput = z.object({ email: emailField, code: signInCodeField });
+export const codeVerifyInput = signingIn.extend({ code: signInCodeField });
 export const pinInput = z.object({ pinHash: pinHashField });
 export const passwordInput = z.object({ password: verbatimText(PASSWORD_LENGTH.min, PASSWORD_LENGTH.max) });
 export const logoutInput = z.object({ everywhere: orNull(z.boolean()) });

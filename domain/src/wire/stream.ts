@@ -12,5 +12,6 @@ export type StreamMessage =
   | { type: 'ready' }
   | { type: 'ping' }
   | { type: 'revoked' }
+  | { type: 'removed'; childId: string }
   | { type: 'guardian'; guardian: Guardian }
   | ({ type: 'changes' } & Changes);

@@ -10,7 +10,9 @@ import { RateLimits } from '../platform/rate-limits';
 import type { Storage } from '../platform/storage';
 
 import type { Route } from './callers/route';
+import { CORE_DATA } from './core-data';
 import { FamilyAccounts } from './families/account.service';
+import type { ChildData } from './families/child-data';
 import type { ChildAccount } from './ledger/child-account';
 import type { GuardianAccount } from './ledger/guardian-account';
 import { Ledger } from './ledger/ledger';
@@ -40,6 +42,10 @@ export interface Core extends Surroundings {
   routes: Route[];
   /** Each runs in the booking that closes an account, before its balance goes back to the holder. */
   onClosing: Step<ChildAccount>[];
+  /** Each runs in the booking in which a guardian leaves a child or is removed, and ends what was theirs. */
+  onLeaving: ((account: ChildAccount, guardianId: string) => void | Promise<void>)[];
+  /** Every table that holds something about a child, for the holder's copy and for erasing everything. */
+  childData: ChildData[];
   /** Each runs for every account after a backup is restored, and stops whatever may have been stopped since. */
   onRestore: { guardian: Step<GuardianAccount>[]; child: Step<ChildAccount>[] };
   /** Wires the feature, unless that is done, and gives its service. */
@@ -71,6 +77,8 @@ export function createCore({ storage, clock, mailer, log }: Surroundings): Core 
     dueWork,
     routes: [],
     onClosing: [],
+    onLeaving: [],
+    childData: [...CORE_DATA],
     onRestore: { guardian: [], child: [] },
     serviceOf<Service>(feature: (core: Core) => Service): Service {
       if (!services.has(feature)) services.set(feature, feature(this));

@@ -8,6 +8,7 @@ import { guardianshipsAndMail } from './004-guardianships-and-mail';
 import { clearingsAndDisputes } from './005-clearings-and-disputes';
 import { limitsAndShops } from './006-limits-and-shops';
 import { allowancesGoalsAndTasks } from './007-allowances-goals-and-tasks';
+import { guardiansAndPrivacy } from './008-guardians-and-privacy';
 
 /** A released migration never changes. Add the next one at the end. */
 const MIGRATIONS: Record<string, string> = {
@@ -18,6 +19,7 @@ const MIGRATIONS: Record<string, string> = {
   '005-clearings-and-disputes': clearingsAndDisputes,
   '006-limits-and-shops': limitsAndShops,
   '007-allowances-goals-and-tasks': allowancesGoalsAndTasks,
+  '008-guardians-and-privacy': guardiansAndPrivacy,
 };
 
 /** Umzug's own storage for Sequelize uses this table too, but cannot join a transaction. */

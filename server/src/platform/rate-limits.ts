@@ -18,6 +18,7 @@ const LIMITS = {
   hourlyCodeMailFromAddress: { points: 8, duration: HOUR },
   codeMail: { points: 20, duration: HOUR },
   pairingCode: { points: 20, duration: QUARTER_HOUR },
+  invitationCode: { points: 10, duration: QUARTER_HOUR },
   upload: { points: 100, duration: 24 * HOUR },
   fileOpened: { points: 200, duration: 24 * HOUR },
 } as const;
@@ -83,16 +84,20 @@ export class RateLimits {
     for (const count of countsFor(name, email, address)) await this.spend(...count);
   }
 
-  /** Pays before the guess, so that a burst cannot outrun the count, and refunds one that was not wrong. */
-  async guess<Result>(
+  guess<Result>(
     name: EmailLimitName,
     email: string,
     address: string,
     attempt: () => Promise<Result>,
   ): Promise<Result> {
-    await this.spendForEmail(name, email, address);
+    return this.guessAgainst(countsFor(name, email, address), attempt);
+  }
+
+  /** Pays before the guess, so that a burst cannot outrun the count, and refunds one that was not wrong. */
+  async guessAgainst<Result>(counts: Count[], attempt: () => Promise<Result>): Promise<Result> {
+    for (const count of counts) await this.spend(...count);
     const refundAll = (): Promise<unknown> =>
-      Promise.allSettled(countsFor(name, email, address).map((count) => this.refund(...count)));
+      Promise.allSettled(counts.map((count) => this.refund(...count)));
     const result = await attempt().catch(async (error: unknown) => {
       if (!(error instanceof Refusal) || ['rate_limited', 'unavailable'].includes(error.code))
         await refundAll();

@@ -1,7 +1,7 @@
 import { childProfileInput, newChildInput, type NewChildInput } from '@pataca/domain';
 import { z } from 'zod';
 
-export type Profile = Omit<NewChildInput, 'id'>;
+export type Profile = Omit<NewChildInput, 'id' | 'consent'>;
 
 /** A blank animal follows the colour, a blank nickname is the guardian's first name, and a blank switch follows the age. */
 export type ProfileValues = Record<keyof Profile, string>;

@@ -13,6 +13,7 @@ const KNOWN_TYPES: Record<StreamMessage['type'], true> = {
   ready: true,
   ping: true,
   revoked: true,
+  removed: true,
   guardian: true,
   changes: true,
 };

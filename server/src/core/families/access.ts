@@ -24,9 +24,15 @@ export interface GuardedChild extends ChildRecord {
   guardianIds: string[];
 }
 
+/** An erased account comes back only while a later charge is unpaid. */
+function isGone({ erasedAt, balanceCents }: Pick<ChildRecord, 'erasedAt' | 'balanceCents'>): boolean {
+  return erasedAt !== null && balanceCents >= 0;
+}
+
 /** The one rule of who may do what to a child. Which role may call a route at all is said by the route. */
 export function may(actor: Actor, right: Right, child: GuardedChild): boolean {
   if (actor === 'system') return true;
+  if (isGone(child)) return false;
   if (actor.childId !== null) return right === 'family' && actor.childId === child.id;
   return right === 'family'
     ? child.guardianIds.includes(actor.guardianId)
@@ -52,7 +58,21 @@ export function eachChildOf<Result>(
   ask: (childId: Operand<string>) => Query<Result>,
 ): Query<Result[]> {
   if (childId !== null) return ask(childId).map((answer) => [answer]);
-  return Guardianships.all({ guardianId }, { with: (row) => ({ answer: ask(row.childId) }) }).map((rows) =>
-    rows.map(({ answer }) => answer),
+  return Guardianships.all(
+    { guardianId },
+    {
+      with: ({ childId: id }) => ({
+        answer: ask(id),
+        erasedAt: Children.value('erasedAt', { id }),
+        balanceCents: Children.value('balanceCents', { id }).map(found),
+      }),
+    },
+  ).map((rows) => rows.filter((row) => !isGone(row)).map(({ answer }) => answer));
+}
+
+/** Such a holder may repeat the call that made the account go, though they can no longer see it. */
+export function holdsErased({ guardianId }: Caller, childId: string): Query<boolean> {
+  return Children.one({ id: childId }).map(
+    (child) => child?.holderId === guardianId && child.erasedAt !== null,
   );
 }

@@ -1,4 +1,4 @@
-import type { Child, Guardian, Me } from '@pataca/domain';
+import type { Child, Guardian, Identity } from '@pataca/domain';
 
 import type { Clock } from '../../platform/clock';
 import type { Database } from '../../platform/database/database';
@@ -48,7 +48,7 @@ export class FamilyAccounts {
     return this.readFor(actor, childId, this.childView(childId));
   }
 
-  async me(caller: Caller): Promise<Me> {
+  async me(caller: Caller): Promise<Identity> {
     return caller.childId === null
       ? { role: 'guardian', guardian: await this.guardian(caller.guardianId) }
       : { role: 'child', child: await this.child(caller, caller.childId) };

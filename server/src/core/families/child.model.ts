@@ -43,5 +43,9 @@ export const Children = defineModel('children', {
   rulesRevision: bigint,
   revision: bigint,
   createdAt: instant,
+  consentedAt: nullable(instant),
+  consentedBy: nullable(uuid),
+  mediaErasedAt: nullable(instant),
+  erasedAt: nullable(instant),
 });
 export type ChildRecord = RowOf<typeof Children>;

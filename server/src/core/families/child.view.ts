@@ -46,6 +46,9 @@ function ownFields(child: ChildRecord, now: Date): Partial<Child> {
     categories: switchesAllowing(child.allowedCategories),
     unexplainedCount: child.unexplainedCount,
     createdAt: child.createdAt.toISOString(),
+    consentedAt: child.consentedAt?.toISOString() ?? null,
+    mediaErasedAt: child.mediaErasedAt?.toISOString() ?? null,
+    erasedAt: child.erasedAt?.toISOString() ?? null,
   };
 }
 

@@ -17,5 +17,6 @@ export const Guardians = defineModel('guardians', {
   arrears: nullable(choice<'short' | 'funded'>()),
   revision: bigint,
   createdAt: instant,
+  lastSignInAt: nullable(instant),
 });
 export type GuardianRecord = RowOf<typeof Guardians>;

@@ -26,6 +26,8 @@ type GuardianKey = { id: Operand<string> } | { email: string } | { bankAccountId
 export class Booking extends Writes {
   /** The ids that the call is about. Calls that share one take turns. */
   readonly subjects = new Set<string>();
+  /** The child that a guardian's or a child's call is about. */
+  calledAbout: string | null = null;
   private readonly children = new Map<string, ChildAccount>();
   private readonly guardians = new Map<string, GuardianAccount>();
   private readonly restsOn: Revision[] = [];
@@ -53,6 +55,7 @@ export class Booking extends Writes {
   child(actor: Actor, id: Operand<string>, right?: Right): Query<ChildAccount> {
     this.addSubject(id);
     return childFor(actor, id, right).map((row) => {
+      if (actor !== 'system') this.calledAbout = row.id;
       const known = this.children.get(row.id);
       if (known) return known;
       this.restsOn.push({ table: Children, id: row.id, revision: row.revision });
@@ -83,6 +86,7 @@ export class Booking extends Writes {
 
   addChild(child: ChildRecord): ChildAccount {
     this.insert(Children, child);
+    this.calledAbout = child.id;
     return this.keepChild(child, [child.holderId]);
   }
 
@@ -95,7 +99,7 @@ export class Booking extends Writes {
 
   /** Takes an id, by default a new one, so that no caller can then use it. */
   reserveId(scope: string, id: string = randomUUID()): string {
-    this.insert(Outcomes, { scope, id, fingerprint: MATCHES_NO_CALL, result: null });
+    this.insert(Outcomes, { scope, id, fingerprint: MATCHES_NO_CALL, result: null, childId: null });
     return id;
   }
 

@@ -10,6 +10,7 @@ import { Guardians, type GuardianRecord } from '../families/guardian.model';
 
 import type { Booking } from './booking';
 import type { ChildAccount } from './child-account';
+import { erasedAccountLetters } from './erased-account.letters';
 import { RecentMails } from './recent-mail.model';
 
 /** One letter, in each language. */
@@ -38,6 +39,7 @@ export async function mailGuardians(
   letters: Letters,
   { topic, perHour }: { topic: string; perHour: number },
 ): Promise<void> {
+  if (child.erasedAt && child.balanceCents >= 0) return;
   const { guardians, earlier } = await booking.read(
     together({
       guardians: Guardians.all({ id: { in: guardianIds } }),
@@ -47,5 +49,6 @@ export async function mailGuardians(
   const times = (earlier ?? []).filter((time) => time > subHours(booking.now, 1).getTime());
   if (times.length >= perHour) return;
   booking.save(RecentMails, { childId: child.id, topic, times: [...times, booking.now.getTime()] });
-  for (const guardian of guardians) mailGuardian(booking, guardian, letters, child.id);
+  const sent = child.erasedAt ? erasedAccountLetters(-child.balanceCents) : letters;
+  for (const guardian of guardians) mailGuardian(booking, guardian, sent, child.id);
 }

@@ -1,4 +1,4 @@
-import { choice, json, key, nullable, text } from '../../platform/database/columns';
+import { choice, json, key, nullable, text, uuid } from '../../platform/database/columns';
 import { defineModel, type RowOf } from '../../platform/database/model';
 
 /** What each id came to. `scope` is the kind of call, such as `transfer`. */
@@ -6,6 +6,8 @@ export const Outcomes = defineModel('outcomes', {
   scope: key(choice<string>()),
   id: key(text),
   fingerprint: text,
+  /** Whom a family's call was about, so that erasing their data can find it. */
+  childId: nullable(uuid),
   result: nullable(json<unknown>()),
 });
 export type OutcomeRecord = RowOf<typeof Outcomes>;

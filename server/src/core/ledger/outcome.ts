@@ -24,7 +24,7 @@ export class Outcome {
   private readonly fingerprint: string;
 
   constructor(
-    private readonly writes: Writes,
+    private readonly writes: Writes & { calledAbout: string | null },
     private readonly scope: string,
     private readonly call: { id: string },
     private readonly stored: OutcomeRecord | null,
@@ -42,7 +42,13 @@ export class Outcome {
   /** The result is kept for good, as JSON, so put nothing in it that a person wrote. */
   store(result: unknown = null): void {
     const { scope, call, fingerprint } = this;
-    this.writes.insert(Outcomes, { scope, id: call.id, fingerprint, result });
+    this.writes.insert(Outcomes, {
+      scope,
+      id: call.id,
+      fingerprint,
+      result,
+      childId: this.writes.calledAbout,
+    });
   }
 
   /** Does the work the first time that the id comes, and gives its result to every repeat. */

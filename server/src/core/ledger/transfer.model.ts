@@ -20,3 +20,8 @@ export const Transfers = defineModel('transfers', {
   createdAt: instant,
 });
 export type TransferRecord = RowOf<typeof Transfers>;
+
+/** A failed transfer tells how little its payer had, so it is theirs alone. */
+export function maySeeTransfer(transfer: TransferRecord, guardianId: string): boolean {
+  return transfer.status === 'completed' || transfer.guardianId === guardianId;
+}

@@ -13,7 +13,7 @@ const newToken = (): string => randomBytes(32).toString('base64url');
 export function openSession(
   booking: Booking,
   { guardianId, childId }: Caller,
-  device: { deviceLabel?: string; pinHash?: string } = {},
+  device: { deviceLabel?: string | null; pinHash?: string } = {},
 ): { id: string; token: string } {
   const [id, token] = [randomUUID(), newToken()];
   booking.insert(Sessions, {

@@ -23,6 +23,12 @@ interface Needs {
   clock: Clock;
 }
 
+/** Its row may outlast it for a while. */
+export function hasEnded({ childId, wrongPins, lastUsedAt }: SessionRecord, now: Date): boolean {
+  const lapsed = childId === null && now.getTime() - lastUsedAt.getTime() > GUARDIAN_LAPSE_MS;
+  return lapsed || wrongPins >= MAX_WRONG_PINS;
+}
+
 export class SessionService {
   private readonly sessions: Repository<SessionRecord, SessionRecord>;
 
@@ -40,13 +46,12 @@ export class SessionService {
       }),
     );
     const session = current ?? offered;
-    if (!session || session.wrongPins >= MAX_WRONG_PINS) throw new Refusal('unauthenticated');
-    const { id, childId, lastUsedAt } = session;
+    const now = this.needs.clock.now();
+    if (!session || hasEnded(session, now)) throw new Refusal('unauthenticated');
+    const { id, lastUsedAt } = session;
     if (offered) await this.sessions.update({ id }, { tokenDigest, nextTokenDigest: null });
 
-    const now = this.needs.clock.now();
     const unusedMs = now.getTime() - lastUsedAt.getTime();
-    if (childId === null && unusedMs > GUARDIAN_LAPSE_MS) throw new Refusal('unauthenticated');
     if (unusedMs > NOTE_USE_EVERY_MS) await this.sessions.update({ id }, { lastUsedAt: now });
     return session;
   }

@@ -2,6 +2,7 @@ import { allowanceEditInput, allowanceInput } from '@pataca/domain';
 
 import { route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
+import { childData } from '../../core/families/child-data';
 import type { ChildAccount } from '../../core/ledger/child-account';
 import { goals } from '../goals/goals';
 import { ENDED, PAUSED, StandingOrders, type OrderRecord } from '../standing-orders/standing-order.model';
@@ -41,6 +42,11 @@ export function allowances(core: Core): AllowanceService {
     .serviceOf(goals)
     .onClosing.push((account, goalId) => changeAll(account, { goalId: null, percent: 0 }, { goalId }));
   core.onClosing.push((account) => changeAll(account, ENDED));
+  // Their bonuses end here too.
+  core.onLeaving.push(({ booking, child }, guardianId) =>
+    booking.update(StandingOrders, { childId: child.id, ended: false, guardianId }, ENDED),
+  );
   core.onRestore.child.push((account) => changeAll(account, PAUSED));
+  core.childData.push(childData(StandingOrders, { erasure: { note: null } }));
   return service;
 }

@@ -27,6 +27,7 @@ export async function enrolCustomer(booking: Booking, event: CustomerEvent): Pro
     email: event.email,
     detailsAsOf: null,
     passwordHash: null,
+    lastSignInAt: null,
     language: 'pt',
     balanceCents: 0,
     arrears: null,

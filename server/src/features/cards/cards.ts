@@ -2,6 +2,7 @@ import { cardActionInput, cardRequestInput, GUARDIAN_CARD_ACTIONS } from '@patac
 
 import { route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
+import { childData } from '../../core/families/child-data';
 
 import { moveCard, newestCard } from './card-changes';
 import { Cards } from './card.model';
@@ -33,5 +34,6 @@ export function cards(core: Core): CardService {
     account.reviseRules({});
     moveCard(account, card, 'block');
   });
+  core.childData.push(childData(Cards, { erasure: { nameOnCard: '' } }));
   return service;
 }

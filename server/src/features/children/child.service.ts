@@ -64,6 +64,10 @@ function openAccount({ booking, guardian }: GuardianAccount, input: NewChildInpu
     rulesRevision: 0,
     revision: 0,
     createdAt,
+    consentedAt: input.consent ? createdAt : null,
+    consentedBy: input.consent ? guardian.id : null,
+    mediaErasedAt: null,
+    erasedAt: null,
   });
 }
 
@@ -98,11 +102,13 @@ export class ChildService {
     );
   }
 
-  edit(caller: Caller, childId: string, { nickname, ...edits }: ChildEditInput): Promise<Child> {
+  edit(caller: Caller, childId: string, { nickname, consent, ...edits }: ChildEditInput): Promise<Child> {
     return changeSettings(this.core, caller, childId, (account, booking) => {
       if (edits.birthDate && !canCorrectBirthDate(edits.birthDate, account.child.createdAt, booking.now))
         throw new Refusal('age_out_of_range');
       account.change(edits);
+      if (consent && !account.child.consentedAt)
+        account.change({ consentedAt: booking.now, consentedBy: caller.guardianId });
       booking.update(Guardianships, { childId, guardianId: caller.guardianId }, { nickname });
     });
   }

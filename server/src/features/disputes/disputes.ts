@@ -2,9 +2,11 @@ import { disputeInput } from '@pataca/domain';
 
 import { route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
+import { childData } from '../../core/families/child-data';
 import { statement } from '../statement/statement';
 
 import { DisputeService } from './dispute.service';
+import { Disputes } from './dispute.model';
 
 export function disputes(core: Core): DisputeService {
   const service = new DisputeService(core);
@@ -15,5 +17,6 @@ export function disputes(core: Core): DisputeService {
       return { dispute, entry: await core.serviceOf(statement).entry(caller, input.entryId) };
     }),
   );
+  core.childData.push(childData(Disputes, { erasure: { note: null } }));
   return service;
 }

@@ -49,11 +49,13 @@ export async function saveJustification(
   const justification = {
     targetType,
     targetId,
+    childId: account.child.id,
     text,
     picture,
     audioId: audio?.id ?? null,
     audioSeconds: audio?.seconds ?? null,
     photoId: photo?.id ?? null,
+    erased: false,
     updatedAt: booking.now,
   };
   await dropFiles(booking, { targetType, targetId }, [justification.audioId, justification.photoId]);

@@ -2,6 +2,7 @@ import { goalEditInput, goalInput, goalMoveInput, pageQuery } from '@pataca/doma
 
 import { route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
+import { childData } from '../../core/families/child-data';
 import { requests } from '../requests/requests';
 
 import { endBonuses } from './goal-changes';
@@ -9,6 +10,7 @@ import { goalRequests, saveRequests, withdrawRequests } from './goal-requests';
 import { GoalService } from './goal.service';
 import { openGoalViews } from './goal.view';
 import { emptyAndClose, openGoalsNewestFirst } from './savings';
+import { GoalMoves, Goals } from './goal.model';
 
 export function goals(core: Core): GoalService {
   const service = new GoalService(core);
@@ -38,5 +40,9 @@ export function goals(core: Core): GoalService {
     for (const goal of await openGoalsNewestFirst(account)) emptyAndClose(account, goal);
   });
   core.onRestore.child.push(endBonuses);
+  core.childData.push(
+    childData(Goals, { erasure: { name: '', picture: null } }),
+    childData(GoalMoves, { copy: { pagedBy: 'createdAt' }, erasure: 'keep' }),
+  );
   return service;
 }

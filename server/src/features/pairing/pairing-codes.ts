@@ -29,12 +29,16 @@ function invalidCode(why: 'used' | 'replaced' | 'unknown'): Refusal {
   return new Refusal('code_invalid', `The code is ${why}`, { code: why });
 }
 
-export function issuePairingCode({ booking, child }: ChildAccount, guardianId: string): PairingCode {
+export function issuePairingCode(
+  { booking, child }: ChildAccount,
+  guardianId: string,
+  minutes = PAIRING_CODE_MINUTES,
+): PairingCode {
   const record: PairingCodeRecord = {
     code: randomCode(PAIRING_ALPHABET, PAIRING_CODE_LENGTH),
     childId: child.id,
     guardianId,
-    expiresAt: addMinutes(booking.now, PAIRING_CODE_MINUTES),
+    expiresAt: addMinutes(booking.now, minutes),
     replaced: false,
     usedAt: null,
     deviceId: null,
@@ -42,6 +46,13 @@ export function issuePairingCode({ booking, child }: ChildAccount, guardianId: s
   booking.update(PairingCodes, { childId: child.id, replaced: false }, { replaced: true });
   booking.insert(PairingCodes, record);
   return pairingCodeView(record);
+}
+
+/** A child always has a newest code, so one that has already expired takes its place. */
+export async function voidPairingCodeOf(account: ChildAccount, guardianId: string): Promise<void> {
+  const { booking, child } = account;
+  if (await booking.read(PairingCodes.count({ childId: child.id, guardianId, replaced: false })))
+    issuePairingCode(account, child.holderId, 0);
 }
 
 export function newestPairingCode(childId: string): Query<PairingCode> {

@@ -3,10 +3,12 @@ import { subDays } from 'date-fns/subDays';
 
 import { route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
+import { childData } from '../../core/families/child-data';
 import { endSessions } from '../../core/sessions/session-changes';
 import { Sessions } from '../../core/sessions/session.model';
 
 import { PairingCodes } from './pairing-code.model';
+import { voidPairingCodeOf } from './pairing-codes';
 import { PairingService } from './pairing.service';
 
 export function pairing(core: Core): PairingService {
@@ -26,6 +28,10 @@ export function pairing(core: Core): PairingService {
   );
   core.accounts.addToChildView(({ id }) => ({ deviceCount: Sessions.count({ childId: id }) }));
   core.onClosing.push(({ booking, child }) => endSessions(booking, { childId: child.id }));
+  core.onLeaving.push(voidPairingCodeOf, ({ booking, child }, guardianId) =>
+    endSessions(booking, { childId: child.id, guardianId }),
+  );
+  core.childData.push(childData(PairingCodes, { copy: { without: ['code'] }, erasure: 'remove' }));
   core.onRestore.child.push(({ booking, child }) => {
     booking.update(PairingCodes, { childId: child.id }, { expiresAt: booking.now });
     return endSessions(booking, { childId: child.id });

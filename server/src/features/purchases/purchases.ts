@@ -1,10 +1,13 @@
 import type { Core } from '../../core/core';
+import { childData } from '../../core/families/child-data';
 import { explanations } from '../explanations/explanations';
 
 import { findPurchaseToExplain } from './purchase-explanations';
 import { PurchaseService } from './purchase.service';
+import { Purchases } from './purchase.model';
 
 export function purchases(core: Core): PurchaseService {
   core.serviceOf(explanations).addTarget('entry', findPurchaseToExplain);
+  core.childData.push(childData(Purchases, { copy: { pagedBy: 'createdAt' }, erasure: 'keep' }));
   return new PurchaseService(core);
 }

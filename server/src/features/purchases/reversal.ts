@@ -48,6 +48,7 @@ async function stopsWaiting(
 export async function forestallPurchase(booking: Booking, event: ReversalEvent): Promise<boolean> {
   if (!(await stopsWaiting(booking, event))) return false;
   booking.insert(Outcomes, {
+    childId: null,
     scope: 'issuer',
     id: event.purchaseId,
     fingerprint: MATCHES_ANY_CALL,

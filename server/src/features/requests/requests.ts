@@ -1,4 +1,5 @@
 import type { Core } from '../../core/core';
+import { childData } from '../../core/families/child-data';
 import { explanations } from '../explanations/explanations';
 
 import { cancelLapsedRequests } from './cancel-lapsed';
@@ -18,5 +19,11 @@ export function requests(core: Core): RequestService {
   }));
   core.serviceOf(explanations).addTarget('request', findRequestToExplain);
   core.onClosing.push((account) => settleRequests(account, {}, CANCELLED));
+  core.childData.push(
+    childData(Requests, {
+      copy: { pagedBy: 'position' },
+      erasure: { reason: '', picture: null, guardianReply: null, terms: null },
+    }),
+  );
   return service;
 }

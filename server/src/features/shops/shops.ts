@@ -3,6 +3,7 @@ import { shopRuleInput, type Child, type Shop, type ShopRuleInput } from '@patac
 import { route } from '../../core/callers/route';
 import { changeSettings } from '../../core/change-settings';
 import type { Core } from '../../core/core';
+import { childData } from '../../core/families/child-data';
 import type { Caller } from '../../core/families/access';
 import { found } from '../../platform/refusal';
 import { shopOfEvent } from '../purchases/new-purchase';
@@ -39,5 +40,6 @@ export function shops(core: Core): { setRule: SetRule } {
       rules: { shops: shop ? [shop] : [] },
     })),
   );
+  core.childData.push(childData(Shops, { erasure: 'remove' }));
   return { setRule };
 }

@@ -18,10 +18,10 @@ export function signInCodeLetters(code: string): Letters {
 export const NEW_SIGN_IN_LETTERS: Letters = {
   en: {
     subject: 'New sign-in to Pataca',
-    text: `Someone just signed in to your Pataca account.\n\nIf it wasn't you, open Settings in the app, set a new password and contact your bank.\n`,
+    text: `Someone just signed in to your Pataca account.\n\nIf it wasn't you, open Settings in the app, end that sign-in under My phones, set a new password and contact your bank.\n`,
   },
   pt: {
     subject: 'Novo acesso ao Pataca',
-    text: 'Alguém acabou de entrar na sua conta do Pataca.\n\nSe não foi você, abra Ajustes no app, crie uma nova senha e fale com o seu banco.\n',
+    text: 'Alguém acabou de entrar na sua conta do Pataca.\n\nSe não foi você, abra Ajustes no app, encerre esse acesso em Meus celulares, crie uma nova senha e fale com o seu banco.\n',
   },
 };

@@ -24,6 +24,7 @@ import { NEW_SIGN_IN_LETTERS, signInCodeLetters } from './sign-in.letters';
 interface Visitor {
   address: string;
   language: Language;
+  deviceLabel?: string | null;
 }
 
 interface SignedIn {
@@ -31,11 +32,11 @@ interface SignedIn {
   guardian: Guardian;
 }
 
-function admit(account: GuardianAccount, { language }: Visitor): SignedIn {
-  account.change({ language });
+function admit(account: GuardianAccount, { language, deviceLabel }: Visitor): SignedIn {
+  account.change({ language, lastSignInAt: account.booking.now });
   const { booking, guardian } = account;
   mailGuardian(booking, guardian, NEW_SIGN_IN_LETTERS);
-  const { token } = openSession(booking, { guardianId: guardian.id, childId: null });
+  const { token } = openSession(booking, { guardianId: guardian.id, childId: null }, { deviceLabel });
   return { token, guardian: guardianView(guardian) };
 }
 

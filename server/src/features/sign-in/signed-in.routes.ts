@@ -4,10 +4,24 @@ import { route, type Route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
 import { Refusal } from '../../platform/refusal';
 
+import { endSignIn, listSignIns } from './own-sign-ins';
+
+export interface ContactNeeds {
+  /** How a family reaches the bank, in the words that the app shows. */
+  bankContact?: string;
+}
+
 /** The calls that are about the caller and their own sign-in. */
-export function signedInRoutes({ accounts, sessionService, ledger }: Core): Route[] {
+export function signedInRoutes(core: Core & ContactNeeds): Route[] {
+  const { accounts, sessionService, ledger, bankContact = null } = core;
   return [
-    route('get', '/me', 'family', ({ caller }) => accounts.me(caller)),
+    route('get', '/me', 'family', async ({ caller }) => ({ ...(await accounts.me(caller)), bankContact })),
+    route('get', '/auth/sign-ins', 'guardian', async ({ caller }) => ({
+      signIns: await listSignIns(core, caller),
+    })),
+    route('delete', '/auth/sign-ins/:id', 'confirmedGuardian', ({ caller, pathId }) =>
+      endSignIn(core, caller, pathId()),
+    ),
     route('put', '/me/language', 'guardian', ({ caller, body }) => {
       const { language } = body(languageInput);
       return ledger.book(

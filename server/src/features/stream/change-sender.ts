@@ -17,9 +17,8 @@ export interface Subscriber {
 }
 
 interface News {
-  message: StreamMessage;
   revision: number;
-  isFor: (caller: Caller) => boolean;
+  messageFor: (caller: Caller) => StreamMessage;
 }
 
 /** Callers choose children's ids, so an id alone could name a guardian or a sign-in too. */
@@ -46,9 +45,9 @@ export class ChangeSender {
         );
         if (behind.length === 0) return;
         const news = await (about === 'child' ? this.newsOfChild(id, revision - 1) : this.newsOfGuardian(id));
-        for (const { socket, sentRevisions } of behind.filter(({ session }) => news.isFor(session))) {
+        for (const { socket, session, sentRevisions } of behind) {
           sentRevisions.set(topic, news.revision);
-          socket.send(news.message);
+          socket.send(news.messageFor(session));
         }
       })
       .catch((err: unknown) => {
@@ -66,14 +65,14 @@ export class ChangeSender {
       }),
     );
     return {
-      message: { type: 'changes', ...changes },
       revision: changes.until,
-      isFor: (caller) => may(caller, 'family', child),
+      messageFor: (caller) =>
+        may(caller, 'family', child) ? { type: 'changes', ...changes } : { type: 'removed', childId: id },
     };
   }
 
   private async newsOfGuardian(id: string): Promise<News> {
     const guardian = await this.core.accounts.guardian(id);
-    return { message: { type: 'guardian', guardian }, revision: guardian.revision, isFor: () => true };
+    return { revision: guardian.revision, messageFor: () => ({ type: 'guardian', guardian }) };
   }
 }

@@ -2,6 +2,7 @@ import { taskEditInput, taskInput } from '@pataca/domain';
 
 import { route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
+import { childData } from '../../core/families/child-data';
 import { requests } from '../requests/requests';
 
 import { taskRequests } from './task-requests';
@@ -27,5 +28,6 @@ export function tasks(core: Core): TaskService {
   core.onClosing.push(({ booking, child }) =>
     booking.update(Tasks, { childId: child.id, status: 'open' }, { status: 'deleted' }),
   );
+  core.childData.push(childData(Tasks, { erasure: { title: '', picture: null } }));
   return service;
 }

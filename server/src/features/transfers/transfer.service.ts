@@ -1,10 +1,11 @@
 import type { Transfer, TransferOrder } from '@pataca/domain';
 
 import type { Core } from '../../core/core';
-import type { Caller } from '../../core/families/access';
+import { holdsErased, type Caller } from '../../core/families/access';
 import { bookTransfer } from '../../core/ledger/book-transfer';
 import { Outcomes } from '../../core/ledger/outcome.model';
-import { Transfers } from '../../core/ledger/transfer.model';
+import { maySeeTransfer, Transfers, type TransferRecord } from '../../core/ledger/transfer.model';
+import { together } from '../../platform/database/query';
 import { found, Refusal } from '../../platform/refusal';
 
 import { transferView } from './transfer.view';
@@ -13,8 +14,30 @@ export class TransferService {
   constructor(private readonly core: Core) {}
 
   async send(caller: Caller, order: TransferOrder): Promise<Transfer> {
+    const transfer = await this.book(caller, order).catch((error: unknown) =>
+      this.asRepeat(caller, order, error),
+    );
+    // Refused only now, so that the failed transfer stays on record.
+    if (transfer.status === 'failed') throw new Refusal('insufficient_balance');
+    return transferView(transfer);
+  }
+
+  /** The transfer that pays an erased account's debt hides the account again, and must still be safe to repeat. */
+  private async asRepeat(caller: Caller, order: TransferOrder, error: unknown): Promise<TransferRecord> {
+    if (!(error instanceof Refusal) || error.code !== 'not_found') throw error;
+    const { id, childId, amountCents } = order;
+    const { erased, transfer } = await this.core.database.read(
+      together({
+        erased: holdsErased(caller, childId),
+        transfer: Transfers.one({ id, guardianId: caller.guardianId, amountCents }),
+      }),
+    );
+    return found(erased && transfer?.childId === childId ? transfer : null);
+  }
+
+  private book(caller: Caller, order: TransferOrder): Promise<TransferRecord> {
     const { guardianId } = caller;
-    const transfer = await this.core.ledger.book(
+    return this.core.ledger.book(
       (booking) => ({
         bank: booking.guardian(guardianId),
         account: booking.child(caller, order.childId, order.direction === 'to_child' ? 'family' : 'holder'),
@@ -29,12 +52,9 @@ export class TransferService {
         const onlyPaysDebt =
           order.direction === 'to_child' && order.amountCents <= -account.child.balanceCents;
         if (!onlyPaysDebt) account.requireOpen();
-        return bookTransfer(bank, account, order);
+        return bookTransfer(bank, account, account.child.erasedAt ? { ...order, note: null } : order);
       },
     );
-    // Refused only now, so that the failed transfer stays on record.
-    if (transfer.status === 'failed') throw new Refusal('insufficient_balance');
-    return transferView(transfer);
   }
 
   /** The transfer and its cancellation compete for the id's one outcome. */
@@ -54,6 +74,8 @@ export class TransferService {
 
   async find(caller: Caller, id: string): Promise<Transfer> {
     const childId = Transfers.value('childId', { id });
-    return transferView(found(await this.core.accounts.readFor(caller, childId, Transfers.one({ id }))));
+    const transfer = found(await this.core.accounts.readFor(caller, childId, Transfers.one({ id })));
+    if (!maySeeTransfer(transfer, caller.guardianId)) throw new Refusal('not_found');
+    return transferView(transfer);
   }
 }

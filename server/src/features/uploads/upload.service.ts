@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 
 import type { Core } from '../../core/core';
 import type { Caller } from '../../core/families/access';
+import { Children } from '../../core/families/child.model';
 import { digestOf } from '../../platform/digest';
 import type { StoredFile } from '../../platform/http/send-range';
 import { found, Refusal } from '../../platform/refusal';
@@ -58,12 +59,20 @@ export class UploadService {
       attached: false,
     };
     if (!(await database.repository(Uploads).insert(upload))) await this.renewIfStored(identity);
+
+    // A slow file may arrive after the account was closed and its files were erased.
+    if ((await database.read(Children.value('status', { id: childId }))) === 'active') return;
+    await database.repository(Uploads).remove({ id, attached: false });
+    throw new Refusal('account_closed');
   }
 
   async open(caller: Caller, id: string): Promise<StoredFile> {
-    const { database, accounts } = this.core;
-    const upload = await accounts.readFor(caller, Uploads.value('childId', { id }), Uploads.one({ id }));
-    const { contentType, size } = found(upload);
+    const childId = Uploads.value('childId', { id });
+    return this.fileOf(found(await this.core.accounts.readFor(caller, childId, Uploads.one({ id }))));
+  }
+
+  fileOf({ id, contentType, size }: UploadRecord): StoredFile {
+    const { database } = this.core;
     return {
       contentType,
       size,

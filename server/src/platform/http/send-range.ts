@@ -12,7 +12,7 @@ export interface StoredFile {
 }
 
 /** The next piece is read only once the caller has taken the last, so a slow one holds little memory. */
-async function* piecesOf(file: StoredFile, start: number, end: number): AsyncGenerator<Buffer> {
+export async function* piecesOf(file: StoredFile, start = 0, end = file.size - 1): AsyncGenerator<Buffer> {
   for (let at = start; at <= end; at += PIECE_BYTES)
     yield await file.read(at, Math.min(PIECE_BYTES, end + 1 - at));
 }
@@ -31,7 +31,11 @@ export async function sendRange(request: Request, response: Response, file: Stor
   response.set('Content-Length', String(end + 1 - start));
   if (request.method === 'HEAD') return void response.end();
 
-  await pipeline(piecesOf(file, start, end), response).catch((error: NodeJS.ErrnoException) => {
+  await sendPieces(response, piecesOf(file, start, end));
+}
+
+export async function sendPieces(response: Response, pieces: AsyncIterable<Uint8Array>): Promise<void> {
+  await pipeline(pieces, response).catch((error: NodeJS.ErrnoException) => {
     const hungUp = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
     if (!hungUp) throw error;
   });

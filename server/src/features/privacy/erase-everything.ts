@@ -1,0 +1,50 @@
+import type { Core } from '../../core/core';
+import { holdsErased, type Actor } from '../../core/families/access';
+import type { ChildAccount } from '../../core/ledger/child-account';
+import { invalidFields } from '../../platform/refusal';
+import { Disputes } from '../disputes/dispute.model';
+import { endGuardianship } from '../guardians/leaving';
+
+import { eraseMedia } from './erase-media';
+
+function obstacleTo({ child }: ChildAccount, openDisputes: number): string | null {
+  if (child.erasedAt) return null;
+  if (child.status !== 'closed') return 'Close the account before erasing everything';
+  if (child.balanceCents < 0) return "Pay the account's debt before erasing everything";
+  return openDisputes > 0 ? 'Wait for the open dispute to be decided before erasing everything' : null;
+}
+
+function whileErasable(
+  { ledger }: Core,
+  actor: Actor,
+  childId: string,
+  step: (account: ChildAccount) => void | Promise<void>,
+): Promise<void> {
+  return ledger.book(
+    (booking) => ({
+      account: booking.child(actor, childId, 'holder'),
+      openDisputes: Disputes.count({ childId, status: 'open' }),
+    }),
+    ({ account, openDisputes }) => {
+      const obstacle = obstacleTo(account, openDisputes);
+      if (obstacle) throw invalidFields({ what: obstacle });
+      return step(account);
+    },
+  );
+}
+
+/** Each step can be repeated, and only the last hides the account. So one that was cut short can be finished. */
+export async function eraseEverything(core: Core, caller: Actor, childId: string): Promise<void> {
+  const isRepeat = caller !== 'system' && (await core.database.read(holdsErased(caller, childId)));
+  const actor = isRepeat ? 'system' : caller;
+
+  await whileErasable(core, actor, childId, async (account) => {
+    for (const guardianId of account.guardianIds)
+      if (guardianId !== account.child.holderId) await endGuardianship(core, account, guardianId);
+  });
+  await eraseMedia(core, 'system', childId);
+  await whileErasable(core, 'system', childId, (account) => {
+    account.change({ erasedAt: account.child.erasedAt ?? account.booking.now });
+    for (const { erase } of core.childData) erase(account);
+  });
+}

@@ -1,0 +1,47 @@
+export const guardiansAndPrivacy = `
+ALTER TABLE children
+  ADD "consentedAt" timestamptz,
+  ADD "consentedBy" uuid REFERENCES guardians,
+  ADD "mediaErasedAt" timestamptz,
+  ADD "erasedAt" timestamptz CHECK ("erasedAt" IS NULL OR status = 'closed');
+ALTER TABLE guardians ADD "lastSignInAt" timestamptz;
+
+CREATE TABLE invitations (
+  digest text PRIMARY KEY,
+  "childId" uuid NOT NULL REFERENCES children,
+  "expiresAt" timestamptz NOT NULL,
+  "acceptedBy" uuid REFERENCES guardians
+);
+CREATE INDEX ON invitations ("childId", "acceptedBy");
+
+CREATE TABLE former_guardians (
+  "childId" uuid REFERENCES children,
+  "guardianId" uuid REFERENCES guardians,
+  "leftAt" timestamptz NOT NULL,
+  PRIMARY KEY ("childId", "guardianId")
+);
+
+ALTER TABLE justifications
+  ADD "childId" uuid,
+  ADD erased boolean NOT NULL DEFAULT false,
+  DROP CONSTRAINT says_something,
+  ADD CONSTRAINT says_something CHECK (erased OR num_nonnulls(text, picture, "audioId", "photoId") > 0);
+UPDATE justifications SET "childId" = CASE "targetType"
+  WHEN 'entry' THEN (SELECT "childId" FROM entries WHERE id = "targetId")
+  ELSE (SELECT "childId" FROM requests WHERE id = "targetId") END;
+ALTER TABLE justifications ALTER "childId" SET NOT NULL;
+
+ALTER TABLE outcomes ADD "childId" uuid;
+UPDATE outcomes SET "childId" = worded."childId" FROM (
+  SELECT 'child' AS scope, id, id AS "childId" FROM children
+  UNION ALL SELECT 'transfer', id, "childId" FROM transfers WHERE note IS NOT NULL
+  UNION ALL SELECT 'request', id, "childId" FROM requests
+) worded WHERE outcomes.scope = worded.scope AND outcomes.id = worded.id::text;
+
+CREATE INDEX ON outcomes ("childId") WHERE "childId" IS NOT NULL;
+CREATE INDEX ON justifications ("childId", "updatedAt");
+CREATE INDEX ON uploads ("childId", "uploadedAt");
+CREATE INDEX ON transfers ("childId", "createdAt");
+CREATE INDEX ON cards ("childId");
+CREATE INDEX ON mails ("aboutId");
+`;
