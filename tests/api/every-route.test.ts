@@ -1,10 +1,15 @@
 import { expect, test } from 'vitest';
 
 import { addChild, caller, enrolGuardian, newFamily, newPinHash } from '../support/api';
+import { addGuardian } from '../support/second-guardian';
 import { serverForFile } from '../support/servers';
+import { openStream } from '../support/stream';
 import { make, validCalls } from '../support/valid-calls';
 
 const server = serverForFile();
+
+const verdictOf = ({ http, outcome }) =>
+  [401, 403, 404].includes(http) || http >= 500 ? outcome : 'admitted';
 
 function expectedAnswers({ who, owned }) {
   const outsider = owned ? 'not_found' : 'admitted';
@@ -61,10 +66,47 @@ test("every route in the server's own list admits the callers it should and no o
   };
   for (const [name, call] of Object.entries(calls)) {
     const answers = {};
-    for (const [role, who] of Object.entries(callers)) {
-      const { http, outcome } = await make(who, name, call);
-      answers[role] = [401, 403, 404].includes(http) || http >= 500 ? outcome : 'admitted';
-    }
+    for (const [role, who] of Object.entries(callers)) answers[role] = verdictOf(await make(who, name, call));
     expect(answers, name).toEqual(expectedAnswers(call));
   }
+});
+
+test("on every route, file and socket, a second guardian lacks only the holder's rights, and a removed one or a sibling's is a stranger", async () => {
+  const { guardian, child, calls } = await validCalls(server);
+  const sibling = await addChild(server, guardian, { firstName: 'Caio' });
+  const callers = {
+    removed: await addGuardian(server, child),
+    siblings: await addGuardian(server, sibling),
+    second: await addGuardian(server, child),
+  };
+  const [removedHears, siblingsHears, secondHears] = await Promise.all(
+    Object.values(callers).map(openStream),
+  );
+  await callers.removed.remove();
+  await guardian.deposit(7_654_321 - (await guardian.balance()));
+
+  const told = { removed: [], siblings: [], second: [] };
+  for (const [name, call] of Object.entries(calls)) {
+    const { stranger } = expectedAnswers(call);
+    const second = call.toSecond ?? expectedAnswers({ who: call.who }).stranger;
+    const answers = {};
+    for (const [role, who] of Object.entries(callers)) {
+      const body = name === 'put /auth/pin' ? { pinHash: who.pinHash } : call.body;
+      const reply = await make(who, name, { ...call, body });
+      // The valid login has the holder's own password.
+      if (call.who !== 'anyone') told[role].push(reply);
+      answers[role] = verdictOf(reply);
+    }
+    expect(answers, name).toEqual({ removed: stranger, siblings: stranger, second });
+  }
+
+  const ofTheChild = ({ messages }) =>
+    messages.filter((message) => JSON.stringify(message).includes(child.id));
+  expect(ofTheChild(removedHears)).toEqual([{ type: 'removed', childId: child.id }]);
+  expect(ofTheChild(siblingsHears)).toEqual([]);
+  expect(JSON.stringify([told.removed, told.siblings])).not.toMatch(new RegExp(`${child.id}|Luna`));
+
+  expect(ofTheChild(secondHears).length).toBeGreaterThan(5);
+  const holdersOwn = new RegExp(`${guardian.email}|${guardian.bankAccountId}|:7654321`);
+  expect(JSON.stringify([told, secondHears.messages, siblingsHears.messages]).match(holdersOwn)).toBeNull();
 });

@@ -116,6 +116,7 @@ export async function addChild(
   const child = {
     ...caller(server.url, { token }),
     id,
+    holder: guardian,
     ownPinHash: pinHash,
     pairingCode: pairingCode.code,
     state: async () => (await guardian.get('/children')).children.find((each) => each.id === id),

@@ -1,8 +1,10 @@
 import { askForCode, bornYearsAgo, newFamily, newId, newPinHash } from './api';
+import { familyCalls } from './family-calls';
 import { smallJpeg } from './photos';
 
 /**
  * A valid call to each route, with who may make it and whether it names something of one family's.
+ * `toSecond` is the refusal that a guardian other than the holder gets.
  * `also` has its other forms. `renew` undoes what a success used up, and gives any fields that must change.
  */
 export async function validCalls(server) {
@@ -18,7 +20,7 @@ export async function validCalls(server) {
   const newPairingCode = async () => ({
     body: { code: (await guardian.post(`/children/${childId}/pairing-code`)).pairingCode.code },
   });
-  const childsSide = { picture: 'toy', earlyReader: true, nickname: 'Mamãe' };
+  const childsSide = { picture: 'toy', earlyReader: true, nickname: 'Mamãe', consent: true };
   const cardAction = { who: 'confirmed', owned: true, body: { cardId, rulesRevision: null } };
   async function newPurchase() {
     await child.buy(1);
@@ -39,6 +41,7 @@ export async function validCalls(server) {
   await guardian.post('/tasks', { ...task, id: taskId, childId, repeat: 'day' });
   await guardian.post('/allowances', { ...allowance, id: allowanceId, childId });
   const confirmed = { who: 'confirmed', owned: true };
+  const holdersOnly = { ...confirmed, toSecond: 'forbidden' };
   /** The three calls on one of a child's lists. The first on the list stays, since other calls name it. */
   const callsOn = (list, id, fields, edits = fields) => ({
     [`post /${list}`]: {
@@ -49,13 +52,13 @@ export async function validCalls(server) {
         if (added) await guardian.delete(`/${list}/${added.id}`);
       },
     },
-    [`patch /${list}/:id`]: { ...confirmed, id, body: edits },
-    [`delete /${list}/:id`]: { ...confirmed, id },
+    [`patch /${list}/:id`]: { ...confirmed, ...(list === 'allowances' && holdersOnly), id, body: edits },
+    [`delete /${list}/:id`]: { ...confirmed, ...(list === 'allowances' && holdersOnly), id },
   });
   const calls = {
     'get /health': { who: 'anyone' },
     'get /open/request/:id': { who: 'anyone', id: request.id },
-    'post /auth/login': { who: 'anyone', body: { email, password: 'correct horse' } },
+    'post /auth/login': { who: 'anyone', body: { email, password: 'correct horse', deviceLabel: 'Moto' } },
     'post /auth/code': { who: 'anyone', body: { email } },
     'post /auth/verify': {
       who: 'anyone',
@@ -178,7 +181,8 @@ export async function validCalls(server) {
     ...callsOn('allowances', allowanceId, allowance, { ...allowance, paused: false, skipOn: null }),
     ...callsOn('goals', goalId, goal),
     ...callsOn('tasks', taskId, { ...task, repeat: 'week' }, task),
-    'post /children/:id/close': { who: 'confirmed', owned: true, id: childId },
+    ...(await familyCalls(server, child, transfer.guardianId)),
+    'post /children/:id/close': { ...holdersOnly, id: childId },
     'put /auth/password': { who: 'confirmed', body: { password: 'correct horse' } },
     'get /issuer/card-orders': { who: 'issuer' },
     'get /issuer/notices': { who: 'issuer' },
@@ -231,5 +235,5 @@ export async function validCalls(server) {
 export function make(who, name, { id, query, body }) {
   const [method, path] = name.split(' ');
   const search = query ? `?${new URLSearchParams(query)}` : '';
-  return who[method](path.replace(':id', id) + search, body);
+  return who[method](path.replace(':id', id).replace(':guardianId', newId()) + search, body);
 }
