@@ -5,6 +5,7 @@ import { familyWithCardTroubles } from '../support/card-troubles';
 import { inspectScreen } from '../support/inspect-screen';
 import { blockSocket, test } from '../support/phones';
 import { smallJpeg } from '../support/photos';
+import { instantOf, newSaver } from '../support/saver';
 
 /** Two opposite looks by default. With EVERY_LOOK set, all eight. Pictures of each screen land in test-results. */
 const LOOKS = ['pt-BR', 'en-GB']
@@ -158,6 +159,24 @@ for (const look of LOOKS) {
       const { guardian, child, sharedPaths, disputePath } = await familyWithCardTroubles(server);
       await visit(await phones.guardian(guardian, options), [...sharedPaths, disputePath]);
       await visit(await phones.child(child, options), sharedPaths);
+    });
+
+    test('about allowances', async ({ server, phones }, testInfo) => {
+      const { visit } = inspector(testInfo);
+      const { guardian, child, addAllowance, addGoal, goTo } = await newSaver(server, { bankCents: 6000 });
+      const { id: goalId } = await addGoal({ picture: 'bicycle' });
+      await addGoal({ name: 'Videogame', picture: 'game' });
+      const weekly = await addAllowance({ day: 5, goalId, savePercent: 50, note: 'Lanche da semana' });
+      await weekly.edit({ skipOn: '2027-01-08' });
+      const unpaid = await addAllowance({ every: 'month', day: 3, amountCents: narrow ? 999_999 : 5000 });
+      await (await addAllowance()).edit({ paused: true });
+      await goTo('2027-01-05');
+      const then = { ...options, before: (page) => page.clock.setSystemTime(instantOf('2027-01-05')) };
+      const pages = ['s', '', `?id=${weekly.id}`, `?id=${unpaid.id}`].map(
+        (end) => `/child/${child.id}/allowance${end}`,
+      );
+      await visit(await phones.guardian(guardian, then), ['/', ...pages]);
+      await visit(await phones.child(child, then), ['/']);
     });
 
     test('on a shared device', async ({ server, phones }, testInfo) => {
