@@ -47,6 +47,15 @@ async function buyAt(child, shop, amountCents) {
     : `card_decline ${shop.merchant} 0`;
 }
 
+async function declineAtNewShop(child, amountCents) {
+  const toyShop = { merchant: newId(), mcc: '5945' };
+  const declined = await buyAt(child, toyShop, amountCents);
+  const [{ entryId }] = await cluster.sql('SELECT "entryId" FROM purchases WHERE "merchantName" = $1', [
+    toyShop.merchant,
+  ]);
+  return { toyShop, declined, entryId };
+}
+
 /** Each gives the entries that the server's acknowledgement promises, if any. */
 const ACTIONS = {
   async transfer({ guardian, child }, amountCents) {
@@ -71,15 +80,25 @@ const ACTIONS = {
   limitedPurchase: ({ child }, amountCents) =>
     buyAt(child, { merchant: 'Livraria', mcc: '5942' }, amountCents),
   async twoPurchasesOnOnePass({ guardian, child }, amountCents) {
-    const toyShop = { merchant: newId(), mcc: '5945' };
-    const declined = await buyAt(child, toyShop, amountCents);
-    const [{ entryId }] = await cluster.sql('SELECT "entryId" FROM purchases WHERE "merchantName" = $1', [
-      toyShop.merchant,
-    ]);
+    const { toyShop, declined, entryId } = await declineAtNewShop(child, amountCents);
     expect((await post(guardian, '/passes', { id: newId(), entryId })).outcome).toBe('ok');
     const retries = await times(2, () => buyAt(child, toyShop, amountCents));
     expect(retries).toContain(declined);
     return [declined, ...retries];
+  },
+  async rescue({ guardian, child }, amountCents) {
+    const { declined, entryId } = await declineAtNewShop(child, amountCents);
+    const { request } = await post(child, '/requests', { id: newId(), kind: 'purchase', entryId });
+    if (!request) return declined;
+    const { outcome } = await (amountCents % 2
+      ? post(guardian, `/requests/${request.id}/decision`, {
+          decision: 'approve',
+          kind: 'purchase',
+          amountCents,
+        })
+      : post(guardian, '/passes', { id: newId(), entryId, amountCents }));
+    expect(outcome).toBe('ok');
+    return [declined, `transfer_in ${request.id} ${amountCents}`];
   },
   async reversal({ purchaseIds }, amountCents) {
     const purchaseId = purchaseIds[amountCents % purchaseIds.length] ?? 'unknown';

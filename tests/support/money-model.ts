@@ -57,7 +57,16 @@ const OPERATIONS = {
   async buyWithPass(family, model, cents, twice) {
     if ((await OPERATIONS.buy(family, model, cents, twice)) || model.blocked || model.closed) return;
     const decline = await family.newest();
-    await twice((id) => family.pass(decline, 'once', { id }));
+    const amountCents = cents % 5 ? Math.min(cents, Math.max(1, cents - model.child)) : null;
+    const { request } = cents % 4 ? await twice((id) => family.askFor(decline, { id })) : {};
+    await twice((id) =>
+      cents % 2
+        ? family.approve(request, { amountCents })
+        : family.pass(decline, 'once', { id, amountCents }),
+    );
+    if (amountCents > model.bank)
+      return void (request && (await family.child.post(`/requests/${request.id}/cancel`)));
+    model.move(amountCents ?? 0);
     model.pass = cents;
     if (cents % 3) await OPERATIONS.buy(family, model, cents, twice);
   },
