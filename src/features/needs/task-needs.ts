@@ -10,9 +10,9 @@ export const taskNeeds: NeedSource = (state, t) =>
     const claims = selectPendingClaims(state).filter(({ childId }) => childId === child.id);
     if (claims.length === 0) return [];
     const detail = [
-      [...new Set(claims.map(({ reason }) => reason))].reverse().join(', '),
       claims.some(({ justification }) => justification?.photoPath) && words.withPhoto,
       claims.some(({ justification }) => justification?.audioPath) && words.withVoice,
+      [...new Set(claims.map(({ reason }) => reason))].reverse().join(', '),
     ];
     return {
       key: `tasks ${child.id}`,

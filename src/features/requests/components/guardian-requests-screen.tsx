@@ -11,7 +11,8 @@ import { selectAnsweredRequests, selectPendingRequests } from '../request.servic
 import { RequestCard } from './request-card';
 import { RequestList } from './request-list';
 
-export function GuardianRequestsScreen(): ReactNode {
+/** `shortcut` stands over the pending requests. */
+export function GuardianRequestsScreen({ shortcut }: { shortcut: ReactNode }): ReactNode {
   const words = useTexts().requests;
   const [view, setView] = useState<keyof typeof words.views>('pending');
   const requests = usePhoneState(view === 'pending' ? selectPendingRequests : selectAnsweredRequests);
@@ -25,7 +26,12 @@ export function GuardianRequestsScreen(): ReactNode {
   return (
     <Page
       title={words.title}
-      head={<Segments labels={words.views} chosen={view} onChoose={show} />}
+      head={
+        <>
+          <Segments labels={words.views} chosen={view} onChoose={show} />
+          {view === 'pending' && shortcut}
+        </>
+      }
       holdsList
     >
       <RequestList

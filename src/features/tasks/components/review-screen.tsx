@@ -46,8 +46,11 @@ export function ReviewScreen(): ReactNode {
   const sending = sent.some(({ stage }) => stage === 'sending');
   const finished = ticked.length === 0 && !sending && (sent.length > 0 || !payments.some(isPayable));
 
+  const tickedCents = totalOf(ticked.map(({ claim }) => claim));
+  const isShort = guardian && tickedCents > guardian.balanceCents;
+
   function label(): string {
-    const amount = t.format.money(totalOf(ticked.map(({ claim }) => claim)));
+    const amount = t.format.money(tickedCents);
     if (sending) return t.common.wait;
     if (ticked.length === 0) return words.chooseSome;
     return ticked.length === 1 ? t.answers.approveAndSend(amount) : words.approve(ticked.length, amount);
@@ -56,6 +59,7 @@ export function ReviewScreen(): ReactNode {
   const footer = (
     <>
       {sent.length > 0 && !sending && <Tally sent={sent} />}
+      {sent.length === 0 && isShort && <Notice icon="alert" ink="waiting" text={words.shortBalance} />}
       {finished ? (
         <Button look="tonal" label={t.common.close} onPress={goBack} />
       ) : (

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
 import { Drawing } from '@/components/drawing';
 import { TileGrid } from '@/components/picture-tile';
 import { Section } from '@/components/section';
@@ -16,6 +17,8 @@ import { joinSentences } from '@/hooks/use-speech';
 import { useTexts, type Texts } from '@/i18n/use-texts';
 
 import type { TaskStanding, TaskToday } from '../todays-tasks';
+
+const FIRST_TILES = 6;
 
 /** Only a paid task is green. */
 const LOOKS: Record<TaskStanding, { sign: DrawingName; ink: Ink } | null> = {
@@ -81,16 +84,28 @@ function TaskTile(today: TaskToday): ReactNode {
 
 /** For the child's Home. Each task keeps its place all day, so that a child finds it without reading. */
 export function TaskTiles({ tasks }: { tasks: TaskToday[] }): ReactNode {
-  const title = useTexts().tasks.mine.today;
+  const { today: title, more } = useTexts().tasks.mine;
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? tasks : tasks.slice(0, FIRST_TILES);
   if (tasks.length === 0) return null;
   return (
-    <Section title={title}>
-      <TileGrid role="group" aria-label={title} narrowest={98}>
-        {tasks.map((today) => (
-          <TaskTile key={today.task.id} {...today} />
-        ))}
-      </TileGrid>
-    </Section>
+    <View style={styles.apart}>
+      <Section title={title}>
+        <TileGrid role="group" aria-label={title} narrowest={98}>
+          {shown.map((today) => (
+            <TaskTile key={today.task.id} {...today} />
+          ))}
+        </TileGrid>
+        {shown.length < tasks.length && (
+          <Button
+            look="tonal"
+            icon="down"
+            label={more(tasks.length - shown.length)}
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </Section>
+    </View>
   );
 }
 
@@ -100,7 +115,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: gaps.xs,
     paddingVertical: gaps.md,
-    paddingHorizontal: gaps.xs,
+    paddingHorizontal: gaps.sm,
     borderRadius: corners.hero,
   },
   sign: {
@@ -111,4 +126,5 @@ const styles = StyleSheet.create({
     borderRadius: corners.round,
   },
   title: { flexGrow: 1 },
+  apart: { marginBottom: gaps.md },
 });

@@ -19,6 +19,7 @@ import { selectPendingClaims } from '../payments';
 import { SUGGESTIONS } from '../suggestions';
 import { useTodaysTasks } from '../use-todays-tasks';
 
+import { ReviewButton } from './review-button';
 import { TaskLine } from './task-line';
 
 const TIMES_A_WEEK: Record<TaskRepeat, number> = { once: 0, day: 7, week: 1 };
@@ -51,14 +52,7 @@ export function TasksScreen({ child }: { child: Child }): ReactNode {
         )
       }
     >
-      {claims.length > 0 && (
-        <Button
-          look="tonal"
-          icon="task"
-          label={words.review.open(claims.length)}
-          onPress={() => router.navigate('/tasks-done')}
-        />
-      )}
+      {claims.length > 0 && <ReviewButton />}
       {today.length === 0 ? (
         <Spotlight icon="task" title={words.none} detail={words.noneDetail(child.firstName)} />
       ) : (

@@ -25,6 +25,7 @@ export const tasks = {
   full: (most: number): string => `A child can have ${most} tasks. Delete one to add another.`,
   toApprove: 'To approve',
   doneIn: { once: 'Done', day: 'Done today', week: 'Done this week' },
+  doneOn: (date: string): string => `Done on ${date}`,
   form: {
     add: 'New task',
     edit: 'Edit task',
@@ -53,14 +54,15 @@ export const tasks = {
     title: 'Tasks done',
     did: (name: string, count: number): string => `${name} did ${count === 1 ? 'a task' : `${count} tasks`}`,
     open: (count: number): string => (count === 1 ? 'Review 1 task done' : `Review ${count} tasks done`),
-    withPhoto: 'with a photo',
-    withVoice: 'with a recording',
+    withPhoto: 'Photo',
+    withVoice: 'Voice',
     none: 'No tasks to approve',
     noneDetail: 'When a child taps “Done”, it shows here.',
     approve: (count: number, amount: string): string => `Approve ${count} and send ${amount}`,
     chooseSome: 'Tick the tasks to pay',
     question: (count: number, amount: string): string =>
       `Send ${amount} for ${count === 1 ? '1 task' : `${count} tasks`}?`,
+    shortBalance: 'This is more than your bank balance.',
     adjust: 'Pay less or reply',
     paid: (amount: string): string => `You paid ${amount}`,
     paidByOther: (guardian: string): string => `${guardian} already paid this. Nothing left your balance.`,
@@ -73,6 +75,7 @@ export const tasks = {
   },
   mine: {
     today: "Today's tasks",
+    more: (count: number): string => `${count} more`,
     one: 'Task',
     done: 'Done!',
     standings: { queued: 'To send', unsent: "Didn't go", waiting: 'Waiting', claimed: 'Done' },
