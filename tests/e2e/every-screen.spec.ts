@@ -5,6 +5,7 @@ import { familyWithCardTroubles } from '../support/card-troubles';
 import { inspectScreen } from '../support/inspect-screen';
 import { blockSocket, test } from '../support/phones';
 import { smallJpeg } from '../support/photos';
+import { familyWithTasks } from '../support/task-family';
 import { instantOf, newSaver } from '../support/saver';
 
 /** Two opposite looks by default. With EVERY_LOOK set, all eight. Pictures of each screen land in test-results. */
@@ -177,6 +178,21 @@ for (const look of LOOKS) {
       );
       await visit(await phones.guardian(guardian, then), ['/', ...pages]);
       await visit(await phones.child(child, then), ['/']);
+    });
+
+    test('about tasks', async ({ server, phones }, testInfo) => {
+      const { visit } = inspector(testInfo);
+      const { guardian, child, claimAll } = await familyWithTasks(server);
+      const [, paid, , declined] = await claimAll();
+      await guardian.post(`/requests/${paid.id}/decision`, { decision: 'approve', kind: 'task' });
+      await guardian.post(`/requests/${declined.id}/decision`, {
+        decision: 'decline',
+        reply: 'Faltou secar',
+      });
+      await guardian.patch(`/tasks/${declined.taskId}`, { rewardCents: 999_999 });
+      const pages = ['tasks', `task?taskId=${declined.taskId}`].map((page) => `/child/${child.id}/${page}`);
+      await visit(await phones.guardian(guardian, options), [...pages, '/tasks-done']);
+      await visit(await phones.child(child, options), ['/', `/task/${declined.taskId}`]);
     });
 
     test('on a shared device', async ({ server, phones }, testInfo) => {
