@@ -7,14 +7,11 @@ import { serverForFile } from '../support/servers';
 
 const server = serverForFile();
 
-test("a feature's rule joins the decision's one read, and its writes join the one commit", async () => {
+test("a feature's rule joins the decision's one read", async () => {
   const { child } = await newFamily(server, { childCents: 5000 });
-  server.services.serviceOf(purchases).addRule((childId) =>
-    Purchases.count({ childId }).map((earlier) => ({
-      rules: { allowAbroad: earlier === 0 },
-      onDecided: (account, { status }) => account.change({ firstName: status }),
-    })),
-  );
+  server.services
+    .serviceOf(purchases)
+    .addRule((childId) => Purchases.count({ childId }).map((earlier) => ({ allowAbroad: earlier === 0 })));
   const { issuerDatabase } = server.services.storage;
   await server.services.background.finish();
   const statements = ['read', 'commit'].map((step) => vi.spyOn(issuerDatabase, step));
@@ -22,5 +19,4 @@ test("a feature's rule joins the decision's one read, and its writes join the on
   expect((await child.buy(1, { country: 'AR' })).status).toBe('approved');
   expect(statements.map(({ mock }) => mock.calls.length)).toEqual([1, 1]);
   expect((await child.buy(1, { country: 'AR' })).declineReason).toBe('abroad');
-  expect((await child.state()).firstName).toBe('declined');
 });

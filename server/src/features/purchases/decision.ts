@@ -22,33 +22,28 @@ export type PurchaseEvent = IssuerEvent<'purchase.requested'>;
 
 export const APPROVED: CardDecision = { status: 'approved', declineReason: null };
 
-/** What another feature brings to one decision. */
-interface RulePart {
-  rules: Partial<SpendingRules>;
-  /** Runs in the decision's booking, whether the purchase was approved or declined. */
-  onDecided?: (account: ChildAccount, purchase: PurchaseRecord) => void | Promise<void>;
+/** The rules that another feature keeps. The query joins the decision's one read. */
+export type CardRule = (childId: Query<string | null>, event: PurchaseEvent) => Query<Partial<SpendingRules>>;
+
+interface Facts {
+  account: ChildAccount;
+  card: CardRecord;
+  otherRules: Partial<SpendingRules>[];
 }
 
-/** The query joins the decision's one read. */
-export type CardRule = (childId: Query<string | null>, event: PurchaseEvent) => Query<RulePart>;
-
-async function decline(account: ChildAccount, purchase: PurchaseRecord): Promise<PurchaseRecord> {
+async function decline(account: ChildAccount, purchase: PurchaseRecord): Promise<void> {
   const onlyChecksTheCard = purchase.amountCents === 0;
-  const declined = {
-    ...purchase,
-    entryId: onlyChecksTheCard ? null : account.post('card_decline', purchase.id, 0),
-  };
-  account.booking.insert(Purchases, declined);
+  const entryId = onlyChecksTheCard ? null : account.post('card_decline', purchase.id, 0);
+  account.booking.insert(Purchases, { ...purchase, entryId });
   if (purchase.cardState === 'cancelled')
     await mailGuardians(account, lostCardLetters(account.child.firstName, purchase.cardLast4), {
       topic: 'cancelled card',
       perHour: 1,
     });
-  return declined;
 }
 
 export async function bookDecision(
-  { account, card, parts }: { account: ChildAccount; card: CardRecord; parts: RulePart[] },
+  { account, card, otherRules }: Facts,
   event: PurchaseEvent,
 ): Promise<CardDecision> {
   const { child, availableCents } = account;
@@ -62,7 +57,7 @@ export async function bookDecision(
     shops: [],
     passes: child.passes,
   };
-  for (const part of parts) Object.assign(rules, part.rules);
+  Object.assign(rules, ...otherRules);
 
   const attempt = newPurchase(card, event, spendingTime(account));
   const { obstacles, usedPass } = judgePurchase(
@@ -72,14 +67,11 @@ export async function bookDecision(
   );
   if (usedPass) account.change({ passes: child.passes.filter((pass) => pass !== usedPass) });
   const [declineReason] = obstacles;
-  const decision: CardDecision = declineReason ? { status: 'declined', declineReason } : APPROVED;
-  const purchase = await (declineReason
-    ? decline(account, { ...attempt, status: 'declined', declineReason, obstacles })
-    : addToPurchase(
-        { account, purchase: attempt, isNew: true, explained: false },
-        'authorisedCents',
-        event.amountCents,
-      ));
-  for (const { onDecided } of parts) await onDecided?.(account, purchase);
-  return decision;
+  if (declineReason) {
+    await decline(account, { ...attempt, status: 'declined', declineReason, obstacles });
+    return { status: 'declined', declineReason };
+  }
+  const approved = { account, purchase: attempt, isNew: true, explained: false };
+  await addToPurchase(approved, 'authorisedCents', event.amountCents);
+  return APPROVED;
 }

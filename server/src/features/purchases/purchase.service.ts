@@ -31,7 +31,7 @@ export class PurchaseService {
         outcome: booking.outcome('issuer', event),
         card: Cards.one({ id: event.cardId }).map(found),
         clearedAlready: Purchases.count({ issuerEventId: event.id, cardId: event.cardId }),
-        parts: listOf(this.rules.map((rule) => rule(childId, event))),
+        otherRules: listOf(this.rules.map((rule) => rule(childId, event))),
       }),
       (facts) => facts.outcome.once(() => (facts.clearedAlready ? APPROVED : bookDecision(facts, event))),
       deadline,

@@ -35,9 +35,7 @@ interface RulesFor<Input> {
   approvedOnlyOnce?: true;
   /** Unanswered for this long, it is cancelled. */
   waitsFor?: Duration;
-  /** Runs when a pending request is declined or cancelled. */
-  onUnapproved?(account: ChildAccount, request: RequestRecord): void | Promise<void>;
-  /** A kind with no answer needs no guardian: `onAsked` does its work, and it is stored as approved and in no list. */
+  /** A kind with no answer needs no guardian: `wish` does its work, and it is stored as approved and in no list. */
   answer?: {
     /** The request's `approvedAmountCents`. It refuses nothing, since it also serves to recognise a repeat. */
     approvedCents(request: RequestRecord, approval: Approval): number | null;

@@ -130,10 +130,8 @@ export class RequestService {
         account: booking.child(caller, childOfRequest(id)),
         request: Requests.one({ id }).map(found),
       }),
-      async ({ account, request }, { now }) => {
-        if (!stillNeeds(request, verdict, now)) return;
-        settleRequests(account, { id }, verdict);
-        await this.rulesOf(request).onUnapproved?.(account, request);
+      ({ account, request }, { now }) => {
+        if (stillNeeds(request, verdict, now)) settleRequests(account, { id }, verdict);
       },
     );
     return this.find(caller, id);

@@ -37,7 +37,7 @@ export function shops(core: Core): { setRule: SetRule } {
   }));
   core.serviceOf(purchases).addRule((childId, event) =>
     Shops.one({ childId, key: storedShopKey(shopOfEvent(event)) }).map((shop) => ({
-      rules: { shops: shop ? [shop] : [] },
+      shops: shop ? [shop] : [],
     })),
   );
   core.childData.push(childData(Shops, { erasure: 'remove' }));
