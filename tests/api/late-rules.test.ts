@@ -49,4 +49,7 @@ test('a call that is both wrong and late is told what is wrong, which reading ag
   expect(
     (await guardian.put('/restrictions', { ...late, allowAbroad: true, abroadUntil: '2020-01-01' })).outcome,
   ).toBe('invalid_input');
+  expect((await guardian.put('/shops', { ...late, entryId: newId(), rule: 'block' })).outcome).toBe(
+    'not_found',
+  );
 });

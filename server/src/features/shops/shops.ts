@@ -22,9 +22,9 @@ function shopView({ id, name, country, rule, tills }: ShopRecord): Shop {
 export function shops(core: Core): { setRule: SetRule } {
   const setRule: SetRule = (caller, { childId, entryId, shopId, rule, rulesRevision }) =>
     changeSettings(core, caller, childId, async (account) => {
-      account.reviseRules({ rulesRevision });
       if (entryId) await ruleShopOfPurchase(account, await purchaseOfEntry(account, entryId), rule);
       else await ruleListedShop(account, found(shopId), rule);
+      account.reviseRules({ rulesRevision });
     });
 
   core.routes.push(
