@@ -47,6 +47,30 @@ test.each([
   },
 );
 
+test.each([
+  ['purchase.cleared', { chargedCents: 700 }, 4300],
+  ['card.credited', { creditedCents: 700 }, 5700],
+])(
+  'a remembered reversal does not swallow the %s that has the id it names',
+  async (type, reply, balanceCents) => {
+    const child = await newCardHolder();
+    const event = child.purchase(700, { type });
+    await issuer(reversalOf(event, { cardId: child.cardId }));
+
+    expect(await times(2, () => issuer(event))).toMatchObject([reply, reply]);
+    expect((await issuer({ ...event, amountCents: 1 })).outcome).toBe('id_reused');
+    expect(await child.state()).toMatchObject({ balanceCents });
+  },
+);
+
+test("a reversal is remembered although another card's clearing has named the same purchase", async () => {
+  const [child, other] = await times(2, newCardHolder);
+  const purchase = child.purchase(2000);
+  await issuer(other.purchase(100, { type: 'purchase.cleared', purchaseId: purchase.id }));
+  await issuer(reversalOf(purchase, { cardId: child.cardId }));
+  expect((await issuer(purchase)).declineReason).toBe('late');
+});
+
 test('a partial reversal waits for its purchase however long that takes', async () => {
   const child = await newCardHolder();
   const purchase = child.purchase(2000);

@@ -12,6 +12,7 @@ export const Outcomes = defineModel('outcomes', {
 });
 export type OutcomeRecord = RowOf<typeof Outcomes>;
 
-/** Fingerprints for an outcome that is stored before its call comes: every call gets the result, or none may use the id. */
-export const MATCHES_ANY_CALL = 'any';
+/** The fingerprint of a row that keeps an id's place. The call that comes with that id is told so, and replaces it. */
+export const PLACEHOLDER = 'placeholder';
+/** The fingerprint of an id that no call may use. */
 export const MATCHES_NO_CALL = 'reserved';

@@ -2,7 +2,7 @@ import type { Writes } from '../../platform/database/writes';
 import { digestOf } from '../../platform/digest';
 import { Refusal } from '../../platform/refusal';
 
-import { MATCHES_ANY_CALL, Outcomes, type OutcomeRecord } from './outcome.model';
+import { Outcomes, PLACEHOLDER, type OutcomeRecord } from './outcome.model';
 
 // Stored fingerprints must still match after a release reorders fields or adds an optional one.
 function canonical(value: unknown): unknown {
@@ -21,6 +21,7 @@ export function fingerprintOf(call: object): string {
 
 /** Makes a call safe to repeat. */
 export class Outcome {
+  readonly hasPlaceholder: boolean;
   private readonly fingerprint: string;
 
   constructor(
@@ -31,29 +32,26 @@ export class Outcome {
     asFormerlyRead?: object,
   ) {
     this.fingerprint = fingerprintOf(call);
-    const matching = [this.fingerprint, MATCHES_ANY_CALL, asFormerlyRead && fingerprintOf(asFormerlyRead)];
+    this.hasPlaceholder = stored?.fingerprint === PLACEHOLDER;
+    const matching = [this.fingerprint, PLACEHOLDER, asFormerlyRead && fingerprintOf(asFormerlyRead)];
     if (stored && !matching.includes(stored.fingerprint)) throw new Refusal('id_reused');
   }
 
   get isRepeat(): boolean {
-    return this.stored !== null;
+    return this.stored !== null && !this.hasPlaceholder;
   }
 
   /** The result is kept for good, as JSON, so put nothing in it that a person wrote. */
   store(result: unknown = null): void {
-    const { scope, call, fingerprint } = this;
-    this.writes.insert(Outcomes, {
-      scope,
-      id: call.id,
-      fingerprint,
-      result,
-      childId: this.writes.calledAbout,
-    });
+    const { writes, scope, call, fingerprint } = this;
+    const row = { scope, id: call.id, fingerprint, result, childId: writes.calledAbout };
+    if (this.hasPlaceholder) writes.save(Outcomes, row);
+    else writes.insert(Outcomes, row);
   }
 
   /** Does the work the first time that the id comes, and gives its result to every repeat. */
   async once<Result>(work: () => Result | Promise<Result>): Promise<Result> {
-    if (this.stored) return this.stored.result as Result;
+    if (this.isRepeat) return this.stored?.result as Result;
     const result = await work();
     this.store(result);
     return result;

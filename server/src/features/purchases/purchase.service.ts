@@ -14,6 +14,8 @@ import { isExplained } from './purchase-explanations';
 import { Purchases } from './purchase.model';
 import { bookReversal, forestallPurchase, type ReversalEvent } from './reversal';
 
+const LATE: CardDecision = { status: 'declined', declineReason: 'late' };
+
 export class PurchaseService {
   private readonly rules: CardRule[] = [];
 
@@ -33,7 +35,11 @@ export class PurchaseService {
         clearedAlready: Purchases.count({ issuerEventId: event.id, cardId: event.cardId }),
         otherRules: listOf(this.rules.map((rule) => rule(childId, event))),
       }),
-      (facts) => facts.outcome.once(() => (facts.clearedAlready ? APPROVED : bookDecision(facts, event))),
+      (facts) =>
+        facts.outcome.once(() => {
+          if (facts.outcome.hasPlaceholder) return LATE;
+          return facts.clearedAlready ? APPROVED : bookDecision(facts, event);
+        }),
       deadline,
     );
   }
@@ -71,10 +77,13 @@ export class PurchaseService {
         ),
       }),
       async ({ outcome, idIsTaken, purchase }, booking) => {
-        if (purchase) return outcome.once(() => bookReversal(purchase, event));
-        const cannotCome =
-          idIsTaken || event.purchaseId === event.id || (await forestallPurchase(booking, event));
-        return cannotCome ? outcome.once(() => 0) : new Refusal('not_found', 'That purchase has not arrived');
+        const mayStillCome = !idIsTaken && !outcome.isRepeat && event.purchaseId !== event.id;
+        // Another card's clearing may have named the id first.
+        const isNamesake = mayStillCome && event.cardId !== null && event.cardId !== purchase?.cardId;
+        if (purchase && !isNamesake) return outcome.once(() => bookReversal(purchase, event));
+        if (mayStillCome && !(await forestallPurchase(booking, event)))
+          return new Refusal('not_found', 'That purchase has not arrived');
+        return outcome.once(() => 0);
       },
     );
   }

@@ -1,9 +1,9 @@
-import { costOf, type CardDecision, type IssuerEvent } from '@pataca/domain';
+import { costOf, type IssuerEvent } from '@pataca/domain';
 import { milliseconds } from 'date-fns/milliseconds';
 
 import type { Booking } from '../../core/ledger/booking';
 import type { ChildAccount } from '../../core/ledger/child-account';
-import { MATCHES_ANY_CALL, Outcomes } from '../../core/ledger/outcome.model';
+import { Outcomes, PLACEHOLDER } from '../../core/ledger/outcome.model';
 import { Refusal } from '../../platform/refusal';
 import { childOfCard } from '../cards/card.model';
 
@@ -13,7 +13,6 @@ import type { PurchaseRecord } from './purchase.model';
 export type ReversalEvent = IssuerEvent<'purchase.reversed'>;
 
 const WAIT_FOR_PURCHASE_MS = milliseconds({ minutes: 1 });
-const LATE: CardDecision = { status: 'declined', declineReason: 'late' };
 
 /** Gives the centavos credited. */
 export async function bookReversal(
@@ -42,17 +41,17 @@ async function stopsWaiting(
 }
 
 /**
- * For a reversal that came before its purchase. It stores the purchase's outcome in advance, and
+ * For a reversal that came before its purchase. It stores a placeholder for the purchase's outcome, and
  * since an id has only one, a purchase that is being decided at this moment cannot also be booked.
  */
 export async function forestallPurchase(booking: Booking, event: ReversalEvent): Promise<boolean> {
   if (!(await stopsWaiting(booking, event))) return false;
   booking.insert(Outcomes, {
-    childId: null,
     scope: 'issuer',
     id: event.purchaseId,
-    fingerprint: MATCHES_ANY_CALL,
-    result: LATE,
+    fingerprint: PLACEHOLDER,
+    childId: null,
+    result: null,
   });
   return true;
 }
