@@ -17,6 +17,7 @@ test('a transfer moves both balances and writes one entry, with its note kept as
     direction: 'to_child',
     amountCents: 5000,
     note,
+    origin: 'guardian',
     requestId: null,
     status: 'completed',
     failureReason: null,
@@ -86,6 +87,13 @@ test('a transfer that was cancelled before it arrived never moves money', async 
   expect((await child.receive(500, { id })).outcome).toBe('id_reused');
   expect((await guardian.post(`/transfers/${id}/cancel`)).transfer).toBeNull();
   expect((await child.state()).balanceCents).toBe(0);
+});
+
+test("one guardian's cancellation does not stop another's transfer", async () => {
+  const { child } = await newFamily(server);
+  const id = newId();
+  await (await enrolGuardian(server)).post(`/transfers/${id}/cancel`);
+  expect((await child.receive(500, { id })).outcome).toBe('ok');
 });
 
 test('cancelling a transfer that arrived shows it to its family alone, and leaves it standing', async () => {

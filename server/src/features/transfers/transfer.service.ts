@@ -10,6 +10,11 @@ import { found, Refusal } from '../../platform/refusal';
 
 import { transferView } from './transfer.view';
 
+/** A guardian cancels an id only for their own transfers. */
+function cancellationOf(id: string, guardianId: string): { scope: string; id: string } {
+  return { scope: 'cancelled transfer', id: `${guardianId} ${id}` };
+}
+
 export class TransferService {
   constructor(private readonly core: Core) {}
 
@@ -42,8 +47,10 @@ export class TransferService {
         bank: booking.guardian(guardianId),
         account: booking.child(caller, order.childId, order.direction === 'to_child' ? 'family' : 'holder'),
         outcome: booking.outcome('transfer', order),
+        cancelled: Outcomes.count(cancellationOf(order.id, guardianId)),
       }),
-      async ({ bank, account, outcome }, booking) => {
+      async ({ bank, account, outcome, cancelled }, booking) => {
+        if (cancelled) throw new Refusal('id_reused', 'This transfer was cancelled');
         if (outcome.isRepeat)
           return (
             (await booking.read(Transfers.one({ id: order.id, guardianId }))) ?? new Refusal('id_reused')
@@ -57,16 +64,17 @@ export class TransferService {
     );
   }
 
-  /** The transfer and its cancellation compete for the id's one outcome. */
+  /** The transfer and its cancellation both rest on the guardian's revision, so the later one sees the earlier. */
   cancelUnlessArrived({ guardianId }: Caller, id: string): Promise<Transfer | null> {
+    const cancellation = cancellationOf(id, guardianId);
     return this.core.ledger.book(
       (booking) => ({
         bank: booking.guardian(guardianId),
-        idIsTaken: Outcomes.count({ scope: 'transfer', id }),
+        cancelled: Outcomes.count(cancellation),
         transfer: Transfers.one({ id, guardianId }),
       }),
-      ({ idIsTaken, transfer }, booking) => {
-        if (!idIsTaken) booking.reserveId('transfer', id);
+      ({ cancelled, transfer }, booking) => {
+        if (!transfer && !cancelled) booking.reserveId(cancellation.scope, cancellation.id);
         return transfer && transferView(transfer);
       },
     );
