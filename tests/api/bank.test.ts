@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { signatureHeaders } from '../../dev/server/partners';
 import { askForCode, caller, enrolGuardian, newFamily, newId, read, tally, times } from '../support/api';
@@ -85,6 +85,24 @@ test("a new address ends the guardian's sign-ins, the password and the code sent
   expect((await caller(server.url).post('/auth/verify', { email: 'moved@example.com', code })).outcome).toBe(
     'code_invalid',
   );
+});
+
+test('a mail that is being written as the address changes goes to the new one', async () => {
+  const { guardian, child } = await newFamily(server, { childCents: 1 });
+  const { bankAccountId } = guardian;
+  const update = { id: newId(), type: 'customer.updated', bankAccountId, fullName: 'Marina Azevedo' };
+  const { issuerDatabase } = server.services.storage;
+  const heldBack = vi.spyOn(issuerDatabase, 'commit').mockImplementation(async (commit) => {
+    heldBack.mockRestore();
+    await bank({ ...update, email: 'newer@example.com' });
+    return issuerDatabase.commit(commit);
+  });
+
+  await server.partners.issuer(child.purchase(100, { type: 'purchase.cleared' }));
+  await server.services.dueWork.catchUp();
+  expect(server.inbox.mails.filter(({ subject }) => /negativo/.test(subject))).toMatchObject([
+    { to: 'newer@example.com' },
+  ]);
 });
 
 test('unsigned, stale, altered and wrongly signed events change nothing', async () => {

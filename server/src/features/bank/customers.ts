@@ -42,8 +42,8 @@ export async function updateCustomer(customer: GuardianAccount, event: UpdateEve
   if (detailsAsOf && before.detailsAsOf && detailsAsOf < before.detailsAsOf) return;
 
   customer.change({ fullName: visibleLine(event.fullName), detailsAsOf });
-  // Children are shown the first name by default, so their revisions must rise too.
-  if (customer.guardian.fullName !== before.fullName)
+  // Children are shown the name, and their bookings mail the address, so their revisions must rise too.
+  if (customer.guardian.fullName !== before.fullName || event.email !== before.email)
     await booking.read(
       eachChildOf({ guardianId: before.id, childId: null }, (id) => booking.child('system', id)),
     );
