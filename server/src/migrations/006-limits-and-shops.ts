@@ -34,5 +34,6 @@ ALTER TABLE requests
 UPDATE requests SET "decidedBy" = children."holderId" FROM children
   WHERE children.id = "childId" AND requests.status IN ('approved', 'declined');
 CREATE INDEX ON requests ("childId", subject) WHERE subject IS NOT NULL;
-CREATE INDEX ON requests ("expiresAt") WHERE status = 'pending';
+-- IS NOT NULL keeps the planner from reading everyone's pending requests here to find one child's.
+CREATE INDEX ON requests ("expiresAt") WHERE status = 'pending' AND "expiresAt" IS NOT NULL;
 `;

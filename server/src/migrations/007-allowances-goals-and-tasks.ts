@@ -48,7 +48,8 @@ CREATE TABLE standing_orders (
   PRIMARY KEY (id, origin)
 );
 CREATE INDEX ON standing_orders ("childId", ended, origin);
-CREATE INDEX ON standing_orders (origin, "nextDueOn", id) WHERE NOT ended;
+-- IS NOT NULL keeps the planner from reading everyone's orders here to find one child's.
+CREATE INDEX ON standing_orders (origin, "nextDueOn", id) WHERE NOT ended AND "nextDueOn" IS NOT NULL;
 CREATE INDEX ON standing_orders ("guardianId") WHERE "unpaidOn" IS NOT NULL;
 
 ALTER TABLE guardians ADD arrears text CHECK (arrears IN ('short', 'funded'));
