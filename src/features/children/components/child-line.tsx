@@ -22,7 +22,7 @@ export function ChildLine({
     <Row spread>
       <Row style={styles.who}>
         <Avatar child={child} />
-        <Column grow>
+        <Column style={styles.words}>
           <AppText kind="heading">{child.firstName}</AppText>
           <AppText kind="detail" ink="quiet">
             {detail}
@@ -34,4 +34,4 @@ export function ChildLine({
   );
 }
 
-const styles = StyleSheet.create({ who: { flexGrow: 1, flexBasis: 136 } });
+const styles = StyleSheet.create({ who: { flexGrow: 1, maxWidth: '100%' }, words: { flexShrink: 1 } });
