@@ -7,7 +7,7 @@ import type { Sequelize } from 'sequelize';
 import { findDiscrepancies } from './core/ledger/reconcile';
 import { bank } from './features/bank/bank';
 import { describeAccounts, eraseAsOperator } from './features/privacy/operator-commands';
-import { secureAfterRestore } from './features/restore/secure-after-restore';
+import { secureAfterRestore, stopPaymentsAfterRestore } from './features/restore/secure-after-restore';
 import { readAacClip } from './features/uploads/aac-clip-reader';
 import { requireMigrated } from './migrations/migrator';
 import { countRunningServers } from './platform/announcements/postgres-announcer';
@@ -58,12 +58,22 @@ async function actAsBank(fields: object): Promise<void> {
   console.log(`${fullName} <${email}> has ${formatReais(balanceCents, 'en')}`);
 }
 
-async function afterRestore(): Promise<void> {
+async function requireNoServer(): Promise<void> {
   const running = await withDatabase(countRunningServers);
   if (running > 0) throw new Error(`Stop every server first. Still connected to this database: ${running}`);
+}
+
+async function stopPayments(): Promise<void> {
+  await requireNoServer();
+  const children = await withServices(stopPaymentsAfterRestore);
+  console.log(`Paused every allowance and ended every bonus. Children: ${children}.`);
+}
+
+async function afterRestore(): Promise<void> {
+  await requireNoServer();
   const { guardians, children } = await withServices(secureAfterRestore);
   console.log(
-    `Ended every sign-in, cleared every password and blocked every card. Guardians: ${guardians}. Children: ${children}.`,
+    `Ended every sign-in, cleared every password, blocked every card and stopped every allowance and bonus. Guardians: ${guardians}. Children: ${children}.`,
   );
   console.log('Each guardian is told by mail once a server runs.');
 }
@@ -111,8 +121,14 @@ program
   );
 program.command('reconcile').description('recompute every balance from its rows').action(reconcile);
 program
+  .command('stop-payments')
+  .description('before a server starts on a restored database: pause allowances and end bonuses')
+  .action(stopPayments);
+program
   .command('after-restore')
-  .description('with the servers stopped: end sign-ins, clear passwords, block cards and tell guardians')
+  .description(
+    'with the servers stopped: end sign-ins, clear passwords, block cards, stop payments and tell guardians',
+  )
   .action(afterRestore);
 
 runCommand(async () => {

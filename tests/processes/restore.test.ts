@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { addChild, askForCode, caller, mailsTo, newFamily, newPinHash, signIn } from '../support/api';
+import { addChild, askForCode, caller, mailsTo, newFamily, newId, newPinHash, signIn } from '../support/api';
 import { runBuilt } from '../support/commands';
 import { clusterForFile } from '../support/servers';
 import { openStream } from '../support/stream';
@@ -55,4 +55,28 @@ test('after a restore no earlier token, password, code or card works, and the gu
 
   await (await signIn(server, email)).post('/card/unblock', { cardId: child.cardId });
   expect((await child.buy(5000)).status).toBe('approved');
+});
+
+test("with payments stopped, the server that takes the partners' events again pays no allowance", async () => {
+  const { guardian, child } = await newFamily(cluster.at(0), { childCents: 5000 });
+  await guardian.post('/allowances', {
+    id: newId(),
+    childId: child.id,
+    amountCents: 100,
+    every: 'week',
+    day: 1,
+  });
+  const { port, stop } = cluster.at(0);
+  await stop();
+  await cluster.sql(`UPDATE standing_orders SET "nextDueOn" = "nextDueOn" - 14`);
+  expect((await runBuilt('admin', ['stop-payments'], cluster.settings)).code).toBe(0);
+
+  cluster.nodes[0] = await cluster.spawn({ PORT: String(port) });
+  await expect
+    .poll(() => cluster.sql('SELECT FROM standing_orders WHERE "nextDueOn" < current_date - 2'), {
+      timeout: 15_000,
+    })
+    .toEqual([]);
+  expect(await child.state()).toMatchObject({ balanceCents: 5000, allowances: [{ paused: true }] });
+  expect((await child.buy(100)).status).toBe('approved');
 });

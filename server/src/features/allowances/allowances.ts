@@ -5,7 +5,8 @@ import type { Core } from '../../core/core';
 import { childData } from '../../core/families/child-data';
 import type { ChildAccount } from '../../core/ledger/child-account';
 import { goals } from '../goals/goals';
-import { ENDED, PAUSED, StandingOrders, type OrderRecord } from '../standing-orders/standing-order.model';
+import { ENDED, StandingOrders, type OrderRecord } from '../standing-orders/standing-order.model';
+import { stopStandingOrders } from '../standing-orders/stop-standing-orders';
 
 import { AllowanceService } from './allowance.service';
 import { allowanceView } from './allowance.view';
@@ -46,7 +47,7 @@ export function allowances(core: Core): AllowanceService {
   core.onLeaving.push(({ booking, child }, guardianId) =>
     booking.update(StandingOrders, { childId: child.id, ended: false, guardianId }, ENDED),
   );
-  core.onRestore.child.push((account) => changeAll(account, PAUSED));
+  core.onRestore.child.push(stopStandingOrders);
   core.childData.push(childData(StandingOrders, { erasure: { note: null } }));
   return service;
 }

@@ -39,10 +39,6 @@ export function startBonus(
   });
 }
 
-export function endBonuses({ booking, child }: ChildAccount): void {
-  booking.update(StandingOrders, { childId: child.id, ended: false, origin: 'bonus' }, ENDED);
-}
-
 /** An open goal and its bonus, after any payment that was due. */
 export async function settledGoal(
   account: ChildAccount,

@@ -1,8 +1,8 @@
-import { found, Refusal } from '../../platform/refusal';
 import { mailGuardians } from '../../core/ledger/mail';
+import { found, Refusal } from '../../platform/refusal';
 import { askedUnlessCorrected, type KindRules, type Wish } from '../requests/kind-rules';
-import { USUAL_MAIL } from '../requests/request.letters';
 import { allowCategory } from '../requests/money-requests';
+import { USUAL_MAIL } from '../requests/request.letters';
 
 import { openGoal } from './goal-changes';
 import { goalWishLetters, withdrawalLetters } from './goal.letters';

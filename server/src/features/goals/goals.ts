@@ -4,13 +4,13 @@ import { route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
 import { childData } from '../../core/families/child-data';
 import { requests } from '../requests/requests';
+import { endBonuses } from '../standing-orders/stop-standing-orders';
 
-import { endBonuses } from './goal-changes';
 import { goalRequests, saveRequests, withdrawRequests } from './goal-requests';
+import { GoalMoves, Goals } from './goal.model';
 import { GoalService } from './goal.service';
 import { openGoalViews } from './goal.view';
 import { emptyAndClose, openGoalsNewestFirst } from './savings';
-import { GoalMoves, Goals } from './goal.model';
 
 export function goals(core: Core): GoalService {
   const service = new GoalService(core);
@@ -39,7 +39,6 @@ export function goals(core: Core): GoalService {
   core.onClosing.push(endBonuses, async (account) => {
     for (const goal of await openGoalsNewestFirst(account)) emptyAndClose(account, goal);
   });
-  core.onRestore.child.push(endBonuses);
   core.childData.push(
     childData(Goals, { erasure: { name: '', picture: null } }),
     childData(GoalMoves, { copy: { pagedBy: 'createdAt' }, erasure: 'keep' }),

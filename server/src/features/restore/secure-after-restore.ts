@@ -3,6 +3,7 @@ import { Children } from '../../core/families/child.model';
 import { Guardians } from '../../core/families/guardian.model';
 import { mailGuardian } from '../../core/ledger/mail';
 import type { Query } from '../../platform/database/query';
+import { stopStandingOrders } from '../standing-orders/stop-standing-orders';
 
 import { RESTORE_LETTERS } from './restore.letters';
 
@@ -24,16 +25,25 @@ async function forEachAccount(
   }
 }
 
+function secureChildren(core: Core, steps: Core['onRestore']['child']): Promise<number> {
+  const secureChild = (id: string): Promise<void> =>
+    core.ledger.book(
+      (booking) => ({ account: booking.child('system', id) }),
+      async ({ account }) => {
+        for (const step of steps) await step(account);
+      },
+    );
+  return forEachAccount(core, (where) => Children.all(where, PAGE), secureChild);
+}
+
+/** The part that cannot wait until a server has taken the partners' events again, since that server would pay. */
+export function stopPaymentsAfterRestore(core: Core): Promise<number> {
+  return secureChildren(core, [stopStandingOrders]);
+}
+
 /** Runs what the features listed in `onRestore`, each account in a booking of its own, and tells the guardians. */
 export async function secureAfterRestore(core: Core): Promise<{ children: number; guardians: number }> {
   const { ledger, onRestore } = core;
-  const secureChild = (id: string): Promise<void> =>
-    ledger.book(
-      (booking) => ({ account: booking.child('system', id) }),
-      async ({ account }) => {
-        for (const step of onRestore.child) await step(account);
-      },
-    );
   const secureGuardian = (id: string): Promise<void> =>
     ledger.book(
       (booking) => ({ account: booking.guardian(id) }),
@@ -44,7 +54,7 @@ export async function secureAfterRestore(core: Core): Promise<{ children: number
     );
 
   return {
-    children: await forEachAccount(core, (where) => Children.all(where, PAGE), secureChild),
+    children: await secureChildren(core, onRestore.child),
     guardians: await forEachAccount(core, (where) => Guardians.all(where, PAGE), secureGuardian),
   };
 }
