@@ -13,7 +13,8 @@ export function Calendar({ now }: { now: string }): ReactNode {
     <section>
       <h2>Date</h2>
       <p>
-        {IN_SAO_PAULO.format(new Date(now))} in São Paulo. Both phones follow, until the server is restarted.
+        {IN_SAO_PAULO.format(new Date(now))} in São Paulo. Both phones follow within half a minute, until the
+        server is restarted.
       </p>
       <button onClick={() => void postToDev('clock', { days: 1 })}>A day later</button>
       <button onClick={() => void postToDev('clock', { days: 7 })}>A week later</button>

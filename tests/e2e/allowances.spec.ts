@@ -69,11 +69,11 @@ test('Home warns of a balance that will not cover Monday, and the child waits wi
   await addAllowance();
   const saturday = { before: on('2027-01-30') };
   const [phone, childs] = [await phones.guardian(guardian, saturday), await phones.child(child, saturday)];
-  await phone.sees('Monday, 1 February · Add R$5.00 at your bank');
+  await phone.sees('Monday, 1 February · R$5.00 short');
   await childs.sees('Allowance in 2 nights');
 
   await goTo('2027-02-01');
-  await phone.sees('Not paid yet · Add R$5.00 at your bank');
+  await phone.sees('Not paid yet · R$5.00 short');
   await childs.sees("Your allowance hasn't come yet.");
   await guardian.deposit(500);
   await catchUp();

@@ -16,7 +16,7 @@ export const allowanceNeeds: NeedSource = (state, t, now) => {
       about: child,
       title: t.allowances.short[origin](child.firstName),
       detail: t.allowances.short.detail(when, t.format.money(shortfall.missingCents)),
-      href: origin === 'allowance' ? `/child/${child.id}/allowance?id=${id}` : `/child/${child.id}`,
+      href: origin === 'allowance' ? `/child/${child.id}/allowance?id=${id}` : `/goal/${id}`,
     },
   ];
 };

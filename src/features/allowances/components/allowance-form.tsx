@@ -154,7 +154,7 @@ export function AllowanceForm({ child, id, stored }: Props): ReactNode {
               icon="pause"
               label={t.allowances.pause}
               disabled={cannotAct}
-              onPress={() => act(pauseAllowance(stored, true), leave)}
+              onPress={() => act(pauseAllowance(stored, true), form.unsaved ? undefined : leave)}
             />
           )}
           <Button

@@ -4,14 +4,16 @@ import { useState, type ReactNode } from 'react';
 
 import { MissingScreen } from '@/components/missing-screen';
 import { usePhone } from '@/device/use-phone';
+import { usePhoneState } from '@/store/hooks';
 
 import { AllowanceForm } from './allowance-form';
 
-/** The allowance that the route names, or without one a new allowance. */
+/** The guardian's own allowance that the route names, or without one a new one. */
 export function AllowanceScreen({ child }: { child: Child }): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const [newId] = useState(usePhone().crypto.newId);
-  const current = child.allowances.find((allowance) => allowance.id === id);
+  const ownId = usePhoneState(({ family }) => family.guardian?.id);
+  const current = child.allowances.find((allowance) => allowance.id === id && allowance.guardianId === ownId);
   // An ended allowance leaves the child before the reply that closes this screen comes.
   const [opened] = useState(current);
   const stored = current ?? opened;

@@ -42,6 +42,7 @@ export function AllowanceStanding({ allowance, busy, act }: Props): ReactNode {
       detail={skipOn ? allowances.movesSkip(dateOf(skipOn)) : undefined}
     >
       <OnlineButton
+        look="plain"
         label={allowances.skipUnpaid}
         busy={busy}
         onPress={() => act(skipAllowance(allowance, unpaidOn))}

@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-start',
     alignItems: 'center',
     alignContent: 'center',
     columnGap: gaps.md,

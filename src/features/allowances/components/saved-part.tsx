@@ -70,7 +70,7 @@ export function SavedPart({ goals, goalId, savePercent, amountCents, onChange }:
                 style={styles.percent}
               >
                 <AppText kind="smallStrong" ink={percent === savePercent ? 'accent' : 'text'}>
-                  {percent}%
+                  {`${percent}%`}
                 </AppText>
               </Choice>
             ))}

@@ -50,7 +50,7 @@ export const allowances = {
   short: {
     allowance: (name: string): string => `Your balance doesn't cover ${name}'s allowance`,
     bonus: (name: string): string => `Your balance doesn't cover ${name}'s bonus`,
-    detail: (when: string, amount: string): string => `${when} · Add ${amount} at your bank`,
+    detail: (when: string, amount: string): string => `${when} · ${amount} short`,
   },
   moons: {
     words: (nights: number): string =>

@@ -58,7 +58,7 @@ export const allowances: typeof en.allowances = {
   short: {
     allowance: (name) => `Seu saldo não cobre a mesada de ${name}`,
     bonus: (name) => `Seu saldo não cobre o prêmio de ${name}`,
-    detail: (when, amount) => `${when} · Deposite ${amount} no seu banco`,
+    detail: (when, amount) => `${when} · Faltam ${amount}`,
   },
   moons: {
     words: (nights) => ['Mesada hoje', 'Mesada em 1 noite'][nights] ?? `Mesada em ${nights} noites`,
