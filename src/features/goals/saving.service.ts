@@ -1,7 +1,6 @@
 import { roomInGoal, type Goal } from '@pataca/domain';
 
 import { enqueue } from '@/features/outbox/outbox.service';
-import { isOpen, selectShownRequests, type ShownRequest } from '@/features/requests/shown-request';
 import { selectChild } from '@/store/family.selectors';
 import { selectQueue } from '@/store/outbox.slice';
 import type { Thunk } from '@/store/phone-store';
@@ -25,11 +24,6 @@ export function selectSavableCents(state: PhoneState, goal: Goal): number {
   const freeCents = (selectChild(state, goal.childId)?.availableCents ?? 0) - selectQueuedCents(state);
   return Math.max(0, Math.min(freeCents, selectLackingCents(state, goal)));
 }
-
-export const selectOpenWithdrawal = (state: PhoneState, goalId: string): ShownRequest | undefined =>
-  selectShownRequests(state).find(
-    (request) => request.kind === 'withdraw' && request.goalId === goalId && isOpen(request),
-  );
 
 /** Gives the request's id. */
 export function enqueueForGoal(

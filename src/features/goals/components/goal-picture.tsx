@@ -28,7 +28,7 @@ export function GoalPicture({ goal, size }: { goal: Goal; size: number }): React
     <View aria-hidden testID={`picture-${photo ? 'photo' : name}`} style={[frame, styles.picture]}>
       <Image {...image} tintColor={palette.switchOff} style={[frame, styles.shadow]} />
       <Image {...image} style={[frame, styles.faded]} />
-      <View testID="filled" style={[styles.filled, { width: (size * goal.savedCents) / goal.targetCents }]}>
+      <View style={[styles.filled, { width: (size * goal.savedCents) / goal.targetCents }]}>
         <Image {...image} style={frame} />
       </View>
     </View>

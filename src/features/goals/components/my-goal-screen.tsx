@@ -15,6 +15,7 @@ import { Shortcuts, type Shortcut } from '@/components/shortcuts';
 import { corners, gaps } from '@/constants/tokens';
 import { RequestRow } from '@/features/requests/components/request-row';
 import { statusOf } from '@/features/requests/describe-request';
+import { isOpen, selectShownRequests } from '@/features/requests/shown-request';
 import { useRefresher } from '@/features/sync/use-refresher';
 import { useIsLookedAt } from '@/hooks/use-is-looked-at';
 import { useNow } from '@/hooks/use-now';
@@ -25,12 +26,7 @@ import { newsSeen } from '@/store/seen.slice';
 
 import { progressOf, prospectsOf, standingOf } from '../describe-goal';
 import { reachedKey, selectIsNewlyReached } from '../reached-news';
-import {
-  enqueueForGoal,
-  selectOpenWithdrawal,
-  selectQueuedCents,
-  selectSavableCents,
-} from '../saving.service';
+import { enqueueForGoal, selectQueuedCents, selectSavableCents } from '../saving.service';
 
 import { GoalHero } from './goal-hero';
 import { GoalMoves } from './goal-moves';
@@ -68,7 +64,10 @@ export function MyGoalScreen({ goal, child }: GoalProps): ReactNode {
   const prospects = prospectsOf(goal, child, useNow(), t);
   const queuedCents = usePhoneState((state) => selectQueuedCents(state, goal.id));
   const canSave = usePhoneState((state) => selectSavableCents(state, goal)) > 0;
-  const withdrawal = usePhoneState((state) => selectOpenWithdrawal(state, goal.id));
+  const waiting = usePhoneState(selectShownRequests).filter(
+    (request) => request.goalId === goal.id && isOpen(request),
+  );
+  const withdrawal = waiting.find(({ kind }) => kind === 'withdraw');
   const reached = roomInGoal(goal) === 0;
   const hasNoMoney = !reached && !canSave && queuedCents === 0;
 
@@ -104,7 +103,9 @@ export function MyGoalScreen({ goal, child }: GoalProps): ReactNode {
     <View style={styles.screen}>
       <Page title={goal.name} exit="back" says={says} footer={footer} refreshControl={refresher}>
         <GoalHero goal={goal} />
-        {withdrawal && <RequestRow request={withdrawal} />}
+        {waiting.map((request) => (
+          <RequestRow key={request.id} request={request} />
+        ))}
         {hasNoMoney && <Notice icon="purse" ink="pink" text={words.says.noMoney} />}
         {prospects.length > 0 && (
           <Panel gap="sm" style={styles.prospects}>
