@@ -27,7 +27,15 @@ export function browserFiles(phoneName: string): MediaFiles {
     },
     downloadUri: (name) => read(downloads, name).then(uriOf),
     clearDownloads,
-    clearCache: clearDownloads,
+    async clearLeftovers() {},
+    async share({ url, headers, name }, isWanted) {
+      const content = await fetch(url, { headers })
+        .then((reply) => (reply.ok ? reply.blob() : null))
+        .catch(() => null);
+      if (content && isWanted())
+        Object.assign(document.createElement('a'), { href: uriOf(content), download: name }).click();
+      return content !== null;
+    },
     underPrefix: (prefix) => browserFiles(prefix + phoneName),
   };
 }

@@ -22,12 +22,17 @@ const spendingSchema = z.record(z.string(), z.int()).transform((sent) => {
   return Object.fromEntries(spending);
 });
 
+/** An erased account has no name, so it goes by its card. */
+const namedChild = childSchema.transform((child) =>
+  child.erasedAt ? { ...child, firstName: `•••• ${child.card?.last4 ?? ''}`.trim() } : child,
+);
+
 /** A field's name stands for one shape in every reply and socket message. Other fields pass as they came. */
 const replySchema = z
   .looseObject({
     guardian: guardianSchema,
-    child: childSchema,
-    children: z.array(childSchema),
+    child: namedChild,
+    children: z.array(namedChild),
     card: cardSchema.nullable(),
     moves: z.array(goalMoveSchema),
     entry: entrySchema,

@@ -1,9 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 
 import type { MediaFiles } from './files.adapter';
 
 /** Those of expo-camera, expo-image-manipulator and expo-audio on Android and on iOS. */
 const CAPTURE_FOLDERS = ['Camera', 'ImageManipulator', 'Audio', 'ExpoAudio'];
+/** The app that a file was handed to may still be reading it after the share sheet closes. */
+const SHARED_FOLDER = 'Shared';
 
 function folderIn(parent: Directory, name: string): Directory {
   const folder = new Directory(parent, name);
@@ -48,7 +51,15 @@ function filesUnder(prefix: string): MediaFiles {
     },
     downloadUri: async (name) => uriIfPresent(downloadedFile(name)),
     clearDownloads: () => clearCacheFolders([downloads]),
-    clearCache: () => clearCacheFolders([downloads, ...CAPTURE_FOLDERS]),
+    clearLeftovers: () => clearCacheFolders([SHARED_FOLDER, ...CAPTURE_FOLDERS]),
+
+    async share({ url, headers, name, mimeType }, isWanted) {
+      const target = new File(folderIn(Paths.cache, SHARED_FOLDER), name);
+      const file = await File.downloadFileAsync(url, target, { headers, idempotent: true }).catch(() => null);
+      if (file && isWanted()) await shareAsync(file.uri, { mimeType });
+      else deleteIfPresent(target);
+      return file !== null;
+    },
     underPrefix: filesUnder,
   };
 }

@@ -1,7 +1,7 @@
 import { STATEMENT_FILTERS } from '@pataca/domain';
 import { createNextState } from '@reduxjs/toolkit';
 
-import type { FamilyState } from './family.slice';
+import type { FamilyState } from './family-state';
 
 const ENTRIES_PER_CHILD = 100;
 const ANSWERED_REQUESTS = 50;
@@ -9,6 +9,7 @@ const ANSWERED_REQUESTS = 50;
 /** The part of the family's data that is kept on the phone between launches. */
 export function boundedCache(family: FamilyState): FamilyState {
   return createNextState(family, (cache) => {
+    cache.gone = [];
     const oldAnswers = new Set(
       family.requests.filter(({ status }) => status !== 'pending').slice(ANSWERED_REQUESTS),
     );

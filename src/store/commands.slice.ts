@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { ProblemCode } from '@/api/problem';
 
+import { childForgotten } from './family.slice';
 import { sessionEnded } from './session.slice';
 
 /** What is kept on the phone. It holds neither the call nor its PIN hash, so a restart repeats nothing. */
@@ -51,7 +52,10 @@ export const commandsSlice = createSlice({
       return seen ? state.filter(({ callId, stage }) => callId !== seen.callId || stage !== 'done') : state;
     },
   },
-  extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionEnded, () => initialState)
+      .addCase(childForgotten, (state, { payload }) => state.filter(({ childId }) => childId !== payload)),
   selectors: {
     selectCommands: (state) => state,
     selectCommand: (state, subject: string | undefined) => state.find((each) => each.subject === subject),

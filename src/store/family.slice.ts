@@ -1,106 +1,18 @@
 import {
-  childSchema,
-  entrySchema,
-  guardianSchema,
-  moneyRequestSchema,
   STATEMENT_FILTERS,
   type Changes,
   type Child,
   type Entry,
-  type Guardian,
   type MoneyRequest,
   type StatementFilter,
   type StatementPage,
 } from '@pataca/domain';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
 
 import { APP_VERSION } from '@/constants/app-version';
 
+import { absorb, NO_FAMILY, type Arrival, type Feed } from './family-state';
 import { sessionEnded } from './session.slice';
-
-/** How much of one child's history the phone holds. */
-const feedSchema = z.object({
-  /** The revision at which the phone began to follow changes. */
-  startedAt: z.int(),
-  /** Of the app that began to. */
-  appVersion: z.string().nullable(),
-  /** Every change up to this revision has been applied. */
-  cursor: z.int(),
-  /** The child has seen the answers to requests up to this revision. */
-  answersSeen: z.int(),
-  /** The revisions of later answers that they have seen too. */
-  laterAnswersSeen: z.array(z.int()).optional(),
-  /** For each filter, the sequence from which no entry is missing. 0 once the first entry is held. */
-  completeFrom: z.record(z.enum(STATEMENT_FILTERS), z.int()),
-});
-export type Feed = z.infer<typeof feedSchema>;
-
-export const familySchema = z.object({
-  /** False until the list of children has come once. */
-  known: z.boolean(),
-  guardian: guardianSchema.nullable(),
-  children: z.array(childSchema),
-  feeds: z.record(z.string(), feedSchema),
-  /** By child, newest first. */
-  entries: z.record(z.string(), z.array(entrySchema)),
-  /** Newest first. */
-  requests: z.array(moneyRequestSchema),
-});
-export type FamilyState = z.infer<typeof familySchema>;
-
-const initialState: FamilyState = {
-  known: false,
-  guardian: null,
-  children: [],
-  feeds: {},
-  entries: {},
-  requests: [],
-};
-
-/** Never replaces a newer revision with an older one, so the order of arrival doesn't matter. */
-function merged<Thing extends { id: string; revision: number }>(
-  held: Thing[],
-  arrived: Thing[],
-  order?: (one: Thing, other: Thing) => number,
-): Thing[] {
-  const byId = new Map(held.map((thing) => [thing.id, thing]));
-  const isNewer = ({ id, revision }: Thing): boolean => revision > (byId.get(id)?.revision ?? -1);
-  if (!arrived.some(isNewer)) return held;
-  for (const thing of arrived) if (isNewer(thing)) byId.set(thing.id, thing);
-  const things = [...byId.values()];
-  return order ? things.sort(order) : things;
-}
-
-interface Arrival {
-  guardian?: Guardian;
-  children?: Child[];
-  /** All of one child. */
-  entries?: Entry[];
-  requests?: MoneyRequest[];
-}
-
-/** `held` is not the draft, since reading through that would wrap every held entry in a proxy. */
-function absorb(
-  state: FamilyState,
-  { guardian, children = [], entries = [], requests = [] }: Arrival,
-  held: FamilyState = original(state) ?? state,
-): void {
-  if (guardian && guardian.revision > (held.guardian?.revision ?? -1)) state.guardian = guardian;
-  state.children = merged(held.children, children);
-  state.requests = merged(
-    held.requests,
-    requests,
-    (one, other) => Date.parse(other.createdAt) - Date.parse(one.createdAt),
-  );
-  const childId = entries[0]?.childId;
-  if (childId)
-    state.entries[childId] = merged(
-      held.entries[childId] ?? [],
-      entries,
-      (one, other) => other.sequence - one.sequence,
-    );
-}
 
 export function isUnseenAnswer({ status, revision }: MoneyRequest, feed: Feed | undefined): boolean {
   const unseen =
@@ -110,14 +22,37 @@ export function isUnseenAnswer({ status, revision }: MoneyRequest, feed: Feed | 
 
 export const familySlice = createSlice({
   name: 'family',
-  initialState,
+  initialState: NO_FAMILY,
   reducers: {
     /** Any reply's content. It never moves a cursor. */
     received: (state, { payload }: PayloadAction<Arrival>) => absorb(state, payload),
 
-    familyListed(state, { payload }: PayloadAction<Arrival>) {
+    familyListed(state, { payload }: PayloadAction<Arrival & { bankContact?: string | null }>) {
       absorb(state, payload);
+      // A cache that was lost may have held a child who is no longer listed.
+      if (!state.known && payload.guardian) state.erasures += 1;
       state.known = true;
+      state.bankContact = payload.bankContact ?? null;
+    },
+
+    childForgotten(state, { payload: id }: PayloadAction<string>) {
+      state.gone = [...new Set([...state.gone, id])];
+      if (!state.children.some((child) => child.id === id)) return;
+      state.children = state.children.filter((child) => child.id !== id);
+      state.requests = state.requests.filter(({ childId }) => childId !== id);
+      delete state.entries[id];
+      delete state.feeds[id];
+      state.untoldLoss = true;
+      state.erasures += 1;
+    },
+
+    childReturned(state, { payload }: PayloadAction<string>) {
+      state.gone = state.gone.filter((id) => id !== payload);
+      state.untoldLoss = false;
+    },
+
+    lossTold(state) {
+      state.untoldLoss = false;
     },
 
     /** Begins at the newest page. What was held from before goes, since any of it may have changed unseen. */
@@ -127,6 +62,7 @@ export const familySlice = createSlice({
     ) {
       const { child, page, requests } = payload;
       const held = original(state) ?? state;
+      if (held.gone.includes(child.id)) return;
       const stays = ({ childId, revision }: Entry | MoneyRequest): boolean =>
         childId !== child.id || revision > page.revision;
       absorb(
@@ -184,8 +120,17 @@ export const familySlice = createSlice({
       if (feed && since <= feed.cursor) feed.cursor = Math.max(feed.cursor, until);
     },
   },
-  extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
+  extraReducers: (builder) => builder.addCase(sessionEnded, () => NO_FAMILY),
 });
 
-export const { received, familyListed, feedStarted, olderPageReceived, answerSeen, changesReceived } =
-  familySlice.actions;
+export const {
+  received,
+  familyListed,
+  childForgotten,
+  childReturned,
+  lossTold,
+  feedStarted,
+  olderPageReceived,
+  answerSeen,
+  changesReceived,
+} = familySlice.actions;

@@ -8,7 +8,7 @@ import type { Phone } from '@/device/phone';
 import { boundedCache } from './bounded-cache';
 import { CACHE_UPGRADES } from './cache-upgrades';
 import { afterRestart, keptCommandsSchema } from './commands.slice';
-import { familySchema } from './family.slice';
+import { familySchema } from './family-state';
 import { queueSchema } from './outbox.slice';
 import { preferencesSchema } from './preferences.slice';
 import { rootReducer, type PhoneState } from './root-reducer';

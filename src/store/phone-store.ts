@@ -1,6 +1,7 @@
 import {
   configureStore,
   createListenerMiddleware,
+  isAnyOf,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
@@ -10,6 +11,8 @@ import {
 import type { PatacaApi } from '@/api/pataca-api';
 import type { Phone } from '@/device/phone';
 
+import { removeErasedFiles } from './erased-files';
+import { childForgotten } from './family.slice';
 import type { Household } from './household';
 import { loadState, removeAsides, stateSaver, type SaveState } from './persistence';
 import { rootReducer, type PhoneState } from './root-reducer';
@@ -54,8 +57,12 @@ export async function createPhoneStore(
   });
 
   listeners.startListening({
-    actionCreator: sessionEnded,
+    matcher: isAnyOf(sessionEnded, childForgotten),
     effect: () => removeAsides(phone.storage).catch(phone.reportCrash),
+  });
+  listeners.startListening({
+    predicate: (_action, after, before) => after.family.erasures > before.family.erasures,
+    effect: () => store.dispatch(removeErasedFiles()).catch(phone.reportCrash),
   });
 
   let saveIsDue = false;

@@ -9,6 +9,7 @@ import { outboxSlice } from './outbox.slice';
 import { preferencesSlice } from './preferences.slice';
 import { seenSlice } from './seen.slice';
 import { sessionSlice } from './session.slice';
+import { signInsSlice } from './sign-ins.slice';
 import { transfersSlice } from './transfers.slice';
 import { unreadableSlice } from './unreadable.slice';
 
@@ -18,6 +19,7 @@ export const rootReducer = combineSlices(
   preferencesSlice,
   connectionSlice,
   familySlice,
+  signInsSlice,
   outboxSlice,
   draftsSlice,
   seenSlice,

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { refusalCodeSchema } from '@/api/problem';
 
+import { childForgotten } from './family.slice';
 import { sessionEnded } from './session.slice';
 
 const keptTransferSchema = z.object({
@@ -46,7 +47,12 @@ export const transfersSlice = createSlice({
     transferDismissed: (state, { payload }: PayloadAction<string>) =>
       state.filter(({ order }) => order.id !== payload),
   },
-  extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionEnded, () => initialState)
+      .addCase(childForgotten, (state, { payload }) =>
+        state.filter(({ order }) => order.childId !== payload),
+      ),
   selectors: {
     selectTrackedTransfers: (state) => state,
     selectTrackedTransfer: (state, id: string) => state.find(({ order }) => order.id === id),

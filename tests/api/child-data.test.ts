@@ -9,7 +9,7 @@ import { BIRTH_DATE, copyOf, newTalkativeFamily, WORDS } from '../support/talkat
 const server = serverForFile();
 
 test('consent is recorded when an account is opened or later, once, with who gave it', async () => {
-  const { guardian, child } = await newFamily(server);
+  const { guardian, child } = await newFamily(server, { consent: null });
   const second = await addGuardian(server, child);
   const consent = (who, value) => who.patch(`/children/${child.id}`, { consent: value });
   expect((await guardian.patch(`/children/${child.id}`, { firstName: 'Lu' })).child.consentedAt).toBeNull();

@@ -82,7 +82,7 @@ test("a kept file outlives the cache, and goes into a form by today's address", 
   photo.write('pixels');
   await expoFiles.keep('a.jpg', photo.uri);
   await expoFiles.saveDownload('b.m4a', new Uint8Array([1]));
-  await expoFiles.clearCache();
+  await Promise.all([expoFiles.clearDownloads(), expoFiles.clearLeftovers()]);
 
   expect([photo.exists, await expoFiles.downloadUri('b.m4a')]).toEqual([false, null]);
   expect(await expoFiles.keptAsFormPart('a.jpg')).toEqual({
@@ -146,7 +146,7 @@ test("one seat's files are out of every other seat's reach", async () => {
   for (const other of [expoFiles, third]) {
     expect(await other.keptNames()).not.toContain('own.m4a');
     expect(await other.downloadUri('own.m4a')).toBeNull();
-    await other.clearCache();
+    await Promise.all([other.clearDownloads(), other.clearLeftovers()]);
   }
   expect(await second.keptNames()).toEqual(['own.m4a']);
   expect(await second.downloadUri('own.m4a')).not.toBeNull();

@@ -100,7 +100,13 @@ export async function enrolGuardian(server, balanceCents = 100_000) {
 export async function addChild(
   server,
   guardian,
-  { firstName = 'Luna', avatarColor = 'grape', paired = true, birthDate = bornYearsAgo(9) } = {},
+  {
+    firstName = 'Luna',
+    avatarColor = 'grape',
+    paired = true,
+    consent = true,
+    birthDate = bornYearsAgo(9),
+  } = {},
 ) {
   const id = newId();
   const { pairingCode } = await guardian.post('/children', {
@@ -108,6 +114,7 @@ export async function addChild(
     firstName,
     birthDate,
     avatarColor,
+    consent,
   });
   const pinHash = newPinHash();
   const { token } = paired

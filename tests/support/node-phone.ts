@@ -23,7 +23,7 @@ function mediaFiles(files, prefix = '') {
   const [kept, cache] = [`${prefix}kept/`, `${prefix}cache/`];
   const uriOf = (uri) => (files.has(uri) ? uri : null);
   const urisIn = (folder) => [...files.keys()].filter((uri) => uri.startsWith(folder));
-  const clearCache = async () => urisIn(cache).forEach((uri) => files.delete(uri));
+  const clear = async (folder) => urisIn(folder).forEach((uri) => files.delete(uri));
   return {
     keep: async (name, uri) => void files.set(kept + name, files.get(uri)),
     keptNames: async () => urisIn(kept).map((uri) => uri.slice(kept.length)),
@@ -32,8 +32,8 @@ function mediaFiles(files, prefix = '') {
     removeKept: async (name) => void files.delete(kept + name),
     saveDownload: async (name, bytes) => files.set(cache + name, bytes) && cache + name,
     downloadUri: async (name) => uriOf(cache + name),
-    clearDownloads: clearCache,
-    clearCache,
+    clearDownloads: () => clear(cache),
+    clearLeftovers: () => clear('recorder/'),
     underPrefix: (other) => mediaFiles(files, other),
   };
 }

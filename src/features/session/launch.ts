@@ -22,6 +22,7 @@ async function openStore(phone: Phone, household: Household): Promise<PhoneStore
 /** Opens each person's state as it was left on the device. It needs no network. */
 export async function launch(device: Phone): Promise<Household> {
   const household = new Household(device, openStore);
-  await household.open();
+  // No draft outlasts the app, and the queue has copies of its own.
+  await Promise.all([household.open(), device.files.clearLeftovers().catch(device.reportCrash)]);
   return household;
 }

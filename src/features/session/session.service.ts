@@ -30,8 +30,9 @@ function wipe(cause?: Farewell['cause']): Thunk {
     await Promise.all([
       storedSignIn.remove(phone.secrets),
       storedPin.remove(phone.secrets),
+      phone.files.clearDownloads(),
       // What the camera and the recorder hold may be part of someone else's draft.
-      othersStay ? phone.files.clearDownloads() : phone.files.clearCache(),
+      othersStay || phone.files.clearLeftovers(),
       save(),
       role && cause && dispatch(setFarewell({ role, cause, name: othersStay ? name : undefined })),
     ]);

@@ -5,8 +5,15 @@ import { problemOf, type ProblemCode } from '@/api/problem';
 import { UnreadableReply } from '@/api/read-reply';
 import { APP_VERSION } from '@/constants/app-version';
 import { selectReachable, synced, syncStalled } from '@/store/connection.slice';
+import type { FamilyState, Feed } from '@/store/family-state';
 import { selectChild } from '@/store/family.selectors';
-import { changesReceived, familyListed, feedStarted, type Feed } from '@/store/family.slice';
+import {
+  changesReceived,
+  childForgotten,
+  childReturned,
+  familyListed,
+  feedStarted,
+} from '@/store/family.slice';
 import type { Thunk } from '@/store/phone-store';
 
 const RECENT_REQUESTS = 20;
@@ -47,6 +54,18 @@ function catchUpChild(child: Child): Thunk {
   };
 }
 
+/** The list speaks only of what the phone held, or had forgotten, when it was asked for. */
+function keepOnlyListed(listed: Child[], whenAsked: FamilyState): Thunk<void> {
+  return (dispatch, getState) => {
+    const isOvertaken = getState().family.gone !== whenAsked.gone;
+    for (const { id, erasedAt } of whenAsked.children)
+      if (!listed.some((child) => child.id === id && child.erasedAt === erasedAt))
+        dispatch(childForgotten(id));
+    for (const { id } of listed)
+      if (!isOvertaken && getState().family.gone.includes(id)) dispatch(childReturned(id));
+  };
+}
+
 /** Gives the first problem that it met. One child's holds up no other child. */
 function catchUpFamily(): Thunk<Promise<ProblemCode | undefined>> {
   return async (dispatch, getState, { api, phone }) => {
@@ -57,8 +76,11 @@ function catchUpFamily(): Thunk<Promise<ProblemCode | undefined>> {
     }
 
     try {
+      const whenAsked = getState().family;
       const [me, { children }] = await Promise.all([api.me(), api.children()]);
-      dispatch(familyListed({ guardian: me.role === 'guardian' ? me.guardian : undefined, children }));
+      dispatch(keepOnlyListed(children, whenAsked));
+      const guardian = me.role === 'guardian' ? me.guardian : undefined;
+      dispatch(familyListed({ guardian, children, bankContact: me.bankContact }));
       await pLimit(CHILDREN_AT_ONCE).map(children, async (child) => {
         const signedOut = !selectChild(getState(), child.id);
         if (signedOut || !selectReachable(getState())) problems.push('no_answer');

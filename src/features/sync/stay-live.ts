@@ -3,8 +3,8 @@ import type { StreamMessage } from '@pataca/domain';
 import type { StopWatching } from '@/device/signals.adapter';
 import { wipePhone } from '@/features/session/session.service';
 import { reachabilityLearnt, selectIsOutOfDate, synced } from '@/store/connection.slice';
-import { selectIsBehind } from '@/store/family.selectors';
-import { changesReceived, received } from '@/store/family.slice';
+import { selectChild, selectIsBehind } from '@/store/family.selectors';
+import { changesReceived, childForgotten, received } from '@/store/family.slice';
 import type { Thunk } from '@/store/phone-store';
 
 import { catchUp } from './catch-up';
@@ -50,8 +50,13 @@ export function stayLive(): Thunk<StopWatching> {
           return dispatch(wipePhone()).catch(phone.reportCrash);
         case 'guardian':
           return dispatch(received({ guardian: message.guardian }));
+        case 'removed':
+          dispatch(childForgotten(message.childId));
+          return refresh();
         case 'changes':
           dispatch(changesReceived(message));
+          // Only a fresh list brings back a child who was forgotten.
+          if ((selectChild(getState(), message.childId)?.revision ?? 0) < message.until) return refresh();
           break;
       }
       return underWay === 0 && isLevel() ? dispatch(synced(Date.now())) : refreshIfNeeded();

@@ -7,6 +7,7 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-screen-capture');
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-crypto', () => {
   const { hash, randomFillSync, randomUUID } = jest.requireActual('node:crypto');
   return {

@@ -8,13 +8,19 @@ import { attachmentKey } from '@/features/outbox/attachment';
 import { locateAttachment } from '@/features/outbox/locate-attachment';
 import { useFetched } from '@/hooks/use-fetched';
 import { useTexts } from '@/i18n/use-texts';
+import { usePhoneState } from '@/store/hooks';
 import type { Attachment } from '@/store/drafts.slice';
 
 import { PhotoViewer } from './photo-viewer';
 
 export function PhotoFrame({ photo, height = 180 }: { photo: Attachment; height?: number }): ReactNode {
   const t = useTexts();
-  const { data: uri, problem, retry } = useFetched(locateAttachment('photo', photo), attachmentKey(photo));
+  const erasures = usePhoneState(({ family }) => family.erasures);
+  const {
+    data: uri,
+    problem,
+    retry,
+  } = useFetched(locateAttachment('photo', photo), attachmentKey(photo), erasures);
   const [open, setOpen] = useState(false);
   if (!uri) return <Awaiting heights={[height]} problem={problem} onRetry={retry} />;
 
