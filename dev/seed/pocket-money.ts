@@ -46,14 +46,15 @@ export async function setUpPocketMoney(
     for (const { amountCents } of demo.saves.filter((save) => save.daysAgo === daysAgo))
       await asking.ask(device, { id: randomUUID(), kind: 'save', goalId, amountCents, ...UNEXPLAINED });
     for (const { id: taskId } of chores.filter(({ doneDaysAgo }) => doneDaysAgo.includes(daysAgo))) {
-      const { id } = await asking.ask(device, {
+      const { request } = await asking.ask(device, {
         id: randomUUID(),
         kind: 'task',
         taskId,
         doneOn: null,
         ...UNEXPLAINED,
       });
-      if (daysAgo > 1) await asking.approve(guardian, id, { kind: 'task', amountCents: null, reply: null });
+      if (daysAgo > 1)
+        await asking.approve(guardian, request.id, { kind: 'task', amountCents: null, reply: null });
     }
   };
 }

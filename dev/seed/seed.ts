@@ -12,7 +12,6 @@ import { restrictions } from '@pataca/server/features/restrictions/restrictions'
 import { shops } from '@pataca/server/features/shops/shops';
 import { signIn } from '@pataca/server/features/sign-in/sign-in';
 import { statement } from '@pataca/server/features/statement/statement';
-import { transfers } from '@pataca/server/features/transfers/transfers';
 import type { Services } from '@pataca/server/services';
 import { add, min, subDays, subMonths } from 'date-fns';
 
@@ -110,14 +109,14 @@ async function liveThreeMonths(server: DevServer, guardianId: string, child: Dem
     for (const { amountCents, reason, picture, approvedCents, reply } of child.wishes.filter(
       (wish) => wish.daysAgo === daysAgo && hasComeTo(20),
     )) {
-      const { id } = await services
+      const { request } = await services
         .serviceOf(requests)
         .ask(device, { id: randomUUID(), kind: 'money', amountCents, reason, picture, ...noFiles });
       if (approvedCents)
         await services
           .serviceOf(requests)
-          .approve(guardian, id, { kind: 'money', amountCents: approvedCents, reply: null });
-      if (reply) await services.serviceOf(requests).decline(guardian, id, reply);
+          .approve(guardian, request.id, { kind: 'money', amountCents: approvedCents, reply: null });
+      if (reply) await services.serviceOf(requests).decline(guardian, request.id, reply);
     }
     if (hasComeTo(21)) await playPocketMoney(daysAgo);
   }
