@@ -1,9 +1,9 @@
 import {
   judgePurchase,
-  shopNameOf,
   switchesAllowing,
   type CardDecision,
   type IssuerEvent,
+  type AtAShop,
   type SpendingRules,
 } from '@pataca/domain';
 
@@ -23,7 +23,10 @@ export type PurchaseEvent = IssuerEvent<'purchase.requested'>;
 export const APPROVED: CardDecision = { status: 'approved', declineReason: null };
 
 /** The rules that another feature keeps. The query joins the decision's one read. */
-export type CardRule = (childId: Query<string | null>, event: PurchaseEvent) => Query<Partial<SpendingRules>>;
+export type CardRule = (
+  childId: Query<string | null>,
+  shop: Pick<AtAShop, 'shopName' | 'country'>,
+) => Query<Partial<SpendingRules>>;
 
 interface Facts {
   account: ChildAccount;
@@ -45,6 +48,7 @@ async function decline(account: ChildAccount, purchase: PurchaseRecord): Promise
 export async function bookDecision(
   { account, card, otherRules }: Facts,
   event: PurchaseEvent,
+  shopName: string,
 ): Promise<CardDecision> {
   const { child, availableCents } = account;
   const rules: SpendingRules = {
@@ -60,11 +64,7 @@ export async function bookDecision(
   Object.assign(rules, ...otherRules);
 
   const attempt = newPurchase(card, event, spendingTime(account));
-  const { obstacles, usedPass } = judgePurchase(
-    rules,
-    { ...attempt, shopName: shopNameOf(attempt) },
-    attempt.createdAt,
-  );
+  const { obstacles, usedPass } = judgePurchase(rules, { shopName, ...attempt }, attempt.createdAt);
   if (usedPass) account.change({ passes: child.passes.filter((pass) => pass !== usedPass) });
   const [declineReason] = obstacles;
   if (declineReason) {

@@ -10,6 +10,7 @@ import { Cards, childOfCard } from '../cards/card.model';
 import { addToPurchase, type PurchaseInHand } from './add-to-purchase';
 import { purchaseFor, type ClearingOrCredit } from './clearing';
 import { APPROVED, bookDecision, type CardRule, type PurchaseEvent } from './decision';
+import { shopOfEvent } from './new-purchase';
 import { isExplained } from './purchase-explanations';
 import { Purchases } from './purchase.model';
 import { bookReversal, forestallPurchase, type ReversalEvent } from './reversal';
@@ -27,18 +28,19 @@ export class PurchaseService {
 
   decide(event: PurchaseEvent, deadline?: Deadline): Promise<CardDecision> {
     const childId = childOfCard(event.cardId);
+    const shop = shopOfEvent(event);
     return this.core.issuerLedger.book(
       (booking) => ({
         account: booking.child('system', childId),
         outcome: booking.outcome('issuer', event),
         card: Cards.one({ id: event.cardId }).map(found),
         clearedAlready: Purchases.count({ issuerEventId: event.id, cardId: event.cardId }),
-        otherRules: listOf(this.rules.map((rule) => rule(childId, event))),
+        otherRules: listOf(this.rules.map((rule) => rule(childId, shop))),
       }),
       (facts) =>
         facts.outcome.once(() => {
           if (facts.outcome.hasPlaceholder) return LATE;
-          return facts.clearedAlready ? APPROVED : bookDecision(facts, event);
+          return facts.clearedAlready ? APPROVED : bookDecision(facts, event, shop.shopName);
         }),
       deadline,
     );

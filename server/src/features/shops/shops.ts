@@ -6,7 +6,6 @@ import type { Core } from '../../core/core';
 import { childData } from '../../core/families/child-data';
 import type { Caller } from '../../core/families/access';
 import { found } from '../../platform/refusal';
-import { shopOfEvent } from '../purchases/new-purchase';
 import { purchaseOfEntry } from '../purchases/purchase-of-entry';
 import { purchases } from '../purchases/purchases';
 
@@ -35,8 +34,8 @@ export function shops(core: Core): { setRule: SetRule } {
   core.accounts.addToChildView(({ id }) => ({
     shops: Shops.all({ childId: id }, { orderBy: 'name' }).map((listed) => listed.map(shopView)),
   }));
-  core.serviceOf(purchases).addRule((childId, event) =>
-    Shops.one({ childId, key: storedShopKey(shopOfEvent(event)) }).map((shop) => ({
+  core.serviceOf(purchases).addRule((childId, where) =>
+    Shops.one({ childId, key: storedShopKey(where) }).map((shop) => ({
       shops: shop ? [shop] : [],
     })),
   );
