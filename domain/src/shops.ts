@@ -16,8 +16,8 @@ const PROCESSORS =
 const PROCESSORS_MARK = new RegExp(`^(?:(?:${PROCESSORS.join('|')})[ _]?\\* ?)+`, 'i');
 
 /** Name, city and country in columns, as Mastercard and Visa lay them out. A name or a city may fill its column. */
-const COLUMNS = [/^(.{22}) \S.{12} [A-Z]{2,3}$/, /^(.{25})\S.{12}[A-Z]{2}$/];
-const CITY_COLUMN_ALONE = /^(.{21}|.{23}) {2}\S.{0,12}$/;
+const COLUMNS = [/^(.{22}) \S.{12} [A-Z]{2,3}$/u, /^(.{25})\S.{12}[A-Z]{2}$/u];
+const CITY_COLUMN_ALONE = /^(.{21}|.{23}) {2}\S.{0,12}$/u;
 /** These spaces only fill out a mark, as in `UBER   *TRIP`. */
 const PADDED_STAR = / +\*/;
 

@@ -99,3 +99,9 @@ test("either network's columns give the name that the shop has without them", ()
     { seed: 13, numRuns: 500 },
   );
 });
+
+test('no column cuts an emoji in half, which the database could not store', () => {
+  for (let before = 18; before < 27; before++)
+    for (const after of ['SAO PAULO   BR', 'SAO PAULO    BR'])
+      expect(nameOf(`${column('PIZZARIA', before)}🍕${after}`).isWellFormed()).toBe(true);
+});
