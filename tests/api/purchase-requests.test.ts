@@ -134,3 +134,10 @@ test('a request that nobody answers in 24 hours is cancelled, and the phones hea
     requests: [{ id: forgotten.request.id, status: 'cancelled', decidedBy: null }],
   });
 });
+
+test('cancelling a request whose time has just run out answers with it cancelled', async () => {
+  const { child, decline, askFor } = await newDeclinedChild(server);
+  const { request } = await askFor(decline);
+  server.clock.advanceMinutes(24 * 60);
+  expect((await child.post(`/requests/${request.id}/cancel`)).request.status).toBe('cancelled');
+});

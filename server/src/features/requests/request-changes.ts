@@ -43,7 +43,7 @@ export function stillNeeds(request: RequestRecord, verdict: Verdict, now: Date):
   if (holding.status === 'pending') return true;
   if (VERDICT_FIELDS.some((field) => holding[field] !== verdict[field]))
     throw new Refusal('request_decided', `The request is already ${holding.status}`);
-  return false;
+  return request.status === 'pending';
 }
 
 /** The child's pending requests, once those whose time is up are cancelled. */
