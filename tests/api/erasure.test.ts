@@ -1,3 +1,4 @@
+import { Disputes } from '@pataca/server/features/disputes/dispute.model';
 import { uploads } from '@pataca/server/features/uploads/uploads';
 import { expect, test } from 'vitest';
 
@@ -120,4 +121,18 @@ test('a later charge shows the holder alone a nameless account until it is paid,
   await expect.poll(() => stream.messages.findLast(({ childId }) => childId)?.type).toBe('removed');
   await credit(50);
   expect([await child.state(), await guardian.balance()]).toEqual([undefined, before - 250]);
+});
+
+test("the note of a later charge's dispute is kept only until the verdict", async () => {
+  const { guardian, erase, closeAndSettle, clear, newest, issuer } = await newTalkativeFamily(server);
+  await closeAndSettle();
+  await erase('everything');
+  await clear(300);
+  const [id, note] = [newId(), WORDS.name];
+  const storedNote = () => server.services.database.read(Disputes.value('note', { id }));
+
+  await guardian.post('/disputes', { id, entryId: (await newest()).id, reason: 'not_recognised', note });
+  expect(await storedNote()).toBe(note);
+  await issuer({ type: 'dispute.decided', disputeId: id, outcome: 'lost' });
+  expect(await storedNote()).toBeNull();
 });

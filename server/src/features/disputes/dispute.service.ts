@@ -86,7 +86,8 @@ export class DisputeService {
           // Events carry no time, so a second verdict could not be told from an overtaken one.
           if (dispute.status !== 'open')
             throw new Refusal('request_decided', `The dispute is already ${dispute.status}`);
-          booking.update(Disputes, { id }, { status });
+          // A late charge on an erased account can be disputed, and the note stays only while the issuer needs it.
+          booking.update(Disputes, { id }, { status, note: account.child.erasedAt ? null : dispute.note });
           account.reviseEntries(dispute.purchaseId);
           const letters = disputeDecidedLetters(account.child.firstName, dispute.amountCents, status);
           await mailGuardians(account, letters, { topic: 'dispute', perHour: 10 });
