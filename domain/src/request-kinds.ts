@@ -1,5 +1,5 @@
+import { RESCUE_HOURS } from './bounds';
 import { isAdultOnly } from './categories';
-import { RESCUE_HOURS } from './limits';
 
 export const REQUEST_KINDS = ['money', 'purchase', 'lost_card', 'goal', 'save', 'withdraw', 'task'] as const;
 export type RequestKind = (typeof REQUEST_KINDS)[number];

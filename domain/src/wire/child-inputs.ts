@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { TEXT_LIMITS } from '../limits';
+import { TEXT_LIMITS } from '../bounds';
 
 import { idField, optionalText, orBlank, pictureField, uploadPathField } from './fields';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { PAIRING_CODE_LENGTH, SIGN_IN_CODE_DIGITS, TEXT_LIMITS } from '../limits';
+import { PAIRING_CODE_LENGTH, SIGN_IN_CODE_DIGITS, TEXT_LIMITS } from '../bounds';
 import { MAX_AMOUNT_CENTS } from '../money';
 import { PICTURES } from '../pictures';
 import { visibleLine } from '../text';

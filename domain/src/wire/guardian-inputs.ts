@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { TEXT_LIMITS } from '../limits';
+import { TEXT_LIMITS } from '../bounds';
 import { PICTURES } from '../pictures';
 import { DISPUTE_REASONS } from '../purchase-cost';
 

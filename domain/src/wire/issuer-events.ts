@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { HOME_COUNTRY } from '../authorisation';
+import { TEXT_LIMITS } from '../bounds';
 import { CHANNELS } from '../categories';
-import { TEXT_LIMITS } from '../limits';
 import { DISPUTE_OUTCOMES } from '../purchase-cost';
 
 import { idField, orNull, partnerIdField } from './fields';

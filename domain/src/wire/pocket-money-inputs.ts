@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_BONUS_PERCENT, TEXT_LIMITS } from '../limits';
+import { MAX_BONUS_PERCENT, TEXT_LIMITS } from '../bounds';
 import { MAX_AMOUNT_CENTS } from '../money';
 import { PICTURES } from '../pictures';
 import { FREQUENCIES, LAST_DAY } from '../schedule';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { PAGE_LIMIT } from '../limits';
+import { PAGE_LIMIT } from '../bounds';
 import { STATEMENT_FILTERS } from '../statement';
 
 import { idField } from './fields';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { TEXT_LIMITS } from '../bounds';
 import { CATEGORIES } from '../categories';
-import { TEXT_LIMITS } from '../limits';
 import { PASS_SCOPES, REQUEST_KINDS, type RequestKind } from '../request-kinds';
 
 import { attachmentFields } from './child-inputs';

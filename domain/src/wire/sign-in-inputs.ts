@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { PASSWORD_LENGTH, TEXT_LIMITS } from '../bounds';
 import { LANGUAGES } from '../language';
-import { PASSWORD_LENGTH, TEXT_LIMITS } from '../limits';
 
 import {
   emailField,
