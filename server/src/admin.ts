@@ -4,9 +4,9 @@ import { bankEventInput, formatReais } from '@pataca/domain';
 import { Command, InvalidArgumentError } from 'commander';
 import type { Sequelize } from 'sequelize';
 
-import { findDiscrepancies } from './core/ledger/reconcile';
 import { bank } from './features/bank/bank';
 import { describeAccounts, eraseAsOperator } from './features/privacy/operator-commands';
+import { findDiscrepancies } from './features/reconcile/reconcile';
 import { secureAfterRestore, stopPaymentsAfterRestore } from './features/restore/secure-after-restore';
 import { readAacClip } from './features/uploads/aac-clip-reader';
 import { requireMigrated } from './migrations/migrator';
