@@ -6,6 +6,7 @@ import type { Said } from './explanation.selectors';
 /** The child's own words, or else a few that stand for what they chose, recorded or photographed. */
 export function gistOf({ text, picture, audio, photo }: Said, t: Texts): string {
   if (text) return text;
+  if (!(picture ?? audio ?? photo)) return t.explanations.erased;
   const chosen = picture ?? 'other';
   if (chosen === 'other' && (audio ?? photo)) return t.explanations.saidBy[audio ? 'audio' : 'photo'];
   return t.pictures.names[chosen];

@@ -12,6 +12,7 @@ import { useTexts } from '@/i18n/use-texts';
 
 import type { AttachmentDraft } from '../use-attachments';
 
+import { AudienceNotice } from './audience-notice';
 import { PhotoCamera } from './photo-camera';
 import { PhotoFrame } from './photo-frame';
 import { VoicePanel } from './voice-panel';
@@ -47,6 +48,7 @@ export function AttachmentComposer({ draft, trouble }: Props): ReactNode {
           text={outbox.otherFile[trouble.file]}
         />
       )}
+      {(audio ?? photo) && draft.changed && <AudienceNotice kind={audio ? 'audio' : 'photo'} />}
       <VoicePanel draft={draft} />
       <Row gap="sm" style={styles.tiles}>
         {!audio && !recording && !draft.microphoneRefused && (

@@ -34,6 +34,9 @@ export function ExplanationSection({ entry, childName }: { entry: Entry; childNa
         <Panel>
           {said && <PicturedWords {...said} />}
           <AttachedMedia {...said} />
+          {standing === 'explained' && entry.justification?.erased && (
+            <AppText ink="quiet">{words.erased}</AppText>
+          )}
           {(standing === 'queued' || standing === 'removing') && (
             <ListItem emblem={{ icon: 'clock', ink: 'waiting' }} title={words.standings[standing]} />
           )}

@@ -36,6 +36,9 @@ export const explanations = {
   undo: 'Undo',
   thanks: 'Thanks for telling us!',
   allTold: 'There is nothing more to explain.',
+  erased: 'The voice clip or photo was erased',
+  audience: (guardians: string[]): string =>
+    `When you send your voice or a photo, it goes to ${guardians.join(' and ')}.`,
   saidBy: { audio: 'Said by voice', photo: 'Shown in a photo' },
   standings: { queued: 'Waiting to send', removing: 'Not removed yet' },
   remove: {

@@ -38,6 +38,8 @@ export const explanations: typeof en.explanations = {
   undo: 'Desfazer',
   thanks: 'Obrigado por contar!',
   allTold: 'Você já contou tudo.',
+  erased: 'Áudio ou foto apagados',
+  audience: (guardians) => `Quando você manda sua voz ou uma foto, ela vai para ${guardians.join(' e ')}.`,
   saidBy: { audio: 'Contei no áudio', photo: 'Mostrei na foto' },
   standings: {
     queued: 'Esperando para enviar',
