@@ -66,6 +66,7 @@ export function browserStandIns({ storage, alerts }: Phone): Partial<Phone> {
         globalThis.patacaRefusesNotifications ? null : alerts.pushToken(channel),
       setIconBadge: async (count) => void (document.title = count > 0 ? `(${count}) Pataca` : 'Pataca'),
     },
+    shareText: async (message) => window.alert(`Share sheet stand-in\n\n${message}`),
     async hideInAppSwitcher() {},
   };
 }

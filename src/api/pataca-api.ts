@@ -1,5 +1,6 @@
 import {
   uploadPath,
+  type AcceptanceInput,
   type AllowanceEditInput,
   type AllowanceInput,
   type CardActionInput,
@@ -11,12 +12,14 @@ import {
   type DecisionInput,
   type DisputeInput,
   type Entry,
+  type Erasure,
   type GoalEditInput,
   type GoalInput,
   type GoalMoveInput,
   type GoalMovePage,
   type Guardian,
   type GuardianCardAction,
+  type Invitation,
   type JustificationInput,
   type JustificationRemovalInput,
   type Language,
@@ -34,9 +37,11 @@ import {
   type RequestsQuery,
   type RestrictionsInput,
   type ShopRuleInput,
+  type SignIn,
   type StatementPage,
   type StatementQuery,
   type StatementTotals,
+  type StoredData,
   type TaskEditInput,
   type TaskInput,
   type TotalsQuery,
@@ -58,16 +63,19 @@ export interface GuardianSignIn {
 export class PatacaApi {
   constructor(readonly transport: Transport) {}
 
-  login = (email: string, password: string): Promise<GuardianSignIn> =>
-    this.send('post', '/auth/login', { email, password });
+  login = (email: string, password: string, deviceLabel: string | null): Promise<GuardianSignIn> =>
+    this.send('post', '/auth/login', { email, password, deviceLabel });
   mailCode = (email: string): Promise<void> => this.send('post', '/auth/code', { email });
-  verifyCode = (email: string, code: string): Promise<GuardianSignIn> =>
-    this.send('post', '/auth/verify', { email, code });
+  verifyCode = (email: string, code: string, deviceLabel: string | null): Promise<GuardianSignIn> =>
+    this.send('post', '/auth/verify', { email, code, deviceLabel });
   setPin = (pinHash: string, oldPinHash?: string): Promise<void> =>
     this.send('put', '/auth/pin', { pinHash }, oldPinHash);
   setPassword = (password: string, pinHash: string): Promise<void> =>
     this.send('put', '/auth/password', { password }, pinHash);
   logout = (everywhere: boolean): Promise<void> => this.send('post', '/auth/logout', { everywhere });
+  signIns = (): Promise<{ signIns: SignIn[] }> => this.get('/auth/sign-ins');
+  endSignIn = (id: string, pinHash: string): Promise<void> =>
+    this.send('delete', `/auth/sign-ins/${id}`, undefined, pinHash);
   savePushToken = (token: string | null): Promise<void> => this.send('put', '/push-token', { token });
   setLanguage = (language: Language): Promise<void> => this.send('put', '/me/language', { language });
   me = (): Promise<Me> => this.get('/me');
@@ -78,6 +86,18 @@ export class PatacaApi {
     this.send('patch', `/children/${id}`, edits);
   closeChild = (id: string, pinHash: string): Promise<{ child: Child }> =>
     this.send('post', `/children/${id}/close`, {}, pinHash);
+  storedData = (id: string): Promise<{ stored: StoredData }> => this.get(`/children/${id}/data/summary`);
+  erase = (id: string, what: Erasure, pinHash: string): Promise<unknown> =>
+    this.send('post', `/children/${id}/erase`, { what }, pinHash);
+
+  invite = (childId: string, email: string, pinHash: string): Promise<{ invitation: Invitation }> =>
+    this.send('post', `/children/${childId}/invitation`, { email }, pinHash);
+  withdrawInvitation = (childId: string, pinHash: string): Promise<unknown> =>
+    this.send('delete', `/children/${childId}/invitation`, undefined, pinHash);
+  acceptInvitation = (input: AcceptanceInput, pinHash: string): Promise<unknown> =>
+    this.send('post', '/invitations/accept', input, pinHash);
+  removeGuardian = (childId: string, id: string, pinHash: string): Promise<void> =>
+    this.send('delete', `/children/${childId}/guardians/${id}`, undefined, pinHash);
 
   newPairingCode = (childId: string): Promise<{ pairingCode: PairingCode }> =>
     this.send('post', `/children/${childId}/pairing-code`, {});

@@ -28,6 +28,7 @@ export const GLYPHS = {
   delivery: ['envelope', 'mail'],
   device: ['iphone', 'devices'],
   down: ['chevron.down', 'keyboard_arrow_down'],
+  download: ['square.and.arrow.down', 'download'],
   edit: ['pencil', 'edit'],
   film: ['film', 'movie'],
   forbidden: ['nosign', 'block'],

@@ -1,4 +1,5 @@
 import { modelName } from 'expo-device';
+import { Share } from 'react-native';
 
 import { expoBiometrics } from './expo-biometrics.adapter';
 import { expoCrypto } from './expo-crypto.adapter';
@@ -24,6 +25,7 @@ export function expoPhone(services: Pick<Phone, 'apiUrl' | 'alerts' | 'reportCra
     files: expoFiles,
     narrator: createNarrator(expoVoice),
     openSocket: (url) => new WebSocket(url),
+    shareText: (message) => Share.share({ message }),
     hideInAppSwitcher,
   };
 }

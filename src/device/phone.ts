@@ -22,6 +22,7 @@ export interface Phone {
   alerts: PhoneAlerts;
   narrator: Narrator;
   openSocket: (url: string) => WebSocket;
+  shareText: (message: string) => Promise<unknown>;
   hideInAppSwitcher: () => Promise<void>;
   reportCrash: (error: unknown) => void;
 }

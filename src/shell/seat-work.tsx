@@ -4,6 +4,7 @@ import { keepSending } from '@/features/outbox/send-queue';
 import { keepPushOffSharedDevice } from '@/features/people/withdraw-push';
 import { keepEndingRetired } from '@/features/session/retired-tokens';
 import { keepMailLanguage } from '@/features/settings/mail-language';
+import { keepSignInsListed } from '@/features/settings/sign-ins';
 import { stayLive } from '@/features/sync/stay-live';
 import { keepSettlingTransfers } from '@/features/transfers/transfer.service';
 import { usePhoneState } from '@/store/hooks';
@@ -17,6 +18,7 @@ const WHILE_SIGNED_IN = [
   keepCommandsTrue,
   keepSettlingTransfers,
   keepMailLanguage,
+  keepSignInsListed,
   keepPushOffSharedDevice,
 ];
 

@@ -144,6 +144,7 @@ test('a child of 13 brings a notice, and the account is renamed and then closed 
   await phone.tap('Edit account');
   await phone.tap('Close account');
   await phone.sees(/^R\$70\.00 goes back to you/);
+  await phone.tap('Close account');
   await phone.confirm();
 
   await seesWelcome(childs);

@@ -19,6 +19,12 @@ const AS_COMMAND = {
   told: ({ app }) => STAGES[selectCommands(app.getState()).at(-1)?.stage] ?? 'unsure',
 };
 
+/** For a command whose success takes the child off the phone, and the command with it. */
+export const untilChildIsGone = (command) => ({
+  act: (scene) => AS_COMMAND.act({ ...scene, row: { command } }),
+  told: (scene) => (scene.app.getState().family.untoldLoss ? 'done' : AS_COMMAND.told(scene)),
+});
+
 async function openApp(scene, launching) {
   scene.app = await launching;
   for (const work of [keepCommandsTrue, ...(scene.row.background ?? [])]) scene.app.keep(work());
@@ -49,7 +55,7 @@ export async function sceneFor(server, ownRow, founding = newFamily(server, ownR
   Object.assign(scene, await row.prepare?.(scene));
   await openApp(
     scene,
-    row.role ? signedInApp(row.role, family[row.role].with({ url: relay.url })) : launchApp(relay.url),
+    row.role ? signedInApp(row.role, scene[row.role].with({ url: relay.url })) : launchApp(relay.url),
   );
   return scene;
 }

@@ -17,6 +17,8 @@ export interface PairedDevice {
   id: string;
   deviceLabel: string;
   pairedAt: string;
+  /** The guardian whose code it used. */
+  pairedBy: string;
   lastUsedAt: string;
 }
 

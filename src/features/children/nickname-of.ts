@@ -6,7 +6,19 @@ import type { PhoneState } from '@/store/root-reducer';
 /** What the child calls a guardian: the one named, or else the account's holder. */
 export function nicknameOf(child: Child | undefined, t: Texts, guardianId?: string | null): string {
   const guardian = child?.guardians.find(({ id, holder }) => (guardianId ? id === guardianId : holder));
-  return guardian?.nickname ?? t.children.yourGuardian;
+  const hasLeft = Boolean(guardianId && child?.guardians.length);
+  return guardian?.nickname ?? (hasLeft ? t.children.formerGuardian : t.children.yourGuardian);
+}
+
+/** Who did something, unless the child has nobody else who could have. */
+export function signerOf(
+  child: Child | undefined,
+  t: Texts,
+  guardianId: string | null | undefined,
+): string | undefined {
+  return guardianId && child?.guardians.some(({ id }) => id !== guardianId)
+    ? nicknameOf(child, t, guardianId)
+    : undefined;
 }
 
 /** What the child calls the guardian who is signed in. */

@@ -1,6 +1,7 @@
 import { selectOpenChildren } from '@/store/family.selectors';
 import { selectIsSeen } from '@/store/seen.slice';
 
+import { consentNeeds, signInNeeds } from './account-needs';
 import { allowanceNeeds } from './allowance-needs';
 import type { NeedSource } from './need';
 import { requestNeeds } from './request-needs';
@@ -20,10 +21,12 @@ const cardNeeds: NeedSource = (state, t) =>
 
 /** In the order that Home shows them. */
 const SOURCES: NeedSource[] = [
+  signInNeeds,
   requestNeeds,
   taskNeeds,
   allowanceNeeds,
   cardNeeds,
+  consentNeeds,
   declineNeeds,
   explanationNeeds,
 ];

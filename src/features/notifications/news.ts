@@ -3,6 +3,7 @@ import type { Href } from 'expo-router';
 
 import type { ToastSpec } from '@/components/toasts';
 import type { PushTopic } from '@/device/push.adapter';
+import { nicknameOf } from '@/features/children/nickname-of';
 import { headlineOf, KIND_LOOKS } from '@/features/requests/request-kinds';
 import { selectRequests } from '@/features/requests/request.service';
 import { isFreshDecline } from '@/features/rescue/till-news';
@@ -26,7 +27,11 @@ function cardHeadline(entry: Entry, { firstName, balanceCents }: Child, t: Texts
   );
 }
 
-function forGuardian({ child, entries, requests }: Changes, t: Texts): News | null {
+function forGuardian(
+  { child, entries, requests }: Changes,
+  ownId: string | undefined,
+  t: Texts,
+): News | null {
   const { firstName } = child;
   const asked = requests.find(({ status }) => status === 'pending');
   if (asked)
@@ -36,6 +41,12 @@ function forGuardian({ child, entries, requests }: Changes, t: Texts): News | nu
       detail: asked.reason,
       href: `/request/${asked.id}`,
     };
+
+  for (const { id, status, decidedBy, reason } of requests)
+    if ((status === 'approved' || status === 'declined') && decidedBy && decidedBy !== ownId) {
+      const title = t.guardians.news[status](nicknameOf(child, t, decidedBy), firstName);
+      return { icon: 'people', title, detail: reason, href: `/request/${id}` };
+    }
 
   const entry = entries.find(({ kind }) => kind === 'card_purchase' || kind === 'card_decline');
   if (!entry) return null;
@@ -108,11 +119,17 @@ export function newsIn(changes: Changes, before: PhoneState, t: Texts): News | n
     ...changes,
     entries: changes.entries.filter(({ sequence }) => sequence > newestSeen).reverse(),
     requests: changes.requests
+      // Erasing their media sends old requests again, which the phone may no longer hold.
+      .filter(
+        ({ id, justification }) => !justification?.erased || seenRequests.some((seen) => seen.id === id),
+      )
       .filter(({ id, status }) => !seenRequests.some((seen) => seen.id === id && seen.status === status))
       .reverse(),
   };
   const reached = goalReached(changes, before, t);
-  return selectIsGuardian(before) ? (forGuardian(unseen, t) ?? reached) : (reached ?? forChild(unseen, t));
+  return selectIsGuardian(before)
+    ? (forGuardian(unseen, before.family.guardian?.id, t) ?? reached)
+    : (reached ?? forChild(unseen, t));
 }
 
 export function screenAbout(topic: PushTopic): Href {

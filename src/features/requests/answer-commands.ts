@@ -22,10 +22,14 @@ export const approveRequest = (
   },
 });
 
-export const declineRequest = ({ id, childId }: Asked, reply: string | null): Command => ({
+export const declineRequest = (
+  { id, childId }: Asked,
+  guardianId: string | undefined,
+  reply: string | null,
+): Command => ({
   subject: `answer:${id}`,
   childId,
   label: (t, name) => t.answers.decline(name),
   send: (api) => api.decide(id, { decision: 'decline', reply }),
-  leaves: { requests: [{ id, status: 'declined', guardianReply: reply }] },
+  leaves: { requests: [{ id, status: 'declined', guardianReply: reply, decidedBy: guardianId }] },
 });

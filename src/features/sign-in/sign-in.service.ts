@@ -39,12 +39,13 @@ function afterFailedTry(known: MailedCode, code: string, problem: ProblemCode): 
 }
 
 export function signInWithPassword(email: string, password: string): Thunk {
-  return async (dispatch, _getState, { api }) => dispatch(admit(await api.login(email, password)));
+  return async (dispatch, _getState, { api, phone }) =>
+    dispatch(admit(await api.login(email, password, phone.modelName)));
 }
 
 export function signInWithCode(email: string, code: string): Thunk {
-  return async (dispatch, getState, { api }) => {
-    const signIn = await api.verifyCode(email, code).catch((error: unknown) => {
+  return async (dispatch, getState, { api, phone }) => {
+    const signIn = await api.verifyCode(email, code, phone.modelName).catch((error: unknown) => {
       const { mailedCode } = getState().session;
       const known = mailedCode?.email === email ? mailedCode : newCode(email, 'earlier');
       dispatch(sessionChanged({ mailedCode: afterFailedTry(known, code, problemOf(error)) }));

@@ -1,7 +1,7 @@
 import type { Child, Entry, Transfer } from '@pataca/domain';
 
 import type { Emblem } from '@/constants/icons';
-import { nicknameOf } from '@/features/children/nickname-of';
+import { nicknameOf, signerOf } from '@/features/children/nickname-of';
 import type { Texts } from '@/i18n/use-texts';
 
 const CREDIT_ICONS = { allowance: 'repeat', task: 'task', bonus: 'bonus' } as const;
@@ -25,8 +25,7 @@ export function nameTransfer(
 
   const senderId = transfer?.guardianId;
   const sender = nicknameOf(child, t, senderId);
-  const guardians = child?.guardians ?? [];
-  const isOneOfSeveral = guardians.length > 1 && guardians.some(({ id }) => id === senderId);
+  const isOneOfSeveral = signerOf(child, t, senderId) !== undefined;
   const title = kinds[amountCents > 0 ? 'transfer_in' : 'transfer_out'](sender, isOneOfSeveral);
   return {
     emblem: { icon: ink, ink },

@@ -14,7 +14,7 @@ export default [
     says: "Decline Luna's request",
     call: 'decide',
     prepare,
-    command: ({ request }) => declineRequest(request, 'Semana que vem'),
+    command: ({ request }) => declineRequest(request, undefined, 'Semana que vem'),
     onServer: async ({ child }) => (await child.state()).pendingRequestCount === 0,
   },
 ];

@@ -56,10 +56,11 @@ export class PairingService {
   async devices(caller: Caller, childId: string): Promise<PairedDevice[]> {
     const paired = Sessions.all({ childId }, { orderBy: 'createdAt' });
     const sessions = await this.core.accounts.readFor(caller, childId, paired);
-    return sessions.map(({ id, deviceLabel, createdAt, lastUsedAt }) => ({
+    return sessions.map(({ id, deviceLabel, createdAt, guardianId, lastUsedAt }) => ({
       id,
       deviceLabel: deviceLabel ?? '',
       pairedAt: createdAt.toISOString(),
+      pairedBy: guardianId,
       lastUsedAt: lastUsedAt.toISOString(),
     }));
   }

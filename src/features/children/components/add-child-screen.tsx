@@ -2,6 +2,7 @@ import { AVATAR_COLORS } from '@pataca/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { AppText } from '@/components/app-text';
 import { DiscardGuard } from '@/components/discard-guard';
 import { Page } from '@/components/page';
 import { usePhone } from '@/device/use-phone';
@@ -19,6 +20,7 @@ import { selectOwnNickname } from '../nickname-of';
 import { profileSchema } from '../profile-form';
 
 import { ProfileFields } from './profile-fields';
+import { WhatIsKept } from './what-is-kept';
 
 export function AddChildScreen(): ReactNode {
   const t = useTexts();
@@ -42,15 +44,23 @@ export function AddChildScreen(): ReactNode {
     },
     schema: profileSchema(qualifyingBirthDateField(t)),
     command,
-    onSubmit: (input) => command.send(addChild({ id, ...input }), { onDone: showPairingCode }),
+    onSubmit: (input) => command.send(addChild({ id, ...input, consent: true }), { onDone: showPairingCode }),
   });
 
   return (
     <Page
       title={t.children.add}
       exit="close"
-      footer={<OnlineButton label={t.common.save} {...form.button} />}
+      footer={
+        <>
+          <AppText kind="detail" centred>
+            {t.privacy.consent.bySaving}
+          </AppText>
+          <OnlineButton label={t.common.save} {...form.button} />
+        </>
+      }
     >
+      <WhatIsKept />
       <ProfileFields field={form.field} />
       <DiscardGuard when={form.unsaved} />
     </Page>

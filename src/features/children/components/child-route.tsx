@@ -1,6 +1,6 @@
 import type { Child } from '@pataca/domain';
-import { useLocalSearchParams } from 'expo-router';
-import type { ComponentType, ReactNode } from 'react';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 
 import { MissingScreen } from '@/components/missing-screen';
 import { Notice } from '@/components/notice';
@@ -25,6 +25,12 @@ export function ChildRoute({ screen: Screen, evenIfClosed }: Props): ReactNode {
     selectIsGuardian(state) ? selectChild(state, childId) : selectOwnAccount(state),
   );
   const known = usePhoneState(({ family }) => family.known);
+  const isGone = usePhoneState(({ family }) => family.gone.includes(childId ?? ''));
+  const focused = useIsFocused();
+  // Home says what became of the account.
+  useEffect(() => {
+    if (isGone && focused) router.dismissTo('/');
+  }, [isGone, focused]);
 
   if (child?.status === 'closed' && !evenIfClosed) {
     return (

@@ -1,4 +1,5 @@
 import type { Child } from '@pataca/domain';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { DiscardGuard } from '@/components/discard-guard';
@@ -12,7 +13,8 @@ import { dateField, maskDate } from '@/i18n/typed-date';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
-import { closeChild, editChild } from '../child-commands';
+import { editChild } from '../child-commands';
+import { useHoldersOnly } from '../holder';
 import { selectOwnNickname } from '../nickname-of';
 import { profileSchema } from '../profile-form';
 
@@ -22,7 +24,7 @@ export function EditChildScreen({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const command = useCommand();
   const leave = useLeave();
-  const closing = useCommand();
+  const holdersOnly = useHoldersOnly(child);
   const [shown] = useState({ ...child, nickname: usePhoneState((state) => selectOwnNickname(state, child)) });
   const form = useCheckedForm({
     initialValues: {
@@ -38,16 +40,6 @@ export function EditChildScreen({ child }: { child: Child }): ReactNode {
     onSubmit: (typed) => command.send(editChild(child.id, shown, typed), { onDone: leave }),
   });
 
-  function close(): void {
-    const consequence = child.balanceCents < 0 ? t.purchases.belowZero.closing : t.children.closeDetail;
-    const confirm = {
-      title: t.children.closeQuestion(child.firstName),
-      detail: consequence(t.format.money(Math.abs(child.balanceCents))),
-    };
-    // Not `onDone`: the route replaces this form as soon as the account reads closed.
-    void closing.send(closeChild(child.id), { confirm }).then((done) => done && leave());
-  }
-
   return (
     <Page
       title={t.children.edit}
@@ -60,11 +52,10 @@ export function EditChildScreen({ child }: { child: Child }): ReactNode {
         look="danger"
         icon="forbidden"
         label={t.children.close}
-        {...closing.button}
-        onPress={close}
+        barredBy={holdersOnly}
+        onPress={() => router.replace(`/child/${child.id}/close`)}
       />
       <DiscardGuard when={form.unsaved} />
-      {closing.sheet}
     </Page>
   );
 }

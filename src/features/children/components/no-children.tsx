@@ -13,6 +13,7 @@ export function NoChildren(): ReactNode {
   return (
     <Spotlight icon="child" title={t.children.none} detail={t.children.noneDetail}>
       <Button icon="plus" label={t.children.add} onPress={() => router.navigate('/add-child')} />
+      <Button look="plain" label={t.guardians.join} onPress={() => router.navigate('/join')} />
     </Spotlight>
   );
 }

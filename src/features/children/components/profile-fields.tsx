@@ -1,10 +1,8 @@
 import { isEarlyReaderByAge } from '@pataca/domain';
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/app-text';
-import { Choice } from '@/components/choice';
 import { Field } from '@/components/field';
-import { Panel, Row } from '@/components/layout';
+import { Panel } from '@/components/layout';
 import { ListSwitch } from '@/components/list-item';
 import type { FieldBinding } from '@/hooks/use-checked-form';
 import { useNow } from '@/hooks/use-now';
@@ -14,11 +12,12 @@ import { useTexts } from '@/i18n/use-texts';
 import type { ProfileValues } from '../profile-form';
 
 import { LikenessPicker } from './likeness-picker';
+import { NicknameField } from './nickname-field';
 
 export function ProfileFields({ field }: { field: (name: keyof ProfileValues) => FieldBinding }): ReactNode {
   const t = useTexts();
   const now = useNow();
-  const [birthDate, nickname, earlyReader] = [field('birthDate'), field('nickname'), field('earlyReader')];
+  const [birthDate, earlyReader] = [field('birthDate'), field('earlyReader')];
   const born = dateField(t).safeParse(birthDate.value).data;
   const byAge = born !== undefined && isEarlyReaderByAge(born, now);
 
@@ -41,26 +40,7 @@ export function ProfileFields({ field }: { field: (name: keyof ProfileValues) =>
           onFlip={(on) => earlyReader.onChangeText(String(on))}
         />
       </Panel>
-      <Field
-        label={t.children.nickname}
-        placeholder={t.children.nicknameDefault}
-        autoCapitalize="words"
-        autoComplete="off"
-        {...nickname}
-      />
-      <Row role="radiogroup" aria-label={t.children.usualNicknames} gap="sm" wrap>
-        {t.children.nicknames.map((usual) => (
-          <Choice
-            key={usual}
-            label={usual}
-            chosen={usual === nickname.value}
-            onPress={() => nickname.onChangeText(usual)}
-            style={{ flexGrow: 1 }}
-          >
-            <AppText kind="smallStrong">{usual}</AppText>
-          </Choice>
-        ))}
-      </Row>
+      <NicknameField {...field('nickname')} />
       <LikenessPicker colour={field('avatarColor')} picture={field('picture')} />
     </>
   );

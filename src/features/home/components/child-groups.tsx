@@ -10,6 +10,7 @@ import { gaps } from '@/constants/tokens';
 import { allowancesGist } from '@/features/allowances/describe-allowance';
 import { openAllowances } from '@/features/allowances/open-allowance';
 import { CARD_EMBLEMS } from '@/features/card/card-emblems';
+import { useHoldersOnly } from '@/features/children/holder';
 import { useOfflineReason } from '@/features/sync/use-offline-reason';
 import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
@@ -34,14 +35,19 @@ function Group({ title, links }: { title: string; links: Link[] }): ReactNode {
   );
 }
 
-/** All that a guardian can open about one child, by subject. A closed account keeps only its statement. */
+/** All that a guardian can open about one child, by subject. A closed account keeps its statement, guardians and data. */
 export function ChildGroups({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const now = useNow();
   const offline = useOfflineReason();
+  const holdersOnly = useHoldersOnly(child);
   const cardState = child.card?.state ?? 'none';
   const open =
-    (page: 'goals' | 'tasks' | 'card' | 'restrictions' | 'statement' | 'devices' | 'edit') => (): void =>
+    (
+      page:
+        'goals' | 'tasks' | 'card' | 'restrictions' | 'statement' | 'devices' | 'guardians' | 'data' | 'edit',
+    ) =>
+    (): void =>
       router.navigate(`/child/${child.id}/${page}`);
 
   const statement: Link = {
@@ -49,7 +55,23 @@ export function ChildGroups({ child }: { child: Child }): ReactNode {
     title: t.statement.title,
     onPress: open('statement'),
   };
-  if (child.status !== 'active') return <Group title={t.home.groups.money} links={[statement]} />;
+  const family: Link[] = [
+    {
+      emblem: { icon: 'people', ink: 'accent' },
+      title: t.guardians.title,
+      detail:
+        child.guardians.length > 1 ? child.guardians.map(({ nickname }) => nickname).join(', ') : undefined,
+      onPress: open('guardians'),
+    },
+    {
+      emblem: { icon: 'shield', ink: 'accent' },
+      title: t.privacy.title,
+      detail: t.privacy.gist,
+      onPress: open('data'),
+    },
+  ];
+  if (child.status !== 'active')
+    return <Group title={t.home.groups.account} links={[statement, ...(child.erasedAt ? [] : family)]} />;
 
   return (
     <>
@@ -79,9 +101,10 @@ export function ChildGroups({ child }: { child: Child }): ReactNode {
           },
           statement,
           {
-            emblem: { icon: 'undo', ink: offline ? 'switchOff' : 'accent' },
+            emblem: { icon: 'undo', ink: (holdersOnly ?? offline) ? 'switchOff' : 'accent' },
             title: t.transfers.takeBack,
-            disabled: offline !== undefined,
+            detail: holdersOnly,
+            disabled: (holdersOnly ?? offline) !== undefined,
             onPress: () =>
               router.navigate({ pathname: '/send', params: { childId: child.id, direction: 'to_guardian' } }),
           },
@@ -118,6 +141,7 @@ export function ChildGroups({ child }: { child: Child }): ReactNode {
             detail: t.home.deviceCount(child.deviceCount),
             onPress: open('devices'),
           },
+          ...family,
           {
             emblem: { icon: 'edit', ink: 'accent' },
             title: t.children.edit,

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Panel, Row } from '@/components/layout';
+import { Column, Panel, Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Pill } from '@/components/pill';
 import { Touchable } from '@/components/touchable';
@@ -13,15 +13,24 @@ import { ChildLine } from '@/features/children/components/child-line';
 import { SetupGuide } from '@/features/setup/components/setup-guide';
 import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
+import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import { newsSeen, selectIsSeen } from '@/store/seen.slice';
 
 export function ChildTile({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const age = ageAt(child.birthDate, useNow());
   const open = child.status === 'active';
+  const dispatch = usePhoneDispatch();
+  const ageNotice = `outgrown ${child.id}`;
+  const dismissed = usePhoneState((state) => selectIsSeen(state, ageNotice));
   return (
     <Panel gap="none" style={styles.tile}>
       <Touchable onPress={() => router.navigate(`/child/${child.id}`)} style={styles.account}>
-        <ChildLine child={child} detail={t.children.age(age)} amount={t.format.money(child.availableCents)} />
+        <ChildLine
+          child={child}
+          detail={child.erasedAt ? t.privacy.erased.everything : t.children.age(age)}
+          amount={t.format.money(child.availableCents)}
+        />
         <Row gap="sm" wrap>
           {open ? (
             <CardStatus card={child.card} />
@@ -35,11 +44,23 @@ export function ChildTile({ child }: { child: Child }): ReactNode {
             <Pill icon="hand" ink="waiting" label={t.home.pendingCount(child.pendingRequestCount)} />
           )}
         </Row>
-        {open && age > OLDEST_AGE && <Notice icon="cake" text={t.children.outgrown(child.firstName, age)} />}
       </Touchable>
+      {open && age > OLDEST_AGE && !dismissed && (
+        <Column style={styles.notice}>
+          <Notice
+            icon="cake"
+            text={t.children.outgrown(child.firstName, age)}
+            onDismiss={() => dispatch(newsSeen([ageNotice]))}
+          />
+        </Column>
+      )}
       <SetupGuide child={child} />
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ tile: { padding: 0 }, account: { gap: gaps.md, padding: gaps.lg } });
+const styles = StyleSheet.create({
+  tile: { padding: 0 },
+  account: { gap: gaps.md, padding: gaps.lg },
+  notice: { padding: gaps.lg, paddingTop: 0 },
+});

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { CoinMark } from '@/components/coin-mark';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
+import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Section } from '@/components/section';
 import { NoChildren } from '@/features/children/components/no-children';
@@ -15,7 +16,8 @@ import { useRefresher } from '@/features/sync/use-refresher';
 import { TransferNotices } from '@/features/transfers/components/transfer-notices';
 import { useTexts } from '@/i18n/use-texts';
 import { selectChildren, selectOpenChildren } from '@/store/family.selectors';
-import { usePhoneState } from '@/store/hooks';
+import { lossTold } from '@/store/family.slice';
+import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
 import { BankHero } from './bank-hero';
 import { ChildTile } from './child-tile';
@@ -26,6 +28,8 @@ export function GuardianHome(): ReactNode {
   const t = useTexts();
   const refresher = useRefresher();
   const guardian = usePhoneState(({ family }) => family.guardian);
+  const dispatch = usePhoneDispatch();
+  const untoldLoss = usePhoneState(({ family }) => family.untoldLoss);
   const open = usePhoneState(selectOpenChildren);
   const children = [...open, ...usePhoneState(selectChildren).filter(({ status }) => status === 'closed')];
   const add = children.length > 0 && (
@@ -44,6 +48,7 @@ export function GuardianHome(): ReactNode {
       }
       refreshControl={refresher}
     >
+      {untoldLoss && <Notice {...t.guardians.gone} onDismiss={() => dispatch(lossTold())} />}
       <TransferNotices />
       <CommandNotices />
       {guardian && <BankHero guardian={guardian} accounts={children} />}

@@ -7,6 +7,7 @@ import { useCommand } from '@/features/commands/use-command';
 import { useLeave } from '@/hooks/go-back';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useTexts } from '@/i18n/use-texts';
+import { usePhoneState } from '@/store/hooks';
 
 import { declineRequest } from '../answer-commands';
 
@@ -16,11 +17,12 @@ export function DeclineScreen({ request }: { request: MoneyRequest }): ReactNode
   const words = useTexts().requests;
   const command = useCommand();
   const leave = useLeave();
+  const ownId = usePhoneState(({ family }) => family.guardian?.id);
   const form = useCheckedForm({
     initialValues: { decision: 'decline', reply: '' },
     schema: decisionInput,
     command,
-    onSubmit: ({ reply }) => command.send(declineRequest(request, reply), { onDone: leave }),
+    onSubmit: ({ reply }) => command.send(declineRequest(request, ownId, reply), { onDone: leave }),
   });
 
   return (

@@ -4,7 +4,10 @@ import type { ReactNode } from 'react';
 import { ListItem } from '@/components/list-item';
 import { Notice } from '@/components/notice';
 import type { Emblem } from '@/constants/icons';
+import { signerOf } from '@/features/children/nickname-of';
 import { useTexts } from '@/i18n/use-texts';
+import { selectChild } from '@/store/family.selectors';
+import { usePhoneState } from '@/store/hooks';
 
 import { loweredCentsOf } from '../describe-request';
 
@@ -18,13 +21,20 @@ const EMBLEMS: Record<RequestStatus | 'unknown', Emblem> = {
 
 export function RequestOutcome(request: MoneyRequest): ReactNode {
   const { kind, status, approvedAmountCents: paid, guardianReply } = request;
-  const { requests, rescue, format } = useTexts();
+  const t = useTexts();
+  const { requests, rescue, format } = t;
+  const child = usePhoneState((state) => selectChild(state, request.childId));
+  const signer = signerOf(child, t, request.decidedBy);
+  const details = [
+    signer && t.guardians.answeredBy(signer),
+    kind === 'purchase' && paid && rescue.sent(format.money(paid)),
+  ];
   const lowered = loweredCentsOf(request);
   return (
     <>
       <ListItem
         emblem={EMBLEMS[status]}
-        detail={kind === 'purchase' && paid ? rescue.sent(format.money(paid)) : undefined}
+        detail={details.filter(Boolean).join(' · ') || undefined}
         title={lowered ? requests.approvedAt(format.money(lowered)) : requests.statuses[status]}
       />
       {guardianReply && <Notice icon="guardian" ink="quiet" text={guardianReply} />}

@@ -13,6 +13,7 @@ import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { languageChanged } from '@/store/language.slice';
 import { selectIsGuardian } from '@/store/session.slice';
 
+import { GuardianLinks } from './guardian-links';
 import { LockSettings } from './lock-settings';
 import { PeopleSettings } from './people-settings';
 import { SignOutOptions } from './sign-out-options';
@@ -37,6 +38,7 @@ export function SettingsScreen(): ReactNode {
           />
         </Panel>
       )}
+      {isGuardian && <GuardianLinks />}
       {!isGuardian && child && <Portrait child={child} />}
       <Section title={words.language}>
         <Panel role="radiogroup" aria-label={words.language} gap="xs">

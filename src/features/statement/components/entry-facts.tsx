@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Facts } from '@/components/facts';
 import { Section } from '@/components/section';
+import { signerOf } from '@/features/children/nickname-of';
 import { RequestCard } from '@/features/requests/components/request-card';
 import { selectRequests } from '@/features/requests/request.service';
 import { useAppStatus } from '@/hooks/use-app-status';
@@ -29,6 +30,7 @@ export function EntryFacts({ entry, child }: { entry: Entry; child: Child }): Re
       <Facts
         facts={[
           [labels.account, isGuardian && child.firstName],
+          [t.guardians.sentBy, entry.kind === 'transfer_in' && signerOf(child, t, transfer?.guardianId)],
           [transfers.when, format.dateAndTime(entry.occurredAt)],
           [transfers.note, isGuardian && transfer?.note],
           ...plain,

@@ -11,18 +11,24 @@ import { useOfflineReason } from '../use-offline-reason';
 export function OnlineButton({
   problem,
   disabled = false,
+  barredBy,
   ...button
-}: ComponentProps<typeof Button> & { problem?: ProblemCode | null }): ReactNode {
+}: ComponentProps<typeof Button> & {
+  problem?: ProblemCode | null;
+  /** Why it cannot be used even online. */
+  barredBy?: string;
+}): ReactNode {
   const offline = useOfflineReason();
+  const reason = barredBy ?? offline;
   return (
     <>
       <ProblemNotice problem={problem} />
-      {offline && !problem && (
+      {reason && !problem && (
         <AppText kind="detail" ink="quiet" centred>
-          {offline}
+          {reason}
         </AppText>
       )}
-      <Button {...button} disabled={disabled || offline !== undefined} />
+      <Button {...button} disabled={disabled || reason !== undefined} />
     </>
   );
 }

@@ -13,6 +13,7 @@ export const children = {
   usualNicknames: 'Usual names',
   nicknames: ['Mum', 'Dad', 'Grandma', 'Grandpa'],
   yourGuardian: 'Your guardian',
+  formerGuardian: 'Another guardian',
   animal: 'Animal',
   colour: 'Colour',
   colours: {
@@ -42,5 +43,5 @@ export const children = {
   close: 'Close account',
   closeQuestion: (name: string): string => `Close ${name}'s account?`,
   closeDetail: (balance: string): string =>
-    `${balance} goes back to you. The card and pending requests are cancelled, and phones are unpaired. This can't be undone.`,
+    `${balance} goes back to you. The card, allowances and pending requests are cancelled, and phones are unpaired. This can't be undone.`,
 };

@@ -15,6 +15,7 @@ export const children: typeof en.children = {
   usualNicknames: 'Nomes comuns',
   nicknames: ['Mamãe', 'Papai', 'Vovó', 'Vovô'],
   yourGuardian: 'Seu responsável',
+  formerGuardian: 'Outro responsável',
   animal: 'Bichinho',
   colour: 'Cor',
   colours: {
@@ -44,5 +45,5 @@ export const children: typeof en.children = {
   close: 'Encerrar conta',
   closeQuestion: (name) => `Encerrar a conta de ${name}?`,
   closeDetail: (balance) =>
-    `O saldo de ${balance} volta para você. O cartão e os pedidos pendentes são cancelados, e os celulares, desconectados. Não dá para desfazer.`,
+    `O saldo de ${balance} volta para você. O cartão, as mesadas e os pedidos pendentes são cancelados, e os celulares, desconectados. Não dá para desfazer.`,
 };

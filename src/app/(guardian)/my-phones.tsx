@@ -1,0 +1,1 @@
+export { MyPhonesScreen as default } from '@/features/settings/components/my-phones-screen';

@@ -1,0 +1,62 @@
+import type * as en from '../en';
+
+export const guardians: typeof en.guardians = {
+  title: 'Responsáveis',
+  you: (nickname) => `${nickname} (você)`,
+  holder: 'Titular da conta',
+  invited: 'Entrou por convite',
+  holdersOnly: (holder) => `Só ${holder}, titular da conta, pode fazer isso.`,
+  rights: (name) =>
+    `Todo responsável vê o extrato, os áudios e as fotos de ${name}, responde aos pedidos e controla o cartão. Cada um paga com o próprio saldo, que os outros nunca veem. Só quem é titular pode pegar dinheiro de volta, convidar, remover, encerrar e apagar.`,
+  full: (most) => `Cada criança pode ter até ${most} responsáveis.`,
+  invite: 'Convidar responsável',
+  email: 'E-mail da pessoa',
+  emailHint: 'Ela precisa ser cliente deste banco. Digite o e-mail cadastrado lá.',
+  replaces: 'Um código novo cancela o anterior.',
+  makeCode: 'Gerar código',
+  giveCode: 'Passe este código',
+  onlyFor: (email) => `Ele vale uma vez, e só para ${email}.`,
+  until: (when) => `Validade: ${when}`,
+  howToJoin: 'A pessoa entra no Pataca com esse e-mail e toca em Aceitar um convite, nos Ajustes.',
+  share: 'Compartilhar o código',
+  message: (code) =>
+    `Seu convite do Pataca: ${code}\nEntre no app e toque em Aceitar um convite, nos Ajustes.`,
+  joined: (nickname) => `${nickname} aceitou o convite`,
+  voided: 'Este código não vale mais',
+  waiting: 'Há um convite em aberto',
+  withdraw: 'Cancelar o convite',
+  join: 'Aceitar um convite',
+  code: 'Código do convite',
+  codeHint: (email) => `Quem é titular da conta gera o código para o seu e-mail, ${email}.`,
+  ownBalance:
+    'Você paga com o seu saldo no banco. Os outros responsáveis nunca veem esse saldo nem o seu e-mail.',
+  accept: 'Aceitar o convite',
+  remove: 'Remover',
+  leave: 'Sair',
+  stays: 'O dinheiro já enviado fica com a criança. Para voltar, só com um novo convite.',
+  ends: {
+    title: 'O que termina agora',
+    access: 'O acesso ao extrato, aos áudios e às fotos',
+    allowance: (amount) => `A mesada de ${amount}`,
+    bonus: (goal) => `O prêmio de “${goal}”`,
+    device: (device) => `A conexão do ${device} da criança`,
+    anyDevices: 'A conexão dos aparelhos que usaram um código deste responsável',
+  },
+  removed: 'Esta pessoa não é mais responsável',
+  gone: {
+    title: 'Uma conta saiu da sua lista',
+    text: 'Ela foi apagada, ou você deixou de ser responsável. Nada dela fica neste celular.',
+  },
+  sentBy: 'Quem mandou',
+  answeredBy: (guardian) => `${guardian} respondeu`,
+  news: {
+    approved: (guardian, name) => `${guardian} aprovou o pedido de ${name}`,
+    declined: (guardian, name) => `${guardian} recusou o pedido de ${name}`,
+  },
+  command: {
+    invite: (name) => `Convidar um responsável para ${name}`,
+    withdraw: (name) => `Cancelar o convite para a conta de ${name}`,
+    remove: (guardian, name) => `Remover ${guardian} da conta de ${name}`,
+    leave: (name) => `Sair da conta de ${name}`,
+  },
+};
