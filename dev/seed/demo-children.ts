@@ -52,7 +52,7 @@ export const DEMO_CHILDREN: DemoChild[] = [
           title: 'Passear com o cachorro',
           rewardCents: 300,
           repeat: 'day',
-          picture: 'dog',
+          picture: 'dog_walk',
           doneDaysAgo: [9, 5, 3, 1],
         },
         { title: 'Ler um livro', rewardCents: 1000, repeat: 'once', picture: 'book', doneDaysAgo: [] },
@@ -110,7 +110,14 @@ export const DEMO_CHILDREN: DemoChild[] = [
       goal: { name: 'Minha bicicleta', targetCents: 30_000, picture: 'bicycle', bonusPercent: 2 },
       saves: [{ daysAgo: 10, amountCents: 500 }],
       tasks: [
-        { title: 'Arrumar a cama', rewardCents: 100, repeat: 'day', picture: 'bed', doneDaysAgo: [6, 4, 2] },
+        {
+          title: 'Arrumar a cama',
+          rewardCents: 100,
+          repeat: 'day',
+          picture: 'bed',
+          doneDaysAgo: [6, 4, 2, 1],
+        },
+        { title: 'Regar as plantas', rewardCents: 200, repeat: 'week', picture: 'plant', doneDaysAgo: [] },
         {
           title: 'Guardar os brinquedos',
           rewardCents: 200,
