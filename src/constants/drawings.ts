@@ -1,5 +1,4 @@
 import night from '@lobehub/fluent-emoji-3d/assets/1f319.webp';
-import wish from '@lobehub/fluent-emoji-3d/assets/1f320.webp';
 import bonus from '@lobehub/fluent-emoji-3d/assets/1f331.webp';
 import meal from '@lobehub/fluent-emoji-3d/assets/1f35d.webp';
 import iceCream from '@lobehub/fluent-emoji-3d/assets/1f366.webp';
@@ -68,6 +67,7 @@ import dishes from '@lobehub/fluent-emoji-3d/assets/1f9fd.webp';
 import statement from '@lobehub/fluent-emoji-3d/assets/1f9fe.webp';
 import pharmacy from '@lobehub/fluent-emoji-3d/assets/1fa79.webp';
 import moneyBack from '@lobehub/fluent-emoji-3d/assets/1fa83.webp';
+import wish from '@lobehub/fluent-emoji-3d/assets/1fa84.webp';
 import plant from '@lobehub/fluent-emoji-3d/assets/1fab4.webp';
 import waiting from '@lobehub/fluent-emoji-3d/assets/23f3.webp';
 import rubbish from '@lobehub/fluent-emoji-3d/assets/267b-fe0f.webp';

@@ -61,6 +61,7 @@ function StandingIncome({ goal, child }: GoalProps): ReactNode {
         <Notice
           icon="clock"
           ink="waiting"
+          detail={isPayer ? bonus.waitsForBalance : undefined}
           text={bonus.unpaid(t.format.money(unpaidCents), dayOf(unpaidOn))}
         />
       )}

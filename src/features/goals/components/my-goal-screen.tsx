@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { Celebration } from '@/components/celebration';
 import { Drawing } from '@/components/drawing';
 import { Column, Panel } from '@/components/layout';
 import { ListItem } from '@/components/list-item';
@@ -17,20 +16,18 @@ import { RequestRow } from '@/features/requests/components/request-row';
 import { statusOf } from '@/features/requests/describe-request';
 import { isOpen, selectShownRequests } from '@/features/requests/shown-request';
 import { useRefresher } from '@/features/sync/use-refresher';
-import { useIsLookedAt } from '@/hooks/use-is-looked-at';
 import { useNow } from '@/hooks/use-now';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
-import { newsSeen } from '@/store/seen.slice';
 
 import { progressOf, prospectsOf, standingOf } from '../describe-goal';
-import { reachedKey, selectIsNewlyReached } from '../reached-news';
 import { enqueueForGoal, selectQueuedCents, selectSavableCents } from '../saving.service';
 
 import { GoalHero } from './goal-hero';
 import { GoalMoves } from './goal-moves';
 import type { GoalProps } from './goal-route';
+import { ReachedCelebration } from './reached-celebration';
 import { SaveControls } from './save-controls';
 
 function AskForTheMoney({ goal }: { goal: Goal }): ReactNode {
@@ -49,14 +46,6 @@ function AskForTheMoney({ goal }: { goal: Goal }): ReactNode {
   );
 }
 
-/** Plays once, when the child is looking, whoever put the last coin in. */
-function ReachedCelebration({ goal }: { goal: Goal }): ReactNode {
-  const dispatch = usePhoneDispatch();
-  const isNews = usePhoneState((state) => selectIsNewlyReached(state, goal));
-  const key = reachedKey(goal);
-  return useIsLookedAt() && isNews && key && <Celebration onEnd={() => dispatch(newsSeen([key]))} />;
-}
-
 export function MyGoalScreen({ goal, child }: GoalProps): ReactNode {
   const t = useTexts();
   const words = t.piggy;
@@ -69,6 +58,7 @@ export function MyGoalScreen({ goal, child }: GoalProps): ReactNode {
   );
   const withdrawal = waiting.find(({ kind }) => kind === 'withdraw');
   const reached = roomInGoal(goal) === 0;
+  const canWithdraw = goal.savedCents > 0 && !withdrawal;
   const hasNoMoney = !reached && !canSave && queuedCents === 0;
 
   const says = [
@@ -82,6 +72,7 @@ export function MyGoalScreen({ goal, child }: GoalProps): ReactNode {
     reached && !withdrawal && words.says.askForMoney,
     canSave && words.says.save,
     hasNoMoney && words.says.noMoney,
+    canWithdraw && !reached && words.says.withdraw,
   ];
   const shortcut = (kind: 'save' | 'withdraw', icon: Shortcut['icon'], label: string): Shortcut => ({
     icon,
@@ -90,10 +81,8 @@ export function MyGoalScreen({ goal, child }: GoalProps): ReactNode {
     onPress: () => router.navigate(`/goal/${goal.id}/${kind}`),
   });
   const shortcuts = [
-    ...(canSave ? [shortcut('save', 'piggy', words.saveOther)] : []),
-    ...(goal.savedCents > 0 && !withdrawal
-      ? [shortcut('withdraw', 'moneyOut', words.amount.withdraw.title)]
-      : []),
+    ...(canSave ? [shortcut('save', 'purse', words.saveOther)] : []),
+    ...(canWithdraw ? [shortcut('withdraw', 'moneyOut', words.amount.withdraw.title)] : []),
   ];
   const footer = reached
     ? !withdrawal && <AskForTheMoney goal={goal} />

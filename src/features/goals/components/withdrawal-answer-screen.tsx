@@ -24,6 +24,7 @@ import { thenCloseGoal } from '../goal-commands';
 
 import { AfterTheMove } from './after-the-move';
 import { AmountPanel } from './amount-panel';
+import { WhereItWorks } from './where-it-works';
 
 export function WithdrawalAnswerScreen({ request }: { request: MoneyRequest }): ReactNode {
   const t = useTexts();
@@ -82,6 +83,7 @@ export function WithdrawalAnswerScreen({ request }: { request: MoneyRequest }): 
         {...form.field('amountCents')}
       />
       {child && <SpendableCheck child={child} amountCents={cents} {...spendable} />}
+      {child && !spendable.category && <WhereItWorks child={child} />}
       {isValid && cents === goal?.savedCents && (
         <Panel>
           <ListSwitch

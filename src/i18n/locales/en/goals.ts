@@ -47,8 +47,8 @@ export const goals = {
       `On the 1st, a goal that holds ${held} gets ${bonus} from the bank balance. It stops at the target.`,
     next: (amount: string, date: string): string => `${amount} on ${date}, at what it holds now`,
     paidBy: (payer: string): string => `Paid by ${payer}`,
-    unpaid: (amount: string, date: string): string =>
-      `The ${amount} of ${date} is waiting for the bank balance to cover it.`,
+    unpaid: (amount: string, date: string): string => `The ${amount} bonus of ${date} has not been paid yet.`,
+    waitsForBalance: 'It is paid as soon as your bank balance covers it.',
   },
   move: {
     in: {
@@ -73,6 +73,9 @@ export const goals = {
     amount: 'Amount to free',
     approve: (amount: string): string => `Free ${amount}`,
     done: 'Savings freed',
+    checkPlaces: 'Will the card work where this is sold?',
+    worksIn: (places: string): string => `It works in: ${places}.`,
+    worksNowhere: 'No kind of place is switched on.',
     closeToo: 'Close the goal too',
     closeTooDetail: 'It will be empty. Left open, it starts again from zero.',
     alsoCloses: 'This also closes the goal.',
@@ -184,7 +187,7 @@ export const piggy = {
   },
   says: {
     list: 'Tap a picture to save for it.',
-    wish: 'To save up for something new, tap the shooting star.',
+    wish: 'To save up for something new, tap the magic wand.',
     saveUp: 'To save up for this, tap the pig.',
     see: 'To see your piggy bank, tap the pig at the bottom.',
     start: 'To start saving, tap the pig.',
@@ -193,6 +196,7 @@ export const piggy = {
     saving: (amount: string): string => `${amount} for the piggy bank!`,
     notSentYet: (amount: string): string => `${amount} will go in as soon as there is internet.`,
     noMoney: 'When more money comes, you can save it here.',
+    withdraw: 'To ask to take some out, tap the money with wings.',
     askForMoney: 'To ask for the money, tap the raised hand.',
     amount: {
       save: 'How much do you want to save? Tap the notes and coins, and then the pig.',

@@ -45,7 +45,8 @@ export const goals: typeof en.goals = {
       `No dia 1º, uma meta com ${held} ganha ${bonus} do saldo no banco. O bônus para quando ela é alcançada.`,
     next: (amount, date) => `${amount} em ${date}, pelo que tem hoje`,
     paidBy: (payer) => `Pago por ${payer}`,
-    unpaid: (amount, date) => `O bônus de ${amount}, de ${date}, espera saldo no banco para ser pago.`,
+    unpaid: (amount, date) => `O bônus de ${amount}, de ${date}, ainda não foi pago.`,
+    waitsForBalance: 'Ele sai assim que seu saldo no banco cobrir o valor.',
   },
   move: {
     in: {
@@ -69,6 +70,9 @@ export const goals: typeof en.goals = {
     amount: 'Valor a liberar',
     approve: (amount) => `Liberar ${amount}`,
     done: 'Dinheiro liberado',
+    checkPlaces: 'O cartão funciona onde isso é vendido?',
+    worksIn: (places) => `Ele funciona em: ${places}.`,
+    worksNowhere: 'Nenhum tipo de lugar está liberado.',
     closeToo: 'Encerrar a meta também',
     closeTooDetail: 'Ela vai ficar vazia. Se continuar aberta, recomeça do zero.',
     alsoCloses: 'Isto também encerra a meta.',
@@ -125,7 +129,7 @@ export const goalsForChild: typeof en.goals = {
 export const piggy: typeof en.piggy = {
   total: (amount) => `Você tem ${amount} no cofrinho.`,
   empty: 'Vamos juntar para quê?',
-  emptyDetail: 'Escolha uma coisa que você quer muito. Depois, guarde um pouquinho de cada vez.',
+  emptyDetail: 'Escolha algo que você quer muito e guarde um pouquinho por vez.',
   saveUp: 'Quero juntar para isso',
   newWish: 'Juntar para uma coisa nova',
   start: 'Começar a juntar',
@@ -176,7 +180,7 @@ export const piggy: typeof en.piggy = {
   },
   says: {
     list: 'Toque em uma figura para guardar dinheiro nela.',
-    wish: 'Para juntar para uma coisa nova, toque na estrela cadente.',
+    wish: 'Para juntar para uma coisa nova, toque na varinha mágica.',
     saveUp: 'Para juntar dinheiro para isso, toque no porquinho.',
     see: 'Para ver seu cofrinho, toque no porquinho lá de baixo.',
     start: 'Para começar a juntar, toque no porquinho.',
@@ -185,6 +189,7 @@ export const piggy: typeof en.piggy = {
     saving: (amount) => `${amount} para o cofrinho!`,
     notSentYet: (amount) => `Assim que tiver internet, o cofrinho ganha mais ${amount}.`,
     noMoney: 'Quando chegar mais dinheiro, dá para guardar aqui.',
+    withdraw: 'Para pedir para tirar um pouco, toque no dinheiro com asas.',
     askForMoney: 'Para pedir o dinheiro, toque na mão levantada.',
     amount: {
       save: 'Quanto você quer guardar? Toque nas notas e nas moedas, e depois no porquinho.',
