@@ -84,3 +84,16 @@ test('an approved withdrawal frees that much or less, and takes nothing from the
   expect(await movesOf(goal)).toEqual(['guardian 3000', 'request -2000', 'request -400']);
   expect(await guardian.balance()).toBe(95_000);
 });
+
+test('a saving is answered with the account, and a withdrawal switches a category on only if it succeeds', async () => {
+  const { child, ask, approve, addGoal } = await newSaver(server, { categories: [] });
+  const about = { goalId: (await addGoal()).id, amountCents: 3000 };
+  expect((await ask('save', about)).child).toMatchObject({ savedCents: 3000, availableCents: 2000 });
+  const { request } = await ask('withdraw', about);
+  await approve(request, { amountCents: 3001, allowCategory: 'online' });
+  await approve(request, { allowCategory: 'toys_games' });
+  expect(await child.state()).toMatchObject({
+    savedCents: 0,
+    categories: { online: false, toys_games: true },
+  });
+});

@@ -34,6 +34,7 @@ test.each([
   ['child', '/', 'R$41.50'],
   ['child', '/ask', 'Speak'],
   ['child', '/requests', 'Waiting to send'],
+  ['child', '/piggy-bank', 'What shall we save up for?'],
   ['child', '/my-card', 'Other countries'],
   ['child', `/entry/${entryId}`, '-R$8.50'],
   ['child', `/explain/${entryId}`, 'Speak'],

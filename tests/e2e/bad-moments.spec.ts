@@ -79,8 +79,10 @@ test('a request cancelled while the guardian is at the PIN shows as cancelled, a
 
   await childs.sees('No movements yet');
   await guardian.post(`/requests/${other.request.id}/decision`, { decision: 'decline' });
-  await childs.open('Requests, 1');
-  await expect(childs.tab('Requests')).toHaveAccessibleName('Requests');
+  await childs.open('Home, 1');
+  await childs.tap('Not this time New');
+  await childs.tap('Done');
+  await expect(childs.tab('Home')).toHaveAccessibleName('Home');
 });
 
 test('one route that keeps failing brings no storm of calls', async ({ server, phones }) => {
@@ -104,7 +106,7 @@ test('request history goes on past what the phone already holds', async ({ serve
     await child.post(`/requests/${(await child.ask(100, { reason: `Wish ${index}` })).request.id}/cancel`);
   const phone = await phones.child(child);
   for (const _launch of [1, 2]) {
-    await phone.launch('/requests');
+    await phone.launch('/my-requests');
     await phone.text('Wish 59').hover();
     await expect(async () => {
       await phone.page.mouse.wheel(0, 3000);

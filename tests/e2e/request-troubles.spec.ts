@@ -66,7 +66,7 @@ test("a banner opens its own answer and clears only that one's badge, and the dr
 
   await phone.tap('Close');
   await phone.tap('Leave');
-  await expect(phone.tab('Requests')).toHaveAccessibleName('Requests, 1');
+  await expect(phone.tab('Home')).toHaveAccessibleName('Home, 1');
   await phone.open('Ask');
   await expect(phone.field('Reason')).toHaveValue('');
 });

@@ -36,9 +36,9 @@ test('check 9: R$30.00 asked for with a photo is approved at R$20.00', async ({ 
   await guardians.confirm();
   await expect(requestCard(childs, 'Book')).toContainText(/said yes!You asked for R\$30 and got R\$20\./);
   await childs.tap('Done');
-  await childs.open('Requests');
+  await childs.tap('My requests');
   await expect(requestCard(childs, 'Book')).toContainText(/R\$30Approved at R\$20$/);
-  await childs.open('Home');
+  await childs.tap('Back');
   await expect(childs.balance).toContainText('R$20');
 });
 
@@ -78,9 +78,9 @@ test('queued requests count toward the five, and making room among them keeps th
   await times(4, (index) => child.ask(100, { reason: `Wish ${index}` }));
   const [guardians, childs] = [
     await phones.guardian(guardian, { path: '/requests' }),
-    await phones.child(child, { path: '/requests' }),
+    await phones.child(child),
   ];
-  await childs.sees('Wish 0');
+  await childs.sees('Wish 3');
   await childs.setOffline(true);
   await childs.open('Ask');
   await childs.choose('R$5');
@@ -108,6 +108,7 @@ test('queued requests count toward the five, and making room among them keeps th
     picture: 'book',
   });
   await childs.tap('Done');
+  await childs.tap(/^My requests/);
 
   await requestCard(guardians, 'Wish 1').getByRole('button', { name: 'Decline' }).click();
   await guardians.field('Reply (optional)').fill('Next week');
