@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ToastClearanceProvider } from '@/components/clear-of-toasts';
 import { ToastHost } from '@/components/toasts';
+import { useMailedLink } from '@/features/notifications/use-mailed-link';
 import { UnlockScreen } from '@/features/people/components/unlock-screen';
 import { AppStatusContext } from '@/hooks/use-app-status';
 import { selectOwnAccount } from '@/store/family.selectors';
@@ -28,6 +29,7 @@ export function AppFrame(): ReactNode {
   const earlyReader = usePhoneState((state) =>
     role === 'child' ? (selectOwnAccount(state)?.earlyReader ?? true) : role === null,
   );
+  useMailedLink();
   useHush(owner !== null && !locked);
 
   return (
