@@ -18,6 +18,7 @@ test('with every word hidden, pictures and sound tell how much there is and what
 
   await child.receive(80_000);
   await child.buy(2990, { merchant: 'Pião', mcc: '5945' });
+  await phone.tap('Fechar');
   await expect(cash(phone)).toHaveText(['200×4', '20', '2', '2', '50']);
   await expect(picture(phone, 'no')).toBeVisible();
   expect(await allHeard(phone)).toEqual([]);

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { addChild, enrolGuardian, fixture, newFamily, newId } from '../support/api';
 import { familyWithCardTroubles } from '../support/card-troubles';
+import { newDeclinedChild } from '../support/declined-child';
 import { inspectScreen } from '../support/inspect-screen';
 import { blockSocket, test } from '../support/phones';
 import { smallJpeg } from '../support/photos';
@@ -140,6 +141,8 @@ for (const look of LOOKS) {
       const { guardian, child, sibling, explained, sharedPaths } = await busyFamily(server, narrow);
       await guardian.patch(`/children/${child.id}`, { earlyReader: narrow });
       const phone = await phones.child(child, options);
+      await phone.button(/^(Ask to allow|Pedir para liberar)/).hover();
+      await inspect(phone, 'declined');
       await visit(phone, [...sharedPaths, '/my-card', '/my-settings', `/explain/${explained.id}`, '/ask']);
       await phone.tap(/Another amount|Outro valor/);
       await phone.tap(/Send request|Enviar pedido/);
@@ -153,6 +156,24 @@ for (const look of LOOKS) {
       await phone.button(/Use photo|Usar foto/).hover();
       await inspect(phone, 'camera');
       await visit(await phones.child(sibling, options), ['/', '/statement', '/requests']);
+    });
+
+    test('at the till, and with a lost card', async ({ server, phones }, testInfo) => {
+      const { visit } = inspector(testInfo);
+      const { guardian, child, decline, askFor, approve, limit } = await newDeclinedChild(server);
+      await limit(null, 'week', 2000);
+      const { request } = await askFor(decline);
+      const lost = await child.post('/requests', { id: newId(), kind: 'lost_card' });
+      const toy = await child.ask(5000, { picture: 'toy' });
+      const paths = [request, lost.request].map(({ id }) => `/request/${id}`);
+      const [guardians, childs] = [
+        await phones.guardian(guardian, options),
+        await phones.child(child, options),
+      ];
+      await visit(guardians, ['/', ...paths, `/request/${toy.request.id}/approve`]);
+      await visit(childs, paths);
+      await approve(request, { amountCents: 540 });
+      for (const phone of [guardians, childs]) await visit(phone, [`/till/${decline.id}`]);
     });
 
     test('after the till', async ({ server, phones }, testInfo) => {

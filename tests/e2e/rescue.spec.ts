@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { addChild, mailsTo } from '../support/api';
+import { addChild } from '../support/api';
 import { newDeclinedChild, TOY_SHOP } from '../support/declined-child';
 import { heard, picture, tapPicture, WITHOUT_WORDS } from '../support/early-reader';
-import { test } from '../support/phones';
+import { blockSocket, test } from '../support/phones';
 import { newRuledChild } from '../support/ruled-child';
 
 const DECLINED = "It didn't work this time";
@@ -133,29 +133,6 @@ test('a decline waits for a draft, and comes up once, for its own child, and not
   await tablet.sees('R$7.77');
 });
 
-test("a child reports a lost card, and the mail's link leads through the lock to blocking it", async ({
-  server,
-  phones,
-}) => {
-  const { guardian, child } = await newRuledChild(server);
-  const childs = await phones.child(child, { path: '/my-card' });
-  await childs.tap('I lost my card');
-  await childs.tap('Tell Marina');
-  await childs.sees('Sent to Marina!');
-  const linked = () =>
-    mailsTo(server, guardian.email)
-      .at(-1)
-      .text.match(/pataca:\/(\S+)/)?.[1];
-  await expect.poll(linked).toBeDefined();
-
-  const guardians = await phones.guardian(guardian, { path: linked() });
-  await guardians.tap('Block the card');
-  await guardians.confirm();
-  await guardians.sees('Nobody can use this card');
-  await childs.sees(/^The card was blocked/);
-  expect((await child.buy(100)).declineReason).toBe('blocked');
-});
-
 test('approving money for a toy while toys are off says so, and switches them on under the same PIN', async ({
   server,
   phones,
@@ -170,4 +147,21 @@ test('approving money for a toy while toys are off says so, and switches them on
   await phone.confirm();
   await phone.sees('Money sent');
   expect((await child.buy(5000, TOY_SHOP)).status).toBe('approved');
+});
+
+test('an approval whose effects the phone has not read yet is not offered again', async ({
+  server,
+  phones,
+}) => {
+  const { guardian, decline, askFor } = await newDeclinedChild(server);
+  const path = `/request/${(await askFor(decline)).request.id}`;
+  const phone = await phones.guardian(guardian, { path, before: blockSocket });
+  await phone.tap('Allow and send R$5.40');
+  await phone.page.route(/\/(children|statement)/, (route) => route.abort());
+  await phone.confirm();
+  await phone.sees('R$5.40 sent along');
+  await expect(phone.button(/^Allow/).or(phone.text(/would be declined/))).toBeHidden();
+  await phone.page.unrouteAll();
+  await phone.tap('Retry');
+  await phone.sees('Luna can try again');
 });

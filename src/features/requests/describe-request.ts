@@ -36,7 +36,11 @@ export function storyOf(
   t: Texts,
 ): { title: string; detail: string } {
   const { kind, standing, amountCents, onServer } = request;
-  const { title, titleNaming, detail = t.requestKinds[kind].approved } = t.requests.stories[standing];
+  const {
+    title,
+    titleNaming,
+    detail = t.requestKinds[kind].approved,
+  } = (kind === 'lost_card' && t.lostCard.stories[standing]) || t.requests.stories[standing];
   const nickname = guardians.find(({ id }) =>
     onServer?.decidedBy ? id === onServer.decidedBy : guardians.length === 1,
   )?.nickname;

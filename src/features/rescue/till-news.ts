@@ -18,13 +18,20 @@ export function isFreshDecline(entry: Entry | undefined, now: Date): boolean {
   );
 }
 
+interface UsablePass {
+  pass: Pass;
+  decline: Decline;
+  /** Without it the purchase would be declined, so its time matters. */
+  needed: boolean;
+}
+
 /** The passes whose purchase would go through now, and has not yet. */
-export function usablePasses(child: Child, entries: Entry[], now: Date): { pass: Pass; decline: Decline }[] {
+export function usablePasses(child: Child, entries: Entry[], now: Date): UsablePass[] {
   return livePasses(child.passes, now).flatMap((pass) => {
     const decline = entries.find(({ id }) => id === pass.entryId);
     if (!isRetriable(decline)) return [];
-    const { paid, obstacles } = retryOutlook(decline, { child, entries, requests: [] }, now);
-    return paid || obstacles.length > 0 ? [] : { pass, decline };
+    const { paid, obstacles, pass: used } = retryOutlook(decline, { child, entries, requests: [] }, now);
+    return paid || obstacles.length > 0 ? [] : { pass, decline, needed: used !== undefined };
   });
 }
 

@@ -11,7 +11,7 @@ import {
   type Pass,
   type Purchase,
 } from '@pataca/domain';
-import { differenceInHours } from 'date-fns/differenceInHours';
+import { addHours } from 'date-fns/addHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { isOpen, isWaiting, type ShownRequest } from '@/features/requests/shown-request';
@@ -48,10 +48,16 @@ interface Known {
 
 export function retryOutlook(decline: Decline, { child, entries, requests }: Known, now: Date): RetryOutlook {
   const { purchase, occurredAt } = decline;
+  const rules = spendingRulesOf(child);
+  const { obstacles, usedPass } = judgePurchase(rules, purchase, now);
+
+  const from = addHours(occurredAt, -RESCUE_HOURS).toISOString();
+  const to = addHours(occurredAt, RESCUE_HOURS).toISOString();
   const sameVisit = entries.filter(
     (other) =>
       other.purchase &&
-      Math.abs(differenceInHours(other.occurredAt, occurredAt)) < RESCUE_HOURS &&
+      other.occurredAt > from &&
+      other.occurredAt < to &&
       shopKey(other.purchase) === shopKey(purchase),
   );
   const asked = requests.filter(
@@ -69,8 +75,6 @@ export function retryOutlook(decline: Decline, { child, entries, requests }: Kno
       boughtAt >= approvedAt &&
       differenceInMinutes(boughtAt, approvedAt) < PASS_MINUTES);
 
-  const rules = spendingRulesOf(child);
-  const { obstacles, usedPass } = judgePurchase(rules, purchase, now);
   return {
     obstacles,
     missingCents: Math.max(0, purchase.amountCents - rules.availableCents),

@@ -60,7 +60,7 @@ export function LostCardAnswerScreen({ request }: { request: MoneyRequest }): Re
   return (
     <Page title={words.title} exit="close" footer={footer}>
       <RequestSummary request={request} attachments={attachmentsOf(request.justification)}>
-        {!pending && <RequestOutcome {...request} />}
+        {!pending && request.status !== 'approved' && <RequestOutcome {...request} />}
       </RequestSummary>
       {works ? (
         <Notice

@@ -61,7 +61,7 @@ export function NeedsYou(): ReactNode {
               )}
               {more === 0 && news.length > 1 && (
                 <Button
-                  look="tonal"
+                  look="plain"
                   icon="check"
                   label={t.needs.allSeen}
                   onPress={() => dispatch(newsSeen(news))}

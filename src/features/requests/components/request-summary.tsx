@@ -50,7 +50,9 @@ export function RequestSummary({ request, attachments, children }: Props): React
       {asker && kind !== 'money' && (
         <AppText kind="strong">{headlineOf(request, asker.firstName, t)}</AppText>
       )}
-      <PicturedWords text={reason} picture={picture} />
+      {(kind !== 'lost_card' || reason !== t.lostCard.iLostIt) && (
+        <PicturedWords text={reason} picture={picture} />
+      )}
       <AttachedMedia {...attachments} />
       {children}
     </Panel>

@@ -19,12 +19,14 @@ export function PassTiles({ child }: { child: Child }): ReactNode {
   const now = useNow(child.passes.length > 0 ? 5000 : undefined);
   const entries = usePhoneState((state) => selectEntries(state, child.id));
 
-  return usablePasses(child, entries, now).map(({ pass, decline }) => (
+  return usablePasses(child, entries, now).map(({ pass, decline, needed }) => (
     <TintedCard key={pass.id} ink="moneyIn">
       <ListAction
         emblem={{ icon: 'card', ink: 'moneyIn' }}
         title={t.till.tryAgain}
-        detail={`${shopTitle(decline.purchase, t)} · ${t.till.minutesLeft(minutesLeftOf(pass, now))}`}
+        detail={[shopTitle(decline.purchase, t), needed && t.till.minutesLeft(minutesLeftOf(pass, now))]
+          .filter(Boolean)
+          .join('\n')}
         onPress={() => router.navigate(`/till/${decline.id}`)}
       />
     </TintedCard>

@@ -16,6 +16,7 @@ import { restIsSaved } from '@/features/statement/describe-decline';
 import { UnblockCard } from '@/features/statement/components/unblock-card';
 import type { Decline } from '@/features/statement/retry-outlook';
 import { useRetryOutlook } from '@/features/statement/use-retry-outlook';
+import { AwaitingSync } from '@/features/sync/components/awaiting-sync';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { CoverDebt } from '@/features/transfers/components/cover-debt';
 import { goBack } from '@/hooks/go-back';
@@ -72,6 +73,11 @@ export function RescueScreen({ decline, child, request }: Props): ReactNode {
         onPress={() => rescue.allow(plan, offersAlways ? chosen : 'once')}
       />
     );
+  const outcome = request && !pending && (
+    <Panel>
+      <RequestOutcome {...request} />
+    </Panel>
+  );
   const footer = (
     <>
       {(deciding || (pending && !paid)) && allow}
@@ -87,6 +93,15 @@ export function RescueScreen({ decline, child, request }: Props): ReactNode {
     </>
   );
 
+  // A link or a reply can be ahead of the rules that the phone holds, and those would offer to send the money again.
+  if (child.revision < Math.max(decline.revision, request?.revision ?? 0))
+    return (
+      <Page title={words.title(child.firstName)} exit="close">
+        <TillHead decline={decline} now={now} />
+        {outcome}
+        <AwaitingSync heights={[120]} />
+      </Page>
+    );
   return (
     <Page
       title={pending ? headlineOf(request, child.firstName, t, now) : words.title(child.firstName)}
@@ -95,11 +110,7 @@ export function RescueScreen({ decline, child, request }: Props): ReactNode {
     >
       <TillHead decline={decline} now={now} />
       {request && <ChildsWords request={request} decline={decline} />}
-      {request && !pending && (
-        <Panel>
-          <RequestOutcome {...request} />
-        </Panel>
-      )}
+      {outcome}
       {deciding ? (
         <>
           <Section title={words.why}>

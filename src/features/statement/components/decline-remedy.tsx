@@ -33,6 +33,7 @@ function ForGuardian({ decline, child, openTill }: Props): ReactNode {
   const { category, obstacles: then } = decline.purchase;
   const obstacles = outlook.paid ? [] : outlook.obstacles;
   const asThePageSays = obstacles.length === 1 && obstacles[0] === then[0];
+  const asked = outlook.request?.standing === 'pending' && outlook.request.id;
   const switches = [
     ['category', category, t.statement.allowCategory(t.restrictions.categories[category].name)],
     ['abroad', 'abroad', t.restrictions.allowAbroad],
@@ -45,7 +46,13 @@ function ForGuardian({ decline, child, openTill }: Props): ReactNode {
         <UnblockCard child={child} />
       ) : (
         outlook.passable &&
-        obstacles.length > 0 && <Button icon="check" label={t.rescue.allowThis} onPress={openTill} />
+        obstacles.length > 0 && (
+          <Button
+            icon="check"
+            label={t.rescue.allowThis}
+            onPress={asked ? () => router.navigate(`/request/${asked}`) : openTill}
+          />
+        )
       )}
       <CommandNotices
         subjects={switches.map(([, restriction]) => restrictionSubject(child.id, restriction))}

@@ -1,3 +1,10 @@
+import type { requests } from './requests';
+
+const stories: Partial<typeof requests.stories> = {
+  approved: { title: 'Well done for telling!' },
+  declined: { title: "Your card wasn't blocked", detail: 'Ask your family whether it turned up.' },
+};
+
 export const lostCard = {
   iLostIt: 'I lost my card',
   question: "Can't find your card?",
@@ -9,6 +16,7 @@ export const lostCard = {
     start: 'If you lost your card, tap the magnifying glass.',
     tell: 'To say that you lost it, tap the raised hand.',
   },
+  stories,
   title: 'Lost card',
   notBlockedYet: 'Not blocked yet',
   stillWorks: (last4: string): string => `The card ending in ${last4} is working`,
