@@ -10,6 +10,7 @@ import { Column } from '@/components/layout';
 import { Segments } from '@/components/segments';
 import { Spotlight } from '@/components/spotlight';
 import { gaps } from '@/constants/tokens';
+import { MonthGlance } from '@/features/month/components/month-glance';
 import { AwaitingSync } from '@/features/sync/components/awaiting-sync';
 import { useRefresher } from '@/features/sync/use-refresher';
 import { useNow } from '@/hooks/use-now';
@@ -25,7 +26,6 @@ import { loadOlderEntries, selectStatement, selectCompleteFrom } from '../statem
 import type { ReadingPlace } from '../use-reading-place';
 
 import { ArrivingRow } from './arriving-row';
-import { MonthGlance } from '@/features/month/components/month-glance';
 
 const ROWS_PER_SCREEN = 15;
 const FILTER_PICTURES = { all: 'statement', in: 'moneyIn', out: 'moneyOut' } as const;

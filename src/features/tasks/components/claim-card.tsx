@@ -43,6 +43,11 @@ function PaymentNews({ claim, stage, command }: Payment): ReactNode {
   const t = useTexts();
   const words = t.tasks.review;
   const child = usePhoneState((state) => selectChild(state, claim.childId));
+  const isShort = usePhoneState(
+    ({ family }) => (family.guardian?.balanceCents ?? Infinity) < claim.amountCents,
+  );
+  // A command forgets this reason when a balance rises, as the child's does when their other tasks are paid.
+  const problem = command?.problem ?? (isShort ? 'insufficient_balance' : undefined);
   switch (stage) {
     case 'open':
     case 'sending':
@@ -56,7 +61,7 @@ function PaymentNews({ claim, stage, command }: Payment): ReactNode {
           icon="alert"
           ink="danger"
           text={words.notPaid}
-          detail={command?.problem && t.common.problems[command.problem]}
+          detail={problem && t.common.problems[problem]}
         />
       );
     case 'paid':

@@ -82,13 +82,13 @@ export function ClaimScreen({ child }: { child: Child }): ReactNode {
       <Spotlight icon={task.picture ?? 'task'} ink="blue" title={task.title}>
         <Amount size="hero">{reward}</Amount>
         <Cash cents={task.rewardCents} centred />
-        <AppText kind="small" ink="quiet" centred>
-          {words.paidAfterYes}
-        </AppText>
       </Spotlight>
       <Section title={words.showIt}>
         <AttachmentComposer draft={form.media} trouble={form.fileTrouble} />
       </Section>
+      <AppText kind="small" ink="quiet" centred>
+        {words.paidAfterYes}
+      </AppText>
       <DiscardGuard {...form.guard} />
     </Page>
   );

@@ -70,12 +70,7 @@ function TaskTile(today: TaskToday): ReactNode {
       <AppText kind="smallStrong" centred maxFontSizeMultiplier={1.5} style={styles.title}>
         {task.title}
       </AppText>
-      <AppText
-        kind={look ? 'smallStrong' : 'figure'}
-        ink={look?.ink ?? 'accent'}
-        centred
-        maxFontSizeMultiplier={1.5}
-      >
+      <AppText kind="smallStrong" ink={look?.ink ?? 'accent'} centred maxFontSizeMultiplier={1.5}>
         {shown}
       </AppText>
     </Touchable>
@@ -115,7 +110,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: gaps.xs,
     paddingVertical: gaps.md,
-    paddingHorizontal: gaps.sm,
     borderRadius: corners.hero,
   },
   sign: {
@@ -125,6 +119,6 @@ const styles = StyleSheet.create({
     padding: gaps.xs,
     borderRadius: corners.round,
   },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, paddingHorizontal: gaps.sm },
   apart: { marginBottom: gaps.md },
 });
