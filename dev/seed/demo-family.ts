@@ -5,6 +5,13 @@ export const DEMO_GUARDIAN = {
   password: 'pataca-demo',
 } as const;
 
+export const DEMO_SECOND_GUARDIAN = {
+  ...DEMO_GUARDIAN,
+  bankAccountId: 'demo-0002',
+  fullName: 'Paulo Azevedo',
+  email: 'paulo@example.com',
+} as const;
+
 export interface DemoShop {
   merchant: string;
   mcc: string;

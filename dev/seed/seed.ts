@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { periodAround, saoPauloDate, switchesAllowing, type ShopRuleInput } from '@pataca/domain';
 import type { Caller } from '@pataca/server/core/families/access';
-import { bank } from '@pataca/server/features/bank/bank';
 import { cards } from '@pataca/server/features/cards/cards';
 import { children } from '@pataca/server/features/children/children';
 import { explanations } from '@pataca/server/features/explanations/explanations';
@@ -10,7 +9,6 @@ import { purchases } from '@pataca/server/features/purchases/purchases';
 import { requests } from '@pataca/server/features/requests/requests';
 import { restrictions } from '@pataca/server/features/restrictions/restrictions';
 import { shops } from '@pataca/server/features/shops/shops';
-import { signIn } from '@pataca/server/features/sign-in/sign-in';
 import { statement } from '@pataca/server/features/statement/statement';
 import type { Services } from '@pataca/server/services';
 import { add, min, subDays, subMonths } from 'date-fns';
@@ -19,7 +17,8 @@ import type { DevServer } from '../server/dev-server';
 
 import { playCardStory } from './card-stories';
 import { DEMO_CHILDREN, type DemoChild } from './demo-children';
-import { DEMO_GUARDIAN } from './demo-family';
+import { DEMO_GUARDIAN, DEMO_SECOND_GUARDIAN } from './demo-family';
+import { enrolDemoGuardian, joinAsSecond } from './demo-guardians';
 import { setUpPocketMoney } from './pocket-money';
 
 const HISTORY_DAYS = 92;
@@ -35,6 +34,7 @@ async function openAccount(
     firstName,
     avatarColor,
     nickname: 'Mamãe',
+    consent: true,
     birthDate: saoPauloDate(subMonths(new Date(), age * 12 + 5)),
   });
   await services.serviceOf(restrictions).restrict(guardian, {
@@ -47,12 +47,19 @@ async function openAccount(
   return { childId, cardId };
 }
 
-async function liveThreeMonths(server: DevServer, guardianId: string, child: DemoChild): Promise<void> {
+async function liveThreeMonths(
+  server: DevServer,
+  guardianId: string,
+  secondId: string,
+  child: DemoChild,
+): Promise<void> {
   const { services, clock } = server;
   const today = new Date();
   clock.set(subDays(today, HISTORY_DAYS + 1));
   const guardian = { guardianId, childId: null };
   const { childId, cardId } = await openAccount(services, guardian, child);
+  const second = { guardianId: secondId, childId: null };
+  await joinAsSecond(services, guardian, second, childId);
   const device = { guardianId, childId };
   const noFiles = { audioPath: null, photoPath: null };
   const shopRules = new Map<string, ShopRuleInput>();
@@ -115,7 +122,7 @@ async function liveThreeMonths(server: DevServer, guardianId: string, child: Dem
       if (approvedCents)
         await services
           .serviceOf(requests)
-          .approve(guardian, request.id, { kind: 'money', amountCents: approvedCents, reply: null });
+          .approve(second, request.id, { kind: 'money', amountCents: approvedCents, reply: null });
       if (reply) await services.serviceOf(requests).decline(guardian, request.id, reply);
     }
     if (hasComeTo(21)) await playPocketMoney(daysAgo);
@@ -127,26 +134,9 @@ async function liveThreeMonths(server: DevServer, guardianId: string, child: Dem
 
 /** Gives the demo guardian's id. A guardian with a history is left alone. */
 export async function seedDemoFamily(server: DevServer): Promise<string> {
-  const { services } = server;
-  const { password, ...customer } = DEMO_GUARDIAN;
-  const { id: guardianId, revision } = await services.serviceOf(bank).receive({
-    type: 'customer.enrolled',
-    id: 'demo-enrolment',
-    ...customer,
-  });
-  if (revision > 1) return guardianId;
-
-  const session = await services.sessionService.authenticate(
-    await server.signIn({ guardianId, childId: null }),
-  );
-  await services.serviceOf(signIn).setPassword(session, password);
-  await services.sessionService.signOut(session);
-  await services.serviceOf(bank).receive({
-    type: 'account.moved',
-    id: 'demo-salary',
-    bankAccountId: customer.bankAccountId,
-    amountCents: 598_035,
-  });
-  for (const child of DEMO_CHILDREN) await liveThreeMonths(server, guardianId, child);
-  return guardianId;
+  const holder = await enrolDemoGuardian(server, DEMO_GUARDIAN, 598_035);
+  const second = await enrolDemoGuardian(server, DEMO_SECOND_GUARDIAN, 312_480);
+  if (holder.isNew)
+    for (const child of DEMO_CHILDREN) await liveThreeMonths(server, holder.id, second.id, child);
+  return holder.id;
 }

@@ -4,7 +4,7 @@ import { createRoot } from 'react-dom/client';
 
 import type { PushMessage, PushTopic } from '@/device/push.adapter';
 
-import { DEMO_GUARDIAN } from '../seed/demo-family';
+import { DEMO_GUARDIAN, DEMO_SECOND_GUARDIAN } from '../seed/demo-family';
 
 import { Calendar } from './calendar';
 import { CardTerminal } from './card-terminal';
@@ -59,7 +59,8 @@ function Tools({ children, mails, now }: WorkbenchState): ReactNode {
       <section>
         <h2>Test logins</h2>
         <p>
-          Guardian: <code>{DEMO_GUARDIAN.email}</code>, with the password{' '}
+          The holder is <code>{DEMO_GUARDIAN.email}</code> and the second guardian{' '}
+          <code>{DEMO_SECOND_GUARDIAN.email}</code>, both with the password{' '}
           <code>{DEMO_GUARDIAN.password}</code> or a code from the inbox. Choose any PIN.
         </p>
         <select aria-label="Child" value={child?.id} onChange={({ target }) => setChildId(target.value)}>
