@@ -115,6 +115,7 @@ program
   .command('erase')
   .description("erase a closed account's name, birth date, words, voices and photos, for good")
   .requiredOption('--child <id>', 'as `accounts` lists it')
+  .option('--what <what>', '`media` for only the voices and photos, of any account', 'everything')
   .option('--yes', 'without this, only say what would be erased')
   .action(async (options: object) =>
     console.log(await withServices((services) => eraseAsOperator(services, options))),

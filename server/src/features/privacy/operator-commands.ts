@@ -1,4 +1,4 @@
-import { formatReais, idField } from '@pataca/domain';
+import { erasureInput, formatReais, idField } from '@pataca/domain';
 import { z } from 'zod';
 
 import type { Core } from '../../core/core';
@@ -7,8 +7,9 @@ import { Guardians } from '../../core/families/guardian.model';
 import { parseInput } from '../../platform/parse-input';
 
 import { eraseEverything } from './erase-everything';
+import { eraseMedia } from './erase-media';
 
-const eraseOptions = z.object({ child: idField, yes: z.boolean().optional() });
+const eraseOptions = erasureInput.extend({ child: idField, yes: z.boolean().optional() });
 
 function lineOf({ id, firstName, status, erasedAt, balanceCents }: ChildRecord): string {
   return `${id} ${erasedAt ? 'erased' : status} ${formatReais(balanceCents, 'en')} ${firstName}`.trim();
@@ -26,10 +27,14 @@ export async function describeAccounts({ database }: Core, bankAccountId: string
 }
 
 export async function eraseAsOperator(core: Core, options: object): Promise<string> {
-  const { child: id, yes } = parseInput(eraseOptions, options);
+  const { child: id, what, yes } = parseInput(eraseOptions, options);
   const child = await core.database.read(Children.one({ id }));
   if (!child) throw new Error(`No child's account has the id ${id}`);
   if (!yes) throw new Error(`${lineOf(child)}\nErasing it cannot be undone. Add --yes to go ahead.`);
+  if (what === 'media') {
+    await eraseMedia(core, 'system', id);
+    return `Erased the voices and photos of ${id}.`;
+  }
   await eraseEverything(core, 'system', id);
   return `Erased ${id}. Its amounts, times and merchants stay.`;
 }
