@@ -8,6 +8,7 @@ import { blockSocket, test } from '../support/phones';
 import { smallJpeg } from '../support/photos';
 import { familyWithTasks } from '../support/task-family';
 import { instantOf, newSaver } from '../support/saver';
+import { newTalkativeFamily } from '../support/talkative-family';
 
 /** Two opposite looks by default. With EVERY_LOOK set, all eight. Pictures of each screen land in test-results. */
 const LOOKS = ['pt-BR', 'en-GB']
@@ -214,6 +215,21 @@ for (const look of LOOKS) {
       const pages = ['tasks', `task?taskId=${declined.taskId}`].map((page) => `/child/${child.id}/${page}`);
       await visit(await phones.guardian(guardian, options), [...pages, '/tasks-done']);
       await visit(await phones.child(child, options), ['/', `/task/${declined.taskId}`]);
+    });
+
+    test("on the screens of guardians, a child's data and help", async ({ server, phones }, testInfo) => {
+      const { inspect, visit } = inspector(testInfo);
+      const { guardian, child, second } = await newTalkativeFamily(server);
+      const pages = (...names) => names.map((name) => `/child/${child.id}/${name}`);
+      await visit(await phones.guardian(second, options), pages('guardians'));
+      const phone = await phones.guardian(guardian, options);
+      await visit(phone, ['/my-phones', '/help', '/join']);
+      await visit(phone, pages('guardians', `guardian/${second.id}`, 'data', 'close', 'invite'));
+      await phone.field(/mail/).fill('vovo@example.com');
+      await phone.tap(/Make a code|Gerar código/);
+      await phone.confirm();
+      await phone.sees(/^\w{4}-\w{4}$/);
+      await inspect(phone, 'invitation');
     });
 
     test('on a shared device', async ({ server, phones }, testInfo) => {

@@ -2,6 +2,7 @@ import { Model } from '@pataca/server/platform/database/model';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { startDevServer } from '../../dev/server/dev-server';
+import { fixture, newFamily } from '../support/api';
 import { runBuilt } from '../support/commands';
 import { clusterForFile } from '../support/servers';
 import { openStream } from '../support/stream';
@@ -40,6 +41,18 @@ test("every table is in a feature's childData or is known to hold nothing of a c
     ])
     .filter(([, columns]) => columns.length > 0);
   expect(Object.fromEntries(kept)).toEqual(TEXT_THAT_STAYS);
+});
+
+test("the operator can erase an open account's media alone", async () => {
+  const { child } = await newFamily(cluster.at(0));
+  const { path } = await child.upload(fixture('iphone.m4a'));
+  expect((await admin('erase', '--child', child.id, '--what', 'media', '--yes')).code).toBe(0);
+  expect([(await child.get(path)).http, (await child.state()).firstName]).toEqual([404, 'Luna']);
+  await child.holder.post(`/children/${child.id}/close`);
+  await child.holder.post(`/children/${child.id}/erase`, { what: 'everything' });
+  await expect
+    .poll(() => cluster.at(0).logLines.join())
+    .toContain(`"childId":"${child.id}","what":"everything"`);
 });
 
 test("after the operator's erasure the whole database has no word, name or file of the family, and the books balance", async () => {

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { addChild, askForCode, caller, mailsTo, newFamily, newId, newPinHash, signIn } from '../support/api';
 import { runBuilt } from '../support/commands';
+import { addGuardian } from '../support/second-guardian';
 import { clusterForFile } from '../support/servers';
 import { openStream } from '../support/stream';
 
@@ -14,6 +15,8 @@ test('after a restore no earlier token, password, code or card works, and the gu
   const { guardian, child } = await newFamily(server, { childCents: 5000 });
   const unpaired = await addChild(server, guardian, { paired: false });
   await guardian.post(`/children/${(await addChild(server, guardian)).id}/close`);
+  await addGuardian(server, child);
+  await guardian.post(`/children/${child.id}/invitation`, { email: 'vovo@example.com' });
   await guardian.put('/auth/password', { password: 'correct horse' });
   const { email } = guardian;
   const code = await askForCode(server, email);
@@ -26,7 +29,7 @@ test('after a restore no earlier token, password, code or card works, and the gu
   await server.stop();
   expect(await afterRestore()).toMatchObject({
     code: 0,
-    output: expect.stringContaining('Guardians: 1. Children: 3.'),
+    output: expect.stringContaining('Guardians: 2. Children: 3.'),
   });
   cluster.nodes[0] = await cluster.spawn({ PORT: String(server.port) });
 

@@ -44,6 +44,8 @@ export function storyOf(
   const nickname = guardians.find(({ id }) =>
     onServer?.decidedBy ? id === onServer.decidedBy : guardians.length === 1,
   )?.nickname;
+  if (standing === 'declined' && nickname && guardians.length > 1)
+    return { title, detail: `${t.guardians.answeredBy(nickname)}. ${detail}` };
   const paid = loweredCentsOf(onServer);
   return {
     title: nickname && titleNaming ? titleNaming(nickname) : title,

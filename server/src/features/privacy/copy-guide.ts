@@ -25,7 +25,7 @@ voice/   os áudios
 photos/  as fotos
 data/    um arquivo JSON para cada tipo de registro
 
-Em data/, children.json é o perfil e entries.json é o extrato. O refId de um lançamento é o id da transferência ou da compra. justifications.json traz o que a criança contou sobre compras e pedidos, e indica os áudios e as fotos pelo id.
+Em data/, children.json é o perfil e entries.json é o extrato. O refId de uma movimentação é o id da transferência ou da compra. justifications.json traz o que a criança contou sobre compras e pedidos, e indica os áudios e as fotos pelo id.
 
 Os valores estão em centavos, e os horários em UTC.
 

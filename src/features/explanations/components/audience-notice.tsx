@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Drawing } from '@/components/drawing';
@@ -6,6 +7,7 @@ import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { SpeakerButton } from '@/components/speaker-button';
 import { TintedCard } from '@/components/tinted-card';
+import { useErrorInView } from '@/hooks/use-error-in-view';
 import { useSpeech } from '@/hooks/use-speech';
 import { useTexts } from '@/i18n/use-texts';
 import { selectOwnAccount } from '@/store/family.selectors';
@@ -30,26 +32,29 @@ export function AudienceNotice({ kind }: { kind: FileKind }): ReactNode {
   useEffect(() => {
     if (isNews) tell();
   }, [isNews]);
+  const inView = useErrorInView(isNews && sentence);
   if (!isNews) return null;
 
   return (
-    <TintedCard ink="blue" role="status">
-      <Row gap="sm" wrap aria-hidden style={{ justifyContent: 'center' }}>
-        <Drawing name={kind === 'audio' ? 'microphone' : 'camera'} size={44} />
-        <Icon name="next" ink="blue" />
-        {guardians.map(({ id, nickname }) => (
-          <Column key={id} centred>
-            <Drawing name="hello" size={44} />
-            <AppText kind="smallStrong">{nickname}</AppText>
+    <View ref={inView} role="status">
+      <TintedCard ink="blue">
+        <Row gap="sm" wrap aria-hidden style={{ justifyContent: 'center' }}>
+          <Drawing name={kind === 'audio' ? 'microphone' : 'camera'} size={44} />
+          <Icon name="next" ink="blue" />
+          {guardians.map(({ id, nickname }) => (
+            <Column key={id} centred>
+              <Drawing name="hello" size={44} />
+              <AppText kind="smallStrong">{nickname}</AppText>
+            </Column>
+          ))}
+        </Row>
+        <Row>
+          <Column grow>
+            <AppText>{sentence}</AppText>
           </Column>
-        ))}
-      </Row>
-      <Row>
-        <Column grow>
-          <AppText>{sentence}</AppText>
-        </Column>
-        <SpeakerButton says={sentence} />
-      </Row>
-    </TintedCard>
+          <SpeakerButton says={sentence} />
+        </Row>
+      </TintedCard>
+    </View>
   );
 }

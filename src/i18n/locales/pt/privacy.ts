@@ -18,7 +18,7 @@ export const privacy: typeof en.privacy = {
   },
   stored: 'Guardado hoje',
   counts: {
-    entryCount: 'Lançamentos',
+    entryCount: 'Movimentações',
     requestCount: 'Pedidos',
     explanationCount: 'Explicações',
     clipCount: 'Áudios',
