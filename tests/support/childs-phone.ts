@@ -37,7 +37,7 @@ export async function childsPhone(server, overrides) {
     explain: (entryId, text, files) => queue({ kind: 'explanation', entryId, text }, files),
     requests: async () => (await guardian.get('/requests')).requests,
     async relaunch() {
-      await app.phone.files.clearCache();
+      await app.phone.files.clearDownloads();
       const next = await launchApp(server.url, structuredClone(app.disk), overrides);
       next.keep(keepSending());
       return next;
