@@ -1,4 +1,5 @@
-import type { MoneyRequest } from '@pataca/domain';
+import { saoPauloDate, type MoneyRequest } from '@pataca/domain';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 
 import { Amount } from '@/components/amount';
@@ -24,12 +25,13 @@ interface Props {
 
 /** What was asked for and why, over whatever can be said or done about it. */
 export function RequestSummary({ request, attachments, children }: Props): ReactNode {
-  const { childId, kind, amountCents, reason, picture, createdAt } = request;
+  const { childId, kind, amountCents, reason, picture, doneOn, createdAt } = request;
   const t = useTexts();
   const { format } = t;
   const now = useNow();
   const asker = usePhoneState((state) => selectIsGuardian(state) && selectChild(state, childId));
-  const when = format.dayAndTime(createdAt, now);
+  const sentLater = doneOn !== null && doneOn !== saoPauloDate(new Date(createdAt));
+  const when = sentLater ? t.tasks.doneOn(format.date(parseISO(doneOn))) : format.dayAndTime(createdAt, now);
 
   return (
     <Panel role="group" aria-label={reason}>
