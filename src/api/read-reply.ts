@@ -41,7 +41,7 @@ const replySchema = z
     requests: z.array(moneyRequestSchema),
     justification: entrySchema.shape.justification,
     transfer: transferSchema.nullable(),
-    spentByCategory: spendingSchema,
+    paidByCategory: spendingSchema,
   })
   .partial();
 

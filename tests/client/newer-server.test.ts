@@ -2,7 +2,6 @@ import { childSchema, entrySchema, moneyRequestSchema } from '@pataca/domain';
 import { expect, test, vi } from 'vitest';
 import { z } from 'zod';
 
-import { loadMonthTotals } from '@/features/statement/statement.service';
 import { catchUp } from '@/features/sync/catch-up';
 import { stayLive } from '@/features/sync/stay-live';
 import { sendTransfer } from '@/features/transfers/transfer.service';
@@ -95,8 +94,13 @@ test("spending in an unknown category stays in the month's total", async () => {
   await child.buy(300);
   await child.buy(400, { mcc: '5999' });
   const app = await phoneOfNewerServer(guardian);
-  const { spentByCategory } = await app.dispatch(loadMonthTotals(child.id, Date.now() - 3_600_000));
-  expect(Object.entries(spentByCategory).filter(([, cents]) => cents > 0)).toEqual([['other', 700]]);
+  const period = {
+    childId: child.id,
+    from: new Date(Date.now() - 3_600_000),
+    to: new Date(Date.now() + 3_600_000),
+  };
+  const { paidByCategory } = await app.dispatch((_dispatch, _getState, { api }) => api.totals(period));
+  expect(Object.entries(paidByCategory).filter(([, cents]) => cents > 0)).toEqual([['other', 700]]);
 });
 
 test('a transfer whose status is unknown is called neither sent nor refused', async () => {

@@ -2,7 +2,7 @@
 export function fromNewerServer(json) {
   return JSON.stringify(JSON.parse(json), (key, value) => {
     if (key === 'categories') return { ...value, space_travel: true };
-    if (key === 'spentByCategory') return { ...value, space_travel: value.snack_bars, snack_bars: 0 };
+    if (key === 'paidByCategory') return { ...value, space_travel: value.snack_bars, snack_bars: 0 };
     if (value?.avatarColor)
       return { ...value, avatarColor: 'plaid', status: 'resting', picture: 'yeti', height: 130 };
     if (value?.nameOnCard) return { ...value, state: 'frozen' };
