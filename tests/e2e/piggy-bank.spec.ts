@@ -54,7 +54,7 @@ test('with no words, a child wishes, saves and asks for the money, which the gua
   await his.confirm();
   await expect(picture(hers, 'yes')).toBeVisible();
   await expect.poll(child.state).toMatchObject({ goals: [], availableCents: 2000 });
-  expect(await child.buy(1250, { mcc: '5945' })).toMatchObject({ decision: 'approved' });
+  expect((await child.buy(1250, { mcc: '5945' })).status).toBe('approved');
 });
 
 test('offline savings wait in view and stop at what there is, and one that no longer fits says why', async ({
