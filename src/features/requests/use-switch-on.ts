@@ -16,15 +16,15 @@ interface SwitchOn {
 
 /** The guardian's choice to switch on, with an approval, the category where the thing in a picture is sold. */
 export function useSwitchOn(picture: Picture | null, child: Child | undefined): SwitchOn {
-  const { answers, restrictions } = useTexts();
+  const { answers, rescue, restrictions } = useTexts();
   const [on, onFlip] = useState(false);
   const category = picture ? PICTURE_CATEGORIES[picture] : undefined;
-  const allowCategory = on && category && !child?.categories[category] ? category : undefined;
+  const closed = category && !child?.categories[category] ? category : undefined;
+  const tell = on ? answers.unspendable.alsoSwitchesOn : rescue.obstacles.switchedOff;
   return {
     category,
     switchOn: { on, onFlip },
-    allowCategory,
-    consequence:
-      allowCategory && answers.unspendable.alsoSwitchesOn(restrictions.categories[allowCategory].name),
+    allowCategory: on ? closed : undefined,
+    consequence: closed && tell(restrictions.categories[closed].name),
   };
 }

@@ -19,8 +19,8 @@ import { AskToAllow, canAsk } from '@/features/statement/components/ask-to-allow
 import { SavingRemedy, savingRemedyOf } from '@/features/statement/components/saving-remedy';
 import type { Decline } from '@/features/statement/retry-outlook';
 import { shopTitle } from '@/features/statement/shop-title';
-import { useSeen } from '@/features/statement/use-seen';
 import { useRetryOutlook } from '@/features/statement/use-retry-outlook';
+import { useSeen } from '@/features/statement/use-seen';
 import { goBack } from '@/hooks/go-back';
 import { useIsLookedAt } from '@/hooks/use-is-looked-at';
 import { useReadAloud } from '@/hooks/use-read-aloud';
