@@ -34,6 +34,11 @@ export function formatReais(cents: number, language: Language): string {
   return `${cents < 0 ? '-' : ''}${NOTATION[language].real}${groupDigits(cents, 2, language)}`;
 }
 
+/** With no symbol and no thousands mark, as a spreadsheet reads a number. */
+export function formatPlainAmount(cents: number, language: Language): string {
+  return `${cents < 0 ? '-' : ''}${groupDigits(cents, 2, language).replaceAll(NOTATION[language].group, '')}`;
+}
+
 export function formatSignedReais(cents: number, language: Language): string {
   return `${cents > 0 ? '+' : ''}${formatReais(cents, language)}`;
 }

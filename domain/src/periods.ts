@@ -11,6 +11,10 @@ export function saoPauloDate(instant: Date): string {
   return wallClock(instant).toISOString().slice(0, 10);
 }
 
+export function saoPauloMidnight(date: string): Date {
+  return new Date(Date.parse(date) - SAO_PAULO_OFFSET_MS);
+}
+
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function daysAfter(date: string, days: number): string {

@@ -3,6 +3,12 @@ import type { Entry } from './wire/shapes';
 export const STATEMENT_FILTERS = ['all', 'in', 'out'] as const;
 export type StatementFilter = (typeof STATEMENT_FILTERS)[number];
 
+export const LONGEST_SEARCH = 100;
+
+export const EXPORT_FORMATS = ['pdf', 'csv'] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+export const LONGEST_EXPORT_DAYS = 366;
+
 /** A declined attempt moves no money, so it is under neither. */
 export const KINDS_BY_DIRECTION: Record<'in' | 'out', readonly Entry['kind'][]> = {
   in: ['transfer_in', 'reversal'],

@@ -8,3 +8,14 @@ const STRAY_JOINERS = /(^|\s)(?:\u034f|\u200c|\u200d|[\ufe00-\ufe0f])+/g;
 export function visibleLine(text: string): string {
   return text.replace(INVISIBLE, '').replace(STRAY_JOINERS, '$1').replace(/\s+/g, ' ').trim().normalize();
 }
+
+/** Text as a search compares it. Apostrophes go too, since keyboards curl them and card networks drop them. */
+export function foldText(text: string): string {
+  const bare = text.replace(/['`´‘’]/g, '').replace(/[“”]/g, '"');
+  return visibleLine(
+    bare
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/[\u0300-\u036f]|\ufe0f/g, ''),
+  );
+}

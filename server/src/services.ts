@@ -4,6 +4,7 @@ import { bank } from './features/bank/bank';
 import { cards } from './features/cards/cards';
 import { children } from './features/children/children';
 import { disputes } from './features/disputes/disputes';
+import { documents } from './features/documents/documents';
 import { explanations } from './features/explanations/explanations';
 import { goals } from './features/goals/goals';
 import { guardians } from './features/guardians/guardians';
@@ -55,6 +56,7 @@ const FEATURES: ((services: Services) => unknown)[] = [
   signIn,
   guardians,
   privacy,
+  documents,
   bank,
   health,
 ];

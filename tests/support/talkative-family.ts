@@ -67,6 +67,7 @@ export async function newTalkativeFamily(server) {
   await child.buy(700);
   const { id: entryId } = await family.newest();
   await child.explain(entryId, { text: WORDS.explanation, audioPath, photoPath });
+  await guardian.get(`/statement?childId=${childId}&q=a`);
   await guardian.put('/shops', { childId, entryId, rule: 'block' });
   await post(guardian, '/disputes', {
     id: disputeId,

@@ -84,13 +84,22 @@ export async function validCalls(server) {
       who: 'both',
       owned: true,
       query: { childId, filter: 'in', before: 9, limit: 5 },
-      also: [{ childId, since: 0 }],
+      also: [
+        { childId, since: 0 },
+        { childId, q: 'pão', category: 'other', from: '2020-01-01', to: '2020-01-31' },
+      ],
     },
     'get /statement/summary': {
       who: 'both',
       owned: true,
       query: { childId, from: '2020-01-01T00:00:00Z', to: '2020-02-01T00:00:00Z' },
     },
+    'get /statement/export': {
+      who: 'guardian',
+      owned: true,
+      query: { childId, from: '2020-01-01', to: '2020-01-31', format: 'csv' },
+    },
+    'get /transfers/:id/receipt': { who: 'guardian', owned: true, id: transfer.id },
     'get /entries/:id': { who: 'both', owned: true, id: entry.id },
     'get /requests': { who: 'both', owned: true, query: { childId, status: 'pending', before: 9, limit: 5 } },
     'get /requests/:id': { who: 'both', owned: true, id: request.id },

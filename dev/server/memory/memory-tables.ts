@@ -5,7 +5,7 @@ export type Row = Record<string, unknown>;
 type Position = ReadonlyMap<Source, Row>;
 type Comparable = string | number;
 
-const TESTS: Record<Operator, (value: Comparable, wanted: Comparable) => boolean> = {
+const TESTS: Record<Exclude<Operator, 'contains'>, (value: Comparable, wanted: Comparable) => boolean> = {
   eq: (value, wanted) => value === wanted,
   in: (value, wanted) => value === wanted,
   ne: (value, wanted) => value !== wanted,
@@ -40,6 +40,9 @@ export class MemoryTables {
     const equalTo: Row = {};
     const tests = conditions.map(({ column, operator, operand }) => {
       const wanted = operand.kind === 'constant' ? operand.value : this.answer(operand, at);
+      if (operator === 'contains')
+        return (row: Row) =>
+          (wanted as string[]).every((part) => (row[column] as string | null)?.includes(part));
       if (operator === 'eq') equalTo[column] = wanted;
       if (operand.kind === 'constant' && wanted === null)
         return (row: Row) => (row[column] === null) === (operator === 'eq');

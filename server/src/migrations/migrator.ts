@@ -9,6 +9,7 @@ import { clearingsAndDisputes } from './005-clearings-and-disputes';
 import { limitsAndShops } from './006-limits-and-shops';
 import { allowancesGoalsAndTasks } from './007-allowances-goals-and-tasks';
 import { guardiansAndPrivacy } from './008-guardians-and-privacy';
+import { search } from './009-search';
 
 /** A released migration never changes. Add the next one at the end. */
 const MIGRATIONS: Record<string, string> = {
@@ -20,6 +21,7 @@ const MIGRATIONS: Record<string, string> = {
   '006-limits-and-shops': limitsAndShops,
   '007-allowances-goals-and-tasks': allowancesGoalsAndTasks,
   '008-guardians-and-privacy': guardiansAndPrivacy,
+  '009-search': search,
 };
 
 /** Umzug's own storage for Sequelize uses this table too, but cannot join a transaction. */

@@ -1,16 +1,10 @@
-import type { Child, Entry, Transfer } from '@pataca/domain';
+import { namedCreditOf, type Child, type Entry } from '@pataca/domain';
 
 import type { Emblem } from '@/constants/icons';
 import { nicknameOf, signerOf } from '@/features/children/nickname-of';
 import type { Texts } from '@/i18n/use-texts';
 
 const CREDIT_ICONS = { allowance: 'repeat', task: 'task', bonus: 'bonus' } as const;
-
-/** A credit that is known by what it is for, and not by who sent it. */
-export function namedCreditOf(transfer: Transfer | null): keyof typeof CREDIT_ICONS | null {
-  const origin = transfer?.origin;
-  return origin === 'allowance' || origin === 'task' || origin === 'bonus' ? origin : null;
-}
 
 export function nameTransfer(
   { kind, transfer, amountCents }: Entry,

@@ -1,8 +1,7 @@
-import type { Entry } from '@pataca/domain';
+import { namedCreditOf, type Entry } from '@pataca/domain';
 
 import type { Texts } from '@/i18n/use-texts';
 
-import { namedCreditOf } from './name-transfer';
 import { stepOf } from './purchase-steps';
 
 /** An entry as one sentence for a child to hear. `title` is its row's. */

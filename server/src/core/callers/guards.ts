@@ -1,6 +1,6 @@
-import { languageOfTag, LANGUAGES } from '@pataca/domain';
 import type { Request } from 'express';
 
+import { acceptedLanguage } from '../../platform/http/accepted-language';
 import { clientAddress } from '../../platform/http/client-address';
 import { bytesOf } from '../../platform/http/read-body';
 import { Refusal } from '../../platform/refusal';
@@ -46,7 +46,7 @@ export function createGuards(sessions: SessionService, secrets: PartnerSecrets):
       Promise.resolve({
         visitor: {
           address: clientAddress(request),
-          language: languageOfTag(request.acceptsLanguages(...LANGUAGES) || null),
+          language: acceptedLanguage(request),
         },
       }),
     family,

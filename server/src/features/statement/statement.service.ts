@@ -16,6 +16,7 @@ import { together, type Query } from '../../platform/database/query';
 import { pageOf } from '../../platform/paging';
 import { found, invalidFields } from '../../platform/refusal';
 import { fullRequests, requestView } from '../requests/request.view';
+import type { Search } from '../search/search';
 
 import { entryViews } from './entry.view';
 import { totalsOf } from './totals';
@@ -25,13 +26,21 @@ const REVISIONS_PER_REPLY = 200;
 const LONGEST_TOTALS = { days: 366, orEntries: 10_000 };
 
 export class StatementService {
-  constructor(private readonly core: Core) {}
+  constructor(
+    private readonly core: Core,
+    private readonly search: Search,
+  ) {}
 
-  async page(
-    caller: Caller,
-    { childId, filter, purchaseId, before, limit }: StatementQuery,
-  ): Promise<StatementPage> {
-    const { child, entries } = await this.core.database.read(
+  async page(caller: Caller, wanted: StatementQuery): Promise<StatementPage> {
+    const { q, category, from, to, limit } = wanted;
+    const find = q || category || from || to ? this.search : this.newest;
+    const { child, entries } = await find(caller, wanted, limit + 1);
+    const { rows, nextBefore } = pageOf(entries, limit, ({ sequence }) => sequence);
+    return { entries: rows, nextBefore, revision: child.revision };
+  }
+
+  private readonly newest: Search = (caller, { childId, filter, purchaseId, before }, limit) =>
+    this.core.database.read(
       together({
         child: childFor(caller, childId),
         entries: entryViews(
@@ -41,13 +50,10 @@ export class StatementService {
             ...(purchaseId && { refId: purchaseId }),
             ...(filter !== 'all' && { kind: { in: KINDS_BY_DIRECTION[filter] } }),
           },
-          { orderBy: 'sequence', descending: true, limit: limit + 1 },
+          { orderBy: 'sequence', descending: true, limit },
         ),
       }),
     );
-    const { rows, nextBefore } = pageOf(entries, limit, ({ sequence }) => sequence);
-    return { entries: rows, nextBefore, revision: child.revision };
-  }
 
   /** Serves both the socket and the poll. */
   changesSince(childId: string, since: number): Query<Changes> {

@@ -2,11 +2,12 @@ import { statementQuery, totalsQuery } from '@pataca/domain';
 
 import { route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
+import { search } from '../search/search';
 
 import { StatementService } from './statement.service';
 
 export function statement(core: Core): StatementService {
-  const service = new StatementService(core);
+  const service = new StatementService(core, core.serviceOf(search));
   core.routes.push(
     route('get', '/statement', 'family', ({ caller, query }) => {
       const wanted = query(statementQuery);

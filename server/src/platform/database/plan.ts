@@ -9,7 +9,7 @@ export interface Table {
   readable: string[];
 }
 
-export type Operator = 'eq' | 'ne' | 'lt' | 'lte' | 'gt' | 'gte' | 'in';
+export type Operator = 'eq' | 'ne' | 'lt' | 'lte' | 'gt' | 'gte' | 'in' | 'contains';
 
 export interface Condition {
   column: string;

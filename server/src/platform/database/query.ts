@@ -44,10 +44,17 @@ export function listOf<Result>(queries: Query<Result>[]): Query<Result[]> {
 /** A value, or a query for one: a column of an enclosing row, or `Model.value`. */
 export type Operand<Value> = Value | Query<Value | null>;
 
-type Comparison<Value> = { [Name in Exclude<Operator, 'in'>]?: Value } & { in?: readonly Value[] };
+type Comparison<Value> = { [Name in Exclude<Operator, 'in' | 'contains'>]?: Value } & {
+  in?: readonly Value[];
+};
+
+/** Text that has every one of these in it, letter for letter. No index serves this. */
+type Containing<Value> = Value extends string ? { contains: readonly string[] } : never;
 
 /** Every field must match, such as `{ childId, sequence: { lt: 50 } }`. */
-export type Where<Row> = { [Name in keyof Row]?: Operand<Row[Name]> | Comparison<Operand<Row[Name]>> };
+export type Where<Row> = {
+  [Name in keyof Row]?: Operand<Row[Name]> | Comparison<Operand<Row[Name]>> | Containing<Row[Name]>;
+};
 export type PlainWhere<Row> = { [Name in keyof Row]?: Row[Name] | Comparison<Row[Name]> };
 
 function conditionOf(column: string, operator: Operator, value: unknown): Condition {

@@ -55,7 +55,7 @@ export class Writes {
   }
 }
 
-function wholeRow(kind: Write['kind'], table: Table, row: object): Write {
+export function wholeRow(kind: Write['kind'], table: Table, row: object): Write {
   const fields = row as Values;
   const where: Values = {};
   for (const column of table.primaryKey) where[column] = fields[column];

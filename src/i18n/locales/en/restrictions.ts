@@ -1,3 +1,7 @@
+import { CATEGORY_NAMES } from '@pataca/domain';
+
+const names = CATEGORY_NAMES.en;
+
 export const restrictions = {
   title: 'Restrictions',
   titleOf: (name: string): string => `Restrictions for ${name}`,
@@ -26,18 +30,15 @@ export const restrictions = {
     command: (date: string, name: string): string => `Allow purchases abroad for ${name} until ${date}`,
   },
   categories: {
-    restaurants: { name: 'Restaurants', examples: 'Restaurants, pizzerias, buffets' },
-    snack_bars: { name: 'Snack bars', examples: 'School canteens, bakeries, ice cream' },
-    entertainment: { name: 'Cinema and entertainment', examples: 'Cinemas, parks, museums' },
-    stationery_books: {
-      name: 'Stationery and books',
-      examples: 'Stationers, bookshops, newsstands',
-    },
-    supermarkets: { name: 'Supermarkets', examples: 'Supermarkets, grocers, butchers' },
-    transport: { name: 'Transport', examples: 'Bus, metro, taxis' },
-    pharmacies: { name: 'Pharmacies', examples: 'Pharmacies and drugstores' },
-    toys_games: { name: 'Toys and games', examples: 'Toy shops and game shops' },
-    online: { name: 'Online purchases', examples: 'Any site or app, whatever it sells' },
-    other: { name: 'Other', examples: 'Clothes, pet shops and all the rest' },
+    restaurants: { name: names.restaurants, examples: 'Restaurants, pizzerias, buffets' },
+    snack_bars: { name: names.snack_bars, examples: 'School canteens, bakeries, ice cream' },
+    entertainment: { name: names.entertainment, examples: 'Cinemas, parks, museums' },
+    stationery_books: { name: names.stationery_books, examples: 'Stationers, bookshops, newsstands' },
+    supermarkets: { name: names.supermarkets, examples: 'Supermarkets, grocers, butchers' },
+    transport: { name: names.transport, examples: 'Bus, metro, taxis' },
+    pharmacies: { name: names.pharmacies, examples: 'Pharmacies and drugstores' },
+    toys_games: { name: names.toys_games, examples: 'Toy shops and game shops' },
+    online: { name: names.online, examples: 'Any site or app, whatever it sells' },
+    other: { name: names.other, examples: 'Clothes, pet shops and all the rest' },
   },
 };

@@ -1,3 +1,5 @@
+import { CREDIT_NAMES } from '@pataca/domain';
+
 export const statement = {
   title: 'Statement',
   filters: { all: 'All', in: 'Money in', out: 'Money out' },
@@ -8,9 +10,7 @@ export const statement = {
     transfer_in: (guardian: string, isOneOfSeveral: boolean): string =>
       isOneOfSeveral ? `Transfer from ${guardian}` : 'Transfer',
     transfer_out: (_guardian: string): string => 'Back to guardian',
-    allowance: 'Allowance',
-    task: 'Task',
-    bonus: 'Savings bonus',
+    ...CREDIT_NAMES.en,
     unknown: 'Movement',
   },
   approvedRequest: 'Request approved',

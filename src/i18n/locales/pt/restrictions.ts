@@ -1,4 +1,8 @@
+import { CATEGORY_NAMES } from '@pataca/domain';
+
 import type * as en from '../en';
+
+const names = CATEGORY_NAMES.pt;
 
 export const restrictions: typeof en.restrictions = {
   title: 'Onde pode usar',
@@ -28,24 +32,15 @@ export const restrictions: typeof en.restrictions = {
     command: (date, name) => `Permitir compras no exterior para ${name} até ${date}`,
   },
   categories: {
-    restaurants: { name: 'Restaurantes', examples: 'Restaurantes, pizzarias, bufês' },
-    snack_bars: { name: 'Lanchonetes', examples: 'Cantinas, padarias, sorveterias' },
-    entertainment: { name: 'Cinema e diversão', examples: 'Cinemas, parques, museus' },
-    stationery_books: {
-      name: 'Papelaria e livros',
-      examples: 'Papelarias, livrarias, bancas',
-    },
-    supermarkets: { name: 'Supermercados', examples: 'Mercados, mercearias, açougues' },
-    transport: { name: 'Transporte', examples: 'Ônibus, metrô, táxis' },
-    pharmacies: { name: 'Farmácias', examples: 'Farmácias e drogarias' },
-    toys_games: {
-      name: 'Brinquedos e jogos',
-      examples: 'Lojas de brinquedos e de jogos',
-    },
-    online: {
-      name: 'Compras on-line',
-      examples: 'Qualquer site ou app, seja qual for o produto',
-    },
-    other: { name: 'Outros', examples: 'Roupas, pet shops e todo o resto' },
+    restaurants: { name: names.restaurants, examples: 'Restaurantes, pizzarias, bufês' },
+    snack_bars: { name: names.snack_bars, examples: 'Cantinas, padarias, sorveterias' },
+    entertainment: { name: names.entertainment, examples: 'Cinemas, parques, museus' },
+    stationery_books: { name: names.stationery_books, examples: 'Papelarias, livrarias, bancas' },
+    supermarkets: { name: names.supermarkets, examples: 'Mercados, mercearias, açougues' },
+    transport: { name: names.transport, examples: 'Ônibus, metrô, táxis' },
+    pharmacies: { name: names.pharmacies, examples: 'Farmácias e drogarias' },
+    toys_games: { name: names.toys_games, examples: 'Lojas de brinquedos e de jogos' },
+    online: { name: names.online, examples: 'Qualquer site ou app, seja qual for o produto' },
+    other: { name: names.other, examples: 'Roupas, pet shops e todo o resto' },
   },
 };

@@ -1,3 +1,5 @@
+import { CREDIT_NAMES } from '@pataca/domain';
+
 import type * as en from '../en';
 
 export const statement: typeof en.statement = {
@@ -10,9 +12,7 @@ export const statement: typeof en.statement = {
     transfer_in: (guardian, isOneOfSeveral) =>
       isOneOfSeveral ? `Transferência de ${guardian}` : 'Transferência',
     transfer_out: () => 'Devolução ao responsável',
-    allowance: 'Mesada',
-    task: 'Tarefa',
-    bonus: 'Bônus do cofrinho',
+    ...CREDIT_NAMES.pt,
     unknown: 'Movimentação',
   },
   approvedRequest: 'Pedido aprovado',

@@ -10,6 +10,7 @@ const SIGNS: Record<Operator, string> = {
   gt: '>',
   gte: '>=',
   in: '= ANY',
+  contains: 'LIKE ALL',
 };
 
 /**
@@ -78,6 +79,8 @@ export class ReadSql {
     const { value } = operand;
     if (value === null) return operator === 'ne' ? 'IS NOT NULL' : 'IS NULL';
     if (typeof value === 'boolean') return `${sign} ${value}`;
+    if (operator === 'contains')
+      return `${sign} (${this.given((value as string[]).map(anywhere), 'text[]')})`;
 
     const { sqlType, hasFewValues } = table.columns[column] ?? {};
     if (!hasFewValues)
@@ -92,6 +95,10 @@ export class ReadSql {
     this.values[name] = value;
     return `given.${name}`;
   }
+}
+
+function anywhere(text: string): string {
+  return `%${text.replace(/[%_\\]/g, '\\$&')}%`;
 }
 
 function asList(rows: string): string {

@@ -1,0 +1,80 @@
+import { termsOf, type Entry, type StatementQuery } from '@pataca/domain';
+
+import type { Database } from '../../platform/database/database';
+import type { Query } from '../../platform/database/query';
+import { givenFields } from '../../platform/database/writes';
+import { entryViews } from '../statement/entry.view';
+
+import { SearchBlocks } from './search.model';
+
+/** A common word fills its page from the newest blocks, so the first read takes few. */
+const BLOCKS_AT_ONCE = { first: 2, later: 64 };
+
+/** The sequences whose lines match, newest first, a block at a time. A few may lie just outside the period. */
+async function* matches(database: Database, wanted: StatementQuery): AsyncGenerator<number[]> {
+  const { childId, from, to, before = Number.MAX_SAFE_INTEGER } = wanted;
+  const terms = termsOf(wanted);
+  const where = {
+    childId,
+    lines: { contains: terms },
+    latestAt: givenFields({ gte: from }),
+    earliestAt: givenFields({ lt: to }),
+  };
+  for (let below = before, limit = BLOCKS_AT_ONCE.first; ; limit = BLOCKS_AT_ONCE.later) {
+    const blocks = await database.read(
+      SearchBlocks.all(
+        { ...where, firstSequence: { lt: below } },
+        { orderBy: 'firstSequence', descending: true, limit },
+      ),
+    );
+    for (const { firstSequence, lines } of blocks) {
+      const sequences: number[] = [];
+      lines
+        .split('\n')
+        .slice(0, before - firstSequence)
+        .forEach((line, place) => {
+          if (terms.every((term) => line.includes(term))) sequences.push(firstSequence + place);
+        });
+      if (sequences.length > 0) yield sequences;
+      below = firstSequence;
+    }
+    if (blocks.length < limit) return;
+  }
+}
+
+function entriesAt(
+  sequences: number[],
+  { childId, from, to, purchaseId }: StatementQuery,
+  limit: number,
+): Query<Entry[]> {
+  // The bounds keep the database within one block, whichever way it treats the list.
+  const sequence = { in: sequences, gte: Math.min(...sequences), lte: Math.max(...sequences) };
+  return entryViews(
+    givenFields({ childId, sequence, occurredAt: givenFields({ gte: from, lt: to }), refId: purchaseId }),
+    { orderBy: 'sequence', descending: true, limit },
+  );
+}
+
+/** The newest matches: at least `count` of them, or else all. The index must be up to date. */
+export async function findEntries(
+  database: Database,
+  wanted: StatementQuery,
+  count: number,
+): Promise<Entry[]> {
+  const entries: Entry[] = [];
+  const unread: number[][] = [];
+  async function read(): Promise<void> {
+    const reads = unread
+      .splice(0)
+      .map((each) => database.read(entriesAt(each, wanted, count - entries.length)));
+    entries.push(...(await Promise.all(reads)).flat());
+  }
+
+  for await (const sequences of matches(database, wanted)) {
+    unread.push(sequences);
+    if (entries.length + unread.flat().length >= count) await read();
+    if (entries.length >= count) break;
+  }
+  await read();
+  return entries;
+}

@@ -1,0 +1,17 @@
+import { bigint, instant, key, text, uuid } from '../../platform/database/columns';
+import { defineModel, type RowOf } from '../../platform/database/model';
+
+export const BLOCK_ENTRIES = 250;
+
+/** A child's blocks hold every change up to this revision. `id` is the child's. */
+export const SearchIndexes = defineModel('search_indexes', { id: key(uuid), revision: bigint });
+
+/** The words of consecutive entries, a line for each, so that a long history is a few hundred rows to look through. */
+export const SearchBlocks = defineModel('search_blocks', {
+  childId: key(uuid),
+  firstSequence: key(bigint),
+  lines: text,
+  earliestAt: instant,
+  latestAt: instant,
+});
+export type SearchBlock = RowOf<typeof SearchBlocks>;
