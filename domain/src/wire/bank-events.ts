@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { TEXT_LIMITS } from '../bounds';
 
-import { emailField, idField, orNull, partnerIdField, requiredText } from './fields';
+import { emailField, orNull, partnerIdField, requiredText } from './fields';
 
 const instantText = z.iso.datetime({ offset: true }).regex(/^[1-8]/, 'Expected a year from 1000 to 8999');
 

@@ -6,9 +6,9 @@ const AT_A_TIME = 64;
 
 interface RowWork<Row> extends Omit<Job, 'run'> {
   /** Reads at most `limit` rows that are due. One that chooses among them must choose among those wanted. */
-  find(now: Date, limit: number, isWanted: (row: Row) => boolean): Promise<Row[]>;
+  find: (now: Date, limit: number, isWanted: (row: Row) => boolean) => Promise<Row[]>;
   /** Leaves the row no longer due. */
-  work(row: Row): Promise<void>;
+  work: (row: Row) => Promise<void>;
 }
 
 /** A job in which a row that fails is set aside until all the others are done, so that it holds none of them up. */

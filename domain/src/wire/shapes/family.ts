@@ -4,7 +4,6 @@ import { CARD_STATES } from '../../card-states';
 import { CATEGORIES, CHANNELS, switchesAllowing } from '../../categories';
 import { SHOP_RULES } from '../../shop-rules';
 import { LIMIT_PERIODS } from '../../spending-limits';
-
 import { pictureField } from '../fields';
 
 import { allowanceSchema, goalSchema, taskSchema } from './pocket-money';

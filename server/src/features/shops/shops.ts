@@ -3,8 +3,8 @@ import { shopRuleInput, type Child, type Shop, type ShopRuleInput } from '@patac
 import { route } from '../../core/callers/route';
 import { changeSettings } from '../../core/change-settings';
 import type { Core } from '../../core/core';
-import { childData } from '../../core/families/child-data';
 import type { Caller } from '../../core/families/access';
+import { childData } from '../../core/families/child-data';
 import { found } from '../../platform/refusal';
 import { purchaseOfEntry } from '../purchases/purchase-of-entry';
 import { purchases } from '../purchases/purchases';
