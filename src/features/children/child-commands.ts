@@ -1,5 +1,6 @@
 import type { ChildEditInput, NewChildInput } from '@pataca/domain';
 
+import { changedFields } from '@/features/commands/changed-fields';
 import type { Command } from '@/features/commands/command';
 
 export const addChild = (input: NewChildInput): Command => ({
@@ -10,11 +11,8 @@ export const addChild = (input: NewChildInput): Command => ({
   leaves: { child: { id: input.id } },
 });
 
-/** Sends only what differs from `shown`, so that it undoes nothing that another phone has changed since. */
 export function editChild(childId: string, shown: ChildEditInput, typed: ChildEditInput): Command {
-  const edits: ChildEditInput = Object.fromEntries(
-    Object.entries(typed).filter(([field, value]) => value !== shown[field as keyof ChildEditInput]),
-  );
+  const edits = changedFields(shown, typed);
   const { nickname, earlyReader, ...profile } = edits;
   const child = {
     ...profile,

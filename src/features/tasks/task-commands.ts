@@ -1,5 +1,6 @@
 import type { Task, TaskEditInput, TaskInput } from '@pataca/domain';
 
+import { changedFields } from '@/features/commands/changed-fields';
 import type { Command } from '@/features/commands/command';
 
 export const addTask = (input: TaskInput): Command => ({
@@ -10,12 +11,9 @@ export const addTask = (input: TaskInput): Command => ({
   leaves: { child: { tasks: [input] } },
 });
 
-/** Sends only what differs from `shown`, so that it undoes nothing that another guardian has changed since. */
 export function editTask(shown: Task, typed: TaskEditInput): Command {
   const { id, childId, title } = shown;
-  const edits: TaskEditInput = Object.fromEntries(
-    Object.entries(typed).filter(([field, value]) => value !== shown[field as keyof TaskEditInput]),
-  );
+  const edits = changedFields(shown, typed);
   return {
     subject: `task:${id}`,
     childId,

@@ -8,6 +8,7 @@ import { Field } from '@/components/field';
 import { Page } from '@/components/page';
 import { usePhone } from '@/device/use-phone';
 import { nicknameOf } from '@/features/children/nickname-of';
+import { changedFields } from '@/features/commands/changed-fields';
 import { useCommand } from '@/features/commands/use-command';
 import { PictureChoices } from '@/features/explanations/components/picture-choices';
 import { SAVED_UP_FOR } from '@/features/explanations/offered-pictures';
@@ -60,10 +61,8 @@ export function GoalFormScreen({ child, goal }: { child: Child; goal?: Goal }): 
     }),
     command,
     onSubmit(terms) {
-      // Only what was changed here, so that it undoes nothing that another guardian changed meanwhile.
-      const edits = Object.entries(terms).filter(([key, value]) => value !== shown?.[key as keyof Goal]);
       const order = shown
-        ? editGoal(shown, Object.fromEntries(edits))
+        ? editGoal(shown, changedFields(shown, terms))
         : openGoal({ id: newId, childId: child.id, ...terms });
       const detail = terms.bonusPercent > 0 ? `${t.goals.bonus.title}: ${terms.bonusPercent}%` : undefined;
       return command.send(order, {
