@@ -6,6 +6,7 @@ import { newDeclinedChild } from '../support/declined-child';
 import { inspectScreen } from '../support/inspect-screen';
 import { blockSocket, test } from '../support/phones';
 import { smallJpeg } from '../support/photos';
+import { familyThatSaves } from '../support/saving-family';
 import { familyWithTasks } from '../support/task-family';
 import { instantOf, newSaver } from '../support/saver';
 import { newTalkativeFamily } from '../support/talkative-family';
@@ -182,6 +183,13 @@ for (const look of LOOKS) {
       const { guardian, child, sharedPaths, disputePath } = await familyWithCardTroubles(server);
       await visit(await phones.guardian(guardian, options), [...sharedPaths, disputePath]);
       await visit(await phones.child(child, options), sharedPaths);
+    });
+
+    test('about the piggy bank', async ({ server, phones }, testInfo) => {
+      const { visit } = inspector(testInfo);
+      const { guardian, child, guardianPaths, childPaths } = await familyThatSaves(server, narrow);
+      await visit(await phones.guardian(guardian, options), guardianPaths);
+      await visit(await phones.child(child, options), childPaths);
     });
 
     test('about allowances', async ({ server, phones }, testInfo) => {

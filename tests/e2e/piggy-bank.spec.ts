@@ -104,7 +104,7 @@ test("a declined request becomes a wish, and its photo becomes the goal's pictur
   await guardian.post(`/requests/${wish.id}/decision`, { decision: 'approve', kind: 'goal' });
   await phone.tap('Start saving');
   await expect(goalOn(phone).getByTestId('picture-photo')).toBeVisible();
-  await phone.tap('Save another amount');
+  await phone.tap('Save more');
   await phone.field('Amount').fill('11');
   await phone.tap('Save');
   await expect(phone.page.getByRole('alert')).toContainText('You can save up to R$10.');

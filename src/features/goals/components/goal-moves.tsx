@@ -1,11 +1,12 @@
 import type { GoalMove, GoalMovePage } from '@pataca/domain';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Amount } from '@/components/amount';
 import { AppText } from '@/components/app-text';
 import { Awaiting } from '@/components/awaiting';
 import { Button } from '@/components/button';
-import { Panel } from '@/components/layout';
+import { Column, Panel, Row } from '@/components/layout';
 import { ListItem } from '@/components/list-item';
 import { Sayable } from '@/components/sayable';
 import { Section } from '@/components/section';
@@ -44,15 +45,21 @@ function MoveRow({ move, childName }: { move: GoalMove; childName: string }): Re
   const saved = move.amountCents > 0;
   return (
     <Sayable says={[day, `${title}: ${t.format.money(Math.abs(move.amountCents))}`]}>
-      <ListItem
-        emblem={{
-          icon: ICONS[move.origin] ?? (saved ? 'piggy' : 'moneyOut'),
-          ink: saved ? 'moneyIn' : 'waiting',
-        }}
-        title={title}
-        detail={day}
-        trailing={<Amount ink={saved ? 'moneyIn' : 'text'}>{t.format.signedMoney(move.amountCents)}</Amount>}
-      />
+      <Row spread>
+        <Column style={styles.words}>
+          <ListItem
+            emblem={{
+              icon: ICONS[move.origin] ?? (saved ? 'piggy' : 'moneyOut'),
+              ink: saved ? 'moneyIn' : 'waiting',
+            }}
+            title={title}
+            detail={day}
+          />
+        </Column>
+        <Amount ink={saved ? 'moneyIn' : 'text'} style={styles.amount}>
+          {t.format.signedMoney(move.amountCents)}
+        </Amount>
+      </Row>
     </Sayable>
   );
 }
@@ -90,3 +97,5 @@ export function GoalMoves(props: GoalProps): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 156 }, amount: { marginLeft: 'auto' } });

@@ -18,6 +18,7 @@ import { RequestRow } from '@/features/requests/components/request-row';
 import { canWish } from '@/features/requests/components/save-up-button';
 import { isOpen, selectShownRequests } from '@/features/requests/shown-request';
 import { useRefresher } from '@/features/sync/use-refresher';
+import { useIsTallScreen } from '@/hooks/use-is-tall-screen';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
@@ -29,6 +30,7 @@ export function PiggyBankScreen({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const words = t.piggy;
   const refresher = useRefresher();
+  const tall = useIsTallScreen();
   const { goals, savedCents } = child;
   const waiting = usePhoneState(selectShownRequests).filter(
     (request) => isOpen(request) && (request.kind === 'goal' || request.goalId),
@@ -54,7 +56,7 @@ export function PiggyBankScreen({ child }: { child: Child }): ReactNode {
               <Amount size="hero">{t.format.money(savedCents)}</Amount>
             </Column>
           </Sayable>
-          <Cash cents={savedCents} centred />
+          {tall && <Cash cents={savedCents} centred />}
         </TintedCard>
       ) : (
         <Spotlight icon="piggy" ink="pink" title={words.empty} detail={words.emptyDetail} />

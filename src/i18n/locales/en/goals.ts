@@ -143,7 +143,7 @@ export const piggy = {
   newWish: 'Save up for something',
   start: 'Start saving',
   howMuch: 'How much to save',
-  saveOther: 'Save another amount',
+  saveOther: 'Save more',
   chooseAmount: 'Choose how much',
   save: (amount: string): string => `Save ${amount}`,
   notSentYet: (amount: string): string => `${amount} not sent yet`,

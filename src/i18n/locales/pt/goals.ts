@@ -134,7 +134,7 @@ export const piggy: typeof en.piggy = {
   newWish: 'Juntar para uma coisa nova',
   start: 'Começar a juntar',
   howMuch: 'Quanto guardar',
-  saveOther: 'Guardar outro valor',
+  saveOther: 'Guardar mais',
   chooseAmount: 'Guardar quanto?',
   save: (amount) => `Guardar ${amount}`,
   notSentYet: (amount) => `Falta enviar ${amount}`,
