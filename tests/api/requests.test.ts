@@ -127,3 +127,17 @@ test('mail follows the language that the guardian chose', async () => {
     .poll(() => mailsTo(server, guardian.email).map(({ subject }) => subject))
     .toContain('A new request in Pataca');
 });
+
+test('a request and its cancellation, sent at once, never leave it pending, and retire no id of a sibling', async () => {
+  const { guardian, child } = await newFamily(server);
+  await times(4, () => {
+    const id = newId();
+    return Promise.all([child.post(`/requests/${id}/cancel`), child.ask(100, { id })]);
+  });
+  expect((await child.state()).pendingRequestCount).toBe(0);
+
+  const [sibling, id] = [await addChild(server, guardian), newId()];
+  expect((await child.post(`/requests/${id}/cancel`)).outcome).toBe('not_found');
+  expect((await child.ask(100, { id })).outcome).toBe('id_reused');
+  expect((await sibling.ask(100, { id })).outcome).toBe('ok');
+});

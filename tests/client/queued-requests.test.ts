@@ -42,7 +42,7 @@ test('a request cancelled offline is not called cancelled, and shows as approved
   await expect.poll(() => [standingOf(next, id), queueOf(next)]).toEqual(['approved', []]);
 });
 
-test('a request that reaches the server after its own cancellation is cancelled as it turns up', async () => {
+test('a request that reaches the server after its own cancellation is refused, so that nobody can pay it', async () => {
   const { relay, app, ask, requests } = await childsPhone(server);
   const held = new Promise(
     (resolve) => (relay.meddle = (_call, forward) => (relay.mend(), resolve(forward))),
@@ -52,11 +52,8 @@ test('a request that reaches the server after its own cancellation is cancelled 
   await app.dispatch(cancelRequest(id));
   await expect.poll(() => queueOf(app)).toEqual([]);
 
-  await (
-    await held
-  )();
-  await app.dispatch(catchUp());
-  await expect.poll(requests).toMatchObject([{ id, status: 'cancelled' }]);
+  const deliver = await held;
+  expect([(await deliver()).status, await requests()]).toEqual([409, []]);
 });
 
 test('an upload that hangs holds up no cancellation', async () => {

@@ -77,8 +77,8 @@ export function deliver(item: QueuedItem): Thunk {
   };
 }
 
-/** Stores the request as the server has it, which may be answered first. Says whether it is there at all. */
-export function cancelOnServer(id: string): Thunk<Promise<boolean>> {
+/** Stores the request as the server has it, which may be answered first. One that is not there can no longer arrive. */
+export function cancelOnServer(id: string): Thunk {
   return async (dispatch, _getState, { api }) => {
     const reply = await api.cancelRequest(id).catch((error: unknown) => {
       if (problemOf(error) === 'request_decided') return api.request(id);
@@ -86,6 +86,5 @@ export function cancelOnServer(id: string): Thunk<Promise<boolean>> {
       return null;
     });
     if (reply) dispatch(received({ requests: [reply.request] }));
-    return reply !== null;
   };
 }

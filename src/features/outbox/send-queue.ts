@@ -5,7 +5,6 @@ import { selectReachable } from '@/store/connection.slice';
 import {
   FILE_KINDS,
   itemMarked,
-  itemQueued,
   itemSetBack,
   restEnded,
   selectQueue,
@@ -33,20 +32,6 @@ function retireAccepted(): Thunk {
   };
 }
 
-/** A call that the phone gave up on can still reach the server, after the cancellation did. */
-function cancelIfItTurnsUp(item: QueuedItem): Thunk<void> {
-  return (dispatch, _getState, { listeners }) => {
-    const stop = listeners.startListening({
-      predicate: (_action, { family }) => family.requests.some(({ id }) => id === item.id),
-      effect() {
-        stop();
-        dispatch(itemQueued({ ...item, audio: null, photo: null, posted: true, cancelled: true }));
-        return dispatch(sendQueue());
-      },
-    });
-  };
-}
-
 function settle(item: QueuedItem): Thunk {
   return async (dispatch, getState) => {
     const { id, message, accepted, cancelled } = item;
@@ -54,9 +39,8 @@ function settle(item: QueuedItem): Thunk {
     if (!cancelled) await dispatch(deliver(item));
     if (message.kind !== 'request') return void dispatch(itemMarked({ id, accepted: true }));
     // Read again, since the child may have cancelled it while it was being sent.
-    const missing = selectQueuedItem(getState(), id)?.cancelled && !(await dispatch(cancelOnServer(id)));
+    if (selectQueuedItem(getState(), id)?.cancelled) await dispatch(cancelOnServer(id));
     await dispatch(removeItem(item));
-    if (missing) dispatch(cancelIfItTurnsUp(item));
   };
 }
 

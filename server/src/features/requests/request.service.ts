@@ -10,9 +10,10 @@ import type {
 
 import type { Core } from '../../core/core';
 import { eachChildOf, type Caller, type ChildCaller } from '../../core/families/access';
+import { Outcomes } from '../../core/ledger/outcome.model';
 import type { Operand, Query } from '../../platform/database/query';
 import { pageOf } from '../../platform/paging';
-import { found, invalidFields } from '../../platform/refusal';
+import { found, invalidFields, Refusal } from '../../platform/refusal';
 
 import { addRequest } from './add-request';
 import type { KindRules } from './kind-rules';
@@ -29,6 +30,11 @@ import { fullRequests, requestView } from './request.view';
 
 function childOfRequest(id: string): Query<string | null> {
   return Requests.value('childId', { id });
+}
+
+/** A child cancels an id only for their own requests. */
+function cancellationOf(id: string, childId: string): { scope: string; id: string } {
+  return { scope: 'cancelled request', id: `${childId} ${id}` };
 }
 
 export class RequestService {
@@ -49,8 +55,12 @@ export class RequestService {
       (booking) => ({
         account: booking.child(caller, childId),
         outcome: booking.outcome('request', { ...input, kind, childId }),
+        cancelled: Outcomes.count(cancellationOf(input.id, childId)),
       }),
-      ({ account, outcome }) => outcome.once(() => addRequest(account, input, this.rulesOf(input))),
+      ({ account, outcome, cancelled }) => {
+        if (cancelled) throw new Refusal('id_reused', 'This request was cancelled');
+        return outcome.once(() => addRequest(account, input, this.rulesOf(input)));
+      },
     );
     const request = await this.find(caller, input.id);
     if (this.rulesOf(input).answer) return { request };
@@ -88,7 +98,20 @@ export class RequestService {
     return this.endUnapproved(caller, id, verdict);
   }
 
-  cancel(caller: Caller, id: string): Promise<MoneyRequest> {
+  /** A request that is not found may still be on its way, so its id is retired. */
+  async cancel(caller: ChildCaller, id: string): Promise<MoneyRequest> {
+    const { childId } = caller;
+    const cancellation = cancellationOf(id, childId);
+    await this.core.ledger.book(
+      (booking) => ({
+        account: booking.child(caller, childId),
+        arrived: Requests.count({ id, childId }),
+        cancelled: Outcomes.count(cancellation),
+      }),
+      ({ arrived, cancelled }, booking) => {
+        if (!arrived && !cancelled) booking.reserveId(cancellation.scope, cancellation.id);
+      },
+    );
     return this.endUnapproved(caller, id, CANCELLED);
   }
 
