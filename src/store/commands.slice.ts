@@ -1,3 +1,4 @@
+import type { RulesSeries } from '@pataca/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
@@ -23,6 +24,7 @@ export type KeptCommand = z.infer<typeof keptCommandSchema>;
 export interface TrackedCommand extends KeptCommand {
   /** The call that carries it. None after a restart. */
   callId?: string;
+  series?: RulesSeries;
   /** Why it failed, for as long as that is true. */
   problem?: ProblemCode;
 }

@@ -53,3 +53,17 @@ test('a call that is both wrong and late is told what is wrong, which reading ag
     'not_found',
   );
 });
+
+test('a switch may follow an earlier step of its own series, but no later step and nothing else', async () => {
+  const { guardian, child } = await newFamily(server);
+  const [{ rulesRevision }, id] = [await child.state(), newId()];
+  const send = async (series) =>
+    (await guardian.put('/restrictions', { childId: child.id, rulesRevision, series })).outcome;
+
+  const outcomes = [];
+  for (const step of [0, 2, 1, 2]) outcomes.push(await send({ id, step }));
+  expect(outcomes).toEqual(['ok', 'ok', 'stale', 'stale']);
+  expect(await send({ id: newId(), step: 3 })).toBe('stale');
+  await guardian.put('/restrictions', { childId: child.id });
+  expect(await send({ id, step: 3 })).toBe('stale');
+});

@@ -48,3 +48,18 @@ test('whatever befalls their calls, switches end as last chosen, and late calls 
   });
   await fc.assert(property, { seed: 2027, numRuns: 20, endOnFailure: true });
 });
+
+test('four quick taps all take effect though the app is closed before the first is saved', async () => {
+  const { app, relay, guardian, child } = await sceneFor(server, {});
+  const places = ['toys_games', 'online', 'transport', 'abroad'];
+  const onTheirWay = [];
+  relay.meddle = (_call, forward) => new Promise(() => onTheirWay.push(forward));
+  for (const [earlier, place] of places.entries()) {
+    void app.dispatch(sendCommand(restrict(app.getState(), child.id, place, true), guardian.pinHash));
+    await expect.poll(() => onTheirWay.length).toBeGreaterThan(earlier);
+  }
+
+  for (const deliver of onTheirWay) await deliver();
+  const held = await child.state();
+  expect(places.filter((place) => isAllowed(held, place))).toEqual(places);
+});

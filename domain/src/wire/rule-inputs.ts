@@ -10,6 +10,10 @@ import { amountField, idField } from './fields';
 export const rulesChange = z.object({ rulesRevision: z.int().min(0).nullish() });
 export type RulesChange = z.infer<typeof rulesChange>;
 
+/** Calls of which each also makes the changes of those before it, and so may follow any of them. */
+const rulesSeries = z.object({ id: idField, step: z.int().min(0) });
+export type RulesSeries = z.infer<typeof rulesSeries>;
+
 const ofAChild = rulesChange.extend({ childId: idField });
 
 // Here and for a shop, null must be spelt out, so that a misspelt field removes nothing.
@@ -25,6 +29,7 @@ export type LimitInput = z.infer<typeof limitInput>;
 
 export const restrictionsInput = ofAChild
   .extend({
+    series: rulesSeries.nullish(),
     categories: z.partialRecord(z.enum(CATEGORIES), z.boolean()).optional(),
     allowAbroad: z.boolean().optional(),
     abroadUntil: z.iso.date().nullish(),

@@ -17,6 +17,7 @@ const NO_BIRTH_DATE = '1900-01-01';
 export const CORE_DATA: ChildData[] = [
   childData(Children, {
     owner: 'id',
+    copy: { without: ['rulesSeries'] },
     erasure: {
       firstName: '',
       birthDate: NO_BIRTH_DATE,

@@ -1,5 +1,5 @@
 export const safeRetries = String.raw`
-ALTER TABLE children ADD "rulesRevision" bigint NOT NULL DEFAULT 0;
+ALTER TABLE children ADD "rulesRevision" bigint NOT NULL DEFAULT 0, ADD "rulesSeries" jsonb;
 
 ALTER TABLE pairing_codes
   DROP CONSTRAINT pairing_codes_pkey,

@@ -1,4 +1,4 @@
-import type { Child, Entry, ErrorCode, MoneyRequest } from '@pataca/domain';
+import type { Child, Entry, ErrorCode, MoneyRequest, RulesSeries } from '@pataca/domain';
 
 import type { PatacaApi } from '@/api/pataca-api';
 import type { ProblemCode } from '@/api/problem';
@@ -15,6 +15,8 @@ interface Attempt {
   pinHash: string;
   /** The child's, as it stood when the user chose. Repeats keep it, so a late one undoes no later choice. */
   rulesRevision: number | undefined;
+  /** Its place among the calls that it carries on from, which then do not make it stale. */
+  series?: RulesSeries;
 }
 
 /** Something that the user asks the server to do. */

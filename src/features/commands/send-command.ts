@@ -1,4 +1,4 @@
-import type { Child, Entry, Guardian, MoneyRequest } from '@pataca/domain';
+import type { Child, Entry, Guardian, MoneyRequest, RulesSeries } from '@pataca/domain';
 
 import type { ProblemCode } from '@/api/problem';
 import { CATALOGUES } from '@/i18n/use-texts';
@@ -21,9 +21,17 @@ interface ReplyContent {
 
 const LAST_STAGES = { done: 'done', refused: 'failed', unknown: 'unconfirmed' } as const;
 
+function nextInSeries(
+  { carries }: Pick<Command, 'carries'>,
+  tracked: TrackedCommand[],
+): RulesSeries | undefined {
+  const last = tracked.find(({ subject }) => carries?.includes(subject))?.series;
+  return last && { id: last.id, step: last.step + 1 };
+}
+
 function track<Reply>(
   { subject, childId, label, leaves, removes, carries = [] }: Command<Reply>,
-  callId: string,
+  call: Pick<TrackedCommand, 'callId' | 'series'>,
 ): Thunk<void> {
   return (dispatch, getState) => {
     const state = getState();
@@ -32,7 +40,7 @@ function track<Reply>(
       ...selectCommands(state).filter((earlier) => carries.includes(earlier.subject)),
       { subject, childId, label: words, leaves, removes },
     ];
-    dispatch(commandsTracked(commands.map((command) => ({ ...command, callId, stage: 'sending' }))));
+    dispatch(commandsTracked(commands.map((command) => ({ ...command, ...call, stage: 'sending' }))));
   };
 }
 
@@ -49,6 +57,8 @@ function applyReply<Reply>({ apply }: Command<Reply>, reply: Reply): Thunk {
 export function sendCommand<Reply>(command: Command<Reply>, pinHash = ''): Thunk<Promise<Outcome<Reply>>> {
   return async (dispatch, getState, { phone, save }) => {
     const callId = phone.crypto.newId();
+    const series = nextInSeries(command, selectCommands(getState())) ?? { id: callId, step: 0 };
+    const send: typeof command.send = (api, attempt) => command.send(api, { ...attempt, series });
     const carried = (): TrackedCommand[] =>
       selectCommands(getState()).filter((each) => each.callId === callId);
     const mark = (stage: TrackedCommand['stage'], problem?: ProblemCode): unknown =>
@@ -61,17 +71,20 @@ export function sendCommand<Reply>(command: Command<Reply>, pinHash = ''): Thunk
 
     let outcome: Outcome<Reply>;
     try {
-      dispatch(track(command, callId));
+      dispatch(track(command, { callId, series }));
       // A phone with no room left must still be able to block a card.
       await save('commands').catch(phone.reportCrash);
       outcome = await dispatch(
-        settleCall(command, {
-          pinHash,
-          inDoubt,
-          isWanted: () => carried().length > 0,
-          isShown: () => carried().length > 0 && carried().every((each) => showsResult(getState(), each)),
-          onDoubt: () => mark('checking'),
-        }),
+        settleCall(
+          { ...command, send },
+          {
+            pinHash,
+            inDoubt,
+            isWanted: () => carried().length > 0,
+            isShown: () => carried().length > 0 && carried().every((each) => showsResult(getState(), each)),
+            onDoubt: () => mark('checking'),
+          },
+        ),
       );
       if (outcome.status === 'done' && outcome.reply !== undefined)
         await dispatch(applyReply(command, outcome.reply));

@@ -57,7 +57,8 @@ function switchCommand(
   return {
     subject: restrictionSubject(childId, restriction),
     childId,
-    send: (api, { pinHash, rulesRevision }) => api.restrict({ childId, rulesRevision, ...all }, pinHash),
+    send: (api, { pinHash, rulesRevision, series }) =>
+      api.restrict({ childId, rulesRevision, series, ...all }, pinHash),
     leaves: { child: own },
     carries: unsaved.map(([each]) => restrictionSubject(childId, each)),
   };

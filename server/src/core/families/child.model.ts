@@ -1,4 +1,4 @@
-import type { AvatarColor, Category, Child, Limit, Pass, Picture } from '@pataca/domain';
+import type { AvatarColor, Category, Child, Limit, Pass, Picture, RulesSeries } from '@pataca/domain';
 
 import {
   bigint,
@@ -41,6 +41,8 @@ export const Children = defineModel('children', {
   unexplainedCount: integer,
   lastSequence: bigint,
   rulesRevision: bigint,
+  /** Of the call that made that revision. */
+  rulesSeries: nullable(json<RulesSeries>()),
   revision: bigint,
   createdAt: instant,
   consentedAt: nullable(instant),

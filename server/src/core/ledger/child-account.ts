@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { RulesChange } from '@pataca/domain';
+import type { RulesChange, RulesSeries } from '@pataca/domain';
 
 import { Refusal } from '../../platform/refusal';
 import { Children, type ChildRecord } from '../families/child.model';
@@ -37,10 +37,11 @@ export class ChildAccount extends Account<ChildRecord> {
   }
 
   /** For each call on where or whether the card works. It refuses one that was made on older rules. */
-  reviseRules({ rulesRevision: seen }: RulesChange): void {
-    const { rulesRevision } = this.row;
-    if ((seen ?? rulesRevision) !== rulesRevision) throw new Refusal('stale');
-    this.change({ rulesRevision: rulesRevision + 1 });
+  reviseRules({ rulesRevision: seen, series = null }: RulesChange & { series?: RulesSeries | null }): void {
+    const { rulesRevision, rulesSeries: last } = this.row;
+    const followsOn = series !== null && series.id === last?.id && series.step > last.step;
+    if ((seen ?? rulesRevision) !== rulesRevision && !followsOn) throw new Refusal('stale');
+    this.change({ rulesRevision: rulesRevision + 1, rulesSeries: series });
   }
 
   countUnexplained(step: 1 | -1): void {
