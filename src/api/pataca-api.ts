@@ -99,8 +99,8 @@ export class PatacaApi {
   removeGuardian = (childId: string, id: string, pinHash: string): Promise<void> =>
     this.send('delete', `/children/${childId}/guardians/${id}`, undefined, pinHash);
 
-  newPairingCode = (childId: string): Promise<{ pairingCode: PairingCode }> =>
-    this.send('post', `/children/${childId}/pairing-code`, {});
+  newPairingCode = (childId: string, id?: string): Promise<{ pairingCode: PairingCode }> =>
+    this.send('post', `/children/${childId}/pairing-code`, { id });
   checkPairingCode = (code: string): Promise<void> => this.send('post', '/pair/check', { code });
   pair = (input: PairInput): Promise<{ token: string; child: Child }> => this.send('post', '/pair', input);
   devices = (childId: string): Promise<{ devices: PairedDevice[] }> => this.get('/devices', { childId });

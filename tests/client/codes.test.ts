@@ -1,5 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
+import { sendCommand } from '@/features/commands/send-command';
+import { makePairingCode } from '@/features/pairing/pairing-commands';
 import { checkPairingCode } from '@/features/pairing/pairing.service';
 import { mailSignInCode, signInWithCode } from '@/features/sign-in/sign-in.service';
 
@@ -7,6 +9,7 @@ import { addChild, codesSentTo, enrolGuardian, newFamily } from '../support/api'
 import { launchApp } from '../support/node-phone';
 import { dropping, losingReplyTo, startRelay } from '../support/relay';
 import { serverForFile } from '../support/servers';
+import { sceneFor } from '../support/write-faults';
 
 const server = serverForFile();
 afterEach(() => vi.useRealTimers());
@@ -62,4 +65,13 @@ test('used, replaced and mistyped pairing codes are told apart', async () => {
   const codes = [child.pairingCode, sibling.pairingCode, 'AAAAAAAA', pairingCode.code];
   const faults = await Promise.all(codes.map((code) => app.dispatch(checkPairingCode(code))));
   expect(faults).toEqual(['used', 'replaced', 'unknown', null]);
+});
+
+test('a call for a pairing code that arrives after its own repeat leaves the shown code good', async () => {
+  const { app, relay, child } = await sceneFor(server, {});
+  let deliver;
+  relay.meddle = (_call, forward) => void ((deliver = forward), relay.mend());
+  const { reply } = await app.dispatch(sendCommand(makePairingCode(child.id)));
+  await deliver();
+  expect(await app.dispatch(checkPairingCode(reply.pairingCode.code))).toBeNull();
 });

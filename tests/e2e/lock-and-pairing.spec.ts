@@ -51,3 +51,13 @@ test('signing out warns of a transfer that is not confirmed', async ({ server, p
   await phone.tap('Sign out');
   await phone.sees(/^A transfer isn't confirmed yet/);
 });
+
+test('a pairing code that is replaced from another phone leaves the screen', async ({ server, phones }) => {
+  const { guardian, child } = await newFamily(server, { paired: false });
+  const phone = await phones.guardian(guardian, { path: `/child/${child.id}/pairing-code` });
+  await phone.sees(/^Works once/);
+  await guardian.post(`/children/${child.id}/pairing-code`);
+  await phone.sees('A newer code replaced this one');
+  await phone.tap('Regenerate');
+  await phone.sees(/^Works once/);
+});

@@ -8,6 +8,7 @@ import {
   nameText,
   orBlank,
   orNull,
+  idField,
   pairingCodeField,
   pinHashField,
   requiredText,
@@ -26,6 +27,7 @@ export const logoutInput = z.object({ everywhere: orNull(z.boolean()) });
 export const languageInput = z.object({ language: z.enum(LANGUAGES) });
 export const pushTokenInput = z.object({ token: requiredText(TEXT_LIMITS.pushToken).nullable() });
 
+export const newPairingCodeInput = z.object({ id: idField.nullish() });
 export const pairCheckInput = z.object({ code: pairingCodeField });
 export const pairInput = pairCheckInput.extend({
   deviceLabel: nameText(TEXT_LIMITS.deviceLabel),

@@ -15,6 +15,8 @@ interface Attempt {
   pinHash: string;
   /** The child's, as it stood when the user chose. Repeats keep it, so a late one undoes no later choice. */
   rulesRevision: number | undefined;
+  /** The same at every repeat. */
+  callId?: string;
   /** Its place among the calls that it carries on from, which then do not make it stale. */
   series?: RulesSeries;
 }

@@ -58,7 +58,7 @@ export function sendCommand<Reply>(command: Command<Reply>, pinHash = ''): Thunk
   return async (dispatch, getState, { phone, save }) => {
     const callId = phone.crypto.newId();
     const series = nextInSeries(command, selectCommands(getState())) ?? { id: callId, step: 0 };
-    const send: typeof command.send = (api, attempt) => command.send(api, { ...attempt, series });
+    const send: typeof command.send = (api, attempt) => command.send(api, { ...attempt, callId, series });
     const carried = (): TrackedCommand[] =>
       selectCommands(getState()).filter((each) => each.callId === callId);
     const mark = (stage: TrackedCommand['stage'], problem?: ProblemCode): unknown =>

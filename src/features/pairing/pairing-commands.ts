@@ -10,7 +10,7 @@ export const makePairingCode = (childId: string): Command<{ pairingCode: Pairing
   subject: `pairing-code:${childId}`,
   childId,
   label: (t, name) => t.pairing.makeCode(name),
-  send: (api) => api.newPairingCode(childId),
+  send: (api, { callId }) => api.newPairingCode(childId, callId),
 });
 
 /** An attempt that is taken up later opens `locked`, since the device may have changed hands. */

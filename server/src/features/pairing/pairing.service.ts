@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Child, PairedDevice, PairingCode, PairInput } from '@pataca/domain';
 
 import type { Core } from '../../core/core';
@@ -16,12 +18,17 @@ export class PairingService {
 
   constructor(private readonly core: Core) {}
 
-  regenerate(caller: Caller, childId: string): Promise<PairingCode> {
+  /** A repeat of `id` gets the same code, so one that arrives late does not void it. */
+  regenerate(caller: Caller, childId: string, id?: string | null): Promise<PairingCode> {
+    const { guardianId } = caller;
     return this.core.ledger.book(
-      (booking) => ({ account: booking.child(caller, childId) }),
-      ({ account }) => {
+      (booking) => ({
+        account: booking.child(caller, childId),
+        outcome: booking.outcome('pairing code', { id: id ?? randomUUID(), childId, guardianId }),
+      }),
+      ({ account, outcome }) => {
         account.requireOpen();
-        return issuePairingCode(account, caller.guardianId);
+        return outcome.once(() => issuePairingCode(account, guardianId));
       },
     );
   }

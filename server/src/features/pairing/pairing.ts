@@ -1,4 +1,4 @@
-import { childQuery, pairCheckInput, pairInput } from '@pataca/domain';
+import { childQuery, newPairingCodeInput, pairCheckInput, pairInput } from '@pataca/domain';
 import { subDays } from 'date-fns/subDays';
 
 import { route } from '../../core/callers/route';
@@ -14,8 +14,8 @@ import { PairingService } from './pairing.service';
 export function pairing(core: Core): PairingService {
   const service = new PairingService(core);
   core.routes.push(
-    route('post', '/children/:id/pairing-code', 'guardian', async ({ caller, pathId }) => ({
-      pairingCode: await service.regenerate(caller, pathId()),
+    route('post', '/children/:id/pairing-code', 'guardian', async ({ caller, pathId, body }) => ({
+      pairingCode: await service.regenerate(caller, pathId(), body(newPairingCodeInput).id),
     })),
     route('post', '/pair/check', 'anyone', async ({ body, visitor }) => {
       await service.check(body(pairCheckInput), visitor.address);

@@ -49,7 +49,7 @@ export function PairingCodeScreen({ child }: { child: Child }): ReactNode {
       <AppText centred>{t.pairing.instructions(child.firstName)}</AppText>
       {shown ? (
         <>
-          <CodePanel {...shown} />
+          <CodePanel {...shown} child={child} />
           <OnlineButton look="tonal" icon="retry" label={t.pairing.regenerate} onPress={regenerate} />
           <Button
             look="tonal"

@@ -5,6 +5,7 @@ export const pairing = {
   qrCode: 'QR code',
   expiresIn: (left: string): string => `Works once. Expires in ${left}`,
   expired: 'This code has expired',
+  replaced: 'A newer code replaced this one',
   makeCode: (name: string): string => `Make a pairing code for ${name}`,
   regenerate: 'Regenerate',
   useThisDevice: (name: string): string => `${name} will use this device`,

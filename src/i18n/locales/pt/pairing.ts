@@ -6,6 +6,7 @@ export const pairing: typeof en.pairing = {
   qrCode: 'QR code',
   expiresIn: (left) => `Uso único. Restam ${left} min`,
   expired: 'Este código venceu',
+  replaced: 'Um código mais novo substituiu este',
   makeCode: (name) => `Gerar um código de conexão para ${name}`,
   regenerate: 'Gerar outro código',
   useThisDevice: (name) => `${name} vai usar este aparelho`,
