@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { sendCommand } from '@/features/commands/send-command';
 import { keepEndingRetired } from '@/features/session/retired-tokens';
-import { signOut, wipePhone } from '@/features/session/session.service';
+import { proveSignIn, signOut, wipePhone } from '@/features/session/session.service';
 import { signOutEverywhere } from '@/features/sign-in/sign-in-commands';
 import { catchUp } from '@/features/sync/catch-up';
 
@@ -37,6 +37,13 @@ test('signing out everywhere is a success when the socket says so before the rep
   relay.meddle = (_call, forward) => forward().finally(() => app.dispatch(wipePhone()));
   await app.dispatch(sendCommand(signOutEverywhere));
   expect(app.getState().session).toMatchObject({ role: null, farewell: { cause: 'everywhere' } });
+});
+
+test('a phone that was already signed out says that it signed out no other', async () => {
+  const { app, guardian } = await guardiansPhone(server);
+  await guardian.post('/auth/logout', { everywhere: true });
+  await expect(app.dispatch(proveSignIn())).rejects.toThrow('unauthenticated');
+  expect((await restart(app)).getState().session.farewell).toEqual({ role: 'guardian', cause: 'tooLate' });
 });
 
 test('after a reinstall, what was left in the secure store is ended and cleared', async () => {

@@ -49,6 +49,17 @@ export function wipePhone(): Thunk {
   };
 }
 
+/** Goes before signing out everywhere, whose success would look just like a sign-in that had already ended. */
+export function proveSignIn(): Thunk {
+  return async (dispatch, getState, { api }) => {
+    await api.me().catch(async (error: unknown) => {
+      const { farewell } = getState().session;
+      if (farewell?.cause === 'elsewhere') await dispatch(setFarewell({ ...farewell, cause: 'tooLate' }));
+      throw error;
+    });
+  };
+}
+
 /** Needs no connection, and waits for none. */
 export function signOut(cause?: Farewell['cause']): Thunk {
   return async (dispatch, _getState, { api }) => {

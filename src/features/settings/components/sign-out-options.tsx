@@ -6,7 +6,7 @@ import { ListAction } from '@/components/list-item';
 import { Sheet } from '@/components/sheet';
 import { useCommand } from '@/features/commands/use-command';
 import { SignOutWarning } from '@/features/session/components/sign-out-warning';
-import { signOut } from '@/features/session/session.service';
+import { proveSignIn, signOut } from '@/features/session/session.service';
 import { signOutEverywhere } from '@/features/sign-in/sign-in-commands';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useTask } from '@/hooks/use-task';
@@ -19,6 +19,11 @@ export function SignOutOptions(): ReactNode {
   const task = useTask();
   const command = useCommand();
   const [asking, setAsking] = useState<'signOut' | 'signOutEverywhere' | null>(null);
+
+  async function endAll(): Promise<void> {
+    await dispatch(proveSignIn());
+    await command.send(signOutEverywhere);
+  }
 
   return (
     <Panel gap="xs">
@@ -41,8 +46,9 @@ export function SignOutOptions(): ReactNode {
             <OnlineButton
               look="danger"
               label={words.signOutEverywhere}
-              {...command.button}
-              onPress={() => void command.send(signOutEverywhere)}
+              busy={task.busy}
+              problem={task.problem ?? command.problem}
+              onPress={() => task.run(endAll)}
             />
           )}
         </Sheet>

@@ -9,6 +9,7 @@ export const signIn: typeof en.signIn = {
   childSpoken: 'Se você é criança, toque nos bichinhos',
   farewells: {
     everywhere: 'Você saiu de todos os seus aparelhos.',
+    tooLate: 'O acesso deste aparelho já tinha terminado, então ele não conseguiu sair dos outros.',
     elsewhere: {
       guardian: 'Seu acesso foi encerrado de outro lugar ou venceu.',
       child: 'Seu responsável desconectou você deste aparelho.',
