@@ -40,6 +40,7 @@ export class Household {
   /** The seats that someone is signed in to. */
   people: Seat[] = [];
   private currentSeat?: Seat;
+  private leftoversMustGo = false;
   private readonly listeners = new Set<() => void>();
   private readonly inTurn = pLimit(1);
 
@@ -93,6 +94,12 @@ export class Household {
     if (count > 1) await Promise.all([storage, secrets].map((store) => storedSeatCount.write(store, count)));
   }
 
+  /** What the camera and the recorder hold may be part of anyone's draft, so it goes once no draft is left. */
+  async clearLeftovers(): Promise<void> {
+    this.leftoversMustGo = this.seats.some(({ store }) => Object.keys(store.getState().drafts).length > 0);
+    if (!this.leftoversMustGo) await this.device.files.clearLeftovers();
+  }
+
   private async addSeat(): Promise<Seat> {
     const seat = await this.openSeat(this.seats.length + 1);
     if (this.currentSeat) seat.store.dispatch(languageChanged(this.currentSeat.store.getState().language));
@@ -115,6 +122,7 @@ export class Household {
     const seat = { number, phone, store: await this.openStore(phone, this) };
     seat.store.subscribe(() => {
       if (isVacant(seat) === this.people.includes(seat)) this.countPeople();
+      if (this.leftoversMustGo) this.clearLeftovers().catch(phone.reportCrash);
     });
     return seat;
   }

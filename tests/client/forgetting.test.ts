@@ -113,7 +113,7 @@ test('erased media leaves the phone at its next sync, also a file that was on it
   ]);
 });
 
-test("on the child's phone it takes the recorder's own files too, unless a draft needs them until the next launch", async () => {
+test("on the child's phone it takes the recorder's own files too, unless a draft still needs them", async () => {
   const { child, erase } = await newTalkativeFamily(server);
   const app = await signedInApp('child', child);
   async function filesAfterErasure() {

@@ -10,6 +10,7 @@ import { signOut } from '@/features/session/session.service';
 import { signInWithCode } from '@/features/sign-in/sign-in.service';
 import { catchUp } from '@/features/sync/catch-up';
 import { reachabilityLearnt } from '@/store/connection.slice';
+import { draftDropped, draftKept } from '@/store/drafts.slice';
 
 import { addChild, askForCode, newFamily } from '../support/api';
 import { launchApp } from '../support/node-phone';
@@ -167,4 +168,15 @@ test('a shared device takes its push token back, once', async () => {
   await app.dispatch(catchUp());
   expect(saving.mock.calls).toEqual([[null]]);
   await expect(saving.mock.results[0].value).resolves.toBeFalsy();
+});
+
+test("what someone who left had recorded goes as soon as no sibling's draft could need it", async () => {
+  const { app } = await familyTablet();
+  const teos = storeOf(app, 'Téo');
+  app.disk.files.set('recorder/lunas.m4a', 'voice');
+  teos.dispatch(draftKept({ name: 'ask', values: {}, attachments: {} }));
+  await storeOf(app, 'Luna').dispatch(signOut());
+  expect(app.disk.files.size).toBe(1);
+  teos.dispatch(draftDropped('ask'));
+  expect(app.disk.files.size).toBe(0);
 });

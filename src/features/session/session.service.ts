@@ -31,8 +31,7 @@ function wipe(cause?: Farewell['cause']): Thunk {
       storedSignIn.remove(phone.secrets),
       storedPin.remove(phone.secrets),
       phone.files.clearDownloads(),
-      // What the camera and the recorder hold may be part of someone else's draft.
-      othersStay || phone.files.clearLeftovers(),
+      role && household.clearLeftovers(),
       save(),
       role && cause && dispatch(setFarewell({ role, cause, name: othersStay ? name : undefined })),
     ]);
