@@ -21,6 +21,7 @@ export interface ToastSpec {
   onPress?: () => void;
 }
 
+/** Shows to whoever holds the device. After a wait, ask `useIsStillIn` first. */
 export function showToast({ title, detail, icon = 'check', onPress }: ToastSpec): void {
   Toast.show({
     type: 'pataca',

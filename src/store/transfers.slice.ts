@@ -44,6 +44,9 @@ export const transfersSlice = createSlice({
       if (marks.outcome?.status === 'unknown') return state;
       return state.map((tracked) => (tracked.order.id === id ? { ...tracked, ...marks } : tracked));
     },
+    /** One that was only ever behind the lock stays, for Home to tell of. */
+    receiptClosed: (state, { payload }: PayloadAction<string>) =>
+      state.filter(({ order, seen }) => order.id !== payload || !seen),
     transferDismissed: (state, { payload }: PayloadAction<string>) =>
       state.filter(({ order }) => order.id !== payload),
   },
@@ -59,7 +62,7 @@ export const transfersSlice = createSlice({
   },
 });
 
-export const { transferOrdered, transferMarked, transferDismissed } = transfersSlice.actions;
+export const { transferOrdered, transferMarked, receiptClosed, transferDismissed } = transfersSlice.actions;
 export const { selectTrackedTransfers, selectTrackedTransfer } = transfersSlice.selectors;
 
 /** Those that may or may not have moved money. */

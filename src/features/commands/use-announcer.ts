@@ -1,6 +1,7 @@
 import { useStore } from 'react-redux';
 
 import { showToast } from '@/components/toasts';
+import { useIsStillIn } from '@/hooks/use-is-still-in';
 import { useTexts } from '@/i18n/use-texts';
 import { isSettled, selectCommand, successSeen } from '@/store/commands.slice';
 import type { PhoneState } from '@/store/root-reducer';
@@ -11,9 +12,10 @@ import { describeCommand } from './describe-command';
 export function useAnnouncer(): (subject: string) => void {
   const t = useTexts();
   const store = useStore<PhoneState>();
+  const isStillIn = useIsStillIn();
   return (subject) => {
     const command = selectCommand(store.getState(), subject);
-    if (!command || !isSettled(command) || store.getState().session.locked) return;
+    if (!command || !isSettled(command) || !isStillIn()) return;
     showToast(describeCommand(command, t));
     store.dispatch(successSeen(subject));
   };

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import type { ProblemCode } from '@/api/problem';
 import { useConfirmation } from '@/features/lock/use-confirmation';
 import { useIsMounted } from '@/hooks/use-is-mounted';
+import { useIsStillIn } from '@/hooks/use-is-still-in';
 import { useProblem, type ShownProblem } from '@/hooks/use-problem';
 import { commandsDismissed, selectCommand, successSeen } from '@/store/commands.slice';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
@@ -40,6 +41,7 @@ export function useCommand(): CommandSender {
   const confirmation = useConfirmation();
   const navigation = useNavigation();
   const isMounted = useIsMounted();
+  const isStillIn = useIsStillIn();
   const beforeSending = useProblem();
   const underWay = useRef(false);
   const [busy, setBusy] = useState(false);
@@ -49,8 +51,10 @@ export function useCommand(): CommandSender {
   function dismissFailure(): void {
     if (tracked?.stage === 'failed') dispatch(commandsDismissed([tracked]));
   }
-  // A refusal came while the user waited for it. A verdict that took a minute may have been missed.
-  const onLeave = useEffectEvent(() => tracked?.problem !== 'never_arrived' && dismissFailure());
+  // A refusal came while the user waited for it. One that took a minute, or came behind the lock, may have been missed.
+  const onLeave = useEffectEvent(
+    () => isStillIn() && tracked?.problem !== 'never_arrived' && dismissFailure(),
+  );
   useEffect(() => () => void onLeave(), []);
 
   const doneLate = tracked?.stage === 'done' && !busy;

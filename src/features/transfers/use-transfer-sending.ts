@@ -6,6 +6,7 @@ import { CallFailure, refusalCodeSchema } from '@/api/problem';
 import { showToast } from '@/components/toasts';
 import { useConfirmation } from '@/features/lock/use-confirmation';
 import { useIsMounted } from '@/hooks/use-is-mounted';
+import { useIsStillIn } from '@/hooks/use-is-still-in';
 import type { ShownProblem } from '@/hooks/use-problem';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
@@ -37,6 +38,7 @@ export function useTransferSending({ firstName }: Child): TransferSending {
   const sending = useTask();
   const discarding = useTask();
   const isMounted = useIsMounted();
+  const isStillIn = useIsStillIn();
 
   function clearProblem(): void {
     sending.clearProblem();
@@ -50,7 +52,7 @@ export function useTransferSending({ firstName }: Child): TransferSending {
     if (!pinHash) return;
     const outcome = await dispatch((isNew ? sendTransfer : resendTransfer)(order, pinHash));
     const tracked = selectTrackedTransfer(store.getState(), order.id);
-    if (!tracked) return;
+    if (!tracked || !isStillIn()) return;
     if (!isMounted()) {
       const detail = t.transfers.summary[order.direction](amount, firstName);
       return showToast({ ...describeTransfer(tracked, t), detail });
@@ -64,7 +66,7 @@ export function useTransferSending({ firstName }: Child): TransferSending {
     clearProblem();
     const outcome = await dispatch(discardTransfer(id));
     throwIfRefused(outcome);
-    if (outcome.status !== 'done') return;
+    if (outcome.status !== 'done' || !isStillIn()) return;
     const tracked = selectTrackedTransfer(store.getState(), id);
     if (!tracked) showToast(t.transfers.discarded);
     else if (tracked.outcome?.status === 'completed')

@@ -5,6 +5,7 @@ import { Page } from '@/components/page';
 import { showToast } from '@/components/toasts';
 import { useLeave } from '@/hooks/go-back';
 import { useAppStatus } from '@/hooks/use-app-status';
+import { useIsStillIn } from '@/hooks/use-is-still-in';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectIsGuardian } from '@/store/session.slice';
@@ -19,6 +20,7 @@ export function PinChangeScreen(): ReactNode {
   const t = useTexts();
   const dispatch = usePhoneDispatch();
   const leave = useLeave();
+  const isStillIn = useIsStillIn();
   const owner = usePhoneState(selectIsGuardian) ? 'guardian' : 'child';
   const [proved, setProved] = useState(false);
   // Biometrics open the lock too, and must not lead to a keypad that replaces the PIN.
@@ -26,7 +28,7 @@ export function PinChangeScreen(): ReactNode {
 
   async function change(pin: string): Promise<void> {
     await dispatch(choosePin(pin));
-    showToast({ title: t.settings.pinChanged });
+    if (isStillIn()) showToast({ title: t.settings.pinChanged });
     leave();
   }
 

@@ -13,7 +13,7 @@ import { useAppStatus } from '@/hooks/use-app-status';
 import { useFetched } from '@/hooks/use-fetched';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
-import { transferDismissed, type TrackedTransfer } from '@/store/transfers.slice';
+import { receiptClosed, type TrackedTransfer } from '@/store/transfers.slice';
 
 import { describeTransfer } from '../describe-transfer';
 import { acknowledgeTransfer, refreshBalances } from '../transfer.service';
@@ -34,7 +34,7 @@ export function TransferResult({ tracked, child }: { tracked: TrackedTransfer; c
   useEffect(() => {
     if (!concealed) void dispatch(acknowledgeTransfer(order.id));
   }, [dispatch, order.id, concealed]);
-  useEffect(() => () => void dispatch(transferDismissed(order.id)), [dispatch, order.id]);
+  useEffect(() => () => void dispatch(receiptClosed(order.id)), [dispatch, order.id]);
 
   return (
     <Page
