@@ -33,6 +33,7 @@ export function CardControlScreen({ child }: { child: Child }): ReactNode {
   const subjects = [cardSubject(child.id)];
   const hasNews = useUnseenCommands(subjects).length > 0;
   const unavailable = busy ? t.common.wait : offline;
+  if (searching && (unavailable ?? !offered.includes('block'))) setSearching(false);
   const actions = offered.map((action): Shortcut => ({
     ...ACTION_LOOKS[action],
     label: t.card.action[action],
@@ -50,13 +51,17 @@ export function CardControlScreen({ child }: { child: Child }): ReactNode {
       title={t.card.titleOf(child.firstName)}
       exit="back"
       footer={
-        canRequest && (
-          <OnlineButton
-            icon="card"
-            label={child.card ? t.card.requestNew : t.card.action.request}
-            busy={busy}
-            onPress={() => perform('request')}
-          />
+        searching ? (
+          <StillSearching onChoose={perform} onClose={() => setSearching(false)} />
+        ) : (
+          canRequest && (
+            <OnlineButton
+              icon="card"
+              label={child.card ? t.card.requestNew : t.card.action.request}
+              busy={busy}
+              onPress={() => perform('request')}
+            />
+          )
         )
       }
     >
@@ -65,7 +70,6 @@ export function CardControlScreen({ child }: { child: Child }): ReactNode {
       {hasNews ? <CommandNotices subjects={subjects} /> : <ProblemNotice problem={problem} />}
       <Shortcuts items={[...actions.slice(0, -1), restrictions, ...actions.slice(-1)]} />
       <CardPlaces child={child} />
-      {searching && <StillSearching onChoose={perform} onClose={() => setSearching(false)} />}
       {sheet}
     </Page>
   );
