@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { ToastClearanceProvider } from '@/components/clear-of-toasts';
 import { ToastHost } from '@/components/toasts';
-import { useMailedLink } from '@/features/notifications/use-mailed-link';
 import { UnlockScreen } from '@/features/people/components/unlock-screen';
 import { AppStatusContext } from '@/hooks/use-app-status';
 import { selectOwnAccount } from '@/store/family.selectors';
@@ -25,11 +24,9 @@ export function AppFrame(): ReactNode {
   const offlineNotice = useOfflineNotice();
   const owner = hasPin ? role : null;
   // Until someone is in, whoever holds the device may be a child who cannot read.
-  // Until it is known who holds the phone, they may not read.
   const earlyReader = usePhoneState((state) =>
     role === 'child' ? (selectOwnAccount(state)?.earlyReader ?? true) : role === null,
   );
-  useMailedLink();
   useHush(owner !== null && !locked);
 
   return (

@@ -3,6 +3,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
 import { PhoneContext } from '@/device/use-phone';
+import { WaitingLink } from '@/features/notifications/waiting-link';
 import { SpokenLanguage } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 import { languageChanged } from '@/store/language.slice';
@@ -39,6 +40,7 @@ export function HouseholdFrame({ ofPhone, children }: Props): ReactNode {
       <PhoneContext value={current.phone}>
         <Provider store={current.store}>
           <InChosenLanguage ofPhone={ofPhone}>{children}</InChosenLanguage>
+          <WaitingLink />
         </Provider>
       </PhoneContext>
     </>

@@ -72,3 +72,27 @@ test('a refusal that came behind the lock waits through a change of person', asy
   await phone.tap('See transfer');
   await phone.sees('Insufficient balance');
 });
+
+test('a notification that opens a shared device passes over a child whom it is not about, and is followed once', async ({
+  server,
+  phones,
+}) => {
+  const { phone, teo, enter } = await familyPhone(server, phones);
+  await expect(phone.button('Luna').or(phone.button(/^Marina/))).toHaveCount(2);
+  const { request } = await teo.ask(700, { reason: 'Stickers' });
+  await phone.page.evaluate(
+    (requestId) => postMessage({ push: { topic: { about: 'request', requestId }, tapped: true } }),
+    request.id,
+  );
+  await enter('child');
+  await phone.sees('Hi, Luna!');
+
+  await phone.tap('Switch person');
+  await enter('guardian');
+  await expect(phone.page).toHaveURL(`/request/${request.id}`);
+  await phone.sees('Stickers');
+  await phone.tap('Back');
+  await phone.tap('Switch person');
+  await enter('guardian');
+  await phone.open('Settings');
+});
