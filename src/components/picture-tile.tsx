@@ -21,10 +21,18 @@ interface Props {
   chosen?: boolean;
   disabled?: boolean;
   fill?: Ink;
+  size?: number;
 }
 
 /** A picture over its name, which an early reader hears on tapping it. */
-export function PictureTile({ name, label, chosen, fill = 'card', ...touchable }: Props): ReactNode {
+export function PictureTile({
+  name,
+  label,
+  chosen,
+  fill = 'card',
+  size = 48,
+  ...touchable
+}: Props): ReactNode {
   const { names } = useTexts().pictures;
   const borderColor = usePalette()[chosen ? 'accent' : fill];
   const caption = label ?? names[name];
@@ -38,7 +46,7 @@ export function PictureTile({ name, label, chosen, fill = 'card', ...touchable }
       style={[styles.tile, { borderColor }]}
       {...touchable}
     >
-      <Drawing name={name} size={48} />
+      <Drawing name={name} size={size} />
       <AppText kind="smallStrong" ink={chosen ? 'accent' : 'text'} centred maxFontSizeMultiplier={1.5}>
         {caption}
       </AppText>

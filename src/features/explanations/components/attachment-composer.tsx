@@ -11,6 +11,7 @@ import type { ToldTrouble } from '@/features/outbox/use-trouble';
 import { useTexts } from '@/i18n/use-texts';
 
 import type { AttachmentDraft } from '../use-attachments';
+import { usePictureLayout } from '../use-picture-layout';
 
 import { AudienceNotice } from './audience-notice';
 import { PhotoCamera } from './photo-camera';
@@ -28,6 +29,7 @@ interface Props {
 /** Voice and photo, for a request and for an explanation alike. Each appears where its tile was. */
 export function AttachmentComposer({ draft, trouble }: Props): ReactNode {
   const { explanations: words, outbox } = useTexts();
+  const { size } = usePictureLayout();
   const camera = useDevicePermission('camera');
   const [cameraOpen, setCameraOpen] = useState(false);
   const { audio, photo, recording } = draft;
@@ -54,12 +56,12 @@ export function AttachmentComposer({ draft, trouble }: Props): ReactNode {
         {!audio && !recording && !draft.microphoneRefused && (
           <Column grow>
             {/* It says nothing, or the recording would hear it. */}
-            <PictureTile name="microphone" label={words.speak} says="" onPress={draft.record} />
+            <PictureTile name="microphone" size={size} label={words.speak} says="" onPress={draft.record} />
           </Column>
         )}
         {!photo && !camera.refused && (
           <Column grow>
-            <PictureTile name="camera" label={words.takePhoto} onPress={openCamera} />
+            <PictureTile name="camera" size={size} label={words.takePhoto} onPress={openCamera} />
           </Column>
         )}
         {photo && (

@@ -6,9 +6,7 @@ import { PictureTile, TileGrid } from '@/components/picture-tile';
 import { TapShield } from '@/components/tap-shield';
 
 import { offeredPictures } from '../offered-pictures';
-
-const NARROWEST_TILE = 80;
-const FEWEST_PICTURES = 8;
+import { usePictureLayout } from '../use-picture-layout';
 
 interface Props {
   label: string;
@@ -18,13 +16,20 @@ interface Props {
 }
 
 export function PictureChoices({ label, likely = [], chosen, onChoose }: Props): ReactNode {
-  const fullRows = (columns: number): number => Math.ceil(FEWEST_PICTURES / columns) * columns;
+  const { size, narrowest, fewest } = usePictureLayout();
+  const fullRows = (columns: number): number => Math.ceil(fewest / columns) * columns;
   return (
     <View>
-      <TileGrid role="radiogroup" aria-label={label} narrowest={NARROWEST_TILE}>
+      <TileGrid role="radiogroup" aria-label={label} narrowest={narrowest}>
         {(columns) =>
           offeredPictures(fullRows(columns), likely, chosen).map((name) => (
-            <PictureTile key={name} name={name} chosen={name === chosen} onPress={() => onChoose(name)} />
+            <PictureTile
+              key={name}
+              name={name}
+              size={size}
+              chosen={name === chosen}
+              onPress={() => onChoose(name)}
+            />
           ))
         }
       </TileGrid>
