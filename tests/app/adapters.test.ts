@@ -6,6 +6,7 @@ import * as LocalAuthentication from 'expo-local-authentication';
 import * as Notifications from 'expo-notifications';
 import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
 import { AppState, Platform } from 'react-native';
 
 import { expoBiometrics } from '@/device/expo-biometrics.adapter';
@@ -20,6 +21,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({ getItem: async (
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: {}, SaveFormat: { JPEG: 'jpeg' } }));
 jest.mock('expo-local-authentication');
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-screen-capture');
 jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
@@ -150,4 +152,31 @@ test("one seat's files are out of every other seat's reach", async () => {
   }
   expect(await second.keptNames()).toEqual(['own.m4a']);
   expect(await second.downloadUri('own.m4a')).not.toBeNull();
+});
+
+test('a download reaches the share sheet only if it is whole and still wanted, and is otherwise deleted', async () => {
+  const remote = {
+    url: 'https://api.example.com/copy',
+    headers: {},
+    name: 'copy.zip',
+    mimeType: 'application/zip',
+  };
+  const stored = new File(Paths.cache, 'Shared', 'copy.zip');
+  async function share({ cut = false, wanted = true }) {
+    jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (_url, target) => {
+      target.write('PK');
+      if (cut) throw new Error('unexpected end of stream');
+      return target;
+    });
+    return [await expoFiles.share(remote, () => wanted), stored.exists];
+  }
+
+  expect([await share({ cut: true }), await share({ wanted: false }), await share({})]).toEqual([
+    [false, false],
+    [true, false],
+    [true, true],
+  ]);
+  expect(shareAsync.mock.calls).toEqual([[stored.uri, { mimeType: 'application/zip' }]]);
+  await expoFiles.clearLeftovers();
+  expect(stored.exists).toBe(false);
 });

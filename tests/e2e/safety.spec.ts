@@ -134,7 +134,10 @@ test('a child of 13 brings a notice, and the account is renamed and then closed 
   await guardian.post('/transfers', { id: newId(), childId: id, amountCents: 7000 });
   const [phone, childs] = [await phones.guardian(guardian), await phones.child(paired)];
 
-  await phone.tap(/Caio is now 1[34]\./);
+  await phone.sees(/^Caio is now 1[34]\./);
+  await phone.tap('Dismiss');
+  await expect(phone.text(/^Caio is now/)).toBeHidden();
+  await phone.tap(/^Caio 1[34] years/);
   await phone.tap('Edit account');
   await expect(phone.field('Birth date')).toHaveValue(`31/12/${year - 14}`);
   await phone.field('First name').fill('Caio José');
