@@ -6,10 +6,10 @@ import { newDeclinedChild } from '../support/declined-child';
 import { inspectScreen } from '../support/inspect-screen';
 import { blockSocket, test } from '../support/phones';
 import { smallJpeg } from '../support/photos';
-import { familyThatSaves } from '../support/saving-family';
-import { familyWithTasks } from '../support/task-family';
 import { instantOf, newSaver } from '../support/saver';
+import { familyThatSaves } from '../support/saving-family';
 import { newTalkativeFamily } from '../support/talkative-family';
+import { familyWithTasks } from '../support/task-family';
 
 /** Two opposite looks by default. With EVERY_LOOK set, all eight. Pictures of each screen land in test-results. */
 const LOOKS = ['pt-BR', 'en-GB']

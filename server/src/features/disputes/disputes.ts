@@ -5,8 +5,8 @@ import type { Core } from '../../core/core';
 import { childData } from '../../core/families/child-data';
 import { statement } from '../statement/statement';
 
-import { DisputeService } from './dispute.service';
 import { Disputes } from './dispute.model';
+import { DisputeService } from './dispute.service';
 
 export function disputes(core: Core): DisputeService {
   const service = new DisputeService(core);

@@ -3,8 +3,8 @@ import { childData } from '../../core/families/child-data';
 import { explanations } from '../explanations/explanations';
 
 import { findPurchaseToExplain } from './purchase-explanations';
-import { PurchaseService } from './purchase.service';
 import { Purchases } from './purchase.model';
+import { PurchaseService } from './purchase.service';
 
 export function purchases(core: Core): PurchaseService {
   core.serviceOf(explanations).addTarget('entry', findPurchaseToExplain);

@@ -8,8 +8,8 @@ import { attachmentKey } from '@/features/outbox/attachment';
 import { locateAttachment } from '@/features/outbox/locate-attachment';
 import { useFetched } from '@/hooks/use-fetched';
 import { useTexts } from '@/i18n/use-texts';
-import { usePhoneState } from '@/store/hooks';
 import type { Attachment } from '@/store/drafts.slice';
+import { usePhoneState } from '@/store/hooks';
 
 import { PhotoViewer } from './photo-viewer';
 
