@@ -84,7 +84,7 @@ test("each change of a card's state is a notice with a rising revision, until th
 });
 
 test('the issuer gets the oldest 200 notices at a time', async () => {
-  vi.spyOn(server.services.limits, 'spend').mockResolvedValue();
+  vi.spyOn(server.services.rateLimits, 'spend').mockResolvedValue();
   const { guardian, child } = await newCardHolder(server);
   for (let flip = 0; flip < 200; flip++)
     await guardian.post(flip % 2 ? '/card/unblock' : '/card/block', { cardId: child.cardId });

@@ -66,7 +66,7 @@ test("unread downloads fill only that person's share of downloads, and hanging u
 
 test('over the daily quota, an upload is refused before it has all arrived', async () => {
   const { child } = await newFamily(server);
-  await times(100, () => server.services.limits.spend('upload', child.id));
+  await times(100, () => server.services.rateLimits.spend('upload', child.id));
   expect(await times(10, () => unfinishedUpload(child).status)).toEqual(Array(10).fill(429));
 });
 

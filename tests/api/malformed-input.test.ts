@@ -79,7 +79,7 @@ async function mistreat({ guardian, child }, name, call, form) {
 }
 
 test('no malformed value in any field of any route gives a 5xx, with no limit in its way', async () => {
-  vi.spyOn(server.services.limits, 'spend').mockResolvedValue();
+  vi.spyOn(server.services.rateLimits, 'spend').mockResolvedValue();
   for (const { method, path } of server.routes) {
     const name = `${method} ${path}`;
     const { calls, ...family } = await validCalls(server);

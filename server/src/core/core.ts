@@ -36,7 +36,7 @@ export interface Core extends Surroundings {
   issuerLedger: Ledger;
   accounts: FamilyAccounts;
   sessionService: SessionService;
-  limits: RateLimits;
+  rateLimits: RateLimits;
   background: Background;
   dueWork: DueWork;
   routes: Route[];
@@ -72,7 +72,7 @@ export function createCore({ storage, clock, mailer, log }: Surroundings): Core 
     issuerLedger: new Ledger(storage.issuerDatabase, clock, sendMailNow),
     accounts: new FamilyAccounts(database, clock),
     sessionService,
-    limits: new RateLimits(storage.createLimiter),
+    rateLimits: new RateLimits(storage.createLimiter),
     background,
     dueWork,
     routes: [],

@@ -70,8 +70,8 @@ export class InvitationService {
   }
 
   async accept(caller: Caller, input: AcceptanceInput): Promise<Child> {
-    const { limits, accounts } = this.core;
-    const childId = await limits.guessAgainst([['invitationCode', caller.guardianId]], () =>
+    const { rateLimits, accounts } = this.core;
+    const childId = await rateLimits.guessAgainst([['invitationCode', caller.guardianId]], () =>
       this.redeem(caller, input),
     );
     return accounts.child(caller, childId);

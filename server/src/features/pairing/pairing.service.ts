@@ -34,11 +34,12 @@ export class PairingService {
   }
 
   check(offer: CodeOffer, address: string): Promise<PairingCodeRecord> {
-    const { limits, database, clock } = this.core;
+    const { rateLimits, database, clock } = this.core;
     return this.guesses.take(address, async () => {
-      await limits.refuseIfSpent('pairingCode', address);
+      await rateLimits.refuseIfSpent('pairingCode', address);
       return database.read(acceptedCode(offer, clock.now())).catch(async (error: unknown) => {
-        if (error instanceof Refusal && error.code !== 'too_many') await limits.spend('pairingCode', address);
+        if (error instanceof Refusal && error.code !== 'too_many')
+          await rateLimits.spend('pairingCode', address);
         throw error;
       });
     });

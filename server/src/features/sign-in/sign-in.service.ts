@@ -44,8 +44,8 @@ export class SignInService {
   constructor(private readonly core: Core) {}
 
   withPassword(email: string, password: string, visitor: Visitor): Promise<SignedIn> {
-    const { limits, database, ledger } = this.core;
-    return limits.guess('password', email, visitor.address, async () => {
+    const { rateLimits, database, ledger } = this.core;
+    return rateLimits.guess('password', email, visitor.address, async () => {
       const checkedHash = await database.read(Guardians.value('passwordHash', { email }));
       if (!(await passwordMatches(password, checkedHash))) throw new Refusal('invalid_credentials');
       return ledger.book(
@@ -60,8 +60,8 @@ export class SignInService {
   }
 
   async mailCode(email: string, { address, language }: Visitor): Promise<void> {
-    const { limits, background, mailer } = this.core;
-    await limits.spendForEmail('codeMail', email, address);
+    const { rateLimits, background, mailer } = this.core;
+    await rateLimits.spendForEmail('codeMail', email, address);
     // After the reply, whose timing would otherwise tell a known address from an unknown one.
     background.run('sign-in code', async () => {
       const code = await this.issueCode(email, language);
@@ -71,7 +71,7 @@ export class SignInService {
   }
 
   withCode(email: string, code: string, visitor: Visitor): Promise<SignedIn> {
-    return this.core.limits.guess('code', email, visitor.address, () =>
+    return this.core.rateLimits.guess('code', email, visitor.address, () =>
       this.redeemCode(email, code, visitor),
     );
   }

@@ -33,9 +33,12 @@ export class UploadService {
 
   /** Asked before the file is received. Sending a stored one again takes nothing from the day's quota. */
   async requireRoom(childId: string, id: string | undefined): Promise<void> {
-    const { database, limits } = this.core;
+    const { database, rateLimits } = this.core;
     if (id && (await database.read(Uploads.count({ id, childId }))) > 0) return;
-    await Promise.all([limits.refuseIfSpent('upload', childId), limits.refuseIfSpent('fileOpened', childId)]);
+    await Promise.all([
+      rateLimits.refuseIfSpent('upload', childId),
+      rateLimits.refuseIfSpent('fileOpened', childId),
+    ]);
   }
 
   store(childId: string, id: string, load: () => Promise<Buffer>): Promise<void> {
@@ -43,14 +46,14 @@ export class UploadService {
   }
 
   private async keep(childId: string, id: string, original: Buffer): Promise<void> {
-    const { database, limits, clock } = this.core;
+    const { database, rateLimits, clock } = this.core;
     const identity = { id, childId, fingerprint: digestOf(original) };
     if (await this.renewIfStored(identity)) return;
 
-    await limits.refuseIfSpent('upload', childId);
-    await limits.spend('fileOpened', childId);
+    await rateLimits.refuseIfSpent('upload', childId);
+    await rateLimits.spend('fileOpened', childId);
     const media = await this.clean(original);
-    await limits.spend('upload', childId);
+    await rateLimits.spend('upload', childId);
     const upload = {
       ...identity,
       ...media,
