@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', paddingTop: gaps.sm },
   tab: { flex: 1, alignItems: 'center', minHeight: 56, borderRadius: corners.card },
   forChild: { minHeight: 62, marginHorizontal: 2, borderRadius: corners.hero },
-  label: { fontSize: textStyles.tag.fontSize },
+  // On the narrowest phones a label needs a little more than its tab.
+  label: { fontSize: textStyles.tag.fontSize, marginHorizontal: -gaps.xs, maxWidth: '120%' },
   count: { position: 'absolute', top: -gaps.xs, right: -gaps.md },
 });

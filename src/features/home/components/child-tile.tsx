@@ -23,12 +23,16 @@ export function ChildTile({ child }: { child: Child }): ReactNode {
   const dispatch = usePhoneDispatch();
   const ageNotice = `outgrown ${child.id}`;
   const dismissed = usePhoneState((state) => selectIsSeen(state, ageNotice));
+  const details = [
+    t.children.age(age),
+    child.savedCents > 0 && t.goals.saved(t.format.money(child.savedCents)),
+  ];
   return (
     <Panel gap="none" style={styles.tile}>
       <Touchable onPress={() => router.navigate(`/child/${child.id}`)} style={styles.account}>
         <ChildLine
           child={child}
-          detail={child.erasedAt ? t.privacy.erased.everything : t.children.age(age)}
+          detail={child.erasedAt ? t.privacy.erased.everything : details.filter(Boolean).join(' · ')}
           amount={t.format.money(child.availableCents)}
         />
         <Row gap="sm" wrap>
@@ -36,9 +40,6 @@ export function ChildTile({ child }: { child: Child }): ReactNode {
             <CardStatus card={child.card} />
           ) : (
             <Pill icon="forbidden" ink="quiet" label={t.children.closed} />
-          )}
-          {child.savedCents > 0 && (
-            <Pill icon="piggy" ink="pink" label={t.goals.saved(t.format.money(child.savedCents))} />
           )}
           {child.pendingRequestCount > 0 && (
             <Pill icon="hand" ink="waiting" label={t.home.pendingCount(child.pendingRequestCount)} />
