@@ -32,7 +32,7 @@ export interface ChildData {
   keptColumns: string[];
   /** Gives the rows a page at a time. */
   copy?: (connection: Connection, child: ChildRecord) => AsyncGenerator<object[]>;
-  erase: (account: ChildAccount) => void;
+  erase: (account: Pick<ChildAccount, 'booking' | 'child'>) => void;
 }
 
 export function childData<Row extends object>(

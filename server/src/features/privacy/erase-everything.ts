@@ -14,12 +14,12 @@ function obstacleTo({ child }: ChildAccount, openDisputes: number): string | nul
   return openDisputes > 0 ? 'Wait for the open dispute to be decided before erasing everything' : null;
 }
 
-function whileErasable(
+function whileErasable<Result>(
   { ledger }: Core,
   actor: Actor,
   childId: string,
-  step: (account: ChildAccount) => void | Promise<void>,
-): Promise<void> {
+  step: (account: ChildAccount) => Result | Promise<Result>,
+): Promise<Result> {
   return ledger.book(
     (booking) => ({
       account: booking.child(actor, childId, 'holder'),
@@ -33,7 +33,7 @@ function whileErasable(
   );
 }
 
-/** Each step can be repeated, and only the last hides the account. So one that was cut short can be finished. */
+/** Each step can be repeated, and the account is hidden only with its words. So one that was cut short can be finished. */
 export async function eraseEverything(core: Core, caller: Actor, childId: string): Promise<void> {
   const isRepeat = caller !== 'system' && (await core.database.read(holdsErased(caller, childId)));
   const actor = isRepeat ? 'system' : caller;
@@ -43,8 +43,17 @@ export async function eraseEverything(core: Core, caller: Actor, childId: string
       if (guardianId !== account.child.holderId) await endGuardianship(core, account, guardianId);
   });
   await eraseMedia(core, 'system', childId);
-  await whileErasable(core, 'system', childId, (account) => {
+  const child = await whileErasable(core, 'system', childId, (account) => {
     account.change({ erasedAt: account.child.erasedAt ?? account.booking.now });
     for (const { erase } of core.childData) erase(account);
+    return account.child;
   });
+  // A write that raises no revision, such as the search index's, may have slipped past that commit.
+  await core.ledger.book(
+    () => ({}),
+    (_found, booking) => {
+      for (const { erase, keptColumns } of core.childData)
+        if (keptColumns.length === 0) erase({ booking, child });
+    },
+  );
 }
