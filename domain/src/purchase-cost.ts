@@ -15,7 +15,7 @@ export const NO_SUMS: PurchaseSums = {
   creditedCents: 0,
 };
 
-/** The clearings once any has come, and until then what remains authorised. */
+/** The first clearing replaces the authorisation, and later ones add to it. */
 export function costOf({ authorisedCents, reversedCents, clearedCents }: PurchaseSums): number {
   return clearedCents > 0 ? clearedCents : authorisedCents - reversedCents;
 }

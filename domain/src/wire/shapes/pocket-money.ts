@@ -60,7 +60,7 @@ export const taskSchema = z.object({
   rewardCents: z.int(),
   repeat: z.enum(TASK_REPEATS),
   createdOn: z.iso.date(),
-  /** The last date of its latest pending or approved period. */
+  /** Where the newest day or week that has a claim, waiting or paid, ends. */
   claimedUntil: z.iso.date().nullable(),
 });
 export type Task = z.infer<typeof taskSchema>;
