@@ -60,11 +60,11 @@ function storedSignIn({ role, token }: SignIn, index: number): [string, unknown]
   ];
 }
 
-function storedPeople(people: SignIn[]): { name: string; value: string }[] {
+export function storedPeople(people: SignIn[], phoneName = 'phone'): { name: string; value: string }[] {
   const stored = people.flatMap(storedSignIn);
   if (people.length > 1) stored.push(['pataca.seats', people.length]);
   return stored.map(([key, value]) => ({
-    name: `phone/${key}`,
+    name: `${phoneName}/${key}`,
     value: JSON.stringify({ version: 1, value }),
   }));
 }

@@ -12,6 +12,7 @@ import type { PushMessage } from '@/device/push.adapter';
 import { browserFiles } from './browser-files';
 import { browserVoice } from './browser-voice';
 import { emitPush } from './hand-worked-alerts';
+import { applyPreset } from './preset-phone';
 
 declare global {
   /** Set by browser tests. */
@@ -38,6 +39,7 @@ export function browserStandIns({ storage, alerts }: Phone): Partial<Phone> {
   if (inWorkbench) {
     stayOutOfBrowserHistory();
     keepPictures();
+    applyPreset(phoneName);
   }
   // Left alone, expo-camera fetches its decoder from a CDN.
   prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(qrDecoder).uri } });

@@ -25,7 +25,7 @@ export interface DevServer extends RunningServer {
   /** Mounted at `/dev`. */
   devRoutes: Router;
   /** Gives a token with no code or password. */
-  signIn(owner: Caller, pinHash?: string): Promise<string>;
+  signIn(owner: Caller, pinHash?: string, deviceLabel?: string): Promise<string>;
 }
 
 const ISSUER_EVENTS = {
@@ -101,10 +101,10 @@ export async function startDevServer({
     inbox,
     clock,
     devRoutes,
-    signIn: (owner, pinHash) =>
+    signIn: (owner, pinHash, deviceLabel) =>
       server.services.ledger.book(
         () => ({}),
-        (_found, booking) => openSession(booking, owner, { pinHash }).token,
+        (_found, booking) => openSession(booking, owner, { pinHash, deviceLabel }).token,
       ),
     stop: () => server.stop().then(() => inbox.stop()),
   };

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
 import { PAGE_LIMIT, type Child } from '@pataca/domain';
+import { Guardians } from '@pataca/server/core/families/guardian.model';
 import { Cards } from '@pataca/server/features/cards/card.model';
 import { cardView } from '@pataca/server/features/cards/card.view';
 import { pairing } from '@pataca/server/features/pairing/pairing';
@@ -9,8 +10,10 @@ import { build } from 'esbuild';
 import { static as serveFiles } from 'express';
 import { z } from 'zod';
 
+import { TEST_PINS } from '../browser-phone';
 import type { DevServer } from '../server/dev-server';
 
+import { enrolEmptyFamily, presetPhones } from './families';
 import type { WorkbenchChild, WorkbenchState } from './workbench-state';
 
 const MAILS_SHOWN = 8;
@@ -18,9 +21,10 @@ const clockMove = z.object({ days: z.int().min(1).max(366) });
 const besideThisFile = (name: string): string => fileURLToPath(new URL(name, import.meta.url));
 
 export async function mountWorkbench(
-  { devRoutes, services, inbox, clock }: DevServer,
+  server: DevServer,
   { appPort, guardianId }: { appPort: number; guardianId: string },
 ): Promise<void> {
+  const { devRoutes, services, inbox, clock } = server;
   const guardian = { guardianId, childId: null };
   const { outputFiles } = await build({
     entryPoints: [besideThisFile('workbench.tsx')],
@@ -55,6 +59,10 @@ export async function mountWorkbench(
     .post('/pairing-code/:childId', async ({ params }, reply) =>
       reply.json(await services.serviceOf(pairing).regenerate(guardian, params.childId)),
     )
+    .post('/family/:which', async ({ params }, reply) => {
+      guardian.guardianId = params.which === 'empty' ? await enrolEmptyFamily(server) : guardianId;
+      reply.json(await presetPhones(server, guardian.guardianId));
+    })
     .get('/clock', (_request, reply) => reply.json({ offsetMs: clock.offsetMs }))
     .post('/clock', async ({ body }, reply) => {
       clock.advanceMinutes(clockMove.parse(body).days * 24 * 60);
@@ -66,6 +74,10 @@ export async function mountWorkbench(
       reply.json({
         appPort,
         now: clock.now().toISOString(),
+        pins: TEST_PINS,
+        bankAccountId: await services.database.read(
+          Guardians.value('bankAccountId', { id: guardian.guardianId }),
+        ),
         children: await Promise.all(open.map(withHistory)),
         mails: inbox.mails.slice(-MAILS_SHOWN).reverse(),
       } satisfies WorkbenchState);

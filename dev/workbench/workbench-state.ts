@@ -1,4 +1,4 @@
-import type { Card, Child, Purchase } from '@pataca/domain';
+import type { Card, Child, Purchase, Role } from '@pataca/domain';
 
 import type { ReceivedMail } from '../server/inbox';
 
@@ -12,6 +12,9 @@ export interface WorkbenchChild extends Child {
 export interface WorkbenchState {
   appPort: number;
   now: string;
+  pins: Record<Role, string>;
+  /** The tools work on one guardian's family at a time. */
+  bankAccountId: string | null;
   children: WorkbenchChild[];
   /** Newest first. */
   mails: ReceivedMail[];

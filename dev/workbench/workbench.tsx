@@ -8,6 +8,7 @@ import { DEMO_GUARDIAN, DEMO_SECOND_GUARDIAN } from '../seed/demo-family';
 
 import { Calendar } from './calendar';
 import { CardTerminal } from './card-terminal';
+import { FamilyButtons, type Presets } from './family-buttons';
 import { postToDev } from './post-to-dev';
 import type { WorkbenchChild, WorkbenchState } from './workbench-state';
 
@@ -44,18 +45,18 @@ function PushButtons({ phone, topic }: { phone: Role; topic: PushTopic }): React
   );
 }
 
-function Tools({ children, mails, now }: WorkbenchState): ReactNode {
+function Tools({ children, mails, now, bankAccountId }: WorkbenchState): ReactNode {
   const [childId, setChildId] = useState<string>();
   const child = children.find(({ id }) => id === childId) ?? children[0];
   const [bankRefusal, setBankRefusal] = useState<string>();
   const move = (amountCents: number): void =>
     void postToDev<Partial<ErrorReply>>('deposit', {
-      bankAccountId: DEMO_GUARDIAN.bankAccountId,
+      bankAccountId,
       amountCents,
     }).then(({ error }) => setBankRefusal(error?.message));
 
   return (
-    <aside>
+    <>
       <section>
         <h2>Test logins</h2>
         <p>
@@ -97,12 +98,13 @@ function Tools({ children, mails, now }: WorkbenchState): ReactNode {
           </article>
         ))}
       </section>
-    </aside>
+    </>
   );
 }
 
 function Workbench(): ReactNode {
   const [state, setState] = useState<WorkbenchState>();
+  const [presets, setPresets] = useState<Presets>();
   useEffect(() => {
     const refresh = (): void =>
       void fetch('/dev/state').then(async (response) => setState((await response.json()) as WorkbenchState));
@@ -118,14 +120,18 @@ function Workbench(): ReactNode {
         <section key={role}>
           <h2>The {role}’s phone</h2>
           <iframe
+            key={JSON.stringify(presets)}
             name={role}
             title={`The ${role}’s phone`}
-            src={`//${location.hostname}:${state.appPort}`}
+            src={`//${location.hostname}:${state.appPort}${presets ? `#preset=${encodeURIComponent(JSON.stringify(presets[role]))}` : ''}`}
             allow="camera; microphone; autoplay"
           />
         </section>
       ))}
-      <Tools {...state} />
+      <aside>
+        <FamilyButtons pins={state.pins} onPresets={setPresets} />
+        <Tools {...state} />
+      </aside>
     </>
   );
 }

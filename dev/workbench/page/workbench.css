@@ -68,6 +68,10 @@ select {
 input {
   cursor: text;
 }
+button.main {
+  background: var(--accent);
+  color: var(--card);
+}
 button:disabled {
   opacity: 0.5;
   cursor: default;
