@@ -7,7 +7,7 @@ import { configs as typescript } from 'typescript-eslint';
 /** A feature may import only those before it. One that is not listed may import none, and none may import it. */
 const FEATURE_ORDER = {
   'src/features':
-    'session sync lock commands outbox sign-in children people pairing allowances transfers shops limits restrictions setup card explanations requests tasks month goals statement disputes rescue lost-card guardians privacy notifications settings needs home',
+    'session sync lock commands outbox sign-in children people pairing allowances transfers shops limits restrictions setup card explanations requests tasks month goals statement search disputes rescue lost-card guardians privacy notifications settings needs home',
 };
 
 const featureZones = Object.entries(FEATURE_ORDER).flatMap(([folder, order]) =>

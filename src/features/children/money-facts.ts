@@ -12,3 +12,8 @@ export function moneyFacts(child: Child | undefined, { transfers, goals, format 
     [goals.inPiggyBank, child?.savedCents ? format.money(child.savedCents) : undefined],
   ];
 }
+
+/** An early reader would overlook a minus sign, and take a debt for money to spend. */
+export function shownCentsOf({ availableCents }: Child, earlyReader: boolean | undefined): number {
+  return earlyReader ? Math.max(0, availableCents) : availableCents;
+}

@@ -15,3 +15,9 @@ export function monthAround(instant: Date): Month {
 }
 
 export const monthBefore = ({ from }: Month): Month => monthAround(new Date(from.getTime() - 1));
+
+/** Newest first. This month is always among them. */
+export function monthsBackTo(earliest: Date, now: Date): Month[] {
+  const month = monthAround(now);
+  return month.from > earliest ? [month, ...monthsBackTo(earliest, monthBefore(month).middle)] : [month];
+}

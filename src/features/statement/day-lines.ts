@@ -1,9 +1,12 @@
 import type { Entry } from '@pataca/domain';
 import { startOfDay } from 'date-fns/startOfDay';
 
+/** A list too short to scroll never reports its end, so one with fewer rows asks for more by itself. */
+export const ROWS_PER_SCREEN = 15;
+
 /**
- * The month and the filters. The list holds its first visible line still, so with these as a line,
- * whatever arrives while they are in view pushes the rows down. Further on, what is being read stays put.
+ * What stands above the entries. The list holds its first visible line still, so with this as a line,
+ * whatever arrives while it is in view pushes the rows down. Further on, what is being read stays put.
  */
 export const HEAD_LINE = { id: 'head' };
 

@@ -1,6 +1,6 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useRef, type RefObject } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 
 import type { StatementLine } from './day-lines';
 
@@ -13,20 +13,22 @@ export interface ReadingPlace extends Pick<
 
 /**
  * Props that return the statement to the line being read, whatever arrived above it meanwhile.
- * Call it outside the Page, since the lock takes away all that is inside.
+ * A new `subject` starts at the top. Call it outside the Page, since the lock takes away all that is inside.
  */
-export function useReadingPlace(childId: string | undefined): ReadingPlace {
+export function useReadingPlace(subject: string | undefined): ReadingPlace {
   const ref = useRef<FlashListRef<StatementLine>>(null);
-  const place = useRef<{ childId?: string; lineId?: string; viewOffset: number }>(null);
+  const place = useRef<{ subject?: string; lineId?: string; viewOffset: number }>(null);
   const reader = useRef<'here' | 'away' | 'returning'>('here');
   const focused = useIsFocused();
+
+  useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
 
   function remember(): void {
     const list = ref.current;
     if (!list || !focused || reader.current !== 'here') return;
     const index = Math.max(0, list.getFirstVisibleIndex());
     place.current = {
-      childId,
+      subject,
       lineId: list.props.data?.[index]?.id,
       viewOffset: list.getAbsoluteLastScrollOffset() - (list.getLayout(index)?.y ?? 0),
     };
@@ -36,7 +38,7 @@ export function useReadingPlace(childId: string | undefined): ReadingPlace {
     const last = place.current;
     const index = list.props.data?.findIndex(({ id }) => id === last?.lineId) ?? -1;
     reader.current = 'returning';
-    if (last && last.childId === childId && index >= 0)
+    if (last && last.subject === subject && index >= 0)
       await list.scrollToIndex({ index, viewOffset: last.viewOffset, animated: false });
     if (reader.current === 'returning') reader.current = 'here';
   }

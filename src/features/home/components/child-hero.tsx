@@ -11,6 +11,7 @@ import { Sayable } from '@/components/sayable';
 import { avatarPaints, corners, gaps, ON_PAINT } from '@/constants/tokens';
 import { CardStatus } from '@/features/card/components/card-status';
 import { Avatar } from '@/features/children/components/avatar';
+import { shownCentsOf } from '@/features/children/money-facts';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { useCounting } from '@/hooks/use-counting';
 import { useTexts } from '@/i18n/use-texts';
@@ -19,8 +20,7 @@ import { useTexts } from '@/i18n/use-texts';
 export function ChildHero({ child }: { child: Child }): ReactNode {
   const { home, goals, format } = useTexts();
   const { earlyReader } = useAppStatus();
-  // An early reader would overlook a minus sign, and take a debt for money to spend.
-  const shownCents = earlyReader ? Math.max(0, child.availableCents) : child.availableCents;
+  const shownCents = shownCentsOf(child, earlyReader);
   const cents = useCounting(shownCents);
   const showsCash = earlyReader && shownCents > 0;
   const label = child.savedCents > 0 ? goals.toSpend : home.balance;

@@ -84,7 +84,7 @@ export function MonthScreen({ child }: { child: Child }): ReactNode {
           )}
           <HeadlineTiles totals={totals} />
           <MonthSum totals={totals} child={child} ongoing={ongoing} />
-          <CategoryBars totals={totals} />
+          <CategoryBars childId={child.id} month={month} totals={totals} />
         </>
       ) : (
         <Awaiting heights={[230, 280]} problem={problem} onRetry={retry} />

@@ -12,6 +12,7 @@ import { RepeatTransfer } from '@/features/allowances/components/repeat-transfer
 import { ExplanationSection } from '@/features/explanations/components/explanation-section';
 import { EntryShop } from '@/features/shops/components/entry-shop';
 import { CoverDebt } from '@/features/transfers/components/cover-debt';
+import { ShareReceipt } from '@/features/transfers/components/share-receipt';
 import { useTexts } from '@/i18n/use-texts';
 
 import { describeDecline } from '../describe-decline';
@@ -57,6 +58,7 @@ export function GuardianEntryScreen({ entry, child }: { entry: Entry; child: Chi
       <PurchaseStory entry={entry} />
       {showsExplanation(entry) && <ExplanationSection entry={entry} childName={child.firstName} />}
       <EntryFacts entry={entry} child={child} />
+      <ShareReceipt transfer={entry.transfer} child={child} />
       <RepeatTransfer transfer={entry.transfer} child={child} />
       <EntryShop entry={entry} child={child} />
       {canDispute && (

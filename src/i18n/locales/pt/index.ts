@@ -30,6 +30,7 @@ export { requestKinds } from './request-kinds';
 export { requests } from './requests';
 export { rescue, till } from './rescue';
 export { restrictions } from './restrictions';
+export { documents, search } from './search';
 export { settings } from './settings';
 export { setup } from './setup';
 export { shops } from './shops';
