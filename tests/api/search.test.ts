@@ -1,4 +1,5 @@
 import { CATEGORIES, foldText, passesFilter } from '@pataca/domain';
+import { SearchBlocks } from '@pataca/server/features/search/search.model';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -53,18 +54,21 @@ test('a shop, a note and an explanation are found however the words are typed, a
   expect(await find((await newFamily(server)).child, { q: 'joao' })).toEqual([]);
 });
 
-test('a search follows an explanation as it is given, replaced and removed', async () => {
+test('a search follows an explanation as it is given, replaced and removed, and keeps no old word', async () => {
   const { child } = await newFamily(server, { childCents: 5000 });
   await (await child.buy(100)).reverse(50);
   const targetId = (await child.entries())[1].id;
   const found = async () => [await find(child, { q: 'bolo' }), await find(child, { q: 'coxinha' })];
+  const stored = () => server.services.database.read(SearchBlocks.value('lines', { childId: child.id }));
 
   expect(await found()).toEqual([[], []]);
   await child.explain(targetId, { text: 'Bolo' });
   expect(await found()).toEqual([[3, 2], []]);
   await child.explain(targetId, { text: 'Coxinha' });
+  expect(await stored()).not.toContain('bolo');
   expect(await found()).toEqual([[], [3, 2]]);
   await child.post('/justifications/remove', { id: newId(), targetType: 'entry', targetId });
+  expect(await stored()).not.toContain('coxinha');
   expect(await found()).toEqual([[], []]);
 });
 

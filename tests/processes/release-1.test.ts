@@ -47,6 +47,21 @@ test('its accounts and transfers gain their guardian, and its books still balanc
   expect((await command('admin', 'reconcile')).code).toBe(0);
 });
 
+test('its entries are found by their shops, notes and explanations', async () => {
+  const { child } = await as(facts.childToken).get('/me');
+  const find = async (q) =>
+    (await as(facts.childToken).get(`/statement?childId=${child.id}&q=${encodeURIComponent(q)}`)).entries;
+  const entries = await find('');
+  for (const wordsOf of [
+    (entry) => entry.purchase?.shopName,
+    (entry) => entry.transfer?.note,
+    (entry) => entry.justification?.text,
+  ]) {
+    const entry = entries.find(wordsOf);
+    expect(await find(wordsOf(entry).toUpperCase())).toContainEqual(entry);
+  }
+});
+
 test('its transfers gain their origin', async () => {
   const kinds = await runSql(
     database.url,

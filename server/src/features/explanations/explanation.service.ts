@@ -21,6 +21,8 @@ export type FindTarget = (
 }>;
 
 export class ExplanationService {
+  /** Each drops its copy of the old words. The reply waits for that, so a phone repeats a call that was cut short. */
+  readonly afterReplacing: ((caller: ChildCaller) => Promise<void>)[] = [];
   private readonly targets = new Map<Target['targetType'], FindTarget>();
 
   constructor(private readonly core: Core) {}
@@ -30,12 +32,12 @@ export class ExplanationService {
   }
 
   /** Input with no content removes the explanation. A late repeat gets whatever now stands, which may be none. */
-  explain(
+  async explain(
     caller: ChildCaller,
     input: JustificationInput | JustificationRemovalInput,
   ): Promise<Justification | null> {
     const { childId } = caller;
-    return this.core.ledger.book(
+    const { justification, isFirst } = await this.core.ledger.book(
       (booking) => ({
         account: booking.child(caller, childId),
         outcome: booking.outcome('justification', { ...input, childId }),
@@ -43,14 +45,19 @@ export class ExplanationService {
       async ({ account, outcome }, booking) => {
         const { targetId, revise } = await found(this.targets.get(input.targetType))(account, input.targetId);
         const standing = await booking.read(justificationOf(input.targetType, targetId));
-        if (outcome.isRepeat) return standing;
+        if (outcome.isRepeat) return { justification: standing, isFirst: false };
         outcome.store();
         revise({ before: standing !== null, after: 'text' in input });
         if ('text' in input)
-          return justificationView(await saveJustification(account, { ...input, targetId }));
+          return {
+            justification: justificationView(await saveJustification(account, { ...input, targetId })),
+            isFirst: standing === null,
+          };
         await removeJustification(booking, { ...input, targetId });
-        return null;
+        return { justification: null, isFirst: false };
       },
     );
+    if (!isFirst) for (const step of this.afterReplacing) await step(caller);
+    return justification;
   }
 }

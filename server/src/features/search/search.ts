@@ -4,7 +4,8 @@ import type { Core } from '../../core/core';
 import { childFor, type Caller } from '../../core/families/access';
 import { childData } from '../../core/families/child-data';
 import type { ChildRecord } from '../../core/families/child.model';
-import { together } from '../../platform/database/query';
+import { together, type Query } from '../../platform/database/query';
+import { explanations } from '../explanations/explanations';
 
 import { findEntries } from './find-entries';
 import { SearchBlocks, SearchIndexes } from './search.model';
@@ -16,6 +17,10 @@ export type Search = (
   count: number,
 ) => Promise<{ child: ChildRecord; entries: Entry[] }>;
 
+function indexOf(caller: Caller, id: string): Query<{ child: ChildRecord; indexedUpTo: number | null }> {
+  return together({ child: childFor(caller, id), indexedUpTo: SearchIndexes.value('revision', { id }) });
+}
+
 export function search(core: Core): Search {
   const { database } = core;
   // They only repeat what the copy has from other tables.
@@ -23,13 +28,12 @@ export function search(core: Core): Search {
     childData(SearchBlocks, { copy: 'nothing', erasure: 'remove' }),
     childData(SearchIndexes, { owner: 'id', copy: 'nothing', erasure: 'remove' }),
   );
+  core.serviceOf(explanations).afterReplacing.push(async (caller) => {
+    const { child, indexedUpTo } = await database.read(indexOf(caller, caller.childId));
+    if (indexedUpTo !== null) await updateIndex(database, child, indexedUpTo);
+  });
   return async (caller, wanted, count) => {
-    const { child, indexedUpTo } = await database.read(
-      together({
-        child: childFor(caller, wanted.childId),
-        indexedUpTo: SearchIndexes.value('revision', { id: wanted.childId }),
-      }),
-    );
+    const { child, indexedUpTo } = await database.read(indexOf(caller, wanted.childId));
     await updateIndex(database, child, indexedUpTo);
     return { child, entries: await findEntries(database, wanted, count) };
   };
