@@ -76,6 +76,7 @@ async function busyFamily(server, narrow) {
     '/requests',
     `/request/${request.id}`,
     `/month?childId=${child.id}`,
+    `/search?childId=${child.id}&category=stationery_books&month=${Date.now()}`,
     `/entry/${declined.id}`,
     `/entry/${explained.id}`,
   ];

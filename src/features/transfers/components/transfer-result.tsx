@@ -19,6 +19,8 @@ import { describeTransfer } from '../describe-transfer';
 import { acknowledgeTransfer, refreshBalances } from '../transfer.service';
 import { useBankMoney } from '../use-bank-money';
 
+import { ShareReceipt } from './share-receipt';
+
 export function TransferResult({ tracked, child }: { tracked: TrackedTransfer; child: Child }): ReactNode {
   const t = useTexts();
   const { transfers, format } = t;
@@ -58,6 +60,7 @@ export function TransferResult({ tracked, child }: { tracked: TrackedTransfer; c
       {balancesAreNew && guardian && (
         <Facts facts={[...moneyFacts(child, t), [transfers.yourBalance, bankMoney(guardian.balanceCents)]]} />
       )}
+      <ShareReceipt transfer={outcome} child={child} />
       <RepeatTransfer transfer={outcome} child={child} />
     </Page>
   );
