@@ -17,8 +17,8 @@ export async function enrolEmptyFamily({ services }: DevServer): Promise<string>
     type: 'customer.enrolled',
     id: randomUUID(),
     bankAccountId,
-    fullName: 'Paulo Nogueira',
-    email: `paulo-${bankAccountId}@example.com`,
+    fullName: 'Renata Nogueira',
+    email: `renata-${bankAccountId}@example.com`,
   });
   await services
     .serviceOf(bank)
