@@ -12,6 +12,7 @@ import { Pill } from '@/components/pill';
 import { TintedCard } from '@/components/tinted-card';
 import { Touchable } from '@/components/touchable';
 import { gaps } from '@/constants/tokens';
+import { usePictureLayout } from '@/features/explanations/use-picture-layout';
 import { useIsTallScreen } from '@/hooks/use-is-tall-screen';
 import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
@@ -30,13 +31,14 @@ export function PurchaseInQuestion({ entry, says, left }: Props): ReactNode {
   const now = useNow();
   const { emblem, title } = useEntryWords(entry);
   const tall = useIsTallScreen();
+  const { size } = usePictureLayout();
   const cents = entry.purchase ? priceOf(entry.purchase) : 0;
 
   return (
     <Animated.View entering={FadeInRight.duration(200)}>
       <TintedCard ink={emblem.ink}>
         <Touchable says={says} style={styles.line}>
-          <Icon name={emblem.icon} size={tall ? 64 : 48} />
+          <Icon name={emblem.icon} size={tall ? (size * 4) / 3 : size} />
           <Column grow>
             <AppText role="heading" kind="heading">
               {title}
