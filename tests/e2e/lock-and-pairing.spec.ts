@@ -1,6 +1,7 @@
+import { MAX_DEVICES } from '@pataca/domain';
 import { expect } from '@playwright/test';
 
-import { newFamily } from '../support/api';
+import { caller, newFamily, newPinHash } from '../support/api';
 import { test } from '../support/phones';
 
 test('a pairing whose replies were lost is finished after a restart, behind the PIN, as one device', async ({
@@ -60,4 +61,20 @@ test('a pairing code that is replaced from another phone leaves the screen', asy
   await phone.sees('A newer code replaced this one');
   await phone.tap('Regenerate');
   await phone.sees(/^Works once/);
+});
+
+test('a child with no room for another device is told so, and not sent for a new code', async ({
+  server,
+  phones,
+}) => {
+  const { guardian, child } = await newFamily(server, { paired: false });
+  for (let paired = 0; paired < MAX_DEVICES; paired++) {
+    const { code } = (await guardian.post(`/children/${child.id}/pairing-code`)).pairingCode;
+    await caller(server.url).post('/pair', { code, deviceLabel: 'Moto G', pinHash: newPinHash() });
+  }
+  const phone = await phones.guardian(guardian, { path: `/child/${child.id}/pairing-code` });
+  await phone.tap('Luna will use this device');
+  await phone.tap('Continue');
+  await phone.keys('2580' + '2580');
+  await phone.sees(/^You have too many devices/);
 });

@@ -5,7 +5,7 @@ import { newPinRecord } from '@/features/lock/pin.service';
 import { storedPairingAttempt, type PairingAttempt } from '@/features/session/credentials';
 import type { Thunk } from '@/store/phone-store';
 
-export type CodeFault = 'expired' | 'used' | 'replaced' | 'unknown';
+export type CodeFault = 'expired' | 'used' | 'replaced' | 'unknown' | 'tooManyDevices';
 
 /** Gives null for a code that can be used. */
 export function checkPairingCode(code: string): Thunk<Promise<CodeFault | null>> {
@@ -15,6 +15,7 @@ export function checkPairingCode(code: string): Thunk<Promise<CodeFault | null>>
       (error: unknown) => {
         if (!(error instanceof CallFailure)) throw error;
         if (error.code === 'code_expired') return 'expired';
+        if (error.code === 'too_many') return 'tooManyDevices';
         if (error.code !== 'code_invalid') throw error;
         const fault = error.fields.code;
         return fault === 'used' || fault === 'replaced' ? fault : 'unknown';

@@ -10,12 +10,13 @@ import type { PairingAttempt } from '@/features/session/credentials';
 import { useTexts } from '@/i18n/use-texts';
 
 import { pairThisPhone } from '../pairing-commands';
+import type { CodeFault } from '../pairing.service';
 import { useCommandOnOpening } from '../use-command-on-opening';
 
 interface Props {
   attempt: PairingAttempt;
   resumed: boolean;
-  onRefused: () => void;
+  onRefused: (fault: CodeFault) => void;
 }
 
 export function PairFinishStep({ attempt, resumed, onRefused }: Props): ReactNode {
@@ -24,7 +25,7 @@ export function PairFinishStep({ attempt, resumed, onRefused }: Props): ReactNod
   const { busy, problem, sendAgain } = useCommandOnOpening(pairThisPhone(attempt, deviceLabel, resumed));
 
   const refused = problem !== null && isFinalRefusal(problem);
-  const giveUp = useEffectEvent(onRefused);
+  const giveUp = useEffectEvent(() => onRefused(problem === 'too_many' ? 'tooManyDevices' : 'expired'));
   useEffect(() => {
     if (refused) giveUp();
   }, [refused]);

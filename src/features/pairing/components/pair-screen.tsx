@@ -50,9 +50,9 @@ export function PairScreen({ handedCode }: { handedCode?: string }): ReactNode {
       return (
         <PairFinishStep
           {...step}
-          onRefused={() => {
+          onRefused={(earlierFault) => {
             dispatch(dropPairingAttempt()).catch(reportCrash);
-            setStep({ name: 'code', earlierFault: 'expired' });
+            setStep({ name: 'code', earlierFault });
           }}
         />
       );

@@ -26,6 +26,7 @@ export const pairing = {
     expired: 'Ask your guardian for a new code',
     used: 'That code was already used. Ask your guardian for a new one.',
     replaced: 'That code was replaced. Ask your guardian for the new one.',
+    tooManyDevices: 'You have too many devices. Ask your guardian to unpair one first.',
     unknown: "That code doesn't work. Check it and try again.",
   },
   finishing: 'Almost there…',

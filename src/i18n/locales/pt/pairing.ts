@@ -27,6 +27,7 @@ export const pairing: typeof en.pairing = {
     expired: 'Peça um código novo ao seu responsável',
     used: 'Esse código já foi usado. Peça um novo ao seu responsável.',
     replaced: 'Esse código foi trocado. Peça o novo ao seu responsável.',
+    tooManyDevices: 'Você já tem muitos aparelhos. Peça ao seu responsável para desconectar um.',
     unknown: 'Esse código não funciona. Confira e tente de novo.',
   },
   finishing: 'Quase lá…',
