@@ -24,6 +24,7 @@ test('an older account asks for consent once, and its holder takes a copy, close
   await phone.tap('Play recording');
   await expect.poll(() => storedFiles(phone)).toBe(1);
   await expect(phone.button('Pause recording')).toBeVisible();
+  await expect(phone.button('Play recording')).toBeVisible();
   await phone.tap('Back');
 
   await phone.tap(/^Your consent for Luna's data/);
