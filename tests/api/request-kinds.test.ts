@@ -6,6 +6,12 @@ import { addGuardian, idOf } from '../support/second-guardian';
 import { serverForFile } from '../support/servers';
 
 const server = serverForFile();
+const loseCard = (who) => who.post('/requests', { id: newId(), kind: 'lost_card' });
+
+async function linksTo({ email }) {
+  await server.services.background.finish();
+  return mailsTo(server, email).flatMap(({ text }) => text.match(/pataca:\S+/) ?? []);
+}
 
 test('a request with no kind is for money, and naming that kind is the same request', async () => {
   const { child } = await newFamily(server);
@@ -81,11 +87,6 @@ test('approving money can switch a category on, but not when it is unpaid, and a
 test('the till and a lost card mail every guardian at once with a link, ten times an hour for each child', async () => {
   const { guardian, child, decline, askFor } = await newDeclinedChild(server);
   const second = await addGuardian(server, child);
-  const loseCard = (who) => who.post('/requests', { id: newId(), kind: 'lost_card' });
-  async function linksTo({ email }) {
-    await server.services.background.finish();
-    return mailsTo(server, email).flatMap(({ text }) => text.match(/pataca:\S+/) ?? []);
-  }
   await child.ask(100);
   const links = [];
   for (let count = 0; count < 11; count++) {
@@ -104,6 +105,17 @@ test('the till and a lost card mail every guardian at once with a link, ten time
   const { request } = await askFor(decline);
   await askFor(decline, { id: request.id });
   expect(await linksTo(guardian)).toHaveLength(12);
+});
+
+test('however often a child asks at the till, a lost card is still mailed', async () => {
+  const { child, decline, askFor, guardian } = await newDeclinedChild(server);
+  for (let count = 0; count < 11; count++)
+    await child.post(`/requests/${(await askFor(decline)).request.id}/cancel`);
+  const { request } = await loseCard(child);
+
+  const links = await linksTo(guardian);
+  expect(links).toHaveLength(10);
+  expect(links).toContain(`pataca://request/${request.id}`);
 });
 
 test("the server's own link leads on to the request in the app, and takes nothing but an id", async () => {

@@ -7,7 +7,7 @@ import type { Links } from '../links/links';
 import { purchaseOfEntry } from '../purchases/purchase-of-entry';
 import type { PurchaseRecord } from '../purchases/purchase.model';
 import { payUpTo, type KindRules } from '../requests/kind-rules';
-import { URGENT_MAIL } from '../requests/request.letters';
+import { TILL_MAIL } from '../requests/request.letters';
 import { storedShopKey } from '../shops/shop.model';
 
 import { declineToPass, givePass, NO_PASS } from './pass-changes';
@@ -34,7 +34,7 @@ export const purchaseRequests = (links: Links): KindRules<'purchase'> => ({
     mailGuardians(
       account,
       atTheTillLetters(account.child.firstName, amountCents, links.toRequest(id)),
-      URGENT_MAIL,
+      TILL_MAIL,
     ),
   waitsFor: { hours: RESCUE_HOURS },
   answer: {
