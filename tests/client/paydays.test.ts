@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { allowanceGlance } from '@/features/allowances/describe-allowance';
 import { promisedPayday, shortfallOf } from '@/features/allowances/paydays';
+import { CATALOGUES } from '@/i18n/use-texts';
 
 import { instantOf } from '../support/saver';
 
@@ -28,6 +30,19 @@ test.each([
   ['nothing while it is unpaid', [UNPAID], null],
 ])('a child is promised %s', (_name, allowances, payday) => {
   expect(promisedPayday(childWith(...allowances), instantOf('2027-01-29'))).toEqual(payday);
+});
+
+test.each([
+  ['Mesada na segunda', [{}], '2027-01-26'],
+  ['Mesada no sábado', [{ day: 6, nextDueOn: '2027-01-30' }], '2027-01-26'],
+  ['Mesada amanhã', [{}], '2027-01-31 23:59'],
+  ['Mesada hoje', [{}], '2027-02-01 05:59'],
+  ['Mesada em 8 de fevereiro', [{ nextDueOn: '2027-02-08' }], '2027-02-01'],
+  ['Mesada pausada', [{ paused: true }], '2027-01-26'],
+  ['Mesada atrasada', [{}, UNPAID], '2027-01-26'],
+  [undefined, [], '2027-01-26'],
+])("a child's tile says %s", (words, allowances, time) => {
+  expect(allowanceGlance(childWith(...allowances), instantOf(time), CATALOGUES.pt)).toBe(words);
 });
 
 test('a guardian is warned from two days before, of all that they alone owe by then', () => {

@@ -60,7 +60,7 @@ test('removal says first what ends, and leaves nothing on the removed phone', as
     phones.guardian(guardian, { path: `/child/${child.id}/guardians` }),
     phones.guardian(second),
   ]);
-  await seconds.tap(/^Luna 9 years/);
+  await seconds.tap(/^Luna Allowance/);
   await seconds.tap('Statement');
   await expect(seconds.rows).toHaveCount(1);
 

@@ -1,4 +1,12 @@
-import { saoPauloDate, scheduleDayOf, type Allowance, type Child, type Schedule } from '@pataca/domain';
+import {
+  daysBetween,
+  LAST_DAY,
+  saoPauloDate,
+  scheduleDayOf,
+  type Allowance,
+  type Child,
+  type Schedule,
+} from '@pataca/domain';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Texts } from '@/i18n/use-texts';
@@ -14,6 +22,19 @@ export function dateName(date: string, now: Date, t: Texts): string {
 
 export function allowanceRule(terms: Schedule & Pick<Allowance, 'amountCents'>, t: Texts): string {
   return `${t.format.roundMoney(terms.amountCents)} ${t.allowances.schedule[terms.every](terms.day)}`;
+}
+
+/** When the next allowance comes, in the few words that a tile has room for. */
+export function allowanceGlance(child: Child, now: Date, t: Texts): string | undefined {
+  const { soon, onWeekday, onDate, paused, unpaid } = t.allowances.glance;
+  if (child.allowances.length === 0) return undefined;
+  if (child.allowances.some(({ unpaidOn }) => unpaidOn)) return unpaid;
+  const date = promisedPayday(child, now)?.date;
+  if (!date) return paused;
+  const today = saoPauloDate(now);
+  const days = daysBetween(today, date);
+  if (days >= LAST_DAY.week) return onDate(t.format.day(parseISO(date), parseISO(today)));
+  return soon[days] ?? onWeekday(scheduleDayOf('week', date));
 }
 
 /** One line on all of a child's allowances, for a guardian. */

@@ -8,6 +8,7 @@ import { Notice } from '@/components/notice';
 import { Pill } from '@/components/pill';
 import { Touchable } from '@/components/touchable';
 import { gaps } from '@/constants/tokens';
+import { allowanceGlance } from '@/features/allowances/describe-allowance';
 import { CardStatus } from '@/features/card/components/card-status';
 import { ChildLine } from '@/features/children/components/child-line';
 import { SetupGuide } from '@/features/setup/components/setup-guide';
@@ -18,14 +19,15 @@ import { newsSeen, selectIsSeen } from '@/store/seen.slice';
 
 export function ChildTile({ child }: { child: Child }): ReactNode {
   const t = useTexts();
-  const age = ageAt(child.birthDate, useNow());
+  const now = useNow();
+  const age = ageAt(child.birthDate, now);
   const open = child.status === 'active';
   const dispatch = usePhoneDispatch();
   const ageNotice = `outgrown ${child.id}`;
   const dismissed = usePhoneState((state) => selectIsSeen(state, ageNotice));
   const details = [
-    t.children.age(age),
-    child.savedCents > 0 && t.goals.saved(t.format.money(child.savedCents)),
+    allowanceGlance(child, now, t) ?? t.children.age(age),
+    child.savedCents > 0 && t.goals.saved(t.format.roundMoney(child.savedCents)),
   ];
   return (
     <Panel gap="none" style={styles.tile}>

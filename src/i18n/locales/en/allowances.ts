@@ -47,6 +47,13 @@ export const allowances = {
   skipUnpaid: 'Skip this payment',
   movesSkip: (date: string): string =>
     `Only one date can be skipped, so skipping this one brings back ${date}.`,
+  glance: {
+    soon: ['Allowance today', 'Allowance tomorrow'],
+    onWeekday: (day: number): string => `Allowance on ${WEEKDAYS[day - 1]}`,
+    onDate: (date: string): string => `Allowance on ${date}`,
+    paused: 'Allowance paused',
+    unpaid: 'Allowance not paid yet',
+  },
   short: {
     allowance: (name: string): string => `Your balance doesn't cover ${name}'s allowance`,
     bonus: (name: string): string => `Your balance doesn't cover ${name}'s bonus`,

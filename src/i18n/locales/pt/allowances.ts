@@ -1,14 +1,10 @@
 import type * as en from '../en';
 
-const EVERY_WEEKDAY = [
-  'toda segunda',
-  'toda terça',
-  'toda quarta',
-  'toda quinta',
-  'toda sexta',
-  'todo sábado',
-  'todo domingo',
-];
+const WEEKDAYS = ['Segunda', 'Terça', 'Quarta', 'Quinta', 'Sexta', 'Sábado', 'Domingo'];
+
+const weekday = (day: number): string => `${WEEKDAYS[day - 1]}`.toLowerCase();
+/** Only those two days are masculine. */
+const isWeekend = (day: number): boolean => day > 5;
 
 export const allowances: typeof en.allowances = {
   title: 'Mesada',
@@ -20,10 +16,10 @@ export const allowances: typeof en.allowances = {
   repeat: 'Repetir como mesada',
   every: { week: 'Toda semana', month: 'Todo mês' },
   day: 'Dia',
-  weekdays: ['Segunda', 'Terça', 'Quarta', 'Quinta', 'Sexta', 'Sábado', 'Domingo'],
+  weekdays: WEEKDAYS,
   shortWeekdays: ['seg', 'ter', 'qua', 'qui', 'sex', 'sáb', 'dom'],
   schedule: {
-    week: (day) => `${EVERY_WEEKDAY[day - 1]}`,
+    week: (day) => `${isWeekend(day) ? 'todo' : 'toda'} ${weekday(day)}`,
     month: (day) => `todo dia ${day === 1 ? '1º' : day}`,
   },
   shortMonths: (day) => `Nos meses sem dia ${day}, ela é paga no último dia.`,
@@ -55,6 +51,13 @@ export const allowances: typeof en.allowances = {
     `Seu saldo no banco não cobriu ${amount} em ${date}. Vamos pagar assim que o dinheiro entrar, se for antes de ${nextDate}.`,
   skipUnpaid: 'Pular este pagamento',
   movesSkip: (date) => `Só dá para pular uma data. Se pular esta, a de ${date} volta a valer.`,
+  glance: {
+    soon: ['Mesada hoje', 'Mesada amanhã'],
+    onWeekday: (day) => `Mesada ${isWeekend(day) ? 'no' : 'na'} ${weekday(day)}`,
+    onDate: (date) => `Mesada em ${date}`,
+    paused: 'Mesada pausada',
+    unpaid: 'Mesada atrasada',
+  },
   short: {
     allowance: (name) => `Seu saldo não cobre a mesada de ${name}`,
     bonus: (name) => `Seu saldo não cobre o prêmio de ${name}`,
