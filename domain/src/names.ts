@@ -9,7 +9,7 @@ type Names<Thing extends string> = Record<Language, Record<Thing, string>>;
 
 /** Credits that are known by what they are for, and not by who sent them. */
 export const CREDIT_NAMES: Names<'allowance' | 'task' | 'bonus'> = {
-  pt: { allowance: 'Mesada', task: 'Tarefa', bonus: 'Bônus do cofrinho' },
+  pt: { allowance: 'Mesada', task: 'Tarefa', bonus: 'Prêmio do cofrinho' },
   en: { allowance: 'Allowance', task: 'Task', bonus: 'Savings bonus' },
 };
 
