@@ -44,7 +44,7 @@ export const goals: typeof en.goals = {
     example: (bonus, held) =>
       `No dia 1º, uma meta com ${held} ganha ${bonus} do saldo no banco. O prêmio para quando ela é alcançada.`,
     next: (amount, date) => `${amount} em ${date}, pelo que tem hoje`,
-    paidBy: (payer) => `Pago por ${payer}`,
+    paidBy: (payer) => `Quem paga é ${payer}`,
     unpaid: (amount, date) => `O prêmio de ${amount}, de ${date}, ainda não foi pago.`,
     waitsForBalance: 'Ele sai assim que seu saldo no banco cobrir o valor.',
   },
@@ -159,7 +159,7 @@ export const piggy: typeof en.piggy = {
     coming: (amount) => `Cresce ${amount} no dia 1º`,
     ifSaved: 'O que você guardar cresce no dia 1º',
     late: 'Seu prêmio atrasou',
-    from: (guardian) => `Prêmio de ${guardian} por guardar`,
+    from: (guardian) => `${guardian} dá esse prêmio por guardar`,
   },
   amount: {
     save: { title: 'Guardar', tooMuch: (most) => `Dá para guardar até ${most}.` },

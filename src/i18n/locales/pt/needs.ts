@@ -4,7 +4,7 @@ export const needs: typeof en.needs = {
   title: 'Precisa de você',
   askedForMoney: (name) => `${name} pediu dinheiro`,
   declined: (name) => `${name} não conseguiu pagar`,
-  explained: (name) => `${name} contou o que comprou`,
+  explained: (name) => `${name} explicou uma compra`,
   cardReady: (name) => `${name} tem um cartão para ativar`,
   cardReadyDetail: 'Quando ele estiver com você',
   more: (count) => `Mostrar mais ${count}`,

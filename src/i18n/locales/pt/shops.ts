@@ -23,7 +23,7 @@ export const shops: typeof en.shops = {
     unknown: 'Atualize o Pataca para ver.',
   },
   passStillHolds: (amount, time) =>
-    `Uma compra de até ${amount} foi liberada e ainda pode ser feita até ${time}.`,
+    `Uma compra de até ${amount} foi liberada e ainda pode ser feita até as ${time}.`,
   action: { allow: 'Liberar sempre', block: 'Bloquear loja', remove: 'Tirar a regra' },
   command: {
     allow: (shop, name) => `Liberar sempre “${shop}” para ${name}`,
