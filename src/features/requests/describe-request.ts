@@ -50,8 +50,8 @@ export function storyOf(
   return {
     title: nickname && titleNaming ? titleNaming(nickname) : title,
     detail:
-      paid && kind !== 'goal'
-        ? t.requests.gotLess(t.format.money(amountCents), t.format.money(paid))
+      paid && (kind === 'money' || kind === 'task' || kind === 'withdraw')
+        ? t.requests.gotLess[kind](t.format.money(amountCents), t.format.money(paid))
         : detail,
   };
 }

@@ -67,7 +67,12 @@ export const requests = {
   cancel: { label: 'Cancel request', question: 'Cancel this request?', yes: 'Yes, cancel it' },
   isNew: 'New',
   stories,
-  gotLess: (asked: string, paid: string): string => `You asked for ${asked} and got ${paid}.`,
+  gotLess: {
+    money: (asked: string, paid: string): string => `You asked for ${asked} and got ${paid}.`,
+    task: (worth: string, paid: string): string => `It is worth ${worth}, and this time you earned ${paid}.`,
+    withdraw: (asked: string, freed: string): string =>
+      `You asked for ${asked} and can spend ${freed} of it.`,
+  },
   says: {
     howMuch: 'How much do you want to ask for? Tap the notes and coins.',
     asking: (amount: string): string => `You are asking for ${amount}.`,

@@ -58,7 +58,11 @@ export const requests: typeof en.requests = {
     unknown: { title: 'Tem novidade', detail: 'Peça para um adulto atualizar o Pataca para ver.' },
     cancelled: { title: 'Pedido cancelado', detail: 'Este pedido não vale mais.' },
   },
-  gotLess: (asked, paid) => `Você pediu ${asked} e ganhou ${paid}.`,
+  gotLess: {
+    money: (asked, paid) => `Você pediu ${asked} e ganhou ${paid}.`,
+    task: (worth, paid) => `A tarefa vale ${worth}, e desta vez você ganhou ${paid}.`,
+    withdraw: (asked, freed) => `Você pediu para tirar ${asked} e pode gastar ${freed}.`,
+  },
   says: {
     howMuch: 'Quanto você quer pedir? Toque nas notas e nas moedas.',
     asking: (amount) => `Você está pedindo ${amount}.`,

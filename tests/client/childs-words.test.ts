@@ -1,0 +1,15 @@
+import { expect, test } from 'vitest';
+
+import { storyOf } from '@/features/requests/describe-request';
+import { CATALOGUES } from '@/i18n/use-texts';
+
+test.each([
+  ['money', 'You asked for R$3.00 and got R$2.00.'],
+  ['task', 'It is worth R$3.00, and this time you earned R$2.00.'],
+  ['withdraw', 'You asked for R$3.00 and can spend R$2.00 of it.'],
+  ['goal', 'You can start saving for it.'],
+])('a yes for less to a request of kind %s says what really happened', (kind, detail) => {
+  const onServer = { kind, amountCents: 300, approvedAmountCents: 200 };
+  const request = { ...onServer, standing: 'approved', onServer };
+  expect(storyOf(request, { guardians: [] }, CATALOGUES.en).detail).toBe(detail);
+});
