@@ -52,7 +52,7 @@ export const till = {
   minutesLeft: (minutes: number): string =>
     minutes === 1 ? 'You have 1 minute' : `You have ${minutes} minutes`,
   stillShort: (amount: string): string => `You still need ${amount}`,
-  stillShortDetail: 'This purchase is allowed, but it costs more than you have.',
+  stillShortDetail: 'This purchase is allowed, but it costs more than you have to spend.',
   timeIsUp: 'The time ran out',
   timeIsUpDetail: 'That yes was only for a little while.',
   paid: 'It worked!',

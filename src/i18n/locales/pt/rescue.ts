@@ -51,7 +51,7 @@ export const till: typeof en.till = {
   worksNow: 'Agora seu cartão paga esta compra.',
   minutesLeft: (minutes) => (minutes === 1 ? 'Você tem 1 minuto' : `Você tem ${minutes} minutos`),
   stillShort: (amount) => `Ainda faltam ${amount}`,
-  stillShortDetail: 'A compra foi liberada, mas custa mais do que você tem.',
+  stillShortDetail: 'A compra foi liberada, mas custa mais do que você tem para gastar.',
   timeIsUp: 'O tempo acabou',
   timeIsUpDetail: 'Aquele sim valia só por um tempinho.',
   paid: 'Deu certo!',
