@@ -110,6 +110,17 @@ test('one confirmation pays several tasks, and each says how it ended', async ({
   expect((await child.state()).balanceCents).toBe(2600);
 });
 
+test('a decline does not come up over a child who is photographing a task', async ({ server, phones }) => {
+  const { child, tasks } = await familyWithTasks(server, { childCents: 100 });
+  const phone = await phones.child(child, { path: `/task/${tasks[0].id}` });
+  await phone.tap('Take photo');
+  await phone.seesViewfinder();
+  await child.buy(900);
+
+  await phone.sees("It didn't work this time");
+  await expect(phone.page).toHaveURL(/task/);
+});
+
 test('a claim goes on without a photo that is refused, and is let go when its task was deleted', async ({
   server,
   phones,

@@ -11,8 +11,8 @@ import { newsSeen } from '@/store/seen.slice';
 
 import { selectTillNews, type TillNews } from '../till-news';
 
-/** Here a child may be recording, aiming the camera or typing a PIN before any draft exists. */
-const FORMS = ['ask', 'wish', 'explain', 'change-pin'];
+/** Here a child may be recording, aiming the camera, counting coins or typing a PIN with no draft kept. */
+const FORMS = ['ask', 'wish', 'explain', 'task', 'save', 'withdraw', 'change-pin'];
 
 /** Brings the till screen up by itself. Over a form it shows a banner, and waits until the form is left. */
 export function TillWatch(): null {
