@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { roomSentence } from '@/features/limits/describe-limit';
 import { storyOf } from '@/features/requests/describe-request';
 import { CATALOGUES } from '@/i18n/use-texts';
 
@@ -12,4 +13,12 @@ test.each([
   const onServer = { kind, amountCents: 300, approvedAmountCents: 200 };
   const request = { ...onServer, standing: 'approved', onServer };
   expect(storyOf(request, { guardians: [] }, CATALOGUES.en).detail).toBe(detail);
+});
+
+test.each([
+  ['Lanche de novo amanhã', 'day', 500],
+  ['Lanche de novo amanhã, se chegar dinheiro', 'day', 0],
+  ['Lanche de novo quando chegar dinheiro', null, 0],
+])('with no room left, a child is promised only what will hold: %s', (words, period, availableCents) => {
+  expect(roomSentence({ cents: 0, period }, 'snack_bars', { availableCents }, CATALOGUES.pt)).toBe(words);
 });

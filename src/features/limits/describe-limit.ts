@@ -1,5 +1,14 @@
-import { byPeriod, centsLeftOf, type Category, type Child, type Limit, type LimitKind } from '@pataca/domain';
+import {
+  byPeriod,
+  centsLeftOf,
+  type Category,
+  type Child,
+  type Limit,
+  type LimitKind,
+  type Room,
+} from '@pataca/domain';
 
+import { CATEGORY_PICTURES } from '@/constants/category-pictures';
 import type { Ink } from '@/constants/tokens';
 import type { Texts } from '@/i18n/use-texts';
 
@@ -28,6 +37,20 @@ export function limitStanding(limit: Limit, { limits: words, format }: Texts): s
   if (limit.period === 'purchase') return undefined;
   if (overCents === 0) return words.usedUp;
   return overCents > 0 ? words.over(format.roundMoney(overCents)) : words.left(format.roundMoney(-overCents));
+}
+
+/** For the child: what is left, or all that has to happen before there is more. */
+export function roomSentence(
+  { cents, period }: Room,
+  category: Category | null,
+  child: Child,
+  t: Texts,
+): string {
+  const words = t.limits.forChild;
+  const place = category && t.pictures.names[CATEGORY_PICTURES[category]];
+  if (cents > 0) return words.left[period ?? 'day'](t.format.roundMoney(cents), place);
+  if (!period || period === 'purchase') return words.noMoney(place);
+  return words[child.availableCents > 0 ? 'again' : 'againWithMoney'](words.when[period], place);
 }
 
 export function limitInk(limit: Limit): Ink {

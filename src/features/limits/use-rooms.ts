@@ -11,21 +11,14 @@ import { CATEGORY_PICTURES } from '@/constants/category-pictures';
 import type { DrawingName } from '@/constants/drawings';
 import { shopExceptions } from '@/features/shops/shop-exceptions';
 import { useNow } from '@/hooks/use-now';
-import { useTexts, type Texts } from '@/i18n/use-texts';
+import { useTexts } from '@/i18n/use-texts';
 
-import { limitsOn } from './describe-limit';
+import { limitsOn, roomSentence } from './describe-limit';
 
 export interface ShownRoom extends Room {
   category: Category | null;
   picture: DrawingName;
   sentence: string;
-}
-
-function sentenceOf({ cents, period }: Room, category: Category | null, t: Texts): string {
-  const words = t.limits.forChild;
-  const place = category && t.pictures.names[CATEGORY_PICTURES[category]];
-  if (cents > 0) return words.left[period ?? 'day'](t.format.roundMoney(cents), place);
-  return period && period !== 'purchase' ? words.again(words.when[period], place) : words.noMoney(place);
 }
 
 /** The child's one number for each limited place where the card works, and last the one for all the others. */
@@ -42,6 +35,6 @@ export function useRooms(child: Child): ShownRoom[] {
   return [...open, ...(open.every(isLimited) ? [] : [null])].filter(isLimited).map((category) => {
     const room = roomToSpend(spendingRulesOf(child), category, now);
     const picture = category ? CATEGORY_PICTURES[category] : 'card';
-    return { ...room, category, picture, sentence: sentenceOf(room, category, t) };
+    return { ...room, category, picture, sentence: roomSentence(room, category, child, t) };
   });
 }

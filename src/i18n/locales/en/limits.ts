@@ -49,6 +49,7 @@ export const limits = {
     },
     when: { day: 'tomorrow', week: 'on Monday', month: 'next month' },
     again: (when: string, place: Place): string => at(place, `more ${when}`),
+    againWithMoney: (when: string, place: Place): string => at(place, `more ${when}, if money comes`),
     noMoney: (place: Place): string => at(place, 'when more money comes'),
   },
 };

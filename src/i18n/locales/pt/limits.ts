@@ -50,6 +50,7 @@ export const limits: typeof en.limits = {
     },
     when: { day: 'amanhã', week: 'na segunda', month: 'no mês que vem' },
     again: (when, place) => `${place ?? 'Cartão'} de novo ${when}`,
+    againWithMoney: (when, place) => `${place ?? 'Cartão'} de novo ${when}, se chegar dinheiro`,
     noMoney: (place) => `${place ?? 'Cartão'} de novo quando chegar dinheiro`,
   },
 };
