@@ -40,17 +40,16 @@ export type StatementQuery = z.infer<typeof statementQuery>;
 export const totalsQuery = childQuery.extend({ from, to });
 export type TotalsQuery = z.infer<typeof totalsQuery>;
 
-export const exportQuery = totalsQuery.extend({ format: z.enum(EXPORT_FORMATS) }).superRefine(
-  (period, context) => {
+export const exportQuery = totalsQuery.extend({ format: z.enum(EXPORT_FORMATS) }).refine(
+  (period) => {
     const days = daysBetween(period.from.toISOString(), period.to.toISOString());
-    if (days <= 0 || days > LONGEST_EXPORT_DAYS)
-      context.addIssue({
-        code: 'custom',
-        path: ['to'],
-        message: `Expected a time after from, by at most ${LONGEST_EXPORT_DAYS} days`,
-      });
+    return days > 0 && days <= LONGEST_EXPORT_DAYS;
   },
-  { when: ({ issues }) => issues.length === 0 },
+  {
+    path: ['to'],
+    error: `Expected a time after from, by at most ${LONGEST_EXPORT_DAYS} days`,
+    when: ({ issues }) => issues.length === 0,
+  },
 );
 
 export const pageQuery = z.object({ before: wholeNumber.optional(), limit });

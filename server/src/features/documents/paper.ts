@@ -25,10 +25,10 @@ export interface Style {
   right?: boolean;
 }
 
-const { resolve } = createRequire(import.meta.url);
-const EMOJI_FONT = resolve('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf');
-const WIDER_FONT = resolve('@expo-google-fonts/manrope/500Medium/Manrope_500Medium.ttf');
-const BRAND_FONT = resolve('@expo-google-fonts/manrope/800ExtraBold/Manrope_800ExtraBold.ttf');
+const require = createRequire(import.meta.url);
+const EMOJI_FONT = require.resolve('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf');
+const WIDER_FONT = require.resolve('@expo-google-fonts/manrope/500Medium/Manrope_500Medium.ttf');
+const BRAND_FONT = require.resolve('@expo-google-fonts/manrope/800ExtraBold/Manrope_800ExtraBold.ttf');
 
 /** Every reader has Helvetica, which is quick to set but knows only Western Europe's letters. */
 const RUNS = /(?<western>[ -~\xa0-\xff€‘’“”–—…•]+)|(?<emoji>(?:[^\P{Emoji}\0-\xff]|\u200d)+)|./gu;
