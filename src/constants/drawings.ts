@@ -60,6 +60,7 @@ import unicorn from '@lobehub/fluent-emoji-3d/assets/1f984.webp';
 import fox from '@lobehub/fluent-emoji-3d/assets/1f98a.webp';
 import dinosaur from '@lobehub/fluent-emoji-3d/assets/1f996.webp';
 import drink from '@lobehub/fluent-emoji-3d/assets/1f9c3.webp';
+import grownUp from '@lobehub/fluent-emoji-3d/assets/1f9d1.webp';
 import toy from '@lobehub/fluent-emoji-3d/assets/1f9f8.webp';
 import broom from '@lobehub/fluent-emoji-3d/assets/1f9f9.webp';
 import laundry from '@lobehub/fluent-emoji-3d/assets/1f9fa.webp';
@@ -162,6 +163,7 @@ const SIGNS = {
   device,
   search,
   people,
+  grownUp,
   trash,
   send,
   edit,

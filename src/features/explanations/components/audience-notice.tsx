@@ -43,7 +43,7 @@ export function AudienceNotice({ kind }: { kind: FileKind }): ReactNode {
           <Icon name="next" ink="blue" />
           {guardians.map(({ id, nickname }) => (
             <Column key={id} centred>
-              <Drawing name="hello" size={44} />
+              <Drawing name="grownUp" size={44} />
               <AppText kind="smallStrong">{nickname}</AppText>
             </Column>
           ))}

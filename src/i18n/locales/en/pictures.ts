@@ -42,6 +42,7 @@ export const pictures = {
     send: 'Send',
     night: 'Night',
     edit: 'Write',
+    grownUp: 'Grown-up',
     people: "Who's there?",
     search: 'Nothing here',
   } satisfies Record<DrawingName, string>,

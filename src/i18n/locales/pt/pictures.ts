@@ -42,6 +42,7 @@ export const pictures: typeof en.pictures = {
     send: 'Enviar',
     night: 'Noite',
     edit: 'Escrever',
+    grownUp: 'Adulto',
     people: 'Quem está aí?',
     search: 'Nada por aqui',
   },
