@@ -27,6 +27,7 @@ export const CORE_DATA: ChildData[] = [
       allowedCategories: [],
       limits: [],
       passes: [],
+      rulesSeries: null,
     },
   }),
   childData(Guardianships, { erasure: { nickname: null } }),
