@@ -71,6 +71,15 @@ test('Home warns of a balance that will not cover Monday, and the child waits wi
   const [phone, childs] = [await phones.guardian(guardian, saturday), await phones.child(child, saturday)];
   await phone.sees('Monday, 1 February · R$5.00 short');
   await childs.sees('Allowance in 2 nights');
+  const [amount, detail] = await Promise.all(
+    ['R$50.00', 'Allowance on Monday'].map((words) =>
+      phone
+        .button(/^Luna R\$/)
+        .getByText(words)
+        .boundingBox(),
+    ),
+  );
+  expect(amount.y + amount.height).toBeLessThanOrEqual(detail.y + 1);
 
   await goTo('2027-02-01');
   await phone.sees('Not paid yet · R$5.00 short');

@@ -71,7 +71,7 @@ test('check 11: three taps block the card, the child sees it, and a purchase is 
   phones,
 }) => {
   const { guardians, childs, pay } = await familyAtTheTill({ server, phones });
-  for (const name of [/^Luna 9 years/, 'Card', 'Block']) await guardians.tap(name);
+  for (const name of [/^Luna R\$/, 'Card', 'Block']) await guardians.tap(name);
   await guardians.confirm();
   await expect(childs.balance).toContainText('Card blocked');
   await expect(childs.heading('Where I can use it')).toBeHidden();

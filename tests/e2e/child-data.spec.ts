@@ -36,7 +36,7 @@ test('an older account asks for consent once, and its holder takes a copy, close
   const copy = unzipSync(await readFile(await (await download).path()));
   expect(Object.keys(copy)).toContain(`${audioPath.replace('/uploads', 'voice')}.m4a`);
 
-  for (const name of ['Back', /^Luna 9 years/, 'Edit account', 'Close account']) await phone.tap(name);
+  for (const name of ['Back', /^Luna R\$/, 'Edit account', 'Close account']) await phone.tap(name);
   await expect(phone.toggle('Erase voices and photos')).toBeChecked();
   await phone.tap('Close account');
   await phone.confirm();

@@ -33,7 +33,7 @@ test('a second guardian joins by code, and what they do is signed on every phone
 
   await holders.launch('/requests');
   await holders.sees('Livro');
-  await seconds.tap(/^Luna 9 years/);
+  await seconds.tap(/^Luna R\$/);
   await expect(seconds.button('Take back')).toBeDisabled();
   await seconds.sees("Only Marina, the account's holder, can do this.");
   await paulo.post(`/requests/${request.id}/decision`, { decision: 'approve' });
@@ -60,7 +60,7 @@ test('removal says first what ends, and leaves nothing on the removed phone', as
     phones.guardian(guardian, { path: `/child/${child.id}/guardians` }),
     phones.guardian(second),
   ]);
-  await seconds.tap(/^Luna Allowance/);
+  await seconds.tap(/^Luna R\$/);
   await seconds.tap('Statement');
   await expect(seconds.rows).toHaveCount(1);
 

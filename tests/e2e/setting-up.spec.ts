@@ -80,7 +80,7 @@ test('check 1: a child of 9 is added with R$0.00, and a pairing code is shown', 
   await phone.tap('Regenerate');
   await expect(code).not.toHaveText(first);
   await phone.tap('Pair later');
-  await expect(phone.button(/^Luna 9 years/)).toContainText(/9 years old.*R\$0\.00/);
+  await expect(phone.button(/^Luna R\$/)).toContainText(/R\$0\.00.*9 years old/);
   expect((await guardian.get('/children')).children[0].birthDate).toBe(bornYearsAgo(9));
 });
 

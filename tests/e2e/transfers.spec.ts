@@ -92,7 +92,7 @@ test('a short balance says so and keeps the form for a correction', async ({ ser
 test("money is taken back from the child's page", async ({ server, phones }) => {
   const { guardian } = await newFamily(server, { childCents: 50_000 });
   const phone = await phones.guardian(guardian);
-  await phone.tap(/^Luna 9 years/);
+  await phone.tap(/^Luna R\$/);
   await phone.tap('Take back');
   await phone.keys('450');
   await phone.tap('Confirm');

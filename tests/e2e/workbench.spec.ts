@@ -18,7 +18,7 @@ test('one button opens both phones on the demo family, and another on an empty o
   const [guardians, childs] = ['guardian', 'child'].map((role) => page.frameLocator(`[name=${role}]`));
   async function startDemo() {
     await tap('Sign both phones in to the demo family');
-    await expect(guardians.getByRole('button', { name: /^Luna 9 years/ })).toBeVisible();
+    await expect(guardians.getByRole('button', { name: /^Luna R\$/ })).toBeVisible();
     await expect(childs.getByTestId('balance')).toContainText('R$50');
   }
 

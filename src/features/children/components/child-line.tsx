@@ -19,19 +19,21 @@ export function ChildLine({
   amount?: string;
 }): ReactNode {
   return (
-    <Row spread>
-      <Row style={styles.who}>
-        <Avatar child={child} />
-        <Column style={styles.words}>
-          <AppText kind="heading">{child.firstName}</AppText>
-          <AppText kind="detail" ink="quiet">
-            {detail}
+    <Row>
+      <Avatar child={child} />
+      <Column grow>
+        <Row spread gap="sm">
+          <AppText kind="heading" style={styles.name}>
+            {child.firstName}
           </AppText>
-        </Column>
-      </Row>
-      {amount !== undefined && <Amount size="card">{amount}</Amount>}
+          {amount !== undefined && <Amount size="card">{amount}</Amount>}
+        </Row>
+        <AppText kind="detail" ink="quiet">
+          {detail}
+        </AppText>
+      </Column>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ who: { flexGrow: 1, maxWidth: '100%' }, words: { flexShrink: 1 } });
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });
