@@ -48,6 +48,7 @@ function PaymentNews({ claim, stage, command }: Payment): ReactNode {
   );
   // A command forgets this reason when a balance rises, as the child's does when their other tasks are paid.
   const problem = command?.problem ?? (isShort ? 'insufficient_balance' : undefined);
+  const paid = t.format.money(claim.approvedAmountCents ?? 0);
   switch (stage) {
     case 'open':
     case 'sending':
@@ -65,10 +66,10 @@ function PaymentNews({ claim, stage, command }: Payment): ReactNode {
         />
       );
     case 'paid':
-      return <Notice icon="check" text={words.paid(t.format.money(claim.approvedAmountCents ?? 0))} />;
+      return <Notice icon="check" text={words.paid(paid)} />;
     case 'closed':
       if (claim.status !== 'approved') return <RequestOutcome {...claim} />;
-      return <Notice ink="quiet" text={words.paidByOther(nicknameOf(child, t, claim.decidedBy))} />;
+      return <Notice ink="quiet" text={words.paidByOther(nicknameOf(child, t, claim.decidedBy), paid)} />;
   }
 }
 

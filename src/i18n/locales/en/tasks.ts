@@ -65,7 +65,8 @@ export const tasks = {
     shortBalance: 'This is more than your bank balance.',
     adjust: 'Pay less or reply',
     paid: (amount: string): string => `You paid ${amount}`,
-    paidByOther: (guardian: string): string => `${guardian} already paid this. Nothing left your balance.`,
+    paidByOther: (guardian: string, amount: string): string =>
+      `${guardian} already paid ${amount}. Nothing left your balance.`,
     notPaid: 'Not paid',
     tally: {
       paid: (count: number, amount: string): string => `${count} paid: ${amount}`,

@@ -68,7 +68,7 @@ export const tasks: typeof en.tasks = {
     shortBalance: 'Isso passa do seu saldo no banco.',
     adjust: 'Valor ou recado',
     paid: (amount) => `Você pagou ${amount}`,
-    paidByOther: (guardian) => `${guardian} já pagou esta. Nada saiu do seu saldo.`,
+    paidByOther: (guardian, amount) => `${guardian} já pagou ${amount}. Nada saiu do seu saldo.`,
     notPaid: 'Não foi paga',
     tally: {
       paid: (count, amount) => `${counted(count, 'paga', 'pagas')}: ${amount}`,

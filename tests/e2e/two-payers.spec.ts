@@ -1,0 +1,14 @@
+import { test } from '../support/phones';
+import { newSaver } from '../support/saver';
+import { addGuardian } from '../support/second-guardian';
+
+test('a task that the other guardian pays meanwhile says how much they paid', async ({ server, phones }) => {
+  const { guardian, child, addTask, ask, approve } = await newSaver(server);
+  const second = await addGuardian(server, child);
+  const { request } = await ask('task', { taskId: (await addTask()).id });
+  const phone = await phones.guardian(guardian, { path: '/tasks-done' });
+  await phone.sees('Approve and send R$3.00');
+
+  await approve(request, { amountCents: 200 }, second);
+  await phone.sees('Papai already paid R$2.00. Nothing left your balance.');
+});
