@@ -1,6 +1,7 @@
 import { MAX_ALLOWANCES, type Allowance, type Child } from '@pataca/domain';
 import type { ReactNode } from 'react';
 
+import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Panel, Row } from '@/components/layout';
 import { ListAction, ListItem } from '@/components/list-item';
@@ -8,6 +9,7 @@ import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Pill } from '@/components/pill';
 import { Spotlight } from '@/components/spotlight';
+import { useHoldersOnly } from '@/features/children/holder';
 import { nicknameOf } from '@/features/children/nickname-of';
 import { useCommand } from '@/features/commands/use-command';
 import { OnlineButton } from '@/features/sync/components/online-button';
@@ -25,6 +27,7 @@ function AllowanceCard({ allowance, child }: { allowance: Allowance; child: Chil
   const t = useTexts();
   const now = useNow();
   const ending = useCommand();
+  const holdersOnly = useHoldersOnly(child);
   const ownId = usePhoneState(({ family }) => family.guardian?.id);
   const { id, guardianId, note, goalId, savePercent, skipOn, unpaidOn } = allowance;
   const isOwn = guardianId === ownId;
@@ -34,13 +37,8 @@ function AllowanceCard({ allowance, child }: { allowance: Allowance; child: Chil
     emblem: { icon: 'repeat', ink: payday ? 'accent' : 'quiet' },
     title: allowanceRule(allowance, t),
     detail:
-      [
-        note,
-        goal && t.allowances.saving.gist(savePercent, goal.name),
-        !isOwn && t.allowances.paidBy(nicknameOf(child, t, guardianId)),
-      ]
-        .filter(Boolean)
-        .join(' · ') || undefined,
+      [note, goal && t.allowances.saving.gist(savePercent, goal.name)].filter(Boolean).join(' · ') ||
+      undefined,
   } as const;
 
   function end(): void {
@@ -71,7 +69,12 @@ function AllowanceCard({ allowance, child }: { allowance: Allowance; child: Chil
           />
         )}
       </Row>
-      {!isOwn && child.guardians.some((guardian) => guardian.holder && guardian.id === ownId) && (
+      {!isOwn && (
+        <AppText kind="detail" ink="quiet">
+          {t.allowances.paidBy(nicknameOf(child, t, guardianId))}
+        </AppText>
+      )}
+      {!isOwn && !holdersOnly && (
         <OnlineButton look="danger" icon="stop" label={t.allowances.end} {...ending.button} onPress={end} />
       )}
       {ending.sheet}

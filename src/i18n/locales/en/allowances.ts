@@ -32,7 +32,7 @@ export const allowances = {
   howItIsPaid: 'It leaves your bank balance at 06:00, São Paulo time.',
   confirm: 'Confirm',
   next: (date: string): string => `Next: ${date}`,
-  paidBy: (nickname: string): string => `Paid by ${nickname}`,
+  paidBy: (nickname: string): string => `Only ${nickname}, who pays it, can change it.`,
   skip: 'Skip',
   unskip: 'Undo',
   skipped: 'Skipped',
