@@ -67,6 +67,7 @@ test('Home warns of a balance that will not cover Monday, and the child waits wi
     bankCents: 6500,
   });
   await addAllowance();
+  for (const cents of [100, 200, 300]) await child.ask(cents);
   const saturday = { before: on('2027-01-30') };
   const [phone, childs] = [await phones.guardian(guardian, saturday), await phones.child(child, saturday)];
   await phone.sees('Monday, 1 February · R$5.00 short');

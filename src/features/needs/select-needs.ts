@@ -22,9 +22,9 @@ const cardNeeds: NeedSource = (state, t) =>
 /** In the order that Home shows them. */
 const SOURCES: NeedSource[] = [
   signInNeeds,
+  allowanceNeeds,
   requestNeeds,
   taskNeeds,
-  allowanceNeeds,
   cardNeeds,
   consentNeeds,
   declineNeeds,
