@@ -66,7 +66,7 @@ test('offline savings wait in view and stop at what there is, and one that no lo
   const phone = await phones.child(family.child);
   await expect(phone.balance).toContainText(/To spendR\$12R\$5 saved/);
   await phone.tap(/^Bicicleta/);
-  await phone.sees('Your family put it in');
+  await phone.sees('Marina put it in');
   await phone.setOffline(true);
   await phone.choose('R$10');
   await phone.tap('Save R$10');

@@ -19,6 +19,7 @@ CREATE TABLE goal_moves (
   "goalId" uuid NOT NULL REFERENCES goals,
   "childId" uuid NOT NULL,
   "amountCents" bigint NOT NULL CHECK ("amountCents" <> 0),
+  "guardianId" uuid,
   "createdAt" timestamptz NOT NULL,
   PRIMARY KEY (id, origin)
 );

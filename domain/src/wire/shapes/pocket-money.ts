@@ -48,6 +48,7 @@ export const goalMoveSchema = z.object({
   id: z.string(),
   amountCents: z.int(),
   origin: orUnknown(MOVE_ORIGINS),
+  guardianId: z.string().nullable().default(null),
   createdAt: instant,
 });
 export type GoalMove = z.infer<typeof goalMoveSchema>;

@@ -36,5 +36,7 @@ export const GoalMoves = defineModel('goal_moves', {
   goalId: uuid,
   childId: uuid,
   amountCents: bigint,
+  /** Who made it, when its origin is `guardian`. */
+  guardianId: nullable(uuid),
   createdAt: instant,
 });

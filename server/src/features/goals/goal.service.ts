@@ -40,7 +40,14 @@ export class GoalService {
   move(caller: Caller, goalId: string, input: GoalMoveInput): Promise<Child> {
     const once = { scope: 'goal move', call: { ...input, goalId } };
     return changeOnce(this.core, caller, childOfGoal(goalId), once, async (account) =>
-      moveSavings(account, await findOpenGoal(account, goalId), input.amountCents, 'guardian', input.id),
+      moveSavings(
+        account,
+        await findOpenGoal(account, goalId),
+        input.amountCents,
+        'guardian',
+        input.id,
+        caller.guardianId,
+      ),
     );
   }
 
@@ -66,10 +73,11 @@ export class GoalService {
       ),
     );
     const { rows, nextBefore } = pageOf(newest, limit, ({ position }) => position);
-    const moves = rows.map(({ id, amountCents, origin, createdAt }) => ({
+    const moves = rows.map(({ id, amountCents, origin, guardianId, createdAt }) => ({
       id,
       amountCents,
       origin,
+      guardianId,
       createdAt: createdAt.toISOString(),
     }));
     return { moves, nextBefore };

@@ -33,6 +33,7 @@ export function moveSavings(
   amountCents: number,
   origin: MoveOrigin,
   id: string = randomUUID(),
+  guardianId: string | null = null,
 ): void {
   if (amountCents === 0) return;
   requireHeld(goal, -amountCents);
@@ -50,6 +51,7 @@ export function moveSavings(
     goalId: goal.id,
     childId: child.id,
     amountCents,
+    guardianId,
     createdAt: booking.now,
   });
 }

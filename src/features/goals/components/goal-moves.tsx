@@ -1,4 +1,4 @@
-import type { GoalMove, GoalMovePage } from '@pataca/domain';
+import type { Child, GoalMove, GoalMovePage } from '@pataca/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +11,7 @@ import { ListItem } from '@/components/list-item';
 import { Sayable } from '@/components/sayable';
 import { Section } from '@/components/section';
 import type { Glyph } from '@/constants/icons';
+import { nicknameOf } from '@/features/children/nickname-of';
 import { useFetched } from '@/hooks/use-fetched';
 import { useNow } from '@/hooks/use-now';
 import { useTexts, type Texts } from '@/i18n/use-texts';
@@ -31,17 +32,18 @@ function loadMoves(goalId: string, before?: number): Thunk<Promise<GoalMovePage>
   return (_dispatch, _getState, { api }) => api.goalMoves(goalId, { before, limit: PAGE });
 }
 
-function titleOf({ origin, amountCents }: GoalMove, childName: string, t: Texts): string {
+function titleOf({ origin, amountCents, guardianId }: GoalMove, child: Child, t: Texts): string {
   const { origins } = t.goals.moves;
-  if (origin === 'guardian') return amountCents > 0 ? origins.guardianIn : origins.guardianOut;
-  if (origin === 'request') return amountCents > 0 ? origins.requestIn(childName) : origins.requestOut;
+  if (origin === 'guardian')
+    return origins[amountCents > 0 ? 'guardianIn' : 'guardianOut'](nicknameOf(child, t, guardianId));
+  if (origin === 'request') return amountCents > 0 ? origins.requestIn(child.firstName) : origins.requestOut;
   return origins[origin];
 }
 
-function MoveRow({ move, childName }: { move: GoalMove; childName: string }): ReactNode {
+function MoveRow({ move, child }: { move: GoalMove; child: Child }): ReactNode {
   const t = useTexts();
   const day = t.format.day(move.createdAt, useNow());
-  const title = titleOf(move, childName, t);
+  const title = titleOf(move, child, t);
   const saved = move.amountCents > 0;
   return (
     <Sayable says={[day, `${title}: ${t.format.money(Math.abs(move.amountCents))}`]}>
@@ -76,7 +78,7 @@ function MovesFrom({ goal, child, before }: GoalProps & { before?: number }): Re
   return (
     <>
       {data.moves.map((move) => (
-        <MoveRow key={move.id} move={move} childName={child.firstName} />
+        <MoveRow key={move.id} move={move} child={child} />
       ))}
       {data.nextBefore !== null &&
         (showsMore ? (

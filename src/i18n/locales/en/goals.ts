@@ -95,8 +95,8 @@ export const goals = {
     offline: 'Shown when you are back online',
     more: 'Show more',
     origins: {
-      guardianIn: 'Put in by a guardian',
-      guardianOut: 'Taken out by a guardian',
+      guardianIn: (guardian: string): string => `${guardian} put it in`,
+      guardianOut: (guardian: string): string => `${guardian} took it out`,
       requestIn: (name: string): string => `${name} saved`,
       requestOut: 'Freed on request',
       allowance: 'From the allowance',
@@ -117,8 +117,7 @@ export const goalsForChild: typeof goals = {
     ...goals.moves,
     origins: {
       ...goals.moves.origins,
-      guardianIn: 'Your family put it in',
-      guardianOut: 'Your family took it out for you',
+      guardianOut: (guardian) => `${guardian} took it out for you`,
       requestIn: () => 'You saved',
       requestOut: 'You took it out',
       allowance: 'From your allowance',

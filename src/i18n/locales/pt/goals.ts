@@ -92,8 +92,8 @@ export const goals: typeof en.goals = {
     offline: 'Aparece quando a internet voltar',
     more: 'Mostrar mais',
     origins: {
-      guardianIn: 'Guardado por um responsável',
-      guardianOut: 'Tirado por um responsável',
+      guardianIn: (guardian) => `${guardian} guardou`,
+      guardianOut: (guardian) => `${guardian} tirou`,
       requestIn: (name) => `${name} guardou`,
       requestOut: 'Liberado a pedido',
       allowance: 'Da mesada',
@@ -115,8 +115,7 @@ export const goalsForChild: typeof en.goals = {
     title: 'O que entrou e saiu',
     origins: {
       ...goals.moves.origins,
-      guardianIn: 'Sua família guardou',
-      guardianOut: 'Sua família tirou para você',
+      guardianOut: (guardian) => `${guardian} tirou para você`,
       requestIn: () => 'Você guardou',
       requestOut: 'Você tirou',
       allowance: 'Da sua mesada',
