@@ -31,6 +31,8 @@ export interface Pass extends AtAShop {
   entryId: string;
   amountCents: number;
   expiresAt: string;
+  /** Who gave it. */
+  guardianId: string | null;
 }
 
 export function isSameTill(one: Till, other: Till): boolean {

@@ -86,7 +86,7 @@ test("a guardian allows the shop from the decline, unasked, and it comes up on t
   });
   await guardians.tap('Allow and send R$5.40');
   await guardians.confirm();
-  await childs.sees('Your card can pay for this now.');
+  await childs.sees('Marina said yes. Use your card once more.');
   await childs.tap('Done');
   await expect(childs.button(/^You can try again!.*Brinquedos Pião/)).toBeVisible();
   await guardians.sees('Luna can try again');

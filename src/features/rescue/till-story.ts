@@ -39,7 +39,8 @@ export function tillStory(
       detail: till.paidDetail(t.format.money(-paid.amountCents)),
     };
   if (!obstacle) {
-    const detail = approval ? till.allowedBy(nicknameOf(child, t, approval.decidedBy)) : till.worksNow;
+    const giverId = passFor(child.passes, purchase, now)?.guardianId ?? approval?.decidedBy;
+    const detail = giverId ? till.allowedBy(nicknameOf(child, t, giverId)) : till.worksNow;
     return { stage: 'clear', icon: 'card', ink: 'moneyIn', title: till.tryAgain, detail };
   }
   if (request && (isOpen(request) || request.standing === 'declined')) {

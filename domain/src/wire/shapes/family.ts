@@ -59,6 +59,7 @@ const passSchema = tillSchema.extend({
   country: z.string(),
   amountCents: z.int(),
   expiresAt: instant,
+  guardianId: z.string().nullable().default(null),
 });
 
 const sentChildSchema = z.object({

@@ -35,7 +35,7 @@ export async function declineToPass(account: ChildAccount, entryId: string): Pro
 export async function givePass(
   account: ChildAccount,
   declined: PurchaseRecord,
-  { id, scope }: { id: string; scope?: PassScope | null },
+  { id, guardianId, scope }: { id: string; guardianId: string; scope?: PassScope | null },
 ): Promise<void> {
   if (scope === 'always') {
     account.reviseRules({});
@@ -52,6 +52,7 @@ export async function givePass(
     channel,
     amountCents,
     expiresAt: addMinutes(now, PASS_MINUTES).toISOString(),
+    guardianId,
   };
   const elsewhere = livePasses(account.child.passes, now).filter((other) => shopKey(other) !== shopKey(pass));
   account.change({ passes: [...elsewhere, pass] });

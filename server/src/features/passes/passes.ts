@@ -32,7 +32,7 @@ async function passUnasked({ ledger, accounts }: Core, caller: Caller, input: Pa
       const unpaid = payUpTo({ ...declined, id: asked?.id ?? null }, { bank, account, cents: amountCents });
       if (unpaid) return unpaid;
       outcome.store();
-      await givePass(account, declined, input);
+      await givePass(account, declined, { ...input, guardianId });
       if (asked)
         settleRequests(
           account,

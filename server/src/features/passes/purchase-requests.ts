@@ -40,11 +40,10 @@ export const purchaseRequests = (links: Links): KindRules<'purchase'> => ({
   answer: {
     approvedCents: (_request, approval) => approval.amountCents,
     async approve(answer) {
-      const { account, request, approval } = answer;
+      const { bank, account, request, approval } = answer;
       const declined = await purchaseOfEntry(account, found(request.entryId));
-      return (
-        payUpTo(request, answer) ?? givePass(account, declined, { id: request.id, scope: approval.scope })
-      );
+      const terms = { id: request.id, guardianId: bank.guardian.id, scope: approval.scope };
+      return payUpTo(request, answer) ?? givePass(account, declined, terms);
     },
   },
 });
