@@ -38,6 +38,7 @@ test.each([
   ['Mesada amanhã', [{}], '2027-01-31 23:59'],
   ['Mesada hoje', [{}], '2027-02-01 05:59'],
   ['Mesada em 8 de fevereiro', [{ nextDueOn: '2027-02-08' }], '2027-02-01'],
+  ['Mesada em 1º de fevereiro', [{}], '2027-01-25'],
   ['Mesada pausada', [{ paused: true }], '2027-01-26'],
   ['Mesada atrasada', [{}, UNPAID], '2027-01-26'],
   [undefined, [], '2027-01-26'],

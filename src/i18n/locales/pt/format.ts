@@ -5,9 +5,10 @@ import { createFormats } from '../../formats';
 
 export const format = createFormats({
   language: 'pt',
-  locale: ptBR,
+  // Only a month's first day is said as an ordinal.
+  locale: { ...ptBR, localize: { ...ptBR.localize, ordinalNumber: (day) => (day === 1 ? '1º' : `${day}`) } },
   today: 'Hoje',
   yesterday: 'Ontem',
-  patterns: { day: "d 'de' MMMM", dayOfYear: "d 'de' MMMM 'de' yyyy", monthOfYear: "MMMM 'de' yyyy" },
+  patterns: { day: "do 'de' MMMM", dayOfYear: "do 'de' MMMM 'de' yyyy", monthOfYear: "MMMM 'de' yyyy" },
   countries: names.countries,
 });
