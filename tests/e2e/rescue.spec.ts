@@ -165,3 +165,17 @@ test('an approval whose effects the phone has not read yet is not offered again'
   await phone.tap('Retry');
   await phone.sees('Luna can try again');
 });
+
+test('blocking a shop says, before the PIN and after, that its pass still holds', async ({
+  server,
+  phones,
+}) => {
+  const { guardian, decline, pass } = await newDeclinedChild(server);
+  await pass(decline);
+  const phone = await phones.guardian(guardian, { path: `/entry/${decline.id}` });
+  await phone.tap('Block shop');
+  await expect(phone.page.getByRole('dialog')).toContainText('up to R$29.90');
+  await phone.confirm();
+  await phone.sees('Blocked');
+  await phone.sees(/up to R\$29\.90/);
+});

@@ -32,9 +32,13 @@ export function ShopRulePanel({ child, shop }: { child: Child; shop: ShopInView 
     isAdultOnly(mcc),
   );
 
+  const passHolds =
+    pass && t.shops.passStillHolds(t.format.money(pass.amountCents), t.format.time(pass.expiresAt));
+
   function offer(rule: ShopRule | null): ReactNode {
     const command = ruleShop(child.id, shop, rule);
-    const confirm = { title: `${command.label(t, child.firstName)}?`, detail: t.shops.means[rule ?? 'none'] };
+    const detail = [t.shops.means[rule ?? 'none'], rule === 'block' && passHolds].filter(Boolean).join(' ');
+    const confirm = { title: `${command.label(t, child.firstName)}?`, detail };
     return (
       <Button
         grow
@@ -57,13 +61,7 @@ export function ShopRulePanel({ child, shop }: { child: Child; shop: ShopInView 
         title={t.shops.standing[standing]}
         detail={t.shops.means[standing]}
       />
-      {pass && standing === 'block' && (
-        <Notice
-          icon="clock"
-          ink="waiting"
-          text={t.shops.passStillHolds(t.format.money(pass.amountCents), t.format.time(pass.expiresAt))}
-        />
-      )}
+      {passHolds && standing === 'block' && <Notice icon="clock" ink="waiting" text={passHolds} />}
       <ProblemNotice problem={problem} />
       {offline && !problem && (
         <AppText kind="detail" ink="quiet" centred>
