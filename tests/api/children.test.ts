@@ -83,6 +83,7 @@ test('a code typed in lower case with a hyphen pairs one phone only', async () =
       id: expect.any(String),
       deviceLabel: 'Galaxy A15',
       pairedAt: expect.any(String),
+      pairedBy: (await guardian.get('/me')).guardian.id,
       lastUsedAt: expect.any(String),
     },
   ]);
