@@ -15,6 +15,7 @@ export interface AccountRow {
 export abstract class Account<Row extends AccountRow> {
   /** The revision that this booking's changes carry. */
   readonly revision: number;
+  private readonly changes: Partial<Row> = {};
 
   constructor(
     readonly booking: Booking,
@@ -26,9 +27,20 @@ export abstract class Account<Row extends AccountRow> {
 
   abstract get announcement(): Announcement;
 
+  get isChanged(): boolean {
+    return this.row.revision === this.revision;
+  }
+
   /** With no fields it only raises the revision, as any other write of the booking would. */
   change(fields: Partial<Omit<Row, keyof AccountRow>> = {}): void {
     this.write(givenFields(fields));
+  }
+
+  /** The booking calls this last, so that all the changes make one write. */
+  writeToBooking(): void {
+    const fields = { revision: this.revision, ...this.changes };
+    this.booking.update(this.model, { id: this.row.id } as Partial<Row>, fields);
+    this.booking.announce(this.announcement);
   }
 
   protected moveBalance(amountCents: number, { mayOverdraw = false } = {}): number {
@@ -41,8 +53,7 @@ export abstract class Account<Row extends AccountRow> {
   }
 
   private write(fields: object): void {
-    const changed = { revision: this.revision, ...fields } as Partial<Row>;
-    this.row = { ...this.row, ...changed };
-    this.booking.update(this.model, { id: this.row.id } as Partial<Row>, changed);
+    Object.assign(this.changes, fields);
+    this.row = { ...this.row, ...fields, revision: this.revision };
   }
 }

@@ -109,11 +109,9 @@ export class Booking extends Writes {
 
   /** Raises and announces the revision of every account that was read, so that no caller can forget to. */
   toCommit(): Commit | null {
-    if (this.writes.length === 0) return this.toCheck();
-    for (const account of [...this.children.values(), ...this.guardians.values()]) {
-      account.change();
-      this.announce(account.announcement);
-    }
+    const accounts = [...this.children.values(), ...this.guardians.values()];
+    if (this.writes.length === 0 && !accounts.some(({ isChanged }) => isChanged)) return this.toCheck();
+    for (const account of accounts) account.writeToBooking();
     return { restsOn: this.restsOn, writes: this.writes, announcements: this.announcements };
   }
 

@@ -34,10 +34,13 @@ export class PostgresDatabase implements Database {
   }
 
   async read<Result>(query: Query<Result>): Promise<Result> {
-    const { sql, values } = new ReadSql(query.plan);
-    let reader = this.readers.get(sql);
-    if (!reader) this.readers.set(sql, (reader = grouped((group) => this.readGroup(sql, group))));
-    return query.decode(await reader(values));
+    const statement = new ReadSql(query.plan);
+    let reader = this.readers.get(statement.outline);
+    if (!reader) {
+      const { outline, sql } = statement;
+      this.readers.set(outline, (reader = grouped((group) => this.readGroup(sql, group))));
+    }
+    return query.decode(await reader(statement.values));
   }
 
   readonly commit = grouped((group: readonly Commit[]) => this.commitGroup(group));

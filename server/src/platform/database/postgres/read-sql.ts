@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-import type { Condition, Fields, Operator, Plan, Source } from '../plan';
+import type { Condition, Fields, Operator, Plan, Source, Table } from '../plan';
 
 const SIGNS: Record<Operator, string> = {
   eq: '=',
@@ -20,8 +20,10 @@ const SIGNS: Record<Operator, string> = {
  * It has subqueries and no joins: they run only for the rows found, and leave the planner nothing to get wrong.
  */
 export class ReadSql {
-  readonly sql: string;
+  /** The statement less its lists of columns: enough to tell it from any other, and much quicker to look up. */
+  readonly outline: string;
   readonly values: Record<string, unknown> = {};
+  private readonly tablesRead: Table[] = [];
   private readonly declarations: string[] = [];
   /** The sources that enclose the one being written. Each takes its alias from its depth. */
   private readonly enclosing: Source[] = [];
@@ -29,8 +31,15 @@ export class ReadSql {
   constructor(plan: Plan) {
     const result = this.expression(plan);
     const declarations = this.declarations.join(', ') || 'unused int';
-    this.sql = `SELECT ${result} AS result
+    this.outline = `SELECT ${result} AS result
       FROM ROWS FROM (json_to_recordset($1) AS (${declarations})) WITH ORDINALITY given ORDER BY ordinality`;
+  }
+
+  get sql(): string {
+    return this.tablesRead.reduce(
+      (sql, { name, readable }) => sql.replace(`<${name}>`, `"${readable.join('","')}"`),
+      this.outline,
+    );
   }
 
   private expression(plan: Plan): string {
@@ -51,7 +60,8 @@ export class ReadSql {
       const groups = plan.by.map((_field, index) => index + 1).join() || '()';
       return asList(`SELECT ${[...this.named(plan.by), ...totals].join()} ${from} GROUP BY ${groups}`);
     }
-    const columns = [`"${plan.source.table.readable.join('","')}"`, ...this.named(plan.fields)];
+    this.tablesRead.push(plan.source.table);
+    const columns = [`<${plan.source.table.name}>`, ...this.named(plan.fields)];
     const rows = `SELECT ${columns.join()} ${from}`;
     return plan.kind === 'all' ? asList(rows) : `SELECT to_json(r) FROM (${rows} LIMIT 1) r`;
   }
