@@ -20,7 +20,7 @@ export interface Seat {
 /** Kept in both stores, so that after losing either one the app still finds, and wipes, what the other holds. */
 const storedSeatCount = storedValue('seats', z.int().min(1));
 
-export const isVacant = ({ store }: Seat): boolean => store.getState().session.role === null;
+const isVacant = ({ store }: Seat): boolean => store.getState().session.role === null;
 
 /** The first seat has no prefix, so a phone that was only ever one person's needs no moving. */
 function phoneOfSeat(device: Phone, number: number): Phone {

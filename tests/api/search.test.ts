@@ -1,6 +1,6 @@
 import { CATEGORIES, foldText, passesFilter } from '@pataca/domain';
 import { SearchBlocks } from '@pataca/server/features/search/search.model';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { newFamily, newId, times } from '../support/api';
