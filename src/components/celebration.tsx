@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
@@ -49,6 +49,8 @@ function Confetto({ index, progress }: { index: number; progress: SharedValue<nu
 /** A burst of coins and confetti over its parent, with a haptic tap, once as it appears. Not under reduced motion. */
 export function Celebration({ onEnd }: { onEnd?: () => void }): ReactNode {
   const [playing, setPlaying] = useState(!useReducedMotion());
+  // The pieces are slow to mount, so the news that they celebrate is drawn first.
+  const hasPieces = useDeferredValue(playing, false);
   const progress = useSharedValue(0);
   const end = useEffectEvent(() => onEnd?.());
   useEffect(() => {
@@ -60,7 +62,7 @@ export function Celebration({ onEnd }: { onEnd?: () => void }): ReactNode {
   }, [playing, progress]);
 
   return (
-    playing && (
+    hasPieces && (
       <View aria-hidden testID="celebration" style={[StyleSheet.absoluteFill, styles.sky]}>
         {Array.from({ length: PIECES }, (_, index) => (
           <Confetto key={index} index={index} progress={progress} />
