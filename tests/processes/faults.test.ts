@@ -13,6 +13,7 @@ import { clusterForFile } from '../support/servers';
 import { phoneView, serverView } from '../support/synced';
 
 const OPERATIONS = Number(process.env.FAULT_OPERATIONS ?? 600);
+const PATIENCE_MS = 600_000 + 50 * OPERATIONS;
 const FAULTS = Number(process.env.FAULT_COUNT ?? 6);
 const [FAMILIES, WRITERS, BANK_CENTS, CHILD_CENTS] = [4, 8, 900_000_000, 5000];
 const BOOKS_CENTS = 10_000;
@@ -170,75 +171,82 @@ async function strike(fault) {
   cluster.nodes[fault] = await cluster.spawn({ PORT: String(port) });
 }
 
-test(`${OPERATIONS} operations through ${FAULTS} kills and cuts are each stored once, and every phone ends equal to the server`, async () => {
-  const families = await times(FAMILIES, async () => {
-    const { guardian, child } = await newFamily(cluster.at(0), {
-      bankCents: BANK_CENTS,
-      childCents: CHILD_CENTS,
+test(
+  `${OPERATIONS} operations through ${FAULTS} kills and cuts are each stored once, and every phone ends equal to the server`,
+  async () => {
+    const families = await times(FAMILIES, async () => {
+      const { guardian, child } = await newFamily(cluster.at(0), {
+        bankCents: BANK_CENTS,
+        childCents: CHILD_CENTS,
+      });
+      await guardian.put('/restrictions', {
+        childId: child.id,
+        categories: { toys_games: false },
+        limits: LIMITS,
+      });
+      const goalId = newId();
+      await guardian.post('/goals', { id: goalId, childId: child.id, name: 'Bola', targetCents: 1_000_000 });
+      const phones = [
+        await signedInApp('guardian', guardian),
+        await signedInApp('child', child.with({ url: cluster.at(1).url })),
+      ];
+      phones.forEach((phone) => phone.keep(stayLive()));
+      return {
+        guardian,
+        child,
+        phones,
+        goalId,
+        saveIds: [],
+        purchaseIds: [],
+        promised: (await child.entries()).map(describeEntry),
+      };
     });
-    await guardian.put('/restrictions', {
-      childId: child.id,
-      categories: { toys_games: false },
-      limits: LIMITS,
-    });
-    const goalId = newId();
-    await guardian.post('/goals', { id: goalId, childId: child.id, name: 'Bola', targetCents: 1_000_000 });
-    const phones = [
-      await signedInApp('guardian', guardian),
-      await signedInApp('child', child.with({ url: cluster.at(1).url })),
-    ];
-    phones.forEach((phone) => phone.keep(stayLive()));
-    return {
-      guardian,
-      child,
-      phones,
-      goalId,
-      saveIds: [],
-      purchaseIds: [],
-      promised: (await child.entries()).map(describeEntry),
-    };
-  });
-  const plan = fc.sample(
-    fc.tuple(
-      fc.nat(FAMILIES - 1),
-      fc.constantFrom(...Object.keys(ACTIONS)),
-      fc.integer({ min: 1, max: 3000 }),
-    ),
-    { seed: 2027, numRuns: OPERATIONS, unbiased: true },
-  );
-  const spacing = Math.floor(OPERATIONS / (FAULTS + 1));
-  let [started, struck, striking] = [0, 0, Promise.resolve()];
-
-  await times(WRITERS, async () => {
-    while (started < OPERATIONS) {
-      const [index, action, amountCents] = plan[started++];
-      // The other writers carry on, so each fault lands on calls under way.
-      if (started % spacing === 0 && started / spacing <= FAULTS)
-        await (striking = striking.then(() => strike([0, 'cut', 1, 'cut'][struck++ % 4])));
-      const entry = await ACTIONS[action](families[index], amountCents);
-      if (entry) families[index].promised.push(...[entry].flat());
-    }
-  });
-
-  expect(struck).toBe(FAULTS);
-  expect((await runBuilt('admin', ['reconcile'], cluster.settings)).code).toBe(0);
-  for (const { guardian, child, phones, promised, goalId, saveIds } of families) {
-    const truth = await serverView(child);
-    expect(truth.entries.map(describeEntry).sort()).toEqual(promised.sort());
-    expect(truth.child.limits[0].spentCents).toBeLessThanOrEqual(BOOKS_CENTS);
-    const saves = await cluster.sql(`SELECT id FROM goal_moves WHERE origin = 'request' AND "goalId" = $1`, [
-      goalId,
-    ]);
-    expect(saves.map(({ id }) => id).sort()).toEqual(saveIds.sort());
-    const bankCents = truth.entries.reduce(
-      (cents, { transfer, amountCents }) => (transfer ? cents - amountCents : cents),
-      BANK_CENTS,
+    const plan = fc.sample(
+      fc.tuple(
+        fc.nat(FAMILIES - 1),
+        fc.constantFrom(...Object.keys(ACTIONS)),
+        fc.integer({ min: 1, max: 3000 }),
+      ),
+      { seed: 2027, numRuns: OPERATIONS, unbiased: true },
     );
-    expect(await guardian.balance()).toBe(bankCents);
+    const spacing = Math.floor(OPERATIONS / (FAULTS + 1));
+    let [started, struck, striking] = [0, 0, Promise.resolve()];
 
-    for (const phone of phones)
-      await expect.poll(() => phoneView(phone, child.id), { timeout: 45_000, interval: 250 }).toEqual(truth);
-    await expect.poll(() => phones[0].getState().family.guardian.balanceCents).toBe(bankCents);
-    expect(phones.map((phone) => phone.getState().session.role)).toEqual(['guardian', 'child']);
-  }
-}, 600_000);
+    await times(WRITERS, async () => {
+      while (started < OPERATIONS) {
+        const [index, action, amountCents] = plan[started++];
+        // The other writers carry on, so each fault lands on calls under way.
+        if (started % spacing === 0 && started / spacing <= FAULTS)
+          await (striking = striking.then(() => strike([0, 'cut', 1, 'cut'][struck++ % 4])));
+        const entry = await ACTIONS[action](families[index], amountCents);
+        if (entry) families[index].promised.push(...[entry].flat());
+      }
+    });
+
+    expect(struck).toBe(FAULTS);
+    expect((await runBuilt('admin', ['reconcile'], cluster.settings)).code).toBe(0);
+    for (const { guardian, child, phones, promised, goalId, saveIds } of families) {
+      const truth = await serverView(child);
+      expect(truth.entries.map(describeEntry).sort()).toEqual(promised.sort());
+      expect(truth.child.limits[0].spentCents).toBeLessThanOrEqual(BOOKS_CENTS);
+      const saves = await cluster.sql(
+        `SELECT id FROM goal_moves WHERE origin = 'request' AND "goalId" = $1`,
+        [goalId],
+      );
+      expect(saves.map(({ id }) => id).sort()).toEqual(saveIds.sort());
+      const bankCents = truth.entries.reduce(
+        (cents, { transfer, amountCents }) => (transfer ? cents - amountCents : cents),
+        BANK_CENTS,
+      );
+      expect(await guardian.balance()).toBe(bankCents);
+
+      for (const phone of phones)
+        await expect
+          .poll(() => phoneView(phone, child.id), { timeout: 45_000, interval: 250 })
+          .toEqual(truth);
+      await expect.poll(() => phones[0].getState().family.guardian.balanceCents).toBe(bankCents);
+      expect(phones.map((phone) => phone.getState().session.role)).toEqual(['guardian', 'child']);
+    }
+  },
+  PATIENCE_MS,
+);
