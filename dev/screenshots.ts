@@ -19,9 +19,10 @@ const [luna, teo] = await server.services.accounts.children({ guardianId, childI
 const PICTURES: [name: string, child: Child | undefined, path: string, colorScheme: 'light' | 'dark'][] = [
   ['child-home', teo, '/', 'light'],
   ['ask', teo, '/ask?cents=1200', 'light'],
+  ['goal', teo, `/goal/${teo?.goals[0]?.id}`, 'light'],
   ['statement', luna, '/statement', 'dark'],
-  ['card', luna, '/my-card', 'light'],
   ['guardian-home', undefined, '/', 'light'],
+  ['limits', undefined, `/child/${teo?.id}/restrictions`, 'light'],
 ];
 
 for (const [name, child, path, colorScheme] of PICTURES) {
