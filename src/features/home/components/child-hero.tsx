@@ -52,7 +52,8 @@ export function ChildHero({ child }: { child: Child }): ReactNode {
         </>
       ) : (
         <Row gap="sm" wrap style={styles.foot}>
-          {savings} {status}
+          {savings}
+          {status}
           <View style={styles.animal}>
             <Avatar child={child} size={ANIMAL} />
           </View>
