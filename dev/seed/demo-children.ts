@@ -41,7 +41,7 @@ export const DEMO_CHILDREN: DemoChild[] = [
     last4: '4821',
     pocketMoney: {
       allowance: { amountCents: 6000, savePercent: 0, nightsAway: 1 },
-      goal: { name: 'Patins novos', targetCents: 18_000, picture: 'sport' },
+      goal: { name: 'Bola oficial', targetCents: 18_000, picture: 'sport' },
       saves: [
         { daysAgo: 38, amountCents: 2000 },
         { daysAgo: 19, amountCents: 2500 },
@@ -86,7 +86,7 @@ export const DEMO_CHILDREN: DemoChild[] = [
       {
         daysAgo: 40,
         amountCents: 8000,
-        reason: 'Patins novos',
+        reason: 'Bola oficial',
         picture: 'sport',
         reply: 'Vamos juntar um pouco toda semana?',
       },
