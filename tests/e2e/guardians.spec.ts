@@ -103,3 +103,24 @@ test('a new sign-in needs the guardian, who ends it from My phones', async ({ se
   await phone.sees(/tap Report lost/);
   await phone.sees(/^0800/);
 });
+
+test('a guardian sees who blocked the card, changed its rules and disputed a charge', async ({
+  server,
+  phones,
+}) => {
+  const { guardian, child } = await newFamily(server, { childCents: 5000 });
+  const paulo = await addGuardian(server, child, 'Dad');
+  await child.buy(800);
+  const [entry] = await child.entries();
+  await paulo.post('/disputes', { id: newId(), entryId: entry.id, reason: 'not_recognised' });
+  await paulo.post('/card/block', { cardId: child.cardId });
+  await guardian.put('/restrictions', { childId: child.id, allowAbroad: true });
+
+  const phone = await phones.guardian(guardian, { path: `/child/${child.id}/card` });
+  await phone.sees('Last changed by Dad.');
+  await phone.launch(`/child/${child.id}/restrictions`);
+  await phone.sees('Marina made the last change to the card or its rules.');
+  await phone.launch(`/entry/${entry.id}`);
+  await phone.sees('Disputed by');
+  await phone.sees('Dad');
+});

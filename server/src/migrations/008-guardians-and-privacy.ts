@@ -2,8 +2,11 @@ export const guardiansAndPrivacy = `
 ALTER TABLE children
   ADD "consentedAt" timestamptz,
   ADD "consentedBy" uuid REFERENCES guardians,
+  ADD "rulesChangedBy" uuid,
   ADD "mediaErasedAt" timestamptz,
   ADD "erasedAt" timestamptz CHECK ("erasedAt" IS NULL OR status = 'closed');
+ALTER TABLE cards ADD "changedBy" uuid;
+ALTER TABLE disputes ADD "guardianId" uuid;
 ALTER TABLE guardians ADD "lastSignInAt" timestamptz;
 
 CREATE TABLE invitations (

@@ -30,6 +30,8 @@ export const cardSchema = z.object({
   state: orUnknown(CARD_STATES),
   last4: z.string().nullable(),
   nameOnCard: z.string(),
+  /** The guardian who put it in this state. */
+  changedBy: z.string().nullable().default(null),
   updatedAt: instant,
 });
 export type Card = z.infer<typeof cardSchema>;
@@ -78,6 +80,7 @@ const sentChildSchema = z.object({
   revision: z.int(),
   /** Rises with each accepted call on where or whether the card works. */
   rulesRevision: z.int().default(0),
+  rulesChangedBy: z.string().nullable().default(null),
   allowAbroad: z.boolean(),
   /** The last day on which `allowAbroad` holds. */
   abroadUntil: z.iso.date().nullable().default(null),

@@ -33,6 +33,7 @@ export type Transfer = z.infer<typeof transferSchema>;
 
 const disputeSchema = z.object({
   id: z.string(),
+  guardianId: z.string().nullable().default(null),
   reason: orUnknown(DISPUTE_REASONS),
   status: orUnknown(['open', ...DISPUTE_OUTCOMES]),
   /** The purchase costs less than when it was disputed. */

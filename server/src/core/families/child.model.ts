@@ -41,6 +41,7 @@ export const Children = defineModel('children', {
   unexplainedCount: integer,
   lastSequence: bigint,
   rulesRevision: bigint,
+  rulesChangedBy: nullable(uuid),
   /** Of the call that made that revision. */
   rulesSeries: nullable(json<RulesSeries>()),
   revision: bigint,

@@ -42,6 +42,7 @@ function ownFields(child: ChildRecord, now: Date): Partial<Child> {
     status: child.status,
     revision: child.revision,
     rulesRevision: child.rulesRevision,
+    rulesChangedBy: child.rulesChangedBy,
     ...timedRulesAt(child, now),
     categories: switchesAllowing(child.allowedCategories),
     unexplainedCount: child.unexplainedCount,

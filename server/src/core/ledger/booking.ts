@@ -59,7 +59,8 @@ export class Booking extends Writes {
       const known = this.children.get(row.id);
       if (known) return known;
       this.restsOn.push({ table: Children, id: row.id, revision: row.revision });
-      return this.keepChild(row, row.guardianIds);
+      const signerId = actor !== 'system' && actor.childId === null ? actor.guardianId : null;
+      return this.keepChild(row, row.guardianIds, signerId);
     });
   }
 
@@ -87,7 +88,7 @@ export class Booking extends Writes {
   addChild(child: ChildRecord): ChildAccount {
     this.insert(Children, child);
     this.calledAbout = child.id;
-    return this.keepChild(child, [child.holderId]);
+    return this.keepChild(child, [child.holderId], child.holderId);
   }
 
   addGuardian(guardian: GuardianRecord): GuardianAccount {
@@ -120,8 +121,8 @@ export class Booking extends Writes {
     return this.reads > 1 ? { restsOn: this.restsOn, writes: [], announcements: [] } : null;
   }
 
-  private keepChild(child: ChildRecord, guardianIds: string[]): ChildAccount {
-    const account = new ChildAccount(this, child, guardianIds);
+  private keepChild(child: ChildRecord, guardianIds: string[], signerId: string | null): ChildAccount {
+    const account = new ChildAccount(this, child, guardianIds, signerId);
     this.children.set(child.id, account);
     return account;
   }

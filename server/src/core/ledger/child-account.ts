@@ -15,6 +15,8 @@ export class ChildAccount extends Account<ChildRecord> {
     booking: Booking,
     child: ChildRecord,
     readonly guardianIds: string[],
+    /** The guardian whose call this is. Null for a child's, a partner's or due work. */
+    readonly signerId: string | null,
   ) {
     super(booking, Children, child);
   }
@@ -41,7 +43,7 @@ export class ChildAccount extends Account<ChildRecord> {
     const { rulesRevision, rulesSeries: last } = this.row;
     const followsOn = series !== null && series.id === last?.id && series.step > last.step;
     if ((seen ?? rulesRevision) !== rulesRevision && !followsOn) throw new Refusal('stale');
-    this.change({ rulesRevision: rulesRevision + 1, rulesSeries: series });
+    this.change({ rulesRevision: rulesRevision + 1, rulesSeries: series, rulesChangedBy: this.signerId });
   }
 
   countUnexplained(step: 1 | -1): void {

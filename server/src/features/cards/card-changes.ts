@@ -15,7 +15,7 @@ export function moveCard(account: ChildAccount, card: CardRecord, action: CardAc
   if (state === card.state) return card;
   account.requireOpen();
   if (state === null) throw new Refusal('card_state', `Cannot ${action} a card that is ${card.state}`);
-  const moved = { ...card, state, updatedAt: account.booking.now };
+  const moved = { ...card, state, changedBy: account.signerId, updatedAt: account.booking.now };
   account.booking.save(Cards, moved);
   notifyIssuer(account.booking, card.id, { type: 'card.changed', state, revision: account.revision });
   return moved;

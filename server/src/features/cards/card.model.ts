@@ -10,6 +10,7 @@ export const Cards = defineModel('cards', {
   state: choice<CardState>(),
   last4: nullable(text),
   nameOnCard: text,
+  changedBy: nullable(uuid),
   createdAt: instant,
   updatedAt: instant,
 });

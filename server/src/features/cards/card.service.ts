@@ -33,6 +33,7 @@ async function orderCard(account: ChildAccount, id: string): Promise<CardRecord>
     state: 'requested',
     last4: null,
     nameOnCard: child.firstName.toUpperCase(),
+    changedBy: account.signerId,
     createdAt: booking.now,
     updatedAt: booking.now,
   };

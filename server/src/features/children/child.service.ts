@@ -62,6 +62,7 @@ function openAccount({ booking, guardian }: GuardianAccount, input: NewChildInpu
     unexplainedCount: 0,
     lastSequence: 0,
     rulesRevision: 0,
+    rulesChangedBy: null,
     rulesSeries: null,
     revision: 0,
     createdAt,

@@ -7,6 +7,7 @@ export const Disputes = defineModel('disputes', {
   id: key(uuid),
   childId: uuid,
   purchaseId: uuid,
+  guardianId: nullable(uuid),
   /** What the purchase cost when it was disputed. */
   amountCents: bigint,
   reason: choice<DisputeReason>(),

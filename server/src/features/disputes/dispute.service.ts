@@ -24,6 +24,7 @@ function openDispute(
     id,
     childId: child.id,
     purchaseId: purchase.id,
+    guardianId: account.signerId,
     amountCents,
     reason,
     note,

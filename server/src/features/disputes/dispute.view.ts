@@ -4,8 +4,15 @@ import type { DisputeRecord } from './dispute.model';
 
 /** The child sees this too, so the guardian's note is left out. */
 export function disputeView(
-  { id, reason, status, createdAt, amountCents }: DisputeRecord,
+  { id, guardianId, reason, status, createdAt, amountCents }: DisputeRecord,
   chargedCents: number,
 ): Dispute {
-  return { id, reason, status, refunded: chargedCents < amountCents, createdAt: createdAt.toISOString() };
+  return {
+    id,
+    guardianId,
+    reason,
+    status,
+    refunded: chargedCents < amountCents,
+    createdAt: createdAt.toISOString(),
+  };
 }

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { ProblemNotice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Shortcuts, type Shortcut } from '@/components/shortcuts';
+import { Signature } from '@/features/children/components/signature';
 import { CommandNotices, useUnseenCommands } from '@/features/commands/components/command-notices';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useOfflineReason } from '@/features/sync/use-offline-reason';
@@ -67,6 +68,7 @@ export function CardControlScreen({ child }: { child: Child }): ReactNode {
     >
       <CardFace child={child} />
       {child.card && <CardProgress state={child.card.state} />}
+      <Signature child={child} guardianId={child.card?.changedBy} sentence={t.guardians.cardChangedBy} />
       {hasNews ? <CommandNotices subjects={subjects} /> : <ProblemNotice problem={problem} />}
       <Shortcuts items={[...actions.slice(0, -1), restrictions, ...actions.slice(-1)]} />
       <CardPlaces child={child} />

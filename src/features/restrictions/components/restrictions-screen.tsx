@@ -9,6 +9,7 @@ import { ListAction, type SwitchProps } from '@/components/list-item';
 import { Notice, ProblemNotice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { gaps } from '@/constants/tokens';
+import { Signature } from '@/features/children/components/signature';
 import { CommandNotices, useUnseenCommands } from '@/features/commands/components/command-notices';
 import { OverallLimits } from '@/features/limits/components/overall-limits';
 import { useChildNow } from '@/features/limits/use-child-now';
@@ -23,7 +24,7 @@ import { AbroadSection } from './abroad-section';
 import { CategoryRow } from './category-row';
 
 export function RestrictionsScreen({ child: stored }: { child: Child }): ReactNode {
-  const { restrictions: words, commands, setup } = useTexts();
+  const { restrictions: words, commands, guardians, setup } = useTexts();
   const child = useChildNow(stored);
   // The suggestion outstays the first switch, or the rows would move under the guardian's thumb.
   const [beganWithNothing] = useState(allowedCategories(child.categories).length === 0);
@@ -78,6 +79,7 @@ export function RestrictionsScreen({ child: stored }: { child: Child }): ReactNo
       </Panel>
       <ShopList child={child} />
       <AbroadSection child={child} {...switchFor('abroad')} />
+      <Signature child={child} guardianId={child.rulesChangedBy} sentence={guardians.rulesChangedBy} />
       <Notice icon="shield" text={words.adultOnly} />
       {sheet}
     </Page>

@@ -30,6 +30,7 @@ export function EntryFacts({ entry, child }: { entry: Entry; child: Child }): Re
       <Facts
         facts={[
           [labels.account, isGuardian && child.firstName],
+          [t.guardians.disputedBy, signerOf(child, t, entry.purchase?.dispute?.guardianId)],
           [t.guardians.sentBy, entry.kind === 'transfer_in' && signerOf(child, t, transfer?.guardianId)],
           [transfers.when, format.dateAndTime(entry.occurredAt)],
           [transfers.note, isGuardian && transfer?.note],

@@ -1,6 +1,9 @@
 export const guardians = {
   title: 'Guardians',
   you: (nickname: string): string => `${nickname} (you)`,
+  cardChangedBy: (name: string): string => `Last changed by ${name}.`,
+  rulesChangedBy: (name: string): string => `${name} made the last change to the card or its rules.`,
+  disputedBy: 'Disputed by',
   holder: 'Holder of the account',
   invited: 'Joined by invitation',
   holdersOnly: (holder: string): string => `Only ${holder}, the account's holder, can do this.`,

@@ -3,6 +3,9 @@ import type * as en from '../en';
 export const guardians: typeof en.guardians = {
   title: 'Responsáveis',
   you: (nickname) => `${nickname} (você)`,
+  cardChangedBy: (name) => `${name} fez a última mudança.`,
+  rulesChangedBy: (name) => `${name} fez a última mudança no cartão ou nas regras.`,
+  disputedBy: 'Quem contestou',
   holder: 'Titular da conta',
   invited: 'Entrou por convite',
   holdersOnly: (holder) => `Só ${holder}, titular da conta, pode fazer isso.`,
