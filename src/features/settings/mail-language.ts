@@ -15,10 +15,11 @@ import { storedValue } from '@/store/stored-value';
 const storedToldChoice = storedValue('mail-language', z.enum([...LANGUAGES, 'unsure']).nullable());
 
 function tellChoice(): Thunk {
-  return async (_dispatch, getState, { api, phone }) => {
+  return async (_dispatch, getState, { api, phone, save }) => {
     const state = getState();
     const { chosen } = state.language;
     if (!selectIsGuardian(state) || chosen === (await storedToldChoice.read(phone.storage))) return;
+    await save('language');
     await storedToldChoice.write(phone.storage, 'unsure');
     await api.setLanguage(selectLanguage(state));
     await storedToldChoice.write(phone.storage, chosen);
