@@ -137,7 +137,7 @@ test('a child of 13 brings a notice, and the account is renamed and then closed 
   await phone.sees(/^Caio is now 1[34]\./);
   await phone.tap('Dismiss');
   await expect(phone.text(/^Caio is now/)).toBeHidden();
-  await phone.tap(/^Caio 1[34] years/);
+  await phone.tap(/^Caio R\$70\.00 1[34] years/);
   await phone.tap('Edit account');
   await expect(phone.field('Birth date')).toHaveValue(`31/12/${year - 14}`);
   await phone.field('First name').fill('Caio José');
