@@ -1,8 +1,13 @@
 import type { ProblemCode } from '@/api/problem';
 import type { Glyph } from '@/constants/icons';
 import type { Ink } from '@/constants/tokens';
-import type { Texts } from '@/i18n/use-texts';
+import { CATALOGUES, type Texts } from '@/i18n/use-texts';
 import type { TrackedCommand } from '@/store/commands.slice';
+import { selectChild } from '@/store/family.selectors';
+import { selectLanguage } from '@/store/language.slice';
+import type { PhoneState } from '@/store/root-reducer';
+
+import type { Command } from './command';
 
 const LOOKS: Record<TrackedCommand['stage'], { icon: Glyph; ink: Ink }> = {
   sending: { icon: 'clock', ink: 'waiting' },
@@ -11,6 +16,10 @@ const LOOKS: Record<TrackedCommand['stage'], { icon: Glyph; ink: Ink }> = {
   done: { icon: 'check', ink: 'accent' },
   failed: { icon: 'alert', ink: 'danger' },
 };
+
+export function labelOf({ label, childId }: Pick<Command, 'label' | 'childId'>, state: PhoneState): string {
+  return label(CATALOGUES[selectLanguage(state)], selectChild(state, childId)?.firstName ?? '');
+}
 
 export function problemOfCommand({ stage, problem }: TrackedCommand): ProblemCode | undefined {
   return stage === 'checking' || stage === 'unconfirmed' ? stage : problem;

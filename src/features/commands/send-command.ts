@@ -1,14 +1,12 @@
 import type { Child, Entry, Guardian, MoneyRequest, RulesSeries } from '@pataca/domain';
 
 import type { ProblemCode } from '@/api/problem';
-import { CATALOGUES } from '@/i18n/use-texts';
 import { commandsTracked, isSettled, selectCommands, type TrackedCommand } from '@/store/commands.slice';
-import { selectChild } from '@/store/family.selectors';
 import { received } from '@/store/family.slice';
-import { selectLanguage } from '@/store/language.slice';
 import type { Thunk } from '@/store/phone-store';
 
 import type { Command, Outcome } from './command';
+import { labelOf } from './describe-command';
 import { readState, settleCall } from './settle-call';
 import { showsResult } from './shows-result';
 
@@ -35,10 +33,9 @@ function track<Reply>(
 ): Thunk<void> {
   return (dispatch, getState) => {
     const state = getState();
-    const words = label(CATALOGUES[selectLanguage(state)], selectChild(state, childId)?.firstName ?? '');
     const commands = [
       ...selectCommands(state).filter((earlier) => carries.includes(earlier.subject)),
-      { subject, childId, label: words, leaves, removes },
+      { subject, childId, label: labelOf({ label, childId }, state), leaves, removes },
     ];
     dispatch(commandsTracked(commands.map((command) => ({ ...command, ...call, stage: 'sending' }))));
   };

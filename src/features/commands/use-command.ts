@@ -1,22 +1,24 @@
 import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useStore } from 'react-redux';
 
 import type { ProblemCode } from '@/api/problem';
-import { useConfirmation } from '@/features/lock/use-confirmation';
+import { useConfirmation, type Question } from '@/features/lock/use-confirmation';
 import { useIsMounted } from '@/hooks/use-is-mounted';
 import { useIsStillIn } from '@/hooks/use-is-still-in';
 import { useProblem, type ShownProblem } from '@/hooks/use-problem';
 import { commandsDismissed, selectCommand, successSeen } from '@/store/commands.slice';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import type { PhoneState } from '@/store/root-reducer';
 
 import type { Command } from './command';
-import { problemOfCommand } from './describe-command';
+import { labelOf, problemOfCommand } from './describe-command';
 import { sendCommand } from './send-command';
 import { useAnnouncer } from './use-announcer';
 
 interface SendOptions<Reply> {
-  /** The question over the PIN pad, for a call that needs confirmation. */
-  confirm?: { title: string; detail?: string };
+  /** Asks for the PIN first. The question is the command's label, unless this gives another `title`. */
+  confirm?: true | Partial<Question>;
   /** Lets a second command go under the same confirmation, by handing it this as `pinHash`. */
   onConfirmed?: (pinHash: string) => void;
   pinHash?: string;
@@ -37,6 +39,7 @@ export interface CommandSender extends ShownProblem {
 /** Sends commands from a screen, which shows `problem`. Once the screen is left, a toast and Home tell the rest. */
 export function useCommand(): CommandSender {
   const announce = useAnnouncer();
+  const store = useStore<PhoneState>();
   const dispatch = usePhoneDispatch();
   const confirmation = useConfirmation();
   const navigation = useNavigation();
@@ -75,7 +78,8 @@ export function useCommand(): CommandSender {
     command: Command<Reply>,
     { confirm, onConfirmed, pinHash: confirmed, onDone }: SendOptions<Reply>,
   ): Promise<boolean> {
-    const pinHash = confirm ? await confirmation.confirm(confirm) : confirmed;
+    const question = { title: `${labelOf(command, store.getState())}?`, ...(confirm !== true && confirm) };
+    const pinHash = confirm ? await confirmation.confirm(question) : confirmed;
     if (pinHash === null) return false;
     if (pinHash) onConfirmed?.(pinHash);
     setSent({ subject: command.subject, onDone });

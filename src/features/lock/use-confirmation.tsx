@@ -9,7 +9,7 @@ import { usePhoneDispatch } from '@/store/hooks';
 import { IdentityCheck } from './components/identity-check';
 import { confirmationHash } from './pin.service';
 
-interface Question {
+export interface Question {
   title: string;
   detail?: string;
 }

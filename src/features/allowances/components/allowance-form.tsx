@@ -21,7 +21,7 @@ import { Panel, Row } from '@/components/layout';
 import { ProblemNotice } from '@/components/notice';
 import { Page } from '@/components/page';
 import type { Command } from '@/features/commands/command';
-import { useCommand, type CommandSender } from '@/features/commands/use-command';
+import { useCommand } from '@/features/commands/use-command';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useOfflineReason } from '@/features/sync/use-offline-reason';
 import { useLeave } from '@/hooks/go-back';
@@ -83,9 +83,8 @@ export function AllowanceForm({ child, id, stored }: Props): ReactNode {
   const offline = useOfflineReason() !== undefined;
   const leave = useLeave();
 
-  const send = (sender: CommandSender, command: Command, onDone?: () => void): Promise<boolean> =>
-    sender.send(command, { confirm: { title: `${command.label(t, child.firstName)}?` }, onDone });
-  const act = (command: Command, onDone?: () => void): void => void send(acting, command, onDone);
+  const act = (command: Command, onDone?: () => void): void =>
+    void acting.send(command, { confirm: true, onDone });
   function choose(changes: Partial<Choices>): void {
     saving.clearProblem();
     setChosen({ ...choices, ...changes });
@@ -98,7 +97,8 @@ export function AllowanceForm({ child, id, stored }: Props): ReactNode {
     command: saving,
     onSubmit({ amount: amountCents, note }) {
       const save = stored ? changeAllowance : addAllowance;
-      return send(saving, save({ id, childId: child.id }, { ...choices, amountCents, note }), leave);
+      const terms = { ...choices, amountCents, note };
+      return saving.send(save({ id, childId: child.id }, terms), { confirm: true, onDone: leave });
     },
   });
   const typedCents = t.format.centsOf(form.values.amount);

@@ -41,11 +41,7 @@ function AllowanceCard({ allowance, child }: { allowance: Allowance; child: Chil
       undefined,
   } as const;
 
-  function end(): void {
-    void ending.send(endAllowance(allowance), {
-      confirm: { title: `${t.allowances.command.end(child.firstName)}?`, detail: item.title },
-    });
-  }
+  const end = (): void => void ending.send(endAllowance(allowance), { confirm: { detail: item.title } });
 
   return (
     <Panel>

@@ -65,10 +65,7 @@ export function GoalFormScreen({ child, goal }: { child: Child; goal?: Goal }): 
         ? editGoal(shown, changedFields(shown, terms))
         : openGoal({ id: newId, childId: child.id, ...terms });
       const detail = terms.bonusPercent > 0 ? `${t.goals.bonus.title}: ${terms.bonusPercent}%` : undefined;
-      return command.send(order, {
-        confirm: { title: `${order.label(t, child.firstName)}?`, detail },
-        onDone: leave,
-      });
+      return command.send(order, { confirm: { detail }, onDone: leave });
     },
   });
   const name = form.field('name');

@@ -80,10 +80,9 @@ export function GuardianGoalScreen({ goal, child }: GoalProps): ReactNode {
   const [reached, hasNoMoney] = [roomInGoal(goal) === 0, child.availableCents <= 0];
 
   function close(): void {
-    const command = closeGoal(goal);
     const detail =
       goal.savedCents > 0 ? words.close.detail(child.firstName, t.format.money(goal.savedCents)) : undefined;
-    void closing.send(command, { confirm: { title: `${command.label(t, child.firstName)}?`, detail } });
+    void closing.send(closeGoal(goal), { confirm: { detail } });
   }
 
   return (

@@ -39,9 +39,8 @@ function MoveScreen({ direction, ...latest }: GoalProps & { direction: 'in' | 'o
     command,
     onSubmit({ amount }) {
       setWhenSent({ goal, child });
-      const order = moveSavings(goal, { id, amountCents: sign * amount });
-      return command.send(order, {
-        confirm: { title: `${order.label(t, child.firstName)}?` },
+      return command.send(moveSavings(goal, { id, amountCents: sign * amount }), {
+        confirm: true,
         onDone: leave,
       });
     },

@@ -55,7 +55,7 @@ export function WithdrawalAnswerScreen({ request }: { request: MoneyRequest }): 
       const closes = closesEmptied && answer.amountCents === goal?.savedCents;
       const detail = [consequence, closes && words.alsoCloses].filter(Boolean).join(' ') || undefined;
       return command.send(closes ? thenCloseGoal(approval, goal) : approval, {
-        confirm: { title: `${approval.label(t, name)}?`, detail },
+        confirm: { detail },
         onDone() {
           showToast({
             icon: 'piggy',

@@ -68,7 +68,7 @@ export function RemovalScreen({ child }: { child: Child }): ReactNode {
           label={isSelf ? words.leave : words.remove}
           barredBy={isSelf ? undefined : holdersOnly}
           {...command.button}
-          onPress={() => void command.send(removal, { confirm: { title } })}
+          onPress={() => void command.send(removal, { confirm: true })}
         />
       }
     >

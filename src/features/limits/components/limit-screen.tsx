@@ -48,13 +48,8 @@ export function LimitScreen({ child }: { child: Child }): ReactNode {
   const [saving, removing] = [useCommand(), useCommand()];
   const leave = useLeave();
 
-  function send(sender: CommandSender, amountCents: number | null): Promise<boolean> {
-    const command = setLimit(child.id, { category, period, amountCents });
-    return sender.send(command, {
-      confirm: { title: `${command.label(t, child.firstName)}?` },
-      onDone: leave,
-    });
-  }
+  const send = (sender: CommandSender, amountCents: number | null): Promise<boolean> =>
+    sender.send(setLimit(child.id, { category, period, amountCents }), { confirm: true, onDone: leave });
 
   const form = useCheckedForm({
     initialValues,

@@ -23,11 +23,11 @@ export function ErasePanel({ child, what, barredBy }: Props): ReactNode {
   const { privacy } = useTexts();
   const command = useCommand();
   const holdersOnly = useHoldersOnly(child);
-  const { label, order, detail } = privacy[what];
+  const { label, detail } = privacy[what];
 
   function erase(): void {
     void command.send(COMMANDS[what](child), {
-      confirm: { title: `${order(child.firstName)}?`, detail: privacy.final },
+      confirm: { detail: privacy.final },
       onDone: () => showToast({ icon: 'check', title: privacy.erased[what] }),
     });
   }

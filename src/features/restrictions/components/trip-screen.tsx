@@ -42,10 +42,8 @@ export function TripScreen({ child }: { child: Child }): ReactNode {
     initialValues,
     schema: z.object({ lastDay: dateField(t).pipe(notOver) }),
     command,
-    onSubmit({ lastDay }) {
-      const trip = planTrip(store.getState(), child.id, lastDay);
-      return command.send(trip, { confirm: { title: `${trip.label(t, child.firstName)}?` }, onDone: leave });
-    },
+    onSubmit: ({ lastDay }) =>
+      command.send(planTrip(store.getState(), child.id, lastDay), { confirm: true, onDone: leave }),
   });
   const field = form.field('lastDay');
   const lastDay = dateField(t).pipe(notOver).safeParse(field.value).data;

@@ -32,9 +32,7 @@ export function SignInCard({ signIn }: { signIn: SignIn }): ReactNode {
           look="danger"
           label={words.end}
           {...command.button}
-          onPress={() =>
-            void command.send(endSignIn(signIn), { confirm: { title: `${words.order(title)}?` } })
-          }
+          onPress={() => void command.send(endSignIn(signIn), { confirm: true })}
         />
       )}
       {command.sheet}

@@ -40,8 +40,7 @@ export function SuggestionScreen({ child }: { child: Child }): ReactNode {
   });
 
   function accept(): void {
-    const confirm = { title: `${t.setup.command(child.firstName)}?` };
-    void command.send(acceptSuggestion(child.id, chosen), { confirm, onDone: leave });
+    void command.send(acceptSuggestion(child.id, chosen), { confirm: true, onDone: leave });
   }
 
   return (

@@ -36,9 +36,8 @@ export function ShopRulePanel({ child, shop }: { child: Child; shop: ShopInView 
     pass && t.shops.passStillHolds(t.format.money(pass.amountCents), t.format.time(pass.expiresAt));
 
   function offer(rule: ShopRule | null): ReactNode {
-    const command = ruleShop(child.id, shop, rule);
     const detail = [t.shops.means[rule ?? 'none'], rule === 'block' && passHolds].filter(Boolean).join(' ');
-    const confirm = { title: `${command.label(t, child.firstName)}?`, detail };
+
     return (
       <Button
         grow
@@ -48,7 +47,7 @@ export function ShopRulePanel({ child, shop }: { child: Child; shop: ShopInView 
         disabled={offline !== undefined || (busy && pressed !== rule)}
         onPress={() => {
           setPressed(rule);
-          void send(command, { confirm });
+          void send(ruleShop(child.id, shop, rule), { confirm: { detail } });
         }}
       />
     );

@@ -61,21 +61,14 @@ export function TaskFormScreen({ child }: { child: Child }): ReactNode {
         ? editTask(opened, terms)
         : addTask({ id: newId, childId: child.id, repeat, ...terms });
       const detail = `${t.format.money(terms.rewardCents)} · ${t.tasks.repeats[repeat]}`;
-      return saving.send(command, {
-        confirm: { title: `${command.label(t, child.firstName)}?`, detail },
-        onDone: leave,
-      });
+      return saving.send(command, { confirm: { detail }, onDone: leave });
     },
   });
   const [reward, picture] = [form.field('rewardCents'), form.field('picture')];
 
   function remove(task: Task): void {
-    const command = deleteTask(task);
     const detail = waitingCents > 0 ? words.cancelsClaims(t.format.money(waitingCents)) : undefined;
-    void deleting.send(command, {
-      confirm: { title: `${command.label(t, child.firstName)}?`, detail },
-      onDone: leave,
-    });
+    void deleting.send(deleteTask(task), { confirm: { detail }, onDone: leave });
   }
 
   if (taskId && !(listed && opened) && !deleting.busy) {
