@@ -1,5 +1,6 @@
 import { CATEGORIES, foldText, passesFilter } from '@pataca/domain';
-import { SearchBlocks } from '@pataca/server/features/search/search.model';
+import { indexLongHistories, MOST_UNINDEXED } from '@pataca/server/features/search/index-ahead';
+import { SearchBlocks, SearchIndexes } from '@pataca/server/features/search/search.model';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -59,7 +60,7 @@ test('a search follows an explanation as it is given, replaced and removed, and 
   await (await child.buy(100)).reverse(50);
   const targetId = (await child.entries())[1].id;
   const found = async () => [await find(child, { q: 'bolo' }), await find(child, { q: 'coxinha' })];
-  const stored = () => server.services.database.read(SearchBlocks.value('lines', { childId: child.id }));
+  const stored = () => server.services.database.read(SearchBlocks.value('words', { childId: child.id }));
 
   expect(await found()).toEqual([[], []]);
   await child.explain(targetId, { text: 'Bolo' });
@@ -70,6 +71,22 @@ test('a search follows an explanation as it is given, replaced and removed, and 
   await child.post('/justifications/remove', { id: newId(), targetType: 'entry', targetId });
   expect(await stored()).not.toContain('coxinha');
   expect(await found()).toEqual([[], []]);
+});
+
+test('a growing history is indexed before anyone searches it, and so is one whose index was emptied', async () => {
+  const { database, dueWork } = server.services;
+  const { child } = await newFamily(server);
+  const indexedUpTo = () => database.read(SearchIndexes.value('revision', { id: child.id }));
+  await times(MOST_UNINDEXED, (turn) => child.receive(1, { note: turn === 7 ? 'Sorvete' : 'Recado' }));
+
+  await dueWork.catchUp();
+  expect(await indexedUpTo()).toBeGreaterThanOrEqual(MOST_UNINDEXED);
+
+  await database.repository(SearchBlocks).remove({ childId: child.id });
+  await database.repository(SearchIndexes).remove({ id: child.id });
+  await indexLongHistories(database);
+  expect(await indexedUpTo()).toBe((await child.state()).revision);
+  expect(await find(child, { q: 'sorvete' })).toHaveLength(1);
 });
 
 test("a date is São Paulo's whole day at either end, and an instant as the end is left out", async () => {

@@ -2,8 +2,9 @@ import type { Logger } from 'pino';
 
 import { Background } from '../platform/background';
 import type { Clock } from '../platform/clock';
-import type { Database } from '../platform/database/database';
+import type { Commit, Database } from '../platform/database/database';
 import { DueWork } from '../platform/due-work';
+import { Mails } from '../platform/mail/mail.model';
 import type { Mailer } from '../platform/mail/mailer';
 import { sendWaitingMail } from '../platform/mail/send-waiting-mail';
 import { RateLimits } from '../platform/rate-limits';
@@ -40,6 +41,8 @@ export interface Core extends Surroundings {
   background: Background;
   dueWork: DueWork;
   routes: Route[];
+  /** Each runs once a booking of this process is stored, and must be quick. */
+  onCommit: ((commit: Commit) => void)[];
   /** Each runs in the booking that closes an account, before its balance goes back to the holder. */
   onClosing: Step<ChildAccount>[];
   /** Each runs in the booking in which a guardian leaves a child or is removed, and ends what was theirs. */
@@ -57,7 +60,12 @@ export function createCore({ storage, clock, mailer, log }: Surroundings): Core 
   const background = new Background(log);
   const dueWork = new DueWork(clock, background);
   const sendMailNow = dueWork.add(sendWaitingMail({ database, mailer, clock, log }));
-  const ledger = new Ledger(database, clock, sendMailNow);
+  const onCommit: Core['onCommit'] = [
+    ({ writes }): void => {
+      if (writes.some(({ table }) => table === Mails)) sendMailNow();
+    },
+  ];
+  const ledger = new Ledger(database, clock, onCommit);
   const sessionService = new SessionService({ database, ledger, clock });
   dueWork.add({ name: 'sweep sign-ins', every: { hours: 1 }, run: (now) => sessionService.sweepLapsed(now) });
   const services = new Map<unknown, unknown>();
@@ -69,13 +77,14 @@ export function createCore({ storage, clock, mailer, log }: Surroundings): Core 
     log,
     database,
     ledger,
-    issuerLedger: new Ledger(storage.issuerDatabase, clock, sendMailNow),
+    issuerLedger: new Ledger(storage.issuerDatabase, clock, onCommit),
     accounts: new FamilyAccounts(database, clock),
     sessionService,
     rateLimits: new RateLimits(storage.createLimiter),
     background,
     dueWork,
     routes: [],
+    onCommit,
     onClosing: [],
     onLeaving: [],
     childData: [...CORE_DATA],

@@ -2,7 +2,6 @@ import type { Clock } from '../../platform/clock';
 import type { Commit, Connection, Database, Revision } from '../../platform/database/database';
 import { together, type Queries, type Query, type ResultsOf } from '../../platform/database/query';
 import type { Deadline } from '../../platform/deadline';
-import { Mails } from '../../platform/mail/mail.model';
 import { Refusal } from '../../platform/refusal';
 import { Share } from '../../platform/share';
 
@@ -21,7 +20,7 @@ interface Try<Found> {
   query: Query<Found>;
 }
 
-type Ending<Result> = { answer: Result | Refusal; wroteMail: boolean } | { lostOn: Revision[] };
+type Ending<Result> = { answer: Result | Refusal; commit: Commit | null } | { lostOn: Revision[] };
 
 const busy = (): Refusal => new Refusal('unavailable', 'The account is busy. Try again');
 
@@ -33,7 +32,7 @@ export class Ledger {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly onMail: () => void,
+    private readonly onCommit: ((commit: Commit) => void)[],
   ) {}
 
   /**
@@ -60,7 +59,7 @@ export class Ledger {
           this.attempt(prepare(held), decide, deadline),
         );
       }
-      if (ending.wroteMail) this.onMail();
+      if (ending.commit) for (const step of this.onCommit) step(ending.commit);
       if (ending.answer instanceof Refusal) throw ending.answer;
       return ending.answer;
     });
@@ -84,7 +83,7 @@ export class Ledger {
       commit = booking.toCheck();
     }
     if (commit && !(await this.store(connection, commit, deadline))) return { lostOn: commit.restsOn };
-    return { answer, wroteMail: commit?.writes.some(({ table }) => table === Mails) ?? false };
+    return { answer, commit };
   }
 
   private async store(connection: Connection, commit: Commit, deadline?: Deadline): Promise<boolean> {

@@ -5,10 +5,11 @@ import type { Query } from '../../platform/database/query';
 import { givenFields } from '../../platform/database/writes';
 import { entryViews } from '../statement/entry.view';
 
+import { placesWith } from './block-words';
 import { SearchBlocks } from './search.model';
 
-/** A common word fills its page from the newest blocks, so the first read takes few. */
-const BLOCKS_AT_ONCE = { first: 2, later: 64 };
+/** A common word fills its page from the newest blocks, so the first reads take few. */
+const BLOCKS_AT_ONCE = { first: 4, growth: 4, most: 256 };
 
 /** The sequences whose lines match, newest first, a block at a time. A few may lie just outside the period. */
 async function* matches(database: Database, wanted: StatementQuery): AsyncGenerator<number[]> {
@@ -16,27 +17,24 @@ async function* matches(database: Database, wanted: StatementQuery): AsyncGenera
   const terms = termsOf(wanted);
   const where = {
     childId,
-    lines: { contains: terms },
+    words: { contains: terms },
     latestAt: givenFields({ gte: from }),
     earliestAt: givenFields({ lt: to }),
   };
-  for (let below = before, limit = BLOCKS_AT_ONCE.first; ; limit = BLOCKS_AT_ONCE.later) {
+  const { first, growth, most } = BLOCKS_AT_ONCE;
+  for (let below = before, limit = first; ; limit = Math.min(limit * growth, most)) {
     const blocks = await database.read(
       SearchBlocks.all(
         { ...where, firstSequence: { lt: below } },
         { orderBy: 'firstSequence', descending: true, limit },
       ),
     );
-    for (const { firstSequence, lines } of blocks) {
-      const sequences: number[] = [];
-      lines
-        .split('\n')
-        .slice(0, before - firstSequence)
-        .forEach((line, place) => {
-          if (terms.every((term) => line.includes(term))) sequences.push(firstSequence + place);
-        });
+    for (const block of blocks) {
+      const sequences = placesWith(block, terms)
+        .map((place) => block.firstSequence + place)
+        .filter((sequence) => sequence < before);
       if (sequences.length > 0) yield sequences;
-      below = firstSequence;
+      below = block.firstSequence;
     }
     if (blocks.length < limit) return;
   }

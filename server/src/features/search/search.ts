@@ -8,6 +8,7 @@ import { together, type Query } from '../../platform/database/query';
 import { explanations } from '../explanations/explanations';
 
 import { findEntries } from './find-entries';
+import { indexAhead } from './index-ahead';
 import { SearchBlocks, SearchIndexes } from './search.model';
 import { updateIndex } from './update-index';
 
@@ -23,6 +24,7 @@ function indexOf(caller: Caller, id: string): Query<{ child: ChildRecord; indexe
 
 export function search(core: Core): Search {
   const { database } = core;
+  indexAhead(core);
   // They only repeat what the copy has from other tables.
   core.childData.push(
     childData(SearchBlocks, { copy: 'nothing', erasure: 'remove' }),

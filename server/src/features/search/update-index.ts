@@ -7,6 +7,7 @@ import { wholeRow } from '../../platform/database/writes';
 import { found } from '../../platform/refusal';
 import { entryViews } from '../statement/entry.view';
 
+import { withLines } from './block-words';
 import { BLOCK_ENTRIES, SearchBlocks, SearchIndexes, type SearchBlock } from './search.model';
 
 const REVISIONS_AT_ONCE = 500;
@@ -17,52 +18,54 @@ async function blocksWith(connection: Connection, childId: string, changed: Entr
   const blocks: SearchBlock[] = [];
   for (const firstSequence of new Set(changed.map(blockOf))) {
     const stored = await connection.read(SearchBlocks.one({ childId, firstSequence }));
-    const lines = stored?.lines.split('\n') ?? [];
-    const times = stored ? [stored.earliestAt, stored.latestAt].map(Number) : [];
-    for (const entry of changed.filter((each) => blockOf(each) === firstSequence)) {
-      lines[entry.sequence - firstSequence] = searchLineOf(entry);
-      times.push(Date.parse(entry.occurredAt));
-    }
+    const entries = changed.filter((entry) => blockOf(entry) === firstSequence);
+    const lines = new Map(entries.map((entry) => [entry.sequence - firstSequence, searchLineOf(entry)]));
+    const times = entries.map(({ occurredAt }) => Date.parse(occurredAt));
+    if (stored) times.push(Number(stored.earliestAt), Number(stored.latestAt));
     const [earliestAt, latestAt] = [new Date(Math.min(...times)), new Date(Math.max(...times))];
-    blocks.push({ childId, firstSequence, lines: lines.join('\n'), earliestAt, latestAt });
+    blocks.push({ childId, firstSequence, ...withLines(stored, lines), earliestAt, latestAt });
   }
   return blocks;
 }
 
-/** Gives the revision that the index has then reached. */
-async function indexNextChanges(connection: Connection, childId: string): Promise<number> {
-  const childNow = Children.one({ id: childId }).map(found);
-  const { child, since } = await connection.read(
-    together({ child: childNow, since: SearchIndexes.value('revision', { id: childId }).map(Number) }),
+/** Gives the revision that the index has then reached, or null if a booking or another indexer came first. */
+async function indexNextChanges(connection: Connection, id: string): Promise<number | null> {
+  const { revision, since } = await connection.read(
+    together({
+      revision: Children.value('revision', { id }).map(found),
+      since: SearchIndexes.value('revision', { id }),
+    }),
   );
-  const furthest = since + REVISIONS_AT_ONCE;
-  const until = Math.min(furthest, child.revision);
-  const changed = await connection.read(entryViews({ childId, revision: { gt: since, lte: furthest } }));
-  const blocks = await blocksWith(connection, childId, changed);
-
-  // A purchase made meanwhile spoils nothing, but words that were erased meanwhile must not be stored again.
-  const { revision, erasedAt } = await connection.read(childNow);
-  if (erasedAt && !child.erasedAt) return since;
+  const furthest = (since ?? 0) + REVISIONS_AT_ONCE;
+  const until = Math.min(furthest, revision);
+  const changed = await connection.read(
+    entryViews({ childId: id, revision: { gt: since ?? 0, lte: furthest } }),
+  );
+  const blocks = await blocksWith(connection, id, changed);
   const stored = await connection.commit({
-    restsOn: [{ table: Children, id: childId, revision }],
+    // On the child too, so that words which were erased meanwhile are not stored again.
+    restsOn: [
+      { table: Children, id, revision },
+      ...(since === null ? [] : [{ table: SearchIndexes, id, revision: since }]),
+    ],
     writes: [
-      wholeRow('save', SearchIndexes, { id: childId, revision: until }),
+      wholeRow(since === null ? 'insert' : 'save', SearchIndexes, { id, revision: until }),
       ...blocks.map((block) => wholeRow('save', SearchBlocks, block)),
     ],
     announcements: [],
   });
-  return stored ? until : since;
+  return stored ? until : null;
 }
 
-/** The index follows a child's changes by revision, as a phone does. A search pays for that, and no purchase does. */
+/** The index follows a child's changes by revision, as a phone does. */
 export async function updateIndex(
   database: Database,
   { id, revision }: ChildRecord,
   indexedUpTo: number | null,
 ): Promise<void> {
-  if (indexedUpTo === null) await database.repository(SearchIndexes).insert({ id, revision: 0 });
   for (let reached = indexedUpTo ?? 0; reached < revision;)
-    reached = await database.holding([{ table: SearchIndexes, id, revision: reached }], (connection) =>
-      indexNextChanges(connection, id),
-    );
+    reached =
+      (await indexNextChanges(database, id)) ??
+      (await database.holding([{ table: Children, id, revision }], (held) => indexNextChanges(held, id))) ??
+      reached;
 }
