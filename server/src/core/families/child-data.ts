@@ -1,9 +1,11 @@
 import type { Connection } from '../../platform/database/database';
-import { everyRow } from '../../platform/database/every-row';
+import { everyRow, untilNoRow } from '../../platform/database/every-row';
 import type { Model } from '../../platform/database/model';
 import type { Table } from '../../platform/database/plan';
 import type { Where } from '../../platform/database/query';
+import { keyOf } from '../../platform/database/writes';
 import type { ChildAccount } from '../ledger/child-account';
+import type { Ledger } from '../ledger/ledger';
 
 import type { ChildRecord } from './child.model';
 
@@ -33,14 +35,23 @@ export interface ChildData {
   /** Gives the rows a page at a time. */
   copy?: (connection: Connection, child: ChildRecord) => AsyncGenerator<object[]>;
   erase: (account: Pick<ChildAccount, 'booking' | 'child'>) => void;
+  /** Overwrites a long table a page at a time, without holding the account, and so leaves `erase` little to do. */
+  eraseAhead: (connection: Connection, ledger: Ledger, child: ChildRecord) => Promise<void>;
 }
 
 export function childData<Row extends object>(
   table: Model<Row, object>,
-  { owner, copy = {}, erasure }: NoInfer<Handling<Row>>,
+  { owner = 'childId' as Column<Row>, copy = {}, erasure }: NoInfer<Handling<Row>>,
 ): ChildData {
-  const rowsOf = ({ id }: ChildRecord): Partial<Row> => ({ [owner ?? 'childId']: id }) as Partial<Row>;
+  const rowsOf = ({ id }: ChildRecord): Partial<Row> => ({ [owner]: id }) as Partial<Row>;
   const overwritten: Partial<Row> = typeof erasure === 'string' ? {} : erasure;
+  const pagedBy = copy === 'nothing' ? undefined : copy.pagedBy;
+
+  function pagesToOverwrite(connection: Connection, where: Where<Row>): AsyncIterable<Row[]> | never[] {
+    if (owner in overwritten) return untilNoRow(connection, table, where);
+    return pagedBy && typeof erasure !== 'string' ? everyRow(connection, table, where, pagedBy) : [];
+  }
+
   const data: ChildData = {
     table,
     keptColumns:
@@ -49,10 +60,17 @@ export function childData<Row extends object>(
       erasure === 'remove'
         ? booking.remove(table, rowsOf(child))
         : booking.update(table, rowsOf(child), overwritten),
+    async eraseAhead(connection, ledger, child) {
+      for await (const rows of pagesToOverwrite(connection, rowsOf(child) as Where<Row>))
+        await ledger.book(
+          () => ({}),
+          (_found, booking) => rows.forEach((row) => booking.update(table, keyOf(table, row), overwritten)),
+        );
+    },
   };
   if (copy === 'nothing') return data;
 
-  const { pagedBy, only, without = [] } = copy;
+  const { only, without = [] } = copy;
   const columns = (table.readable as Column<Row>[]).filter((name) => !without.includes(name));
   return {
     ...data,

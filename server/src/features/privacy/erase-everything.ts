@@ -38,15 +38,16 @@ export async function eraseEverything(core: Core, caller: Actor, childId: string
   const isRepeat = caller !== 'system' && (await core.database.read(holdsErased(caller, childId)));
   const actor = isRepeat ? 'system' : caller;
 
-  await whileErasable(core, actor, childId, async (account) => {
+  const child = await whileErasable(core, actor, childId, async (account) => {
     for (const guardianId of account.guardianIds)
       if (guardianId !== account.child.holderId) await endGuardianship(core, account, guardianId);
+    return account.child;
   });
   await eraseMedia(core, 'system', childId);
-  const child = await whileErasable(core, 'system', childId, (account) => {
+  for (const { eraseAhead } of core.childData) await eraseAhead(core.database, core.ledger, child);
+  await whileErasable(core, 'system', childId, (account) => {
     account.change({ erasedAt: account.child.erasedAt ?? account.booking.now });
     for (const { erase } of core.childData) erase(account);
-    return account.child;
   });
   // A write that raises no revision, such as the search index's, may have slipped past that commit.
   await core.ledger.book(

@@ -22,3 +22,16 @@ export async function* everyRow<Row extends object>(
     limit = whole.length > 0 ? PAGE_ROWS : limit * 2;
   }
 }
+
+/** A page at a time, for a caller whose work on a row makes it match no longer. */
+export async function* untilNoRow<Row extends object>(
+  connection: Connection,
+  model: Model<Row, object>,
+  where: Where<Row>,
+): AsyncGenerator<Row[]> {
+  for (;;) {
+    const rows: Row[] = await connection.read(model.all(where, { limit: PAGE_ROWS }));
+    yield rows;
+    if (rows.length < PAGE_ROWS) return;
+  }
+}

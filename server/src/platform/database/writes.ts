@@ -55,11 +55,14 @@ export class Writes {
   }
 }
 
+export function keyOf<Row extends object>({ primaryKey }: Table, row: Row): Partial<Row> {
+  const key: Partial<Row> = {};
+  for (const column of primaryKey as (keyof Row)[]) key[column] = row[column];
+  return key;
+}
+
 export function wholeRow(kind: Write['kind'], table: Table, row: object): Write {
-  const fields = row as Values;
-  const where: Values = {};
-  for (const column of table.primaryKey) where[column] = fields[column];
-  return { kind, table, where, fields };
+  return { kind, table, where: keyOf(table, row), fields: row as Values };
 }
 
 /** Leaves out the fields that are undefined, as an edit's are when they are not to change. */

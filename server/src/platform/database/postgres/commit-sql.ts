@@ -41,9 +41,13 @@ function writeSql({ kind, table, where, fields }: Write, parameter: string): str
     .map((column) => `t."${column}" ${where[column] === null ? 'IS NULL' : `= wanted."${column}"`}`)
     .join(' AND ');
   const found = `${record('wanted', wanted)} WHERE ${matches} AND ${WON}`;
-  return kind === 'remove'
-    ? `DELETE FROM ${name} t USING ${rows}, ${found}`
-    : `UPDATE ${name} t SET ${assign(changed, 'fields')} FROM ${rows}, ${record('fields', changed)}, ${found}`;
+  if (kind === 'remove') return `DELETE FROM ${name} t USING ${rows}, ${found}`;
+
+  const update = `UPDATE ${name} t SET ${assign(changed, 'fields')} FROM ${rows}, ${record('fields', changed)}, ${found}`;
+  if (primaryKey.every((column) => column in where)) return update;
+  // PostgreSQL would write each of many rows anew, even one that stays as it is.
+  const differs = changed.map((column) => `t."${column}" IS DISTINCT FROM fields."${column}"`);
+  return `${update} AND (${differs.join(' OR ')})`;
 }
 
 function shapeOf({ kind, table, where, fields }: Write): string {
