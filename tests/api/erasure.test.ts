@@ -50,6 +50,33 @@ test('a purchase that was explained by voice alone stays explained, among more f
   expect((await child.explain(spoken.id, { text: 'Suco' })).justification.erased).toBe(false);
 });
 
+test('the count of what is stored follows files as they are sent, shared, replaced, removed and erased', async () => {
+  const { guardian, child } = await newFamily(server, { childCents: 5000 });
+  await times(2, () => child.buy(100));
+  const [one, other] = await child.entries();
+  const newPhoto = async () => (await child.upload(await smallJpeg())).path;
+  const remove = (targetId) =>
+    child.post('/justifications/remove', { id: newId(), targetType: 'entry', targetId });
+  async function counts() {
+    const { explanationCount, photoCount, clipCount, requestCount } = await storedOf(child);
+    return [explanationCount, photoCount, clipCount, requestCount];
+  }
+
+  const [photoPath, audioPath] = [await newPhoto(), (await child.upload(fixture('iphone.m4a'))).path];
+  expect(await counts()).toEqual([0, 1, 1, 0]);
+  await child.explain(one.id, { photoPath, audioPath });
+  await child.explain(other.id, { photoPath });
+  expect(await counts()).toEqual([2, 1, 1, 0]);
+  await child.explain(one.id, { photoPath: await newPhoto() });
+  expect(await counts()).toEqual([2, 2, 0, 0]);
+  await times(2, () => remove(other.id));
+  expect(await counts()).toEqual([1, 1, 0, 0]);
+  await child.ask(100, { photoPath: await newPhoto() });
+  expect(await counts()).toEqual([1, 2, 0, 1]);
+  await guardian.post(`/children/${child.id}/erase`, { what: 'media' });
+  expect(await counts()).toEqual([1, 0, 0, 1]);
+});
+
 test('a file that arrives after the account was closed is not kept', async () => {
   const { guardian, child } = await newFamily(server);
   const arriving = server.services.serviceOf(uploads).store(child.id, newId(), async () => {

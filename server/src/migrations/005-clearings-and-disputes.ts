@@ -50,7 +50,7 @@ CREATE TABLE disputes (
   status text NOT NULL CHECK (status IN ('open', 'won', 'lost')),
   "createdAt" timestamptz NOT NULL
 );
-CREATE INDEX ON disputes ("childId");
+CREATE INDEX ON disputes ("childId", status);
 
 CREATE TABLE notices (
   id uuid PRIMARY KEY,

@@ -33,6 +33,9 @@ ALTER TABLE requests
   ADD CHECK ("approvedAmountCents" > 0 AND ("approvedAmountCents" <= "amountCents" OR kind <> 'money'));
 UPDATE requests SET "decidedBy" = children."holderId" FROM children
   WHERE children.id = "childId" AND requests.status IN ('approved', 'declined');
+DROP INDEX "requests_childId_position_idx", "requests_childId_status_position_idx";
+CREATE INDEX ON requests ("childId", listed, position);
+CREATE INDEX ON requests ("childId", status, listed, position);
 CREATE INDEX ON requests ("childId", subject) WHERE subject IS NOT NULL;
 -- IS NOT NULL keeps the planner from reading everyone's pending requests here to find one child's.
 CREATE INDEX ON requests ("expiresAt") WHERE status = 'pending' AND "expiresAt" IS NOT NULL;

@@ -34,6 +34,12 @@ UPDATE justifications SET "childId" = CASE "targetType"
   ELSE (SELECT "childId" FROM requests WHERE id = "targetId") END;
 ALTER TABLE justifications ALTER "childId" SET NOT NULL;
 
+ALTER TABLE children
+  ADD "requestCount" integer NOT NULL DEFAULT 0,
+  ADD "explanationCount" integer NOT NULL DEFAULT 0,
+  ADD "audioCount" integer NOT NULL DEFAULT 0,
+  ADD "photoCount" integer NOT NULL DEFAULT 0;
+
 ALTER TABLE outcomes ADD "childId" uuid;
 UPDATE outcomes SET "childId" = worded."childId" FROM (
   SELECT 'child' AS scope, id, id AS "childId" FROM children
@@ -44,7 +50,15 @@ UPDATE outcomes SET "childId" = worded."childId" FROM (
 CREATE INDEX ON outcomes ("childId") WHERE "childId" IS NOT NULL;
 CREATE INDEX ON justifications ("childId", "updatedAt");
 CREATE INDEX ON uploads ("childId", "uploadedAt");
+CREATE INDEX ON uploads ("childId", kind, attached);
+CREATE INDEX ON requests ("childId", "createdAt");
 CREATE INDEX ON transfers ("childId", "createdAt");
 CREATE INDEX ON cards ("childId");
 CREATE INDEX ON mails ("aboutId");
+
+UPDATE children c SET
+  "requestCount" = (SELECT count(*) FROM requests WHERE "childId" = c.id),
+  "explanationCount" = (SELECT count(*) FROM justifications WHERE "childId" = c.id AND "targetType" = 'entry'),
+  "audioCount" = (SELECT count(*) FROM uploads WHERE "childId" = c.id AND kind = 'audio' AND attached),
+  "photoCount" = (SELECT count(*) FROM uploads WHERE "childId" = c.id AND kind = 'photo' AND attached);
 `;

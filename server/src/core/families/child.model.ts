@@ -37,8 +37,12 @@ export const Children = defineModel('children', {
   limits: json<Limit[]>(),
   passes: json<Pass[]>(),
   newestCardId: nullable(uuid),
-  /** Kept as a count so that reading it costs the same however long the history. */
+  // Kept as counts, so that reading them costs the same however long the history. Files count once attached.
   unexplainedCount: integer,
+  explanationCount: integer,
+  requestCount: integer,
+  audioCount: integer,
+  photoCount: integer,
   lastSequence: bigint,
   rulesRevision: bigint,
   rulesChangedBy: nullable(uuid),

@@ -46,8 +46,8 @@ export class ChildAccount extends Account<ChildRecord> {
     this.change({ rulesRevision: rulesRevision + 1, rulesSeries: series, rulesChangedBy: this.signerId });
   }
 
-  countUnexplained(step: 1 | -1): void {
-    this.change({ unexplainedCount: this.row.unexplainedCount + step });
+  count(name: keyof ChildRecord & `${string}Count`, step: 1 | -1): void {
+    this.change({ [name]: this.row[name] + step });
   }
 
   /** The one way that a child's balance moves. Only a clearing may take it below zero. Gives the entry's id. */

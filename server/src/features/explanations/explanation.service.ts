@@ -53,7 +53,7 @@ export class ExplanationService {
             justification: justificationView(await saveJustification(account, { ...input, targetId })),
             isFirst: standing === null,
           };
-        await removeJustification(booking, { ...input, targetId });
+        await removeJustification(account, { ...input, targetId });
         return { justification: null, isFirst: false };
       },
     );

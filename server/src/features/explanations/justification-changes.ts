@@ -1,6 +1,5 @@
 import { uploadIdOf, type JustificationInput } from '@pataca/domain';
 
-import type { Booking } from '../../core/ledger/booking';
 import type { ChildAccount } from '../../core/ledger/child-account';
 import { invalidFields, Refusal } from '../../platform/refusal';
 import { Uploads, type UploadRecord } from '../uploads/upload.model';
@@ -8,22 +7,25 @@ import { Uploads, type UploadRecord } from '../uploads/upload.model';
 import { Justifications, type JustificationRecord, type Target } from './justification.model';
 
 async function attachUpload(
-  { booking, child }: ChildAccount,
+  account: ChildAccount,
   kind: UploadRecord['kind'],
   path: string | null,
 ): Promise<UploadRecord | null> {
   if (path === null) return null;
+  const { booking, child } = account;
   const field = `${kind}Path`;
   const upload = await booking.read(Uploads.one({ id: uploadIdOf(path), childId: child.id }));
   if (!upload) throw new Refusal('not_found', `${field}: No such upload`, { [field]: 'No such upload' });
   if (upload.kind !== kind)
     throw invalidFields({ [field]: `Expected ${kind}, but the upload is ${upload.kind}` });
   booking.update(Uploads, { id: upload.id }, { attached: true });
+  if (!upload.attached) account.count(`${kind}Count`, 1);
   return upload;
 }
 
 /** Deletes the files of the target's explanation, except those that are kept or that another explanation uses. */
-async function dropFiles(booking: Booking, target: Target, kept: (string | null)[]): Promise<void> {
+async function dropFiles(account: ChildAccount, target: Target, kept: (string | null)[]): Promise<void> {
+  const { booking } = account;
   const old = await booking.read(
     Justifications.one(target, {
       with: ({ audioId, photoId }) => ({
@@ -34,7 +36,9 @@ async function dropFiles(booking: Booking, target: Target, kept: (string | null)
   );
   for (const kind of ['audio', 'photo'] as const) {
     const id = old?.[`${kind}Id`];
-    if (id && old[`${kind}Uses`] === 1 && !kept.includes(id)) booking.remove(Uploads, { id });
+    if (!id || old[`${kind}Uses`] > 1 || kept.includes(id)) continue;
+    booking.remove(Uploads, { id });
+    account.count(`${kind}Count`, -1);
   }
 }
 
@@ -58,12 +62,15 @@ export async function saveJustification(
     erased: false,
     updatedAt: booking.now,
   };
-  await dropFiles(booking, { targetType, targetId }, [justification.audioId, justification.photoId]);
+  await dropFiles(account, { targetType, targetId }, [justification.audioId, justification.photoId]);
   booking.save(Justifications, justification);
   return justification;
 }
 
-export async function removeJustification(booking: Booking, { targetType, targetId }: Target): Promise<void> {
-  await dropFiles(booking, { targetType, targetId }, []);
-  booking.remove(Justifications, { targetType, targetId });
+export async function removeJustification(
+  account: ChildAccount,
+  { targetType, targetId }: Target,
+): Promise<void> {
+  await dropFiles(account, { targetType, targetId }, []);
+  account.booking.remove(Justifications, { targetType, targetId });
 }

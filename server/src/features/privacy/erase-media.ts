@@ -42,8 +42,9 @@ export async function eraseMedia({ ledger }: Core, actor: Actor, childId: string
         ),
       }),
       ({ account, files }, booking) => {
-        for (const { id, asClip, asPhoto } of files) {
+        for (const { id, kind, attached, asClip, asPhoto } of files) {
           booking.remove(Uploads, { id });
+          if (attached) account.count(`${kind}Count`, -1);
           for (const use of [...asClip, ...asPhoto]) takeMediaFrom(account, use);
         }
         if (files.length === FILES_AT_ONCE) return false;

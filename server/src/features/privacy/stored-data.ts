@@ -4,17 +4,20 @@ import { Children } from '../../core/families/child.model';
 import { together, type Query } from '../../platform/database/query';
 import { found } from '../../platform/refusal';
 import { Disputes } from '../disputes/dispute.model';
-import { Justifications } from '../explanations/justification.model';
-import { Requests } from '../requests/request.model';
 import { Uploads } from '../uploads/upload.model';
 
 export function storedData(childId: string): Query<StoredData> {
   return together({
-    entryCount: Children.value('lastSequence', { id: childId }).map(found),
-    requestCount: Requests.count({ childId }),
-    explanationCount: Justifications.count({ childId, targetType: 'entry' }),
-    clipCount: Uploads.count({ childId, kind: 'audio' }),
-    photoCount: Uploads.count({ childId, kind: 'photo' }),
+    child: Children.one({ id: childId }).map(found),
+    looseClips: Uploads.count({ childId, kind: 'audio', attached: false }),
+    loosePhotos: Uploads.count({ childId, kind: 'photo', attached: false }),
     openDisputeCount: Disputes.count({ childId, status: 'open' }),
-  });
+  }).map(({ child, looseClips, loosePhotos, openDisputeCount }) => ({
+    entryCount: child.lastSequence,
+    requestCount: child.requestCount,
+    explanationCount: child.explanationCount,
+    clipCount: child.audioCount + looseClips,
+    photoCount: child.photoCount + loosePhotos,
+    openDisputeCount,
+  }));
 }

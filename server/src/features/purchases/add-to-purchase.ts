@@ -59,7 +59,7 @@ export async function addToPurchase(
     await afterBalanceMoved(account, gainCents);
   }
   if (!explained && purchase.chargedCents > 0 !== before.chargedCents > 0)
-    account.countUnexplained(purchase.chargedCents > 0 ? 1 : -1);
+    account.count('unexplainedCount', purchase.chargedCents > 0 ? 1 : -1);
 
   if (isNew) account.booking.insert(Purchases, purchase);
   else {

@@ -25,8 +25,10 @@ export const findPurchaseToExplain: FindTarget = async (account, id) => {
   return {
     targetId: found(purchase.entryId),
     revise({ before, after }) {
-      if (before !== after && purchase.chargedCents > 0) account.countUnexplained(after ? -1 : 1);
       account.reviseEntries(purchase.id);
+      if (before === after) return;
+      account.count('explanationCount', after ? 1 : -1);
+      if (purchase.chargedCents > 0) account.count('unexplainedCount', after ? -1 : 1);
     },
   };
 };

@@ -65,5 +65,6 @@ export async function addRequest(
   };
   await requireRoom(account, request, rules);
   booking.insert(Requests, request);
+  account.count('requestCount', 1);
   await rules.onAsked?.(account, request);
 }

@@ -21,7 +21,7 @@ export function requests(core: Core): RequestService {
   core.onClosing.push((account) => settleRequests(account, {}, CANCELLED));
   core.childData.push(
     childData(Requests, {
-      copy: { pagedBy: 'position' },
+      copy: { pagedBy: 'createdAt' },
       erasure: { reason: '', picture: null, guardianReply: null, terms: null },
     }),
   );
