@@ -1,4 +1,5 @@
-import { router, useNavigation } from 'expo-router';
+import { router, useIsFocused, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 
 /** A screen opened by a link has nothing behind it, so it leads Home. */
 export function goBack(): void {
@@ -14,4 +15,13 @@ export function useLeave<Given extends unknown[] = []>(
   return (...given) => {
     if (navigation.isFocused()) navigate(...given);
   };
+}
+
+/** Leaves a screen whose job is over: at once, or when whatever covers it has gone. */
+export function useLeaveWhen(isOver: boolean, navigate: () => void = goBack): void {
+  const due = useIsFocused() && isOver;
+  const leave = useEffectEvent(navigate);
+  useEffect(() => {
+    if (due) leave();
+  }, [due]);
 }

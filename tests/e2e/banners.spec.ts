@@ -65,3 +65,20 @@ test('a banner or a tapped notification opens that very request, for both roles'
   await his.tap(/^Not this time/);
   await seesPageOf(his, older);
 });
+
+test('a request opened over the pairing code stays open when the phone pairs', async ({ server, phones }) => {
+  const { guardian, child } = await newFamily(server);
+  const phone = await phones.guardian(guardian, { path: `/child/${child.id}/pairing-code` });
+  const code = await phone.text(/^\w{4}-\w{4}$/).textContent();
+  const { request } = await child.ask(1200);
+  await phone.tap(/^Luna asked for R\$12/);
+
+  await child.post('/pair', { code, deviceLabel: 'Tablet', pinHash: 'a'.repeat(64) });
+  await child.post(`/requests/${request.id}/cancel`);
+  await phone.sees('Cancelled');
+  await expect(phone.page).toHaveURL(`/request/${request.id}`);
+
+  await phone.tap('Back');
+  await phone.sees("Luna's phone is paired");
+  await expect(phone.page).toHaveURL('/');
+});

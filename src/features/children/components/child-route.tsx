@@ -1,11 +1,12 @@
 import type { Child } from '@pataca/domain';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ComponentType, ReactNode } from 'react';
 
 import { MissingScreen } from '@/components/missing-screen';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { AwaitingSync } from '@/features/sync/components/awaiting-sync';
+import { useLeaveWhen } from '@/hooks/go-back';
 import { useTexts } from '@/i18n/use-texts';
 import { selectChild, selectOwnAccount } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
@@ -26,11 +27,8 @@ export function ChildRoute({ screen: Screen, evenIfClosed }: Props): ReactNode {
   );
   const known = usePhoneState(({ family }) => family.known);
   const isGone = usePhoneState(({ family }) => family.gone.includes(childId ?? ''));
-  const focused = useIsFocused();
   // Home says what became of the account.
-  useEffect(() => {
-    if (isGone && focused) router.dismissTo('/');
-  }, [isGone, focused]);
+  useLeaveWhen(isGone, () => router.dismissTo('/'));
 
   if (child?.status === 'closed' && !evenIfClosed) {
     return (

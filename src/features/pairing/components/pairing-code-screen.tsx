@@ -1,5 +1,5 @@
 import { PAIRING_CODE_MINUTES, type Child } from '@pataca/domain';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { Awaiting } from '@/components/awaiting';
@@ -9,7 +9,7 @@ import { Sheet } from '@/components/sheet';
 import { showToast } from '@/components/toasts';
 import { useLeaveSeat } from '@/features/people/use-leave-seat';
 import { OnlineButton } from '@/features/sync/components/online-button';
-import { goBack } from '@/hooks/go-back';
+import { goBack, useLeaveWhen } from '@/hooks/go-back';
 import { useTexts } from '@/i18n/use-texts';
 
 import { makePairingCode } from '../pairing-commands';
@@ -35,14 +35,12 @@ export function PairingCodeScreen({ child }: { child: Child }): ReactNode {
     sendAgain();
   }
 
-  const devicesSeen = useRef(child.deviceCount);
-  useEffect(() => {
-    if (child.deviceCount > devicesSeen.current) {
-      showToast({ title: t.pairing.paired(child.firstName) });
-      goBack();
-    }
-    devicesSeen.current = child.deviceCount;
-  }, [child.deviceCount, child.firstName, t]);
+  const [fewestDevices, setFewestDevices] = useState(child.deviceCount);
+  if (child.deviceCount < fewestDevices) setFewestDevices(child.deviceCount);
+  useLeaveWhen(child.deviceCount > fewestDevices, () => {
+    showToast({ title: t.pairing.paired(child.firstName) });
+    goBack();
+  });
 
   return (
     <Page title={t.pairing.codeTitle} exit="close">

@@ -1,10 +1,10 @@
 import type { Child } from '@pataca/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Page } from '@/components/page';
 import { Spotlight } from '@/components/spotlight';
-import { useLeave } from '@/hooks/go-back';
+import { useLeaveWhen } from '@/hooks/go-back';
 import { useTexts } from '@/i18n/use-texts';
 
 import { ShopRulePanel } from './shop-rule-panel';
@@ -14,10 +14,7 @@ export function ShopScreen({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const { shopId } = useLocalSearchParams<{ shopId: string }>();
   const listed = child.shops.find(({ id }) => id === shopId);
-  const leave = useEffectEvent(useLeave());
-  useEffect(() => {
-    if (!listed) leave();
-  }, [listed]);
+  useLeaveWhen(!listed);
 
   return (
     <Page title={t.shops.one} exit="back">
