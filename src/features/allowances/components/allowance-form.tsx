@@ -12,12 +12,13 @@ import { useState, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 
-import { AmountInput, useAmountText } from '@/components/amount-input';
+import { useAmountText } from '@/components/amount-input';
+import { AmountPanel } from '@/components/amount-panel';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { DiscardGuard } from '@/components/discard-guard';
 import { Field } from '@/components/field';
-import { Panel, Row } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { ProblemNotice } from '@/components/notice';
 import { Page } from '@/components/page';
 import type { Command } from '@/features/commands/command';
@@ -69,10 +70,6 @@ export function AllowanceForm({ child, id, stored }: Props): ReactNode {
   const asked = useLocalSearchParams<{ note?: string }>();
   const textOf = useAmountText();
   const suggestedCents = useSuggestedCents();
-  const [initialValues] = useState({
-    amount: textOf(stored?.amountCents ?? suggestedCents),
-    note: stored?.note ?? asked.note ?? '',
-  });
   const [firstChoices] = useState(() => choicesOf(stored));
   const [chosen, setChosen] = useState(firstChoices);
   // The goal may be closed while the form is open.
@@ -91,7 +88,10 @@ export function AllowanceForm({ child, id, stored }: Props): ReactNode {
   }
 
   const form = useCheckedForm({
-    initialValues,
+    initialValues: {
+      amount: textOf(stored?.amountCents ?? suggestedCents),
+      note: stored?.note ?? asked.note ?? '',
+    },
     schema: z.object({ amount: useAmountRule(), note: optionalText(TEXT_LIMITS.note) }),
     changedElsewhere: !shallowEqual(chosen, firstChoices),
     command: saving,
@@ -121,12 +121,7 @@ export function AllowanceForm({ child, id, stored }: Props): ReactNode {
       }
     >
       {stored && <AllowanceStanding allowance={stored} busy={acting.busy} act={act} />}
-      <Panel gap="none">
-        <AppText kind="eyebrow" ink="quiet" centred>
-          {t.amounts.amount}
-        </AppText>
-        <AmountInput {...form.field('amount')} />
-      </Panel>
+      <AmountPanel label={t.amounts.amount} {...form.field('amount')} />
       <SchedulePicker
         {...choices}
         onEvery={(every) => every !== choices.every && choose({ every, day: usualDay(every, stored) })}

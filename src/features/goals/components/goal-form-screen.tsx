@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
 import { useAmountText } from '@/components/amount-input';
+import { AmountPanel } from '@/components/amount-panel';
 import { DiscardGuard } from '@/components/discard-guard';
 import { Field } from '@/components/field';
 import { Page } from '@/components/page';
@@ -22,7 +23,6 @@ import { usePhoneState } from '@/store/hooks';
 
 import { editGoal, openGoal } from '../goal-commands';
 
-import { AmountPanel } from './amount-panel';
 import { BonusChoices } from './bonus-choices';
 
 const USUAL_TARGETS = [5000, 10_000, 20_000, 50_000];

@@ -2,6 +2,7 @@ import { roomInGoal } from '@pataca/domain';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
+import { AmountPanel } from '@/components/amount-panel';
 import { Page } from '@/components/page';
 import { usePhone } from '@/device/use-phone';
 import { useCommand } from '@/features/commands/use-command';
@@ -14,7 +15,6 @@ import { useTexts } from '@/i18n/use-texts';
 import { moveSavings } from '../goal-commands';
 
 import { AfterTheMove } from './after-the-move';
-import { AmountPanel } from './amount-panel';
 import type { GoalProps } from './goal-route';
 
 const USUAL_CENTS = [1000, 2000, 5000];

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
+import { AmountPanel } from '@/components/amount-panel';
 import { Button } from '@/components/button';
 import { DiscardGuard } from '@/components/discard-guard';
 import { Field } from '@/components/field';
@@ -19,8 +20,6 @@ import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useTexts } from '@/i18n/use-texts';
 import { selectChild } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
-
-import { AmountPanel } from './amount-panel';
 
 export function WishAnswerScreen({ request }: { request: MoneyRequest }): ReactNode {
   const { goals, requests, explanations, format } = useTexts();

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
 import { useAmountText } from '@/components/amount-input';
+import { AmountPanel } from '@/components/amount-panel';
 import { DiscardGuard } from '@/components/discard-guard';
 import { Field } from '@/components/field';
 import { Panel } from '@/components/layout';
@@ -23,7 +24,6 @@ import { usePhoneState } from '@/store/hooks';
 import { thenCloseGoal } from '../goal-commands';
 
 import { AfterTheMove } from './after-the-move';
-import { AmountPanel } from './amount-panel';
 import { WhereItWorks } from './where-it-works';
 
 export function WithdrawalAnswerScreen({ request }: { request: MoneyRequest }): ReactNode {

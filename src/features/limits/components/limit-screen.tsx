@@ -3,12 +3,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
-import { AmountInput, useAmountText } from '@/components/amount-input';
+import { useAmountText } from '@/components/amount-input';
+import { AmountPanel } from '@/components/amount-panel';
 import { AppText } from '@/components/app-text';
 import { DiscardGuard } from '@/components/discard-guard';
-import { Column, Panel } from '@/components/layout';
+import { Panel } from '@/components/layout';
 import { Page } from '@/components/page';
-import { QuickAmounts } from '@/components/quick-amounts';
 import { Section } from '@/components/section';
 import { Segments } from '@/components/segments';
 import { useCommand, type CommandSender } from '@/features/commands/use-command';
@@ -44,7 +44,6 @@ export function LimitScreen({ child }: { child: Child }): ReactNode {
   const limitFor = (wanted: LimitPeriod): Limit | undefined =>
     limits.find((limit) => limit.period === wanted);
   const centsFor = (wanted: LimitPeriod): number => limitFor(wanted)?.amountCents ?? 0;
-  const [initialValues] = useState({ amount: textOf(centsFor(period)) });
   const [saving, removing] = [useCommand(), useCommand()];
   const leave = useLeave();
 
@@ -52,7 +51,7 @@ export function LimitScreen({ child }: { child: Child }): ReactNode {
     sender.send(setLimit(child.id, { category, period, amountCents }), { confirm: true, onDone: leave });
 
   const form = useCheckedForm({
-    initialValues,
+    initialValues: { amount: textOf(centsFor(period)) },
     schema: z.object({ amount: useAmountRule() }),
     command: saving,
     onSubmit: ({ amount }) => send(saving, amount),
@@ -72,15 +71,12 @@ export function LimitScreen({ child }: { child: Child }): ReactNode {
       footer={<OnlineButton label={t.limits.save} disabled={removing.busy} {...form.button} />}
     >
       <Segments labels={t.limits.periods} chosen={period} onChoose={choose} />
-      <Panel>
-        <Column>
-          <AppText kind="eyebrow" ink="quiet" centred>
-            {t.limits.named[period]}
-          </AppText>
-          <AmountInput {...amount} />
-        </Column>
-        <QuickAmounts options={USUAL_CENTS[period]} fill="background" {...amount} />
-      </Panel>
+      <AmountPanel
+        label={t.amounts.amount}
+        heading={t.limits.named[period]}
+        quickCents={USUAL_CENTS[period]}
+        {...amount}
+      />
       <AppText kind="small" ink="quiet">
         {t.limits.explains[period](child.firstName)}
       </AppText>

@@ -2,12 +2,10 @@ import { optionalText, TEXT_LIMITS, type MoneyRequest } from '@pataca/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { AmountInput } from '@/components/amount-input';
-import { AppText } from '@/components/app-text';
+import { AmountPanel } from '@/components/amount-panel';
 import { DiscardGuard } from '@/components/discard-guard';
 import { Facts } from '@/components/facts';
 import { Field } from '@/components/field';
-import { Panel } from '@/components/layout';
 import { showToast } from '@/components/toasts';
 import { moneyFacts } from '@/features/children/money-facts';
 import { useCommand } from '@/features/commands/use-command';
@@ -76,16 +74,11 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
       request={request}
       button={{ icon: 'biometrics', label, ...form.button }}
     >
-      <Panel gap="xs">
-        <AppText kind="eyebrow" ink="quiet" centred>
-          {requests.amountToSend}
-        </AppText>
-        <AmountInput label={requests.amountToSend} {...form.field('cents')}>
-          <AppText kind="detail" ink="quiet" centred>
-            {requests.mayLower(format.money(request.amountCents))}
-          </AppText>
-        </AmountInput>
-      </Panel>
+      <AmountPanel
+        label={requests.amountToSend}
+        hint={requests.mayLower(format.money(request.amountCents))}
+        {...form.field('cents')}
+      />
       {child && <SpendableCheck child={child} amountCents={typedCents} {...spendable} />}
       <Facts
         facts={[

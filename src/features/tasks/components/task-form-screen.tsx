@@ -3,15 +3,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
-import { AmountInput, useAmountText } from '@/components/amount-input';
+import { useAmountText } from '@/components/amount-input';
+import { AmountPanel } from '@/components/amount-panel';
 import { AppText } from '@/components/app-text';
 import { DiscardGuard } from '@/components/discard-guard';
 import { Field } from '@/components/field';
-import { Column, Panel } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { PictureTile, TileGrid } from '@/components/picture-tile';
-import { QuickAmounts } from '@/components/quick-amounts';
 import { Section } from '@/components/section';
 import { Segments } from '@/components/segments';
 import { usePhone } from '@/device/use-phone';
@@ -92,15 +91,7 @@ export function TaskFormScreen({ child }: { child: Child }): ReactNode {
       }
     >
       <Field label={words.title} limit={TEXT_LIMITS.taskTitle} {...form.field('title')} />
-      <Panel>
-        <Column>
-          <AppText kind="eyebrow" ink="quiet" centred>
-            {words.reward}
-          </AppText>
-          <AmountInput label={words.reward} {...reward} />
-        </Column>
-        <QuickAmounts options={USUAL_CENTS} fill="background" {...reward} />
-      </Panel>
+      <AmountPanel label={words.reward} quickCents={USUAL_CENTS} {...reward} />
       {waitingCents > 0 && t.format.centsOf(reward.value) !== opened?.rewardCents && (
         <Notice text={words.keepsReward} />
       )}

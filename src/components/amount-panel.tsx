@@ -1,22 +1,26 @@
 import type { ReactNode } from 'react';
 
-import { AmountInput } from '@/components/amount-input';
-import { AppText } from '@/components/app-text';
-import { Panel } from '@/components/layout';
-import { QuickAmounts } from '@/components/quick-amounts';
 import type { FieldBinding } from '@/hooks/use-checked-form';
+
+import { AmountInput } from './amount-input';
+import { AppText } from './app-text';
+import { Panel } from './layout';
+import { QuickAmounts } from './quick-amounts';
 
 interface Props extends FieldBinding {
   label: string;
+  /** Shown in place of the label. */
+  heading?: string;
   hint?: string;
   quickCents?: number[];
 }
 
-export function AmountPanel({ label, hint, quickCents, ...amount }: Props): ReactNode {
+/** A form's amount, under its label. */
+export function AmountPanel({ label, heading = label, hint, quickCents, ...amount }: Props): ReactNode {
   return (
     <Panel gap="sm">
       <AppText kind="eyebrow" ink="quiet" centred>
-        {label}
+        {heading}
       </AppText>
       <AmountInput label={label} {...amount}>
         {hint && (
