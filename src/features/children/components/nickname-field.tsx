@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/app-text';
-import { Choice } from '@/components/choice';
 import { Field } from '@/components/field';
-import { Row } from '@/components/layout';
+import { Options } from '@/components/options';
 import type { FieldBinding } from '@/hooks/use-checked-form';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -18,19 +16,13 @@ export function NicknameField(nickname: FieldBinding): ReactNode {
         autoComplete="off"
         {...nickname}
       />
-      <Row role="radiogroup" aria-label={words.usualNicknames} gap="sm" wrap>
-        {words.nicknames.map((usual) => (
-          <Choice
-            key={usual}
-            label={usual}
-            chosen={usual === nickname.value}
-            onPress={() => nickname.onChangeText(usual)}
-            style={{ flexGrow: 1 }}
-          >
-            <AppText kind="smallStrong">{usual}</AppText>
-          </Choice>
-        ))}
-      </Row>
+      <Options
+        stretched
+        name={words.usualNicknames}
+        options={words.nicknames.map((value) => ({ value, label: value }))}
+        chosen={nickname.value}
+        onChoose={nickname.onChangeText}
+      />
     </>
   );
 }

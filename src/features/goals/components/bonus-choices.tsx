@@ -2,8 +2,7 @@ import { MAX_BONUS_PERCENT, percentOf } from '@pataca/domain';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/app-text';
-import { Choice } from '@/components/choice';
-import { Row } from '@/components/layout';
+import { Options } from '@/components/options';
 import { Section } from '@/components/section';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -23,8 +22,8 @@ export function BonusChoices({ chosen, current, otherPayer, onChoose }: Props): 
   const { goals, format } = useTexts();
   const offered = [...new Set([...USUAL_PERCENTS, current])]
     .filter((percent) => otherPayer === null || percent <= current)
-    .sort((one, other) => one - other);
-  const labelOf = (percent: number): string => (percent > 0 ? `${percent}%` : goals.bonus.none);
+    .sort((one, other) => one - other)
+    .map((value) => ({ value, label: value > 0 ? `${value}%` : goals.bonus.none }));
   const example = goals.bonus.example(
     format.roundMoney(percentOf(EXAMPLE_CENTS, chosen)),
     format.roundMoney(EXAMPLE_CENTS),
@@ -32,21 +31,7 @@ export function BonusChoices({ chosen, current, otherPayer, onChoose }: Props): 
 
   return (
     <Section title={goals.bonus.title}>
-      <Row role="radiogroup" aria-label={goals.bonus.title} gap="xs" wrap>
-        {offered.map((percent) => (
-          <Choice
-            key={percent}
-            label={labelOf(percent)}
-            chosen={percent === chosen}
-            onPress={() => onChoose(percent)}
-            style={{ flexGrow: 1 }}
-          >
-            <AppText kind="smallStrong" ink={percent === chosen ? 'accent' : 'text'}>
-              {labelOf(percent)}
-            </AppText>
-          </Choice>
-        ))}
-      </Row>
+      <Options stretched name={goals.bonus.title} options={offered} chosen={chosen} onChoose={onChoose} />
       <AppText kind="small" ink="quiet">
         {otherPayer ? goals.form.onlyPayer(otherPayer) : chosen > 0 ? example : goals.bonus.invitation}
       </AppText>

@@ -1,19 +1,15 @@
-import { saoPauloDate, type Child } from '@pataca/domain';
-import { addDays } from 'date-fns/addDays';
+import { daysAfter, saoPauloDate, type Child } from '@pataca/domain';
 import { parseISO } from 'date-fns/parseISO';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'react-redux';
 import { z } from 'zod';
 
-import { AppText } from '@/components/app-text';
-import { Choice } from '@/components/choice';
 import { DiscardGuard } from '@/components/discard-guard';
 import { Field } from '@/components/field';
-import { Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
+import { Options } from '@/components/options';
 import { Page } from '@/components/page';
 import { ABROAD_EMBLEM } from '@/constants/icons';
-import { gaps } from '@/constants/tokens';
 import { useCommand } from '@/features/commands/use-command';
 import { useChildNow } from '@/features/limits/use-child-now';
 import { OnlineButton } from '@/features/sync/components/online-button';
@@ -32,14 +28,14 @@ const USUAL_DAYS = [3, 7, 15, 30];
 export function TripScreen({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const words = t.restrictions.trip;
-  const now = useNow();
+  const today = saoPauloDate(useNow());
   const store = useStore<PhoneState>();
   const command = useCommand();
   const leave = useLeave();
-  const [initialValues] = useState({ lastDay: maskDate(useChildNow(child).abroadUntil ?? '') });
-  const notOver = z.string().refine((day) => day >= saoPauloDate(now), translated(words.over));
+  const { abroadUntil } = useChildNow(child);
+  const notOver = z.string().refine((day) => day >= today, translated(words.over));
   const form = useCheckedForm({
-    initialValues,
+    initialValues: { lastDay: maskDate(abroadUntil ?? '') },
     schema: z.object({ lastDay: dateField(t).pipe(notOver) }),
     command,
     onSubmit: ({ lastDay }) =>
@@ -58,22 +54,16 @@ export function TripScreen({ child }: { child: Child }): ReactNode {
         {...field}
         onChangeText={(typed) => field.onChangeText(maskDate(typed))}
       />
-      <Row role="radiogroup" aria-label={words.lengths} gap="sm" wrap>
-        {USUAL_DAYS.map((days) => {
-          const typed = maskDate(saoPauloDate(addDays(now, days)));
-          return (
-            <Choice
-              key={days}
-              label={words.days(days)}
-              chosen={typed === field.value}
-              onPress={() => field.onChangeText(typed)}
-              style={{ flexGrow: 1, paddingHorizontal: gaps.xs }}
-            >
-              <AppText kind="smallStrong">{words.days(days)}</AppText>
-            </Choice>
-          );
-        })}
-      </Row>
+      <Options
+        stretched
+        name={words.lengths}
+        options={USUAL_DAYS.map((days) => ({
+          value: maskDate(daysAfter(today, days)),
+          label: words.days(days),
+        }))}
+        chosen={field.value}
+        onChoose={field.onChangeText}
+      />
       <Notice {...ABROAD_EMBLEM} text={words.explains(child.firstName)} />
       <DiscardGuard when={form.unsaved} />
       {command.sheet}
