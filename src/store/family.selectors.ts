@@ -1,9 +1,14 @@
-import type { Child, Entry } from '@pataca/domain';
+import type { Child, Entry, Guardian } from '@pataca/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { PhoneState } from './root-reducer';
 
 const NO_ENTRIES: Entry[] = [];
+
+/** Null on a child's phone. */
+export const selectGuardian = (state: PhoneState): Guardian | null => state.family.guardian;
+
+export const selectGuardianId = (state: PhoneState): string | undefined => state.family.guardian?.id;
 
 export const selectChildren = (state: PhoneState): Child[] => state.family.children;
 export const selectOpenChildren = createSelector(selectChildren, (children) =>

@@ -1,6 +1,7 @@
 import type { Child } from '@pataca/domain';
 
 import { useTexts } from '@/i18n/use-texts';
+import { selectGuardianId } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 import { nicknameOf } from './nickname-of';
@@ -11,6 +12,6 @@ export const isHeldBy = ({ guardians }: Child, guardianId: string | undefined): 
 /** What any guardian but the account's holder is told of an action that is the holder's alone. */
 export function useHoldersOnly(child: Child): string | undefined {
   const t = useTexts();
-  const ownId = usePhoneState(({ family }) => family.guardian?.id);
+  const ownId = usePhoneState(selectGuardianId);
   return isHeldBy(child, ownId) ? undefined : t.guardians.holdersOnly(nicknameOf(child, t));
 }

@@ -7,6 +7,7 @@ import { approveRequest } from '@/features/requests/answer-commands';
 import type { Decline } from '@/features/statement/retry-outlook';
 import { shopTitle } from '@/features/statement/shop-title';
 import { useTexts } from '@/i18n/use-texts';
+import { selectGuardianId } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 import { givePass } from './pass-commands';
@@ -20,7 +21,7 @@ interface Rescue extends Omit<CommandSender, 'send'> {
 export function useRescue({ id: entryId, purchase }: Decline, child: Child, request?: MoneyRequest): Rescue {
   const t = useTexts();
   const { newId } = usePhone().crypto;
-  const guardianId = usePhoneState(({ family }) => family.guardian?.id);
+  const guardianId = usePhoneState(selectGuardianId);
   const { send, ...sender } = useCommand();
   // The id stays until it is known to be used, so that pressing again cannot send the money twice.
   const [id, setId] = useState(newId);

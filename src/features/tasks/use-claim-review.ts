@@ -8,7 +8,7 @@ import { selectRequests } from '@/features/requests/request.service';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 import { commandsDismissed } from '@/store/commands.slice';
-import { selectChildren } from '@/store/family.selectors';
+import { selectChildren, selectGuardianId } from '@/store/family.selectors';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
 import { isPayable, payClaim, paymentOf, selectPendingClaims, totalOf, type Payment } from './payments';
@@ -34,7 +34,7 @@ export function useClaimReview(): ClaimReview {
   const { confirm, sheet } = useConfirmation();
   const confirming = useTask();
   const children = usePhoneState(selectChildren);
-  const guardianId = usePhoneState(({ family }) => family.guardian?.id);
+  const guardianId = usePhoneState(selectGuardianId);
   const pendingIds = usePhoneState(selectPendingClaims)
     .map(({ id }) => id)
     .reverse();

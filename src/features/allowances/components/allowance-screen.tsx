@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { MissingScreen } from '@/components/missing-screen';
 import { usePhone } from '@/device/use-phone';
+import { selectGuardianId } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 import { AllowanceForm } from './allowance-form';
@@ -12,7 +13,7 @@ import { AllowanceForm } from './allowance-form';
 export function AllowanceScreen({ child }: { child: Child }): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const [newId] = useState(usePhone().crypto.newId);
-  const ownId = usePhoneState(({ family }) => family.guardian?.id);
+  const ownId = usePhoneState(selectGuardianId);
   const current = child.allowances.find((allowance) => allowance.id === id && allowance.guardianId === ownId);
   // An ended allowance leaves the child before the reply that closes this screen comes.
   const [opened] = useState(current);

@@ -15,6 +15,7 @@ import { useCommand } from '@/features/commands/use-command';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
+import { selectGuardianId } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 import { endAllowance } from '../allowance-commands';
@@ -28,7 +29,7 @@ function AllowanceCard({ allowance, child }: { allowance: Allowance; child: Chil
   const now = useNow();
   const ending = useCommand();
   const holdersOnly = useHoldersOnly(child);
-  const ownId = usePhoneState(({ family }) => family.guardian?.id);
+  const ownId = usePhoneState(selectGuardianId);
   const { id, guardianId, note, goalId, savePercent, skipOn, unpaidOn } = allowance;
   const isOwn = guardianId === ownId;
   const goal = child.goals.find((each) => each.id === goalId);

@@ -19,6 +19,7 @@ import { useAmountRule } from '@/hooks/use-amount-rule';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { translated } from '@/i18n/describe-issue';
 import { useTexts } from '@/i18n/use-texts';
+import { selectGuardianId } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 import { editGoal, openGoal } from '../goal-commands';
@@ -35,7 +36,7 @@ export function GoalFormScreen({ child, goal }: { child: Child; goal?: Goal }): 
   const leave = useLeave();
   const [newId] = useState(usePhone().crypto.newId);
   const [shown] = useState(goal);
-  const ownId = usePhoneState(({ family }) => family.guardian?.id);
+  const ownId = usePhoneState(selectGuardianId);
   const payerId = goal?.bonusGuardianId ?? ownId;
   const otherPayer = payerId === ownId ? null : nicknameOf(child, t, payerId);
   const savedCents = goal?.savedCents ?? 0;

@@ -18,7 +18,7 @@ import { useLeave } from '@/hooks/go-back';
 import { useAmountRule } from '@/hooks/use-amount-rule';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useTexts } from '@/i18n/use-texts';
-import { selectChild } from '@/store/family.selectors';
+import { selectChild, selectGuardianId } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 export function WishAnswerScreen({ request }: { request: MoneyRequest }): ReactNode {
@@ -26,7 +26,7 @@ export function WishAnswerScreen({ request }: { request: MoneyRequest }): ReactN
   const command = useCommand();
   const leave = useLeave();
   const child = usePhoneState((state) => selectChild(state, request.childId));
-  const guardianId = usePhoneState(({ family }) => family.guardian?.id);
+  const guardianId = usePhoneState(selectGuardianId);
   // A wish made only by voice or photo has no name yet, so the guardian gives it one.
   const isNameless = Object.values(explanations.saidBy).includes(request.reason);
   const form = useCheckedForm({

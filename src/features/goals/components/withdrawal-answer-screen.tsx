@@ -18,7 +18,7 @@ import { useLeave } from '@/hooks/go-back';
 import { useAmountRule } from '@/hooks/use-amount-rule';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useTexts } from '@/i18n/use-texts';
-import { selectChild } from '@/store/family.selectors';
+import { selectChild, selectGuardianId } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 import { thenCloseGoal } from '../goal-commands';
@@ -33,7 +33,7 @@ export function WithdrawalAnswerScreen({ request }: { request: MoneyRequest }): 
   const command = useCommand();
   const leave = useLeave();
   const child = usePhoneState((state) => selectChild(state, request.childId));
-  const guardianId = usePhoneState(({ family }) => family.guardian?.id);
+  const guardianId = usePhoneState(selectGuardianId);
   const name = child?.firstName ?? '';
   const goal = child?.goals.find(({ id }) => id === request.goalId);
   const held = format.money(goal?.savedCents ?? 0);

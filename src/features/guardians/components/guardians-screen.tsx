@@ -9,13 +9,14 @@ import { Page } from '@/components/page';
 import { useHoldersOnly } from '@/features/children/holder';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useTexts } from '@/i18n/use-texts';
+import { selectGuardianId } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 import { OpenInvitation } from './open-invitation';
 
 export function GuardiansScreen({ child }: { child: Child }): ReactNode {
   const words = useTexts().guardians;
-  const ownId = usePhoneState(({ family }) => family.guardian?.id);
+  const ownId = usePhoneState(selectGuardianId);
   const holdersOnly = useHoldersOnly(child);
   const full = child.guardians.length >= MAX_GUARDIANS ? words.full(MAX_GUARDIANS) : undefined;
   const invite = child.status === 'active' && (

@@ -15,7 +15,7 @@ import { LatestEntries } from '@/features/statement/components/latest-entries';
 import { useRefresher } from '@/features/sync/use-refresher';
 import { TransferNotices } from '@/features/transfers/components/transfer-notices';
 import { useTexts } from '@/i18n/use-texts';
-import { selectChildren, selectOpenChildren } from '@/store/family.selectors';
+import { selectChildren, selectGuardian, selectOpenChildren } from '@/store/family.selectors';
 import { lossTold } from '@/store/family.slice';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
@@ -27,7 +27,7 @@ const LATEST_ENTRIES = 5;
 export function GuardianHome(): ReactNode {
   const t = useTexts();
   const refresher = useRefresher();
-  const guardian = usePhoneState(({ family }) => family.guardian);
+  const guardian = usePhoneState(selectGuardian);
   const dispatch = usePhoneDispatch();
   const untoldLoss = usePhoneState(({ family }) => family.untoldLoss);
   const open = usePhoneState(selectOpenChildren);

@@ -15,7 +15,7 @@ import { LatestEntries } from '@/features/statement/components/latest-entries';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { goBack } from '@/hooks/go-back';
 import { useTexts } from '@/i18n/use-texts';
-import { selectChild } from '@/store/family.selectors';
+import { selectChild, selectGuardianId } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 const LATEST_ENTRIES = 3;
@@ -25,7 +25,7 @@ export function LostCardAnswerScreen({ request }: { request: MoneyRequest }): Re
   const t = useTexts();
   const words = t.lostCard;
   const command = useCommand();
-  const guardianId = usePhoneState(({ family }) => family.guardian?.id);
+  const guardianId = usePhoneState(selectGuardianId);
   const child = usePhoneState((state) => selectChild(state, request.childId));
   if (!child) return <MissingScreen />;
   const { id, firstName, card } = child;

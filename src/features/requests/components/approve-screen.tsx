@@ -14,7 +14,7 @@ import { useLeave } from '@/hooks/go-back';
 import { useAmountRule } from '@/hooks/use-amount-rule';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useTexts } from '@/i18n/use-texts';
-import { selectChild } from '@/store/family.selectors';
+import { selectChild, selectGuardian } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 import { approveRequest } from '../answer-commands';
@@ -31,7 +31,7 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
   const child = usePhoneState((state) => selectChild(state, request.childId));
   const name = child?.firstName ?? '';
   const bankMoney = useBankMoney();
-  const guardian = usePhoneState(({ family }) => family.guardian);
+  const guardian = usePhoneState(selectGuardian);
   const kind = request.kind === 'task' ? 'task' : 'money';
   const { allowCategory, consequence, ...spendable } = useSwitchOn(
     kind === 'money' ? request.picture : null,

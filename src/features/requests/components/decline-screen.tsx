@@ -7,6 +7,7 @@ import { useCommand } from '@/features/commands/use-command';
 import { useLeave } from '@/hooks/go-back';
 import { useCheckedForm } from '@/hooks/use-checked-form';
 import { useTexts } from '@/i18n/use-texts';
+import { selectGuardianId } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 import { declineRequest } from '../answer-commands';
@@ -17,7 +18,7 @@ export function DeclineScreen({ request }: { request: MoneyRequest }): ReactNode
   const words = useTexts().requests;
   const command = useCommand();
   const leave = useLeave();
-  const ownId = usePhoneState(({ family }) => family.guardian?.id);
+  const ownId = usePhoneState(selectGuardianId);
   const form = useCheckedForm({
     initialValues: { decision: 'decline', reply: '' },
     schema: decisionInput,

@@ -8,7 +8,7 @@ import { Page } from '@/components/page';
 import { Section } from '@/components/section';
 import { Portrait } from '@/features/children/components/portrait';
 import { useTexts } from '@/i18n/use-texts';
-import { selectOwnAccount } from '@/store/family.selectors';
+import { selectGuardian, selectOwnAccount } from '@/store/family.selectors';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { languageChanged } from '@/store/language.slice';
 import { selectIsGuardian } from '@/store/session.slice';
@@ -23,7 +23,7 @@ export function SettingsScreen(): ReactNode {
   const { settings: words, spoken } = useTexts();
   const dispatch = usePhoneDispatch();
   const isGuardian = usePhoneState(selectIsGuardian);
-  const guardian = usePhoneState(({ family }) => family.guardian);
+  const guardian = usePhoneState(selectGuardian);
   const child = usePhoneState(selectOwnAccount);
   const current = usePhoneState(({ language }) => language.chosen);
 

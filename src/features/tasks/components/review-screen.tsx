@@ -10,6 +10,7 @@ import { OnlineButton } from '@/features/sync/components/online-button';
 import { useBankMoney } from '@/features/transfers/use-bank-money';
 import { goBack } from '@/hooks/go-back';
 import { useTexts } from '@/i18n/use-texts';
+import { selectGuardian } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 import { isPayable, totalOf, type Payment } from '../payments';
@@ -40,7 +41,7 @@ export function ReviewScreen(): ReactNode {
   const t = useTexts();
   const words = t.tasks.review;
   const bankMoney = useBankMoney();
-  const guardian = usePhoneState(({ family }) => family.guardian);
+  const guardian = usePhoneState(selectGuardian);
   const known = usePhoneState(({ family }) => family.known);
   const { payments, ticked, sent, tick, button, sheet } = useClaimReview();
   const sending = sent.some(({ stage }) => stage === 'sending');

@@ -6,7 +6,12 @@ import { Page } from '@/components/page';
 import { NoChildren } from '@/features/children/components/no-children';
 import { isHeldBy } from '@/features/children/holder';
 import { useTexts } from '@/i18n/use-texts';
-import { selectChild, selectOpenChildren, selectUsualChild } from '@/store/family.selectors';
+import {
+  selectChild,
+  selectGuardianId,
+  selectOpenChildren,
+  selectUsualChild,
+} from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 import { selectTrackedTransfers } from '@/store/transfers.slice';
 
@@ -20,7 +25,7 @@ interface Props {
 
 export function SendMoneyScreen({ childId, direction, initialCents }: Props): ReactNode {
   const t = useTexts();
-  const ownId = usePhoneState(({ family }) => family.guardian?.id);
+  const ownId = usePhoneState(selectGuardianId);
   const options = usePhoneState(selectOpenChildren).filter(
     (child) => direction === 'to_child' || isHeldBy(child, ownId),
   );

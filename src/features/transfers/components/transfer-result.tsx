@@ -12,6 +12,7 @@ import { goBack } from '@/hooks/go-back';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { useFetched } from '@/hooks/use-fetched';
 import { useTexts } from '@/i18n/use-texts';
+import { selectGuardian } from '@/store/family.selectors';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { receiptClosed, type TrackedTransfer } from '@/store/transfers.slice';
 
@@ -27,7 +28,7 @@ export function TransferResult({ tracked, child }: { tracked: TrackedTransfer; c
   const { order, outcome } = tracked;
   const dispatch = usePhoneDispatch();
   const { concealed } = useAppStatus();
-  const guardian = usePhoneState(({ family }) => family.guardian);
+  const guardian = usePhoneState(selectGuardian);
   const bankMoney = useBankMoney();
   // Until then the phone may still hold the balances from before the transfer.
   const balancesAreNew = useFetched(refreshBalances(), order.id).data;
