@@ -11,8 +11,13 @@ import {
 import type { Locale } from 'date-fns';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 type Instant = Date | string | number;
+
+/** `new Date` would take a bare date such as a due date for midnight in UTC, which in Brazil is the day before. */
+const asDate = (instant: Instant): Date =>
+  typeof instant === 'string' ? parseISO(instant) : new Date(instant);
 
 interface Conventions {
   language: Language;
@@ -36,7 +41,7 @@ export interface Formats {
   date: (instant: Instant) => string;
   dateAndTime: (instant: Instant) => string;
   /** "Today", "Yesterday" or the date, in the phone's time zone. */
-  day: (instant: Instant, now: Date) => string;
+  day: (instant: Instant, now: Instant) => string;
   dayAndTime: (instant: Instant, now: Date) => string;
   month: (instant: Instant) => string;
   monthOfYear: (instant: Instant) => string;
@@ -55,14 +60,12 @@ export function createFormats({
   const inPattern =
     (pattern: string) =>
     (instant: Instant): string =>
-      format(instant, pattern, { locale });
+      format(asDate(instant), pattern, { locale });
   const time = inPattern('HH:mm');
-  function day(instant: Instant, now: Date): string {
-    const thisYear = new Date(instant).getFullYear() === now.getFullYear();
-    return (
-      [today, yesterday][differenceInCalendarDays(now, instant)] ??
-      inPattern(thisYear ? patterns.day : patterns.dayOfYear)(instant)
-    );
+  function day(instant: Instant, now: Instant): string {
+    const [date, current] = [asDate(instant), asDate(now)];
+    const pattern = date.getFullYear() === current.getFullYear() ? patterns.day : patterns.dayOfYear;
+    return [today, yesterday][differenceInCalendarDays(current, date)] ?? inPattern(pattern)(date);
   }
 
   return {

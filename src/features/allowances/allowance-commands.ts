@@ -1,5 +1,4 @@
 import type { Allowance, AllowanceEditInput } from '@pataca/domain';
-import { parseISO } from 'date-fns/parseISO';
 
 import type { Command } from '@/features/commands/command';
 
@@ -48,7 +47,7 @@ export function pauseAllowance(allowance: Named, paused: boolean): Command {
 /** With null, no date is skipped. */
 export function skipAllowance(allowance: Allowance, skipOn: string | null): Command {
   const command = edit(allowance, 'skip', { skipOn }, ({ allowances, format }, name) =>
-    skipOn ? allowances.command.skip(name, format.date(parseISO(skipOn))) : allowances.command.unskip(name),
+    skipOn ? allowances.command.skip(name, format.date(skipOn)) : allowances.command.unskip(name),
   );
   // A missed date also stops being owed by being paid, so the state cannot tell that it was skipped.
   return skipOn && skipOn === allowance.unpaidOn ? { ...command, leaves: undefined } : command;

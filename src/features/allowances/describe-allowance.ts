@@ -7,7 +7,6 @@ import {
   type Child,
   type Schedule,
 } from '@pataca/domain';
-import { parseISO } from 'date-fns/parseISO';
 
 import type { Texts } from '@/i18n/use-texts';
 
@@ -16,7 +15,7 @@ import { promisedPayday } from './paydays';
 /** Due dates are São Paulo's, wherever the phone is. */
 export function dateName(date: string, now: Date, t: Texts): string {
   const today = saoPauloDate(now);
-  const day = t.format.day(parseISO(date), parseISO(today));
+  const day = t.format.day(date, today);
   return date > today ? `${t.allowances.weekdays[scheduleDayOf('week', date) - 1]}, ${day}` : day;
 }
 
@@ -33,7 +32,7 @@ export function allowanceGlance(child: Child, now: Date, t: Texts): string | und
   if (!date) return paused;
   const today = saoPauloDate(now);
   const days = daysBetween(today, date);
-  if (days >= LAST_DAY.week) return onDate(t.format.day(parseISO(date), parseISO(today)));
+  if (days >= LAST_DAY.week) return onDate(t.format.day(date, today));
   return soon[days] ?? onWeekday(scheduleDayOf('week', date));
 }
 

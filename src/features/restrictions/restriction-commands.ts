@@ -1,5 +1,4 @@
 import { abroadAt, CATEGORIES, restrictionsInput, type Category, type Child } from '@pataca/domain';
-import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import type { Command } from '@/features/commands/command';
@@ -84,6 +83,6 @@ export function restrict(
 export function planTrip(state: PhoneState, childId: string, lastDay: string): Command {
   return {
     ...switchCommand(state, childId, 'abroad', { allowAbroad: true, abroadUntil: lastDay }),
-    label: (t, name) => t.restrictions.trip.command(t.format.date(parseISO(lastDay)), name),
+    label: (t, name) => t.restrictions.trip.command(t.format.date(lastDay), name),
   };
 }

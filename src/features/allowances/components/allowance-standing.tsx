@@ -1,5 +1,4 @@
 import type { Allowance } from '@pataca/domain';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/notice';
@@ -32,14 +31,14 @@ export function AllowanceStanding({ allowance, busy, act }: Props): ReactNode {
     );
   }
   if (!unpaidOn) return null;
-  const dateOf = (date: string): string => format.date(parseISO(date));
+
   return (
     <Notice
       icon="clock"
       ink="waiting"
       title={allowances.unpaid}
-      text={allowances.whileUnpaid(format.money(unpaidCents), dateOf(unpaidOn), dateOf(nextDueOn))}
-      detail={skipOn ? allowances.movesSkip(dateOf(skipOn)) : undefined}
+      text={allowances.whileUnpaid(format.money(unpaidCents), format.date(unpaidOn), format.date(nextDueOn))}
+      detail={skipOn ? allowances.movesSkip(format.date(skipOn)) : undefined}
     >
       <OnlineButton
         look="plain"

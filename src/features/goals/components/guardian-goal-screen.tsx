@@ -1,5 +1,4 @@
 import { bonusCentsOf, roomInGoal } from '@pataca/domain';
-import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -36,11 +35,10 @@ function StandingIncome({ goal, child }: GoalProps): ReactNode {
   const now = useNow();
   const isPayer = usePhoneState(({ family }) => family.guardian?.id === goal.bonusGuardianId);
   const { bonusPercent, bonusDueOn, unpaidOn, unpaidCents } = goal;
-  const dayOf = (date: string): string => t.format.date(parseISO(date));
   const outlook = allowancesToGo(goal, child.allowances, now);
   const terms = bonusDueOn && [
     bonus.rate(bonusPercent),
-    bonusCentsOf(goal) > 0 && bonus.next(t.format.money(bonusCentsOf(goal)), dayOf(bonusDueOn)),
+    bonusCentsOf(goal) > 0 && bonus.next(t.format.money(bonusCentsOf(goal)), t.format.date(bonusDueOn)),
     !isPayer && bonus.paidBy(nicknameOf(child, t, goal.bonusGuardianId)),
   ];
 
@@ -62,7 +60,7 @@ function StandingIncome({ goal, child }: GoalProps): ReactNode {
           icon="clock"
           ink="waiting"
           detail={isPayer ? bonus.waitsForBalance : undefined}
-          text={bonus.unpaid(t.format.money(unpaidCents), dayOf(unpaidOn))}
+          text={bonus.unpaid(t.format.money(unpaidCents), t.format.date(unpaidOn))}
         />
       )}
     </Panel>

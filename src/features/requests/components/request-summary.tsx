@@ -1,5 +1,4 @@
 import { saoPauloDate, type MoneyRequest } from '@pataca/domain';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 
 import { Amount } from '@/components/amount';
@@ -31,7 +30,7 @@ export function RequestSummary({ request, attachments, children }: Props): React
   const now = useNow();
   const asker = usePhoneState((state) => selectIsGuardian(state) && selectChild(state, childId));
   const sentLater = doneOn !== null && doneOn !== saoPauloDate(new Date(createdAt));
-  const when = sentLater ? t.tasks.doneOn(format.date(parseISO(doneOn))) : format.dayAndTime(createdAt, now);
+  const when = sentLater ? t.tasks.doneOn(format.date(doneOn)) : format.dayAndTime(createdAt, now);
 
   return (
     <Panel role="group" aria-label={reason}>

@@ -1,5 +1,4 @@
 import type { Child } from '@pataca/domain';
-import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -18,7 +17,7 @@ export function AbroadSection({ child, ...state }: SwitchProps & { child: Child 
         <ListSwitch
           emblem={ABROAD_EMBLEM}
           title={words.allowAbroad}
-          detail={lastDay ? words.trip.until(format.date(parseISO(lastDay))) : words.abroadDetail}
+          detail={lastDay ? words.trip.until(format.date(lastDay)) : words.abroadDetail}
           {...state}
         />
         <ListAction

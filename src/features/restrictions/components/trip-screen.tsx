@@ -1,5 +1,4 @@
 import { daysAfter, saoPauloDate, type Child } from '@pataca/domain';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { useStore } from 'react-redux';
 import { z } from 'zod';
@@ -50,7 +49,7 @@ export function TripScreen({ child }: { child: Child }): ReactNode {
         label={words.lastDay}
         placeholder={t.children.datePattern}
         inputMode="numeric"
-        hint={lastDay && words.endsOn(t.format.date(parseISO(lastDay)))}
+        hint={lastDay && words.endsOn(t.format.date(lastDay))}
         {...field}
         onChangeText={(typed) => field.onChangeText(maskDate(typed))}
       />

@@ -1,5 +1,4 @@
 import { saoPauloDate } from '@pataca/domain';
-import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -85,7 +84,7 @@ export function ClaimCard({ payment, ticked, onTick }: Props): ReactNode {
   const today = saoPauloDate(useNow());
   const { id, childId, reason, picture, amountCents, doneOn, justification } = payment.claim;
   const name = usePhoneState((state) => selectChild(state, childId)?.firstName);
-  const detail = `${name} · ${t.format.day(parseISO(doneOn ?? today), parseISO(today))}`;
+  const detail = `${name} · ${t.format.day(doneOn ?? today, today)}`;
   const line = <TaskLine picture={picture} title={reason} detail={detail} cents={amountCents} />;
   const payable = isPayable(payment);
 
