@@ -10,6 +10,7 @@ import {
 
 import { CATEGORY_PICTURES } from '@/constants/category-pictures';
 import type { Ink } from '@/constants/tokens';
+import { dotted } from '@/i18n/dotted';
 import type { Texts } from '@/i18n/use-texts';
 
 const NEARLY_SPENT = 0.8;
@@ -37,6 +38,10 @@ export function limitStanding(limit: Limit, { limits: words, format }: Texts): s
   if (limit.period === 'purchase') return undefined;
   if (overCents === 0) return words.usedUp;
   return overCents > 0 ? words.over(format.roundMoney(overCents)) : words.left(format.roundMoney(-overCents));
+}
+
+export function limitLine(limit: Limit, t: Texts): string {
+  return dotted([limitRule(limit, t), limitStanding(limit, t)]);
 }
 
 /** For the child: what is left, or all that has to happen before there is more. */

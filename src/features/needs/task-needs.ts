@@ -1,4 +1,5 @@
 import { selectPendingClaims, totalOf } from '@/features/tasks/payments';
+import { dotted } from '@/i18n/dotted';
 import { selectOpenChildren } from '@/store/family.selectors';
 
 import type { NeedSource } from './need';
@@ -18,7 +19,7 @@ export const taskNeeds: NeedSource = (state, t) =>
       key: `tasks ${child.id}`,
       about: child,
       title: words.did(child.firstName, claims.length),
-      detail: detail.filter(Boolean).join(' · '),
+      detail: dotted(detail),
       amountCents: totalOf(claims),
       href: '/tasks-done',
     };

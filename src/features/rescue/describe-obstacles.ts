@@ -1,7 +1,7 @@
 import { limitsPassedBy, type Child, type DeclineReason, type Purchase } from '@pataca/domain';
 
 import { ABROAD_EMBLEM, type Emblem } from '@/constants/icons';
-import { limitedName, limitRule, limitStanding } from '@/features/limits/describe-limit';
+import { limitedName, limitLine } from '@/features/limits/describe-limit';
 import type { RetryOutlook } from '@/features/statement/retry-outlook';
 import type { Texts } from '@/i18n/use-texts';
 
@@ -42,7 +42,7 @@ export function describeObstacles(
     limit: limitsPassedBy(child.limits, purchase, now).map((limit) => ({
       emblem: { icon: 'gauge', ink: 'waiting' },
       title: words.limit(limitedName(limit.category, t)),
-      detail: [limitRule(limit, t), limitStanding(limit, t)].filter(Boolean).join(' · '),
+      detail: limitLine(limit, t),
     })),
   };
   return obstacles.flatMap((obstacle) => lines[obstacle]);

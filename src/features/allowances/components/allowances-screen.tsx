@@ -14,6 +14,7 @@ import { nicknameOf } from '@/features/children/nickname-of';
 import { useCommand } from '@/features/commands/use-command';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useNow } from '@/hooks/use-now';
+import { dotted } from '@/i18n/dotted';
 import { useTexts } from '@/i18n/use-texts';
 import { selectGuardianId } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
@@ -37,9 +38,7 @@ function AllowanceCard({ allowance, child }: { allowance: Allowance; child: Chil
   const item = {
     emblem: { icon: 'repeat', ink: payday ? 'accent' : 'quiet' },
     title: allowanceRule(allowance, t),
-    detail:
-      [note, goal && t.allowances.saving.gist(savePercent, goal.name)].filter(Boolean).join(' · ') ||
-      undefined,
+    detail: dotted([note, goal && t.allowances.saving.gist(savePercent, goal.name)]) || undefined,
   } as const;
 
   const end = (): void => void ending.send(endAllowance(allowance), { confirm: { detail: item.title } });

@@ -17,6 +17,7 @@ import { selectPendingRequests } from '@/features/requests/request.service';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useRefresher } from '@/features/sync/use-refresher';
 import { useNow } from '@/hooks/use-now';
+import { dotted } from '@/i18n/dotted';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
@@ -52,7 +53,7 @@ function StandingIncome({ goal, child }: GoalProps): ReactNode {
       <ListAction
         emblem={{ icon: 'bonus', ink: 'accent' }}
         title={bonus.title}
-        detail={terms ? terms.filter(Boolean).join(' · ') : bonus.none}
+        detail={terms ? dotted(terms) : bonus.none}
         onPress={() => router.navigate(`/goal/${goal.id}/edit`)}
       />
       {unpaidOn && (

@@ -13,6 +13,7 @@ import { CARD_EMBLEMS } from '@/features/card/card-emblems';
 import { useHoldersOnly } from '@/features/children/holder';
 import { useOfflineReason } from '@/features/sync/use-offline-reason';
 import { useNow } from '@/hooks/use-now';
+import { dotted } from '@/i18n/dotted';
 import { useTexts } from '@/i18n/use-texts';
 
 interface Link {
@@ -116,12 +117,10 @@ export function ChildGroups({ child }: { child: Child }): ReactNode {
           {
             emblem: CARD_EMBLEMS[cardState],
             title: t.card.title,
-            detail: [
+            detail: dotted([
               child.card ? t.card.state[child.card.state] : t.card.action.request,
               child.card?.last4 && t.card.endingIn(child.card.last4),
-            ]
-              .filter(Boolean)
-              .join(' · '),
+            ]),
             onPress: open('card'),
           },
           {

@@ -5,6 +5,7 @@ import { ListItem } from '@/components/list-item';
 import { Notice } from '@/components/notice';
 import type { Emblem } from '@/constants/icons';
 import { signerOf } from '@/features/children/nickname-of';
+import { dotted } from '@/i18n/dotted';
 import { useTexts } from '@/i18n/use-texts';
 import { selectChild } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
@@ -34,7 +35,7 @@ export function RequestOutcome(request: MoneyRequest): ReactNode {
     <>
       <ListItem
         emblem={EMBLEMS[status]}
-        detail={details.filter(Boolean).join(' · ') || undefined}
+        detail={dotted(details) || undefined}
         title={lowered ? requests.approvedAt(format.money(lowered)) : requests.statuses[status]}
       />
       {guardianReply && <Notice icon="guardian" ink="quiet" text={guardianReply} />}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ListSwitch, type SwitchProps } from '@/components/list-item';
 import { Notice } from '@/components/notice';
-import { limitedName, limitRule, limitStanding } from '@/features/limits/describe-limit';
+import { limitedName, limitLine } from '@/features/limits/describe-limit';
 import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -43,7 +43,7 @@ export function SpendableCheck({ child, category, amountCents, switchOn }: Props
           icon="gauge"
           ink="waiting"
           title={t.rescue.obstacles.limit(limitedName(limit.category, t))}
-          text={[limitRule(limit, t), limitStanding(limit, t)].filter(Boolean).join(' · ')}
+          text={limitLine(limit, t)}
           detail={words.limit(firstName)}
         />
       )}

@@ -7,6 +7,7 @@ import { Column, Panel } from '@/components/layout';
 import { CATEGORY_EMBLEMS } from '@/constants/icons';
 import type { Decline } from '@/features/statement/retry-outlook';
 import { shopTitle } from '@/features/statement/shop-title';
+import { dotted } from '@/i18n/dotted';
 import { useTexts } from '@/i18n/use-texts';
 
 export function TillHead({
@@ -31,7 +32,7 @@ export function TillHead({
         </AppText>
         <Amount size="hero">{t.format.money(purchase.amountCents)}</Amount>
         <AppText kind="detail" ink="quiet" centred>
-          {facts.filter(Boolean).join(' · ')}
+          {dotted(facts)}
         </AppText>
       </Column>
     </Panel>

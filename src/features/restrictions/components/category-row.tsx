@@ -10,7 +10,7 @@ import { Touchable } from '@/components/touchable';
 import { CATEGORY_EMBLEMS } from '@/constants/icons';
 import { gaps } from '@/constants/tokens';
 import { LimitBar } from '@/features/limits/components/limit-gauge';
-import { limitRule, limitsOn, limitStanding } from '@/features/limits/describe-limit';
+import { limitLine, limitsOn } from '@/features/limits/describe-limit';
 import { openLimits } from '@/features/limits/open-limits';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -22,25 +22,22 @@ export function CategoryRow({
 }: SwitchProps & { child: Child; category: Category }): ReactNode {
   const t = useTexts();
   const { name, examples } = t.restrictions.categories[category];
-  const limits = limitsOn(child, category).map((limit) => ({
-    limit,
-    line: [limitRule(limit, t), limitStanding(limit, t)].filter(Boolean).join(' · '),
-  }));
+  const limits = limitsOn(child, category);
 
   return (
     <Row>
       <Touchable
-        aria-label={[t.limits.limitsOf(name), ...limits.map(({ line }) => line)].join('. ')}
+        aria-label={[t.limits.limitsOf(name), ...limits.map((limit) => limitLine(limit, t))].join('. ')}
         onPress={() => openLimits(child.id, category)}
         style={styles.words}
       >
         <IconTile {...CATEGORY_EMBLEMS[category]} />
         <Column grow>
           <AppText kind="strong">{name}</AppText>
-          {limits.map(({ limit, line }) => (
+          {limits.map((limit) => (
             <Column key={limit.period} gap="xs" style={styles.limit}>
               <AppText kind="detail" ink="quiet">
-                {line}
+                {limitLine(limit, t)}
               </AppText>
               <LimitBar limit={limit} height={4} />
             </Column>

@@ -13,6 +13,7 @@ import { corners, gaps } from '@/constants/tokens';
 import { Avatar } from '@/features/children/components/avatar';
 import { ExplanationGist } from '@/features/explanations/components/explanation-gist';
 import { useAppStatus } from '@/hooks/use-app-status';
+import { dotted } from '@/i18n/dotted';
 import { useTexts } from '@/i18n/use-texts';
 
 import { useEntryWords } from '../use-entry-words';
@@ -30,7 +31,7 @@ export function EntryRow({ entry, day, owner }: Props): ReactNode {
   const { emblem, title, detail, status, statusInk, statusSign, explained, amount } = useEntryWords(entry);
   const { forChild } = useAppStatus();
   const when = [owner?.firstName, day ?? t.format.time(entry.occurredAt)];
-  const particulars = [...when, !explained && detail].filter(Boolean).join(' · ');
+  const particulars = dotted([...when, !explained && detail]);
   const gist = explained && <ExplanationGist entry={entry} />;
 
   return (

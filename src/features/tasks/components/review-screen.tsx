@@ -9,6 +9,7 @@ import { AwaitingSync } from '@/features/sync/components/awaiting-sync';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useBankMoney } from '@/features/transfers/use-bank-money';
 import { goBack } from '@/hooks/go-back';
+import { dotted } from '@/i18n/dotted';
 import { useTexts } from '@/i18n/use-texts';
 import { selectGuardian } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
@@ -25,13 +26,11 @@ function Tally({ sent }: { sent: Payment[] }): ReactNode {
   const paid = sent.filter(({ stage }) => stage === 'paid').map(({ claim }) => claim);
   const unpaid = sent.filter(({ stage }) => stage === 'failed' || stage === 'closed').length;
   const unsure = sent.length - paid.length - unpaid;
-  const text = [
+  const text = dotted([
     paid.length > 0 && words.paid(paid.length, format.money(totalOf(paid))),
     unsure > 0 && words.unsure(unsure),
     unpaid > 0 && words.unpaid(unpaid),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   if (unpaid > 0) return <Notice icon="alert" ink="danger" text={text} />;
   return unsure > 0 ? <Notice icon="clock" ink="waiting" text={text} /> : <Notice icon="check" text={text} />;
 }
