@@ -5,7 +5,6 @@ import { useTexts } from '@/i18n/use-texts';
 
 import { Button } from './button';
 import { IconButton } from './icon-button';
-import { ProblemNotice } from './notice';
 import { Sheet } from './sheet';
 
 interface Props {
@@ -35,12 +34,12 @@ export function AskFirstButton({ words, act, iconOnly, grow }: Props): ReactNode
           dismissLabel={t.outbox.keep}
           onDismiss={close}
         >
-          <ProblemNotice problem={task.problem} />
           <Button
             look="danger"
             icon="trash"
             label={words.yes}
             onPress={() => task.run(() => act().then(close))}
+            problem={task.problem}
           />
         </Sheet>
       )}

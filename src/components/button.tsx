@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import type { ProblemCode } from '@/api/problem';
 import type { Glyph } from '@/constants/icons';
 import { corners, gaps, tintOf, type Ink } from '@/constants/tokens';
 import { useAppStatus } from '@/hooks/use-app-status';
@@ -9,6 +10,7 @@ import type { Sentences } from '@/hooks/use-speech';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
+import { ProblemNotice } from './notice';
 import { Touchable } from './touchable';
 
 const INKS = {
@@ -29,6 +31,8 @@ interface Props {
   says?: Sentences;
   disabled?: boolean;
   busy?: boolean;
+  /** Why the last press failed. It is shown above. */
+  problem?: ProblemCode | null;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
 }
@@ -41,6 +45,7 @@ export function Button({
   says,
   disabled = false,
   busy = false,
+  problem,
   grow,
 }: Props): ReactNode {
   const palette = usePalette();
@@ -50,29 +55,32 @@ export function Button({
   const ink: Ink = disabled ? 'quiet' : INKS[look];
   const fill = solid && !disabled ? palette[solid] : tintOf(palette[ink]);
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      says={says}
-      onPress={onPress}
-      style={[
-        styles.button,
-        forChild && styles.forChild,
-        large && styles.large,
-        look !== 'plain' && { backgroundColor: fill },
-        grow && styles.grow,
-      ]}
-    >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={palette[ink]} />
-      ) : (
-        icon && <Icon name={icon} ink={ink} size={large ? 26 : 20} />
-      )}
-      <AppText kind={large ? 'heading' : 'strong'} ink={ink} centred>
-        {label}
-      </AppText>
-    </Touchable>
+    <>
+      {problem && <ProblemNotice problem={problem} />}
+      <Touchable
+        aria-label={label}
+        aria-busy={busy}
+        disabled={disabled || busy}
+        says={says}
+        onPress={onPress}
+        style={[
+          styles.button,
+          forChild && styles.forChild,
+          large && styles.large,
+          look !== 'plain' && { backgroundColor: fill },
+          grow && styles.grow,
+        ]}
+      >
+        {busy ? (
+          <ActivityIndicator aria-hidden color={palette[ink]} />
+        ) : (
+          icon && <Icon name={icon} ink={ink} size={large ? 26 : 20} />
+        )}
+        <AppText kind={large ? 'heading' : 'strong'} ink={ink} centred>
+          {label}
+        </AppText>
+      </Touchable>
+    </>
   );
 }
 

@@ -6,7 +6,6 @@ import { Button } from '@/components/button';
 import { DiscardGuard } from '@/components/discard-guard';
 import { ErrorLine } from '@/components/error-line';
 import { Field } from '@/components/field';
-import { ProblemNotice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Section } from '@/components/section';
 import { enqueue } from '@/features/outbox/outbox.service';
@@ -58,12 +57,7 @@ export function ExplanationForm({ entry, changing, about, lastStep, onQueued, ch
     if (oneTap) form.button.onPress();
   }
 
-  const send = (
-    <>
-      <ProblemNotice problem={form.button.problem} />
-      <Button icon="send" label={words.send} {...form.button} />
-    </>
-  );
+  const send = <Button icon="send" label={words.send} {...form.button} />;
   return (
     <Page
       title={words.explain}

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { Button } from '@/components/button';
 import { Cash } from '@/components/cash';
-import { Notice, ProblemNotice } from '@/components/notice';
+import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { AmountChooser } from '@/features/requests/components/amount-chooser';
 import { useLeave } from '@/hooks/go-back';
@@ -40,16 +40,13 @@ function GoalAmountScreen({
   const obstacle = cents > mostCents ? bound : cents === 0 && piggy.says.amount[kind];
 
   const footer = (
-    <>
-      <ProblemNotice problem={form.problem} />
-      <Button
-        {...(kind === 'save'
-          ? { look: 'coin', icon: 'piggy', label: title }
-          : { icon: 'send', label: requests.send })}
-        says={obstacle || undefined}
-        {...form.button}
-      />
-    </>
+    <Button
+      {...(kind === 'save'
+        ? { look: 'coin', icon: 'piggy', label: title }
+        : { icon: 'send', label: requests.send })}
+      says={obstacle || undefined}
+      {...form.button}
+    />
   );
   return (
     <Page title={title} exit="close" says={[piggy.says.amount[kind], bound]} footer={footer}>

@@ -8,7 +8,6 @@ import { CashFace } from '@/components/cash';
 import { Choice } from '@/components/choice';
 import { Drawing } from '@/components/drawing';
 import { Row } from '@/components/layout';
-import { ProblemNotice } from '@/components/notice';
 import { corners, gaps } from '@/constants/tokens';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { useTask } from '@/hooks/use-task';
@@ -70,13 +69,13 @@ export function SaveControls({ goal }: { goal: Goal }): ReactNode {
           </Choice>
         ))}
       </Row>
-      <ProblemNotice problem={task.problem} />
       <Button
         look="coin"
         icon="piggy"
         label={chosen ? piggy.save(format.money(chosen)) : piggy.chooseAmount}
         says={chosen ? piggy.says.saving(format.money(chosen)) : piggy.says.chooseFirst}
         onPress={save}
+        problem={task.problem}
       />
     </>
   );

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
-import { ProblemNotice } from '@/components/notice';
 import { Sheet } from '@/components/sheet';
 import { nicknameOf } from '@/features/children/nickname-of';
 import { enqueue } from '@/features/outbox/outbox.service';
@@ -53,8 +52,13 @@ export function LostCardButton({ child }: { child: Child }): ReactNode {
           dismissLabel={words.iHaveIt}
           onDismiss={() => setAsking(false)}
         >
-          <ProblemNotice problem={task.problem} />
-          <Button icon="ask" label={words.tell(guardian)} busy={task.busy} onPress={() => task.run(tell)} />
+          <Button
+            icon="ask"
+            label={words.tell(guardian)}
+            busy={task.busy}
+            onPress={() => task.run(tell)}
+            problem={task.problem}
+          />
         </Sheet>
       )}
     </>

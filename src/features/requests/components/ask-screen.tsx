@@ -16,7 +16,7 @@ import { DiscardGuard } from '@/components/discard-guard';
 import { ErrorLine } from '@/components/error-line';
 import { Field } from '@/components/field';
 import { IconButton } from '@/components/icon-button';
-import { Notice, ProblemNotice } from '@/components/notice';
+import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Section } from '@/components/section';
 import { AttachmentComposer } from '@/features/explanations/components/attachment-composer';
@@ -109,7 +109,6 @@ export function AskScreen({ child, kind = 'money' }: { child: Child; kind?: keyo
           <Button look="tonal" {...myRequests} />
         </Notice>
       )}
-      <ProblemNotice problem={form.button.problem} />
       <Button icon="send" label={words.send} says={missing} disabled={tooMany} {...form.button} />
     </>
   );

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { Field } from '@/components/field';
-import { Notice, ProblemNotice } from '@/components/notice';
+import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { showToast } from '@/components/toasts';
 import { useCheckedForm } from '@/hooks/use-checked-form';
@@ -51,10 +51,12 @@ function CodeForm({ email, onBack, onNewCode }: Props & { onNewCode: () => void 
       exit="back"
       onExit={onBack}
       footer={
-        <>
-          <ProblemNotice problem={resending.problem ?? (refused ? null : form.problem)} />
-          <Button label={t.signIn.title} busy={form.busy} onPress={form.submit} />
-        </>
+        <Button
+          label={t.signIn.title}
+          busy={form.busy}
+          onPress={form.submit}
+          problem={resending.problem ?? (refused ? null : form.problem)}
+        />
       }
     >
       <SignInHead

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { Field } from '@/components/field';
-import { ProblemNotice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Segments } from '@/components/segments';
 import { useCheckedForm } from '@/hooks/use-checked-form';
@@ -54,16 +53,7 @@ export function SignInScreen(): ReactNode {
     <Page
       title={t.signIn.title}
       exit="back"
-      footer={
-        <>
-          <ProblemNotice problem={form.problem} />
-          <Button
-            label={byCode ? t.signIn.sendCode : t.signIn.title}
-            busy={form.busy}
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<Button label={byCode ? t.signIn.sendCode : t.signIn.title} {...form.button} />}
     >
       <SignInHead title={t.common.appName} detail={t.signIn.guardianDetail} />
       <Segments

@@ -2,7 +2,7 @@ import { MAX_PENDING_REQUESTS } from '@pataca/domain';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/button';
-import { Notice, ProblemNotice } from '@/components/notice';
+import { Notice } from '@/components/notice';
 import { CATEGORY_PICTURES } from '@/constants/category-pictures';
 import { enqueue } from '@/features/outbox/outbox.service';
 import { isOpen, selectWaitingCount } from '@/features/requests/shown-request';
@@ -38,15 +38,13 @@ export function AskToAllow({ decline, onAsked }: { decline: Decline; onAsked?: (
     onAsked?.();
   }
   return (
-    <>
-      <ProblemNotice problem={task.problem} />
-      <Button
-        icon="ask"
-        label={t.till.ask}
-        says={t.till.says.asking}
-        busy={task.busy}
-        onPress={() => task.run(ask)}
-      />
-    </>
+    <Button
+      icon="ask"
+      label={t.till.ask}
+      says={t.till.says.asking}
+      busy={task.busy}
+      onPress={() => task.run(ask)}
+      problem={task.problem}
+    />
   );
 }

@@ -1,20 +1,16 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import type { ProblemCode } from '@/api/problem';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
-import { ProblemNotice } from '@/components/notice';
 
 import { useOfflineReason } from '../use-offline-reason';
 
 /** A button for an action that needs the server, under the reason why it failed or is disabled. */
 export function OnlineButton({
-  problem,
   disabled = false,
   barredBy,
   ...button
 }: ComponentProps<typeof Button> & {
-  problem?: ProblemCode | null;
   /** Why it cannot be used even online. */
   barredBy?: string;
 }): ReactNode {
@@ -22,8 +18,7 @@ export function OnlineButton({
   const reason = barredBy ?? offline;
   return (
     <>
-      <ProblemNotice problem={problem} />
-      {reason && !problem && (
+      {reason && !button.problem && (
         <AppText kind="detail" ink="quiet" centred>
           {reason}
         </AppText>

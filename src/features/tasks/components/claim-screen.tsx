@@ -8,7 +8,7 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Cash } from '@/components/cash';
 import { DiscardGuard } from '@/components/discard-guard';
-import { Notice, ProblemNotice } from '@/components/notice';
+import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Section } from '@/components/section';
 import { Spotlight } from '@/components/spotlight';
@@ -64,12 +64,7 @@ export function ClaimScreen({ child }: { child: Child }): ReactNode {
 
   const reward = t.format.money(task.rewardCents);
   const declined = claim?.standing === 'declined' && claim;
-  const footer = (
-    <>
-      <ProblemNotice problem={form.button.problem} />
-      <Button icon="task" label={words.done} {...form.button} />
-    </>
-  );
+  const footer = <Button icon="task" label={words.done} {...form.button} />;
   return (
     <Page
       title={words.one}
