@@ -1,5 +1,5 @@
 import type { DrawingName } from '@/constants/drawings';
-import type { Texts } from '@/i18n/use-texts';
+import { CATALOGUES, type Texts } from '@/i18n/use-texts';
 
 import type { Said } from './explanation.selectors';
 
@@ -10,6 +10,13 @@ export function gistOf({ text, picture, audio, photo }: Said, t: Texts): string 
   const chosen = picture ?? 'other';
   if (chosen === 'other' && (audio ?? photo)) return t.explanations.saidBy[audio ? 'audio' : 'photo'];
   return t.pictures.names[chosen];
+}
+
+/** Whether a gist says only that there is a clip or a photo. It is in the child's language, which may not be ours. */
+export function namesOnlyMedia(gist: string): boolean {
+  return Object.values(CATALOGUES).some(({ explanations }) =>
+    Object.values(explanations.saidBy).includes(gist),
+  );
 }
 
 /** A picture for each way in which it was said. */

@@ -11,6 +11,7 @@ import { Notice } from '@/components/notice';
 import { showToast } from '@/components/toasts';
 import { useCommand } from '@/features/commands/use-command';
 import { AttachedMedia } from '@/features/explanations/components/attached-media';
+import { namesOnlyMedia } from '@/features/explanations/gist';
 import { attachmentsOf } from '@/features/outbox/attachment';
 import { approveRequest } from '@/features/requests/answer-commands';
 import { AnswerPage } from '@/features/requests/components/answer-page';
@@ -22,13 +23,13 @@ import { selectChild, selectGuardianId } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 export function WishAnswerScreen({ request }: { request: MoneyRequest }): ReactNode {
-  const { goals, requests, explanations, format } = useTexts();
+  const { goals, requests, format } = useTexts();
   const command = useCommand();
   const leave = useLeave();
   const child = usePhoneState((state) => selectChild(state, request.childId));
   const guardianId = usePhoneState(selectGuardianId);
   // A wish made only by voice or photo has no name yet, so the guardian gives it one.
-  const isNameless = Object.values(explanations.saidBy).includes(request.reason);
+  const isNameless = namesOnlyMedia(request.reason);
   const form = useCheckedForm({
     initialValues: {
       name: isNameless ? '' : request.reason,
