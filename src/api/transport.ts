@@ -2,7 +2,7 @@ import type { Language } from '@pataca/domain';
 import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { failureIn } from './failure-in-reply';
-import { CallFailure } from './problem';
+import { CallFailure, mayHaveArrived } from './problem';
 import { readReply } from './read-reply';
 
 export const PATIENCE_MS = 10_000;
@@ -23,7 +23,7 @@ export interface Transport {
 type Outcome = AxiosResponse<unknown> | CallFailure;
 
 const showsServerWorks = (outcome: Outcome): boolean =>
-  !(outcome instanceof CallFailure && ['no_answer', 'internal', 'unavailable'].includes(outcome.code));
+  !(outcome instanceof CallFailure && mayHaveArrived(outcome.code));
 
 export function createTransport(baseURL: string, hooks: TransportHooks): Transport {
   const http = create({ baseURL, timeout: PATIENCE_MS, validateStatus: null });

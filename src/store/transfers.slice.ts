@@ -25,8 +25,6 @@ export type TrackedTransfer = z.infer<typeof keptTransferSchema> & {
   work?: 'sending' | 'checking' | 'discarding';
 };
 
-export const isUnsettled = ({ outcome, refusal }: TrackedTransfer): boolean => !outcome && !refusal;
-
 const initialState: TrackedTransfer[] = [];
 
 export const transfersSlice = createSlice({
@@ -58,14 +56,15 @@ export const transfersSlice = createSlice({
       ),
   selectors: {
     selectTrackedTransfers: (state) => state,
+    selectTransferWith: (state, childId: string) => state.find(({ order }) => order.childId === childId),
     selectTrackedTransfer: (state, id: string) => state.find(({ order }) => order.id === id),
   },
 });
 
 export const { transferOrdered, transferMarked, receiptClosed, transferDismissed } = transfersSlice.actions;
-export const { selectTrackedTransfers, selectTrackedTransfer } = transfersSlice.selectors;
+export const { selectTrackedTransfers, selectTrackedTransfer, selectTransferWith } = transfersSlice.selectors;
 
 /** Those that may or may not have moved money. */
 export const selectUnsettledTransfers = createSelector(selectTrackedTransfers, (transfers) =>
-  transfers.filter(isUnsettled),
+  transfers.filter(({ outcome, refusal }) => !outcome && !refusal),
 );

@@ -1,8 +1,7 @@
 import type { Child } from '@pataca/domain';
 
+import type { Fact } from '@/components/facts';
 import type { Texts } from '@/i18n/use-texts';
-
-type Fact = [label: string, amount: string | undefined];
 
 /** A child's money for a guardian: what can be spent, and any savings beside it. */
 export function moneyFacts(child: Child | undefined, { transfers, goals, format }: Texts): [Fact, Fact] {

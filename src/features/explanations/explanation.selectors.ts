@@ -17,8 +17,9 @@ export interface ShownExplanation {
   queuedId?: string;
 }
 
-const newestFor = (entryId: string, queue: QueuedItem[]): QueuedItem | undefined =>
-  queue.findLast(({ message }) => 'entryId' in message && message.entryId === entryId);
+/** What waits to be said or unsaid of an entry, oldest first. */
+export const queuedFor = (entryId: string, queue: QueuedItem[]): QueuedItem[] =>
+  queue.filter(({ message }) => 'entryId' in message && message.entryId === entryId);
 
 export function explanationOf({ id, justification }: Entry, queue: QueuedItem[]): ShownExplanation {
   const onServer = justification && {
@@ -26,7 +27,7 @@ export function explanationOf({ id, justification }: Entry, queue: QueuedItem[])
     picture: justification.picture,
     ...attachmentsOf(justification),
   };
-  const queued = newestFor(id, queue);
+  const queued = queuedFor(id, queue).at(-1);
   if (!queued) return { standing: onServer ? 'explained' : 'none', said: onServer };
 
   const { message, audio, photo, accepted, refusal } = queued;
@@ -41,7 +42,7 @@ export function explanationOf({ id, justification }: Entry, queue: QueuedItem[])
 export const selectEntriesBeingExplained = createSelector(selectQueue, (queue) =>
   queue.flatMap((item) => {
     const { message, refusal } = item;
-    return message.kind === 'explanation' && !refusal && newestFor(message.entryId, queue) === item
+    return message.kind === 'explanation' && !refusal && queuedFor(message.entryId, queue).at(-1) === item
       ? message.entryId
       : [];
   }),

@@ -4,12 +4,12 @@ import { enqueue, mayBeOnServer, withdrawItem } from '@/features/outbox/outbox.s
 import { selectQueue } from '@/store/outbox.slice';
 import type { Thunk } from '@/store/phone-store';
 
+import { queuedFor } from './explanation.selectors';
+
 /** One that never left the phone is gone at once. */
 export function removeExplanation({ id: entryId, childId, justification }: Entry): Thunk {
   return async (dispatch, getState) => {
-    const queued = selectQueue(getState()).filter(
-      ({ message }) => 'entryId' in message && message.entryId === entryId,
-    );
+    const queued = queuedFor(entryId, selectQueue(getState()));
     if (justification ?? queued.some(({ id }) => mayBeOnServer(getState(), id)))
       await dispatch(enqueue(childId, { kind: 'removal', entryId }));
     else await Promise.all(queued.map(({ id }) => dispatch(withdrawItem(id))));

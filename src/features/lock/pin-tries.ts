@@ -2,6 +2,8 @@ import { amendPin, readPin, storedPin, type PinRecord } from '@/features/session
 import { signOut } from '@/features/session/session.service';
 import type { Thunk } from '@/store/phone-store';
 
+import { hashPin } from './pin.service';
+
 const FREE_TRIES = 4;
 /** The waits go by the phone's clock, which anyone can move, so it is this count that bounds guessing. */
 const MOST_TRIES = 10;
@@ -41,7 +43,7 @@ export function judgePin(pin: string): Thunk<Promise<{ right: true } | ({ right:
     const record = await readPin(phone.secrets);
     if (record.wrongTries > 0 && Date.now() < record.waitUntil)
       return { right: false, ...(await dispatch(readPinTries())) };
-    if ((await phone.crypto.sha256(pin + record.salt)) === record.hash) {
+    if ((await hashPin(phone.crypto, pin, record.salt)) === record.hash) {
       if (record.wrongTries > 0) await dispatch(forgiveWrongPins());
       return { right: true };
     }

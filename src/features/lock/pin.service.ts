@@ -4,6 +4,9 @@ import { amendPin, readPin, storedPin, type PinRecord } from '@/features/session
 import type { Thunk } from '@/store/phone-store';
 import { sessionChanged } from '@/store/session.slice';
 
+export const hashPin = (crypto: PhoneCrypto, pin: string, salt: string): Promise<string> =>
+  crypto.sha256(pin + salt);
+
 export async function newPinRecord(
   crypto: PhoneCrypto,
   pin: string,
@@ -12,7 +15,7 @@ export async function newPinRecord(
   const salt = crypto.newSalt();
   return {
     salt,
-    hash: await crypto.sha256(pin + salt),
+    hash: await hashPin(crypto, pin, salt),
     serverHash: null,
     usesBiometrics,
     wrongTries: 0,

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { shallowEqual } from 'react-redux';
 
 import type { ProblemCode } from '@/api/problem';
 import { sendCommand } from '@/features/commands/send-command';
@@ -9,7 +8,7 @@ import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 import { commandsDismissed } from '@/store/commands.slice';
 import { selectChildren, selectGuardianId } from '@/store/family.selectors';
-import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import { haveEqualItems, usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
 import { isPayable, payClaim, paymentOf, selectPendingClaims, totalOf, type Payment } from './payments';
 
@@ -23,9 +22,6 @@ interface ClaimReview {
   button: { problem: ProblemCode | null; onPress: () => void };
   sheet: ReactNode;
 }
-
-const areAlike = (some: Payment[], others: Payment[]): boolean =>
-  some.length === others.length && some.every((payment, place) => shallowEqual(payment, others[place]));
 
 /** Pays the ticked claims under one confirmation. Each is a command of its own, and ends in its own way. */
 export function useClaimReview(): ClaimReview {
@@ -53,7 +49,7 @@ export function useClaimReview(): ClaimReview {
       listedIds
         .flatMap((id) => selectRequests(state).find((request) => request.id === id) ?? [])
         .map((claim) => paymentOf(state, claim)),
-    areAlike,
+    haveEqualItems,
   );
   const ticked = payments.filter((payment) => isPayable(payment) && tickedIds.includes(payment.claim.id));
   const sent = payments.filter(({ claim }) => sentIds.includes(claim.id));

@@ -10,7 +10,7 @@ import { catchUp } from '@/features/sync/catch-up';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
-import { selectTrackedTransfers, transferDismissed } from '@/store/transfers.slice';
+import { selectTransferWith, transferDismissed } from '@/store/transfers.slice';
 
 import { describeTransfer } from '../describe-transfer';
 import { useTransferSending } from '../use-transfer-sending';
@@ -23,7 +23,7 @@ export function CoverDebt({ child }: { child: Child }): ReactNode {
   const { newId } = usePhone().crypto;
   const sending = useTransferSending(child);
   const [sentId, setSentId] = useState<string>();
-  const tracked = usePhoneState(selectTrackedTransfers).find(({ order }) => order.childId === child.id);
+  const tracked = usePhoneState((state) => selectTransferWith(state, child.id));
   const amountCents = Math.min(-child.balanceCents, MAX_AMOUNT_CENTS);
 
   const arrived = tracked?.order.id === sentId && tracked?.outcome?.status === 'completed';

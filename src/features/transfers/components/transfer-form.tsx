@@ -13,7 +13,7 @@ import { OnlineButton } from '@/features/sync/components/online-button';
 import { useIsTallScreen } from '@/hooks/use-is-tall-screen';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
-import { selectTrackedTransfers } from '@/store/transfers.slice';
+import { selectTransferWith } from '@/store/transfers.slice';
 
 import { useTransferSending } from '../use-transfer-sending';
 
@@ -38,7 +38,7 @@ export function TransferForm({
   const quickAmountsFit = useIsTallScreen(ROOM_FOR_QUICK_AMOUNTS);
   const sending = useTransferSending(choice.chosen);
   const child = choice.chosen;
-  const tracked = usePhoneState(selectTrackedTransfers).find(({ order }) => order.childId === child.id);
+  const tracked = usePhoneState((state) => selectTransferWith(state, child.id));
   const [typed, setTyped] = useState(useAmountText()(initialCents));
   const amountCents = t.format.centsOf(typed);
   const [note, setNote] = useState('');
