@@ -1,13 +1,12 @@
 import { withAmountKey, withoutLastAmountKey } from '@pataca/domain';
 import { use, useState, type ReactNode } from 'react';
 
-import type { Ink } from '@/constants/tokens';
 import { SpokenLanguage, useTexts } from '@/i18n/use-texts';
 
 import type { TypedAmount } from './amount-input';
 import { Keypad } from './keypad';
 
-export function AmountKeypad({ value, onChangeText, fill }: TypedAmount & { fill?: Ink }): ReactNode {
+export function AmountKeypad({ value, onChangeText }: TypedAmount): ReactNode {
   const { amounts, format } = useTexts();
   const language = use(SpokenLanguage);
   const [keyed, setKeyed] = useState('');
@@ -24,7 +23,6 @@ export function AmountKeypad({ value, onChangeText, fill }: TypedAmount & { fill
 
   return (
     <Keypad
-      fill={fill}
       onDigit={press}
       onErase={erase}
       extra={{ label: amounts.decimalKey, face: format.decimalKey, onPress: () => press(format.decimalKey) }}

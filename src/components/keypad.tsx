@@ -27,11 +27,10 @@ interface Props {
   onErase: () => void;
   /** The key left of the zero. It works even while the others are disabled. */
   extra?: KeySpec;
-  fill?: Ink;
   disabled?: boolean;
 }
 
-export function Keypad({ onDigit, onErase, extra, fill = 'card', disabled }: Props): ReactNode {
+export function Keypad({ onDigit, onErase, extra, disabled }: Props): ReactNode {
   const t = useTexts();
   const minHeight = useIsTallScreen() ? ROOMY_KEY : TOUCH_TARGET;
   const isOff = (key: KeySpec): boolean => disabled === true && key !== extra;
@@ -59,7 +58,7 @@ export function Keypad({ onDigit, onErase, extra, fill = 'card', disabled }: Pro
               <Touchable
                 key={key.label}
                 aria-label={key.label}
-                fill={fill}
+                fill="card"
                 disabled={isOff(key)}
                 onPress={() => press(key)}
                 style={[styles.key, { minHeight }]}

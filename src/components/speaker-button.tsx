@@ -2,7 +2,6 @@ import { usePathname } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import type { Ink } from '@/constants/tokens';
 import type { Utterance } from '@/device/narrator';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { joinSentences, useSpeech, type Sentences } from '@/hooks/use-speech';
@@ -15,7 +14,6 @@ interface Props {
   says: Sentences;
   /** It speaks for the whole screen, and not for the words beside it. */
   ofScreen?: boolean;
-  fill?: Ink;
   style?: ViewStyle;
 }
 
@@ -27,7 +25,7 @@ function StopOnLeaving({ stop }: Utterance): null {
 }
 
 /** Reads aloud, and stops at a second tap. Only an early reader sees it. */
-export function SpeakerButton({ says, ofScreen, fill = 'card', style }: Props): ReactNode {
+export function SpeakerButton({ says, ofScreen, style }: Props): ReactNode {
   const { pictures } = useTexts();
   const say = useSpeech();
   const [speaking, setSpeaking] = useState<Utterance>();
@@ -48,7 +46,7 @@ export function SpeakerButton({ says, ofScreen, fill = 'card', style }: Props): 
         icon={speaking ? 'stop' : 'speaker'}
         label={speaking ? pictures.stopSpeaking : label}
         ink={speaking ? 'onAccent' : 'accent'}
-        fill={speaking ? 'accent' : fill}
+        fill={speaking ? 'accent' : 'card'}
         onPress={speaking ? () => setSpeaking(undefined) : speak}
       />
       {speaking && <StopOnLeaving {...speaking} />}

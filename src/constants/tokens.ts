@@ -107,7 +107,7 @@ export const ON_PAINT = light.text;
 /** A lighter patch on a child's colour. */
 export const GLEAM = '#FFFFFF59';
 
-export const gaps = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;
+export const gaps = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const corners = { row: 12, card: 16, hero: 20, round: 999 } as const;
 export const TOUCH_TARGET = 48;
 /** The widest that content gets, on a tablet. */
