@@ -13,7 +13,7 @@ import { useTexts } from '@/i18n/use-texts';
 
 import { animalOf } from '../animal-of';
 
-function Options({ label, children }: { label: string; children: ReactNode }): ReactNode {
+function LabelledChoices({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
     <Column gap="xs">
       <AppText kind="smallStrong" ink="quiet">
@@ -33,7 +33,7 @@ export function LikenessPicker({ colour, picture }: Record<'colour' | 'picture',
   const chosen = animalOf({ avatarColor, picture: PICTURES.find((each) => each === picture.value) });
   return (
     <>
-      <Options label={t.children.colour}>
+      <LabelledChoices label={t.children.colour}>
         {AVATAR_COLORS.map((each) => (
           <Choice
             key={each}
@@ -45,8 +45,8 @@ export function LikenessPicker({ colour, picture }: Record<'colour' | 'picture',
             {each === avatarColor && <Icon name="check" color={ON_PAINT} />}
           </Choice>
         ))}
-      </Options>
-      <Options label={t.children.animal}>
+      </LabelledChoices>
+      <LabelledChoices label={t.children.animal}>
         {ANIMALS.map((animal) => (
           <Choice
             key={animal}
@@ -62,7 +62,7 @@ export function LikenessPicker({ colour, picture }: Record<'colour' | 'picture',
             <Drawing name={animal} size={42} />
           </Choice>
         ))}
-      </Options>
+      </LabelledChoices>
     </>
   );
 }

@@ -16,7 +16,7 @@ import { usePhoneState } from '@/store/hooks';
 
 const TITLE_LETTER_WIDTH = 18;
 
-export function ChildChoice({ width, onPress }: { width: number; onPress: () => void }): ReactNode {
+export function ChildSeat({ width, onPress }: { width: number; onPress: () => void }): ReactNode {
   const t = useTexts();
   const child = usePhoneState(selectOwnAccount);
   const name = child?.firstName ?? t.people.roles.child;
@@ -38,7 +38,7 @@ export function ChildChoice({ width, onPress }: { width: number; onPress: () => 
   );
 }
 
-export function GuardianChoice({ onPress }: { onPress: () => void }): ReactNode {
+export function GuardianSeat({ onPress }: { onPress: () => void }): ReactNode {
   const role = useTexts().people.roles.guardian;
   const name = usePhoneState(selectOwnName);
   return (

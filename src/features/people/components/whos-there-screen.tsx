@@ -15,7 +15,7 @@ import type { Seat } from '@/store/household';
 import { selectIsGuardian, selectSession, sessionChanged } from '@/store/session.slice';
 import { useHousehold, useHouseholdState } from '@/store/use-household';
 
-import { ChildChoice, GuardianChoice } from './person-choices';
+import { ChildSeat, GuardianSeat } from './person-choices';
 
 const isGuardian = ({ store }: Seat): boolean => selectIsGuardian(store.getState());
 
@@ -53,14 +53,14 @@ export function WhosThereScreen(): ReactNode {
         <Row wrap style={styles.tiles}>
           {children.map((seat) => (
             <Provider key={seat.number} store={seat.store}>
-              <ChildChoice width={tileWidth} onPress={() => household.enter(seat)} />
+              <ChildSeat width={tileWidth} onPress={() => household.enter(seat)} />
             </Provider>
           ))}
         </Row>
         <Column gap="md">
           {people.filter(isGuardian).map((seat) => (
             <Provider key={seat.number} store={seat.store}>
-              <GuardianChoice onPress={() => household.enter(seat)} />
+              <GuardianSeat onPress={() => household.enter(seat)} />
             </Provider>
           ))}
         </Column>
