@@ -15,12 +15,13 @@ export function attachmentKey(attachment: Attachment): string {
   return 'uri' in attachment ? attachment.uri : (attachment.keptName ?? attachment.uploadId);
 }
 
+export const fileOnServer = (path: string | null, seconds: number | null = null): Attachment | null =>
+  path === null ? null : { uploadId: uploadIdOf(path), keptName: null, seconds };
+
 export function attachmentsOf(justification: Justification | null): Attachments {
   if (!justification) return NO_ATTACHMENTS;
-  const onServer = (path: string | null, seconds: number | null): Attachment | null =>
-    path === null ? null : { uploadId: uploadIdOf(path), keptName: null, seconds };
   return {
-    audio: onServer(justification.audioPath, justification.audioSeconds),
-    photo: onServer(justification.photoPath, null),
+    audio: fileOnServer(justification.audioPath, justification.audioSeconds),
+    photo: fileOnServer(justification.photoPath),
   };
 }

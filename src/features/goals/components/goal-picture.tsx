@@ -1,24 +1,17 @@
-import { uploadIdOf, type Goal } from '@pataca/domain';
+import type { Goal } from '@pataca/domain';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DRAWINGS } from '@/constants/drawings';
-import { locateAttachment } from '@/features/outbox/locate-attachment';
-import { useFetched } from '@/hooks/use-fetched';
+import { fileOnServer } from '@/features/outbox/attachment';
+import { usePhoto } from '@/features/outbox/use-photo';
 import { usePalette } from '@/hooks/use-palette';
-import type { Thunk } from '@/store/phone-store';
-
-function locatePhoto(path: string | null): Thunk<Promise<string | null>> {
-  return path === null
-    ? () => Promise.resolve(null)
-    : locateAttachment('photo', { uploadId: uploadIdOf(path), keptName: null, seconds: null });
-}
 
 /** The goal's photo, or else its picture, in colour as far as it is saved for. */
 export function GoalPicture({ goal, size }: { goal: Goal; size: number }): ReactNode {
   const palette = usePalette();
-  const photo = useFetched(locatePhoto(goal.photoPath), goal.photoPath ?? '').data;
+  const photo = usePhoto(fileOnServer(goal.photoPath)).data;
   const name = goal.picture ?? 'other';
   const frame = { width: size, height: size, borderRadius: photo ? size / 8 : 0 };
   // The library's own cache would outlive signing out.
