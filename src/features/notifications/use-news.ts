@@ -80,7 +80,7 @@ export function useNews(): void {
   const onRefusal = useEffectEvent(({ id, message }: QueuedItem) =>
     tell({
       icon: 'alert',
-      title: t.explanations.notSent,
+      title: t.outbox.refused.item,
       href: message.kind === 'request' ? `/request/${id}` : `/entry/${message.entryId}`,
     }),
   );

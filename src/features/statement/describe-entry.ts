@@ -55,7 +55,7 @@ function describePurchase(
     detail: said ? gistOf(said, t) : t.restrictions.categories[purchase.category].name,
   };
   if (purchase.status === 'unknown' || entry.kind === 'unknown') return { ...bought, status: '' };
-  if (standing === 'unsent') return { ...bought, status: t.explanations.notSent, statusInk: 'danger' };
+  if (standing === 'unsent') return { ...bought, status: t.outbox.refused.item, statusInk: 'danger' };
   if (standing === 'queued' || standing === 'removing')
     return { ...bought, status: t.explanations.standings[standing], statusInk: 'quiet' };
   if (purchase.status === 'reversed') return { ...bought, status: statuses.reversed };

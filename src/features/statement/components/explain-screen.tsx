@@ -36,7 +36,7 @@ function findNext(childId: string): Thunk<Promise<Entry | undefined>> {
 
 /** Goes from one unexplained purchase to the next, and ends with thanks. Changing an explanation just goes back. */
 export function ExplainScreen({ entry: first, child }: { entry: Entry; child: Child }): ReactNode {
-  const { explanations: words, common, format } = useTexts();
+  const { explanations: words, common, spoken, format } = useTexts();
   const dispatch = usePhoneDispatch();
   const leave = useLeave();
   const now = useNow();
@@ -81,7 +81,7 @@ export function ExplainScreen({ entry: first, child }: { entry: Entry; child: Ch
       </Page>
     );
 
-  const tell = entry.kind === 'card_decline' ? words.says.tried : words.says.spent;
+  const tell = entry.kind === 'card_decline' ? words.says.tried : spoken.spent;
   const about = tell(
     format.day(entry.occurredAt, now),
     format.money(entry.purchase ? priceOf(entry.purchase) : 0),

@@ -30,7 +30,6 @@ export const explanations = {
   cameraRefused:
     "Photos are off, because Pataca isn't allowed to use the camera. A grown-up can allow it in the phone's settings.",
   cameraBusy: "The camera didn't work. Try again.",
-  notSent: "Couldn't be sent",
   whatWasIt: 'What was it?',
   left: (count: number): string => `${count} to go`,
   undo: 'Undo',
@@ -48,7 +47,6 @@ export const explanations = {
     yes: 'Yes, remove it',
   },
   says: {
-    spent: (day: string, amount: string, shop: string): string => `${day}, you spent ${amount} at ${shop}.`,
     tried: (day: string, amount: string, shop: string): string =>
       `${day}, you tried to pay ${amount} at ${shop}.`,
     ways: 'Tap a picture. You can also tap the microphone and talk, or the camera to take a photo.',

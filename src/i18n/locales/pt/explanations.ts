@@ -32,7 +32,6 @@ export const explanations: typeof en.explanations = {
   cameraRefused:
     'Não dá para tirar foto, porque o Pataca não tem permissão para usar a câmera. Um adulto pode liberar nos ajustes do celular.',
   cameraBusy: 'A câmera não funcionou. Tente de novo.',
-  notSent: 'Não deu para enviar',
   whatWasIt: 'O que era?',
   left: (count) => `Faltam ${count}`,
   undo: 'Desfazer',
@@ -53,7 +52,6 @@ export const explanations: typeof en.explanations = {
     yes: 'Sim, apagar',
   },
   says: {
-    spent: (day, amount, shop) => `${day}, você gastou ${amount} em ${shop}.`,
     tried: (day, amount, shop) => `${day}, você tentou pagar ${amount} em ${shop}.`,
     ways: 'Toque numa figura. Você também pode tocar no microfone e falar, ou na câmera para tirar uma foto.',
     send: 'Para enviar, toque no foguete.',
