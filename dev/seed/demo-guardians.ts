@@ -9,6 +9,23 @@ import type { DevServer } from '../server/dev-server';
 
 import { DEMO_SECOND_GUARDIAN, type DEMO_GUARDIAN } from './demo-family';
 
+/** Gives the id of a new customer with that much in the bank. */
+export async function enrolCustomer(
+  services: Services,
+  customer: Record<'bankAccountId' | 'fullName' | 'email', string>,
+  amountCents: number,
+): Promise<string> {
+  const { bankAccountId } = customer;
+  const theBank = services.serviceOf(bank);
+  const { id } = await theBank.receive({
+    type: 'customer.enrolled',
+    id: `enrol-${bankAccountId}`,
+    ...customer,
+  });
+  await theBank.receive({ type: 'account.moved', id: `pay-${bankAccountId}`, bankAccountId, amountCents });
+  return id;
+}
+
 export async function enrolDemoGuardian(
   server: DevServer,
   { password, ...customer }: Record<keyof typeof DEMO_GUARDIAN, string>,
@@ -19,13 +36,7 @@ export async function enrolDemoGuardian(
   const known = await services.database.read(Guardians.value('id', { bankAccountId }));
   if (known) return { id: known, isNew: false };
 
-  const theBank = services.serviceOf(bank);
-  const { id } = await theBank.receive({
-    type: 'customer.enrolled',
-    id: `enrol-${bankAccountId}`,
-    ...customer,
-  });
-  await theBank.receive({ type: 'account.moved', id: `pay-${bankAccountId}`, bankAccountId, amountCents });
+  const id = await enrolCustomer(services, customer, amountCents);
   const session = await services.sessionService.authenticate(
     await server.signIn({ guardianId: id, childId: null }),
   );

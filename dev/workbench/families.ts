@@ -2,28 +2,23 @@ import { randomUUID } from 'node:crypto';
 
 import type { Role } from '@pataca/domain';
 import { endSessions } from '@pataca/server/core/sessions/session-changes';
-import { bank } from '@pataca/server/features/bank/bank';
 
 import type { PhonePreset } from '../app/preset-phone';
 import { storedPeople, TEST_PINS, testPinHash } from '../browser-phone';
+import { enrolCustomer } from '../seed/demo-guardians';
 import type { DevServer } from '../server/dev-server';
 
 const DEVICE_LABEL = 'Workbench';
 
 /** A customer with money in the bank and no children yet. Gives their id. */
-export async function enrolEmptyFamily({ services }: DevServer): Promise<string> {
+export function enrolEmptyFamily({ services }: DevServer): Promise<string> {
   const bankAccountId = randomUUID().slice(0, 6);
-  const { id } = await services.serviceOf(bank).receive({
-    type: 'customer.enrolled',
-    id: randomUUID(),
+  const customer = {
     bankAccountId,
     fullName: 'Renata Nogueira',
     email: `renata-${bankAccountId}@example.com`,
-  });
-  await services
-    .serviceOf(bank)
-    .receive({ type: 'account.moved', id: randomUUID(), bankAccountId, amountCents: 200_000 });
-  return id;
+  };
+  return enrolCustomer(services, customer, 200_000);
 }
 
 /** Signs in the guardian and their first child, in place of the last time's. With no child, that phone is new. */
