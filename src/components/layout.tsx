@@ -8,17 +8,25 @@ interface Props extends ViewProps {
   gap?: keyof typeof gaps;
 }
 
+/** With `middle`, it takes the height that is left and stands in the middle of it. */
 export function Column({
   gap,
   centred,
   grow,
+  middle,
   style,
   ...view
-}: Props & { centred?: boolean; grow?: boolean }): ReactNode {
+}: Props & { centred?: boolean; grow?: boolean; middle?: boolean }): ReactNode {
   return (
     <View
       {...view}
-      style={[gap && { gap: gaps[gap] }, centred && styles.centred, grow && styles.grow, style]}
+      style={[
+        gap && { gap: gaps[gap] },
+        centred && styles.centred,
+        grow && styles.grow,
+        middle && styles.middle,
+        style,
+      ]}
     />
   );
 }
@@ -48,6 +56,7 @@ export function Panel({ gap = 'md', fill = 'card', style, ...view }: Props & { f
 const styles = StyleSheet.create({
   centred: { alignItems: 'center' },
   grow: { flex: 1 },
+  middle: { flexGrow: 1, justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap', rowGap: gaps.sm },
   spread: { justifyContent: 'space-between', rowGap: gaps.xs },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Column } from '@/components/layout';
@@ -17,7 +17,7 @@ interface Props {
 export function PinHead({ picture, title, detail }: Props): ReactNode {
   const spare = useWindowDimensions().height - HEIGHT_OF_THE_REST;
   return (
-    <Column centred gap="sm" style={styles.head}>
+    <Column centred gap="sm" middle>
       {picture(Math.min(Math.max(spare / 2, 56), 200))}
       <AppText role="heading" kind="title" centred>
         {title}
@@ -30,5 +30,3 @@ export function PinHead({ picture, title, detail }: Props): ReactNode {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ head: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Drawing } from '@/components/drawing';
@@ -14,7 +13,7 @@ export function AddSomeoneScreen(): ReactNode {
   const tall = useIsTallScreen();
   return (
     <Page title={people.add} exit="back" says={[people.whoJoins, signIn.childSpoken]}>
-      <Column centred gap="sm" style={styles.head}>
+      <Column centred gap="sm" middle>
         {tall && <Drawing name="hello" size={112} />}
         <AppText role="heading" kind="title" centred>
           {people.whoJoins}
@@ -27,5 +26,3 @@ export function AddSomeoneScreen(): ReactNode {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ head: { flexGrow: 1, justifyContent: 'center' } });

@@ -46,7 +46,7 @@ export function WhosThereScreen(): ReactNode {
   return (
     <Page title="" says={[words.whosThere, words.tapYourAnimal]}>
       <FarewellNotices />
-      <Column gap="xl" style={styles.middle}>
+      <Column gap="xl" middle>
         <AppText role="heading" kind="display" centred>
           {words.whosThere}
         </AppText>
@@ -71,6 +71,5 @@ export function WhosThereScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  middle: { flexGrow: 1, justifyContent: 'center' },
   tiles: { justifyContent: 'center', alignItems: 'stretch', rowGap: gaps.md },
 });

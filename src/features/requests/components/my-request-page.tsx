@@ -67,7 +67,7 @@ export function MyRequestPage({ request, child, mendAt, next }: Props): ReactNod
 
   return (
     <Page title={words.one} exit="close" says={says} footer={footer}>
-      <Column role="group" aria-label={reason} gap="md" style={styles.story}>
+      <Column role="group" aria-label={reason} gap="md" middle>
         <Spotlight icon={sign} ink={ink} title={title} detail={trouble ? undefined : detail} />
         <QueueTrouble
           itemId={id}
@@ -90,6 +90,5 @@ export function MyRequestPage({ request, child, mendAt, next }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
-  story: { flexGrow: 1, justifyContent: 'center' },
   wish: { borderRadius: corners.hero },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { CoinMark } from '@/components/coin-mark';
@@ -16,7 +16,7 @@ export function WelcomeScreen(): ReactNode {
   return (
     <Page title="" says={[t.common.appName, t.signIn.childSpoken]}>
       <FarewellNotices />
-      <Column centred gap="sm" style={styles.hero}>
+      <Column centred gap="sm" middle>
         <CoinMark size={height / 8} />
         <AppText role="heading" kind="display">
           {t.common.appName}
@@ -29,5 +29,3 @@ export function WelcomeScreen(): ReactNode {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ hero: { flexGrow: 1, justifyContent: 'center' } });

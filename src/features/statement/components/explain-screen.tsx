@@ -1,6 +1,5 @@
 import { priceOf, type Child, type Entry } from '@pataca/domain';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Column } from '@/components/layout';
@@ -70,7 +69,7 @@ export function ExplainScreen({ entry: first, child }: { entry: Entry; child: Ch
           </>
         }
       >
-        <Column style={styles.thanks}>
+        <Column middle>
           <Spotlight
             icon="thanks"
             ink="waiting"
@@ -100,5 +99,3 @@ export function ExplainScreen({ entry: first, child }: { entry: Entry; child: Ch
     </ExplanationForm>
   );
 }
-
-const styles = StyleSheet.create({ thanks: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Column } from '@/components/layout';
@@ -20,11 +19,9 @@ export function TaskNewsPage({
       says={[news.title, news.detail]}
       footer={<Button icon="check" label={words.understood} onPress={onClose} />}
     >
-      <Column style={styles.middle}>
+      <Column middle>
         <Spotlight ink="blue" {...news} />
       </Column>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ middle: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,6 +1,5 @@
 import { MAX_AMOUNT_CENTS, type Child, type TransferDirection } from '@pataca/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AmountInput, type TypedAmount } from '@/components/amount-input';
 import { AppText } from '@/components/app-text';
@@ -42,7 +41,7 @@ export function AmountPreview({ child, direction, ...amount }: Props): ReactNode
   const [text, ink] = remark();
 
   return (
-    <Column style={styles.preview}>
+    <Column middle>
       <AmountInput ownKeypad {...amount}>
         <AppText aria-live="polite" kind="detail" ink={ink} centred>
           {text}
@@ -56,5 +55,3 @@ export function AmountPreview({ child, direction, ...amount }: Props): ReactNode
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ preview: { flexGrow: 1, justifyContent: 'center' } });
