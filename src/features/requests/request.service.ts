@@ -6,6 +6,9 @@ import type { Thunk } from '@/store/phone-store';
 import type { PhoneState } from '@/store/root-reducer';
 
 export const selectRequests = ({ family }: PhoneState): MoneyRequest[] => family.requests;
+export const selectRequest = (state: PhoneState, id: string | null | undefined): MoneyRequest | undefined =>
+  selectRequests(state).find((request) => request.id === id);
+
 export const selectPendingRequests = createSelector(selectRequests, (requests) =>
   requests.filter(({ status }) => status === 'pending'),
 );

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import type { ProblemCode } from '@/api/problem';
 import { sendCommand } from '@/features/commands/send-command';
 import { useConfirmation } from '@/features/lock/use-confirmation';
-import { selectRequests } from '@/features/requests/request.service';
+import { selectRequest } from '@/features/requests/request.service';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 import { commandsDismissed } from '@/store/commands.slice';
@@ -46,9 +46,7 @@ export function useClaimReview(): ClaimReview {
 
   const payments = usePhoneState(
     (state) =>
-      listedIds
-        .flatMap((id) => selectRequests(state).find((request) => request.id === id) ?? [])
-        .map((claim) => paymentOf(state, claim)),
+      listedIds.flatMap((id) => selectRequest(state, id) ?? []).map((claim) => paymentOf(state, claim)),
     haveEqualItems,
   );
   const ticked = payments.filter((payment) => isPayable(payment) && tickedIds.includes(payment.claim.id));

@@ -5,7 +5,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { MissingScreen } from '@/components/missing-screen';
 import { usePhoneState } from '@/store/hooks';
 
-import { selectRequests } from '../request.service';
+import { selectRequest } from '../request.service';
 
 /** Hands a screen the request that the route names. */
 export function RequestRoute({
@@ -14,6 +14,6 @@ export function RequestRoute({
   screen: ComponentType<{ request: MoneyRequest }>;
 }): ReactNode {
   const { requestId } = useLocalSearchParams<{ requestId: string }>();
-  const request = usePhoneState(selectRequests).find(({ id }) => id === requestId);
+  const request = usePhoneState((state) => selectRequest(state, requestId));
   return request ? <Screen key={request.id} request={request} /> : <MissingScreen />;
 }

@@ -5,7 +5,7 @@ import { Facts } from '@/components/facts';
 import { Section } from '@/components/section';
 import { signerOf } from '@/features/children/nickname-of';
 import { RequestCard } from '@/features/requests/components/request-card';
-import { selectRequests } from '@/features/requests/request.service';
+import { selectRequest } from '@/features/requests/request.service';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
@@ -21,7 +21,7 @@ export function EntryFacts({ entry, child }: { entry: Entry; child: Child }): Re
   const { earlyReader } = useAppStatus();
   const isGuardian = usePhoneState(selectIsGuardian);
   const { transfer } = entry;
-  const request = usePhoneState(selectRequests).find(({ id }) => id === transfer?.requestId);
+  const request = usePhoneState((state) => selectRequest(state, transfer?.requestId));
   const { plain, fine } = purchaseFacts(entry, t);
   const labels = statement.detail;
 
