@@ -1,9 +1,7 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-import release1 from '../fixtures/phone-format-1.json';
-
-import { newPhone } from './support/phone';
+import { phoneThatStored } from './support/phone';
 import { sees, tap, until } from './support/screen';
 
 const speech = jest.requireMock('expo-speech');
@@ -20,14 +18,8 @@ beforeEach(() => {
   AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
 });
 
-async function earlyReadersPhone(path) {
-  const stored = JSON.parse(JSON.stringify(release1.child));
-  stored.storage['pataca.cache'].value.children[0].earlyReader = true;
-  const phone = await newPhone('child', stored);
-  phone.launch(path);
-  await phone.typePin();
-  return phone;
-}
+const earlyReadersPhone = (path) =>
+  phoneThatStored('child', path, ({ children: [luna] }) => (luna.earlyReader = true));
 
 test('the balance is said only at a tap, by a voice on the phone, and not behind the lock', async () => {
   const phone = await earlyReadersPhone('/');

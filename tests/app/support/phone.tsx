@@ -10,6 +10,7 @@ import { PatacaApp } from '@/shell/pataca-app';
 
 import { handWorkedAlerts } from '../../../dev/app/hand-worked-alerts';
 import { TEST_PINS } from '../../../dev/browser-phone';
+import release1 from '../../fixtures/phone-format-1.json';
 
 import { connectNetwork } from './network';
 import { keys, until } from './screen';
@@ -77,4 +78,15 @@ export async function newPhone(role, { storage = {}, secrets = {} } = {}, apiUrl
     },
   };
   return (inHand = phone);
+}
+
+/** An unlocked phone at `path`, out of the server's reach, whose stored family `change` has altered. */
+export async function phoneThatStored(role, path, change) {
+  const stored = JSON.parse(JSON.stringify(release1[role]));
+  delete stored.storage['pataca.transfers'];
+  change(stored.storage['pataca.cache'].value);
+  const phone = await newPhone(role, stored);
+  phone.launch(path);
+  await phone.typePin();
+  return phone;
 }

@@ -65,6 +65,9 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
   });
   const typedCents = format.centsOf(form.values.cents);
   const sendable = typedCents > 0 && typedCents <= request.amountCents;
+  const bankCents = guardian?.balanceCents ?? Infinity;
+  const shortage = bankCents < request.amountCents ? transfers.bankIsShort(bankMoney(bankCents)) : undefined;
+  const amount = form.field('cents');
   const [toSpend, saved] = moneyFacts(child, t);
   const label = sendable ? answers.approveAndSend(format.money(typedCents)) : requests.approve;
 
@@ -76,8 +79,9 @@ export function ApproveScreen({ request }: { request: MoneyRequest }): ReactNode
     >
       <AmountPanel
         label={requests.amountToSend}
-        hint={requests.mayLower(format.money(request.amountCents))}
-        {...form.field('cents')}
+        hint={shortage ?? requests.mayLower(format.money(request.amountCents))}
+        {...amount}
+        error={amount.error ?? (typedCents > bankCents ? shortage : undefined)}
       />
       {child && <SpendableCheck child={child} amountCents={typedCents} {...spendable} />}
       <Facts

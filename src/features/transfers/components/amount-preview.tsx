@@ -29,7 +29,11 @@ export function AmountPreview({ child, direction, ...amount }: Props): ReactNode
     if (amountCents === 0) return [transfers.needsAmount(available), 'quiet'];
     if (amountCents > MAX_AMOUNT_CENTS)
       return [transfers.aboveCeiling(format.money(MAX_AMOUNT_CENTS)), 'danger'];
-    if (amountCents > availableCents) return [transfers.aboveBalance(available), 'waiting'];
+    if (amountCents > availableCents)
+      return [
+        toChild ? transfers.bankIsShort(available) : transfers.childIsShort(child.firstName, available),
+        'waiting',
+      ];
     return [
       transfers.afterwards(
         child.firstName,
@@ -39,6 +43,8 @@ export function AmountPreview({ child, direction, ...amount }: Props): ReactNode
     ];
   }
   const [text, ink] = remark();
+  const tellsChildsMoney =
+    !toChild || (amountCents > 0 && amountCents <= Math.min(bankCents, MAX_AMOUNT_CENTS));
 
   return (
     <Column middle>
@@ -46,7 +52,7 @@ export function AmountPreview({ child, direction, ...amount }: Props): ReactNode
         <AppText aria-live="polite" kind="detail" ink={ink} centred>
           {text}
         </AppText>
-        {child.savedCents > 0 && (amountCents > 0 || !toChild) && (
+        {child.savedCents > 0 && tellsChildsMoney && (
           <AppText kind="detail" ink="quiet" centred>
             {goals.alsoSaved(format.money(child.savedCents))}
           </AppText>
