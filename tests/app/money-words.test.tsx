@@ -30,3 +30,8 @@ test('Approve does not offer more than the bank balance', async () => {
   await sees('You have only R$8.60 in the bank');
   expect(screen.queryByText(/You can send/)).toBeNull();
 });
+
+test("the child's statement accounts for what was saved", async () => {
+  await open('child', '/statement');
+  expect(await sees('Another R$10 is in the piggy bank.')).toBeOnTheScreen();
+});

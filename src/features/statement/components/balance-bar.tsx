@@ -15,23 +15,27 @@ import { ExportSheet } from './export-sheet';
 
 /** The child's money, and the ways to search and export the statement. */
 export function BalanceBar({ child }: { child: Child }): ReactNode {
-  const { home, goals, statement, search, documents, format } = useTexts();
+  const { home, goals, search, documents, format } = useTexts();
   const { forChild, earlyReader } = useAppStatus();
   const [exporting, setExporting] = useState(false);
   const { id: childId, availableCents, savedCents } = child;
-  const withSavings = forChild ? goals.toSpend : statement.besidesSavings(format.money(savedCents));
   return (
     <Row gap="sm">
       {forChild && <Drawing name="purse" size={44} />}
       <Column grow>
         <AppText kind="detail" ink="quiet">
-          {savedCents > 0 ? withSavings : home.balance}
+          {savedCents > 0 ? goals.toSpend : home.balance}
         </AppText>
         <Row>
           <Amount size="card" ink={availableCents < 0 && !forChild ? 'danger' : 'text'}>
             {format.money(shownCentsOf(child, earlyReader))}
           </Amount>
         </Row>
+        {savedCents > 0 && (
+          <AppText kind="small" ink="quiet">
+            {goals.alsoSaved(format.money(savedCents))}
+          </AppText>
+        )}
       </Column>
       {!earlyReader && (
         <IconButton

@@ -2,7 +2,6 @@ import { CREDIT_NAMES } from '@pataca/domain';
 
 export const statement = {
   title: 'Statement',
-  besidesSavings: (saved: string): string => `Balance, besides ${saved} saved`,
   filters: { all: 'All', in: 'Money in', out: 'Money out' },
   empty: { all: 'No movements yet', in: 'No money has come in', out: 'No money has gone out' },
   emptyDetail: 'Money that comes in or goes out shows here at once.',

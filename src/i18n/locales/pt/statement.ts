@@ -4,7 +4,6 @@ import type * as en from '../en';
 
 export const statement: typeof en.statement = {
   title: 'Extrato',
-  besidesSavings: (saved) => `Saldo, fora ${saved} no cofrinho`,
   filters: { all: 'Tudo', in: 'Entradas', out: 'Saídas' },
   empty: { all: 'Nenhuma movimentação ainda', in: 'Nenhuma entrada', out: 'Nenhuma saída' },
   emptyDetail: 'O dinheiro que entra e sai aparece aqui na hora.',
