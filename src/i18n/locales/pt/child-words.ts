@@ -45,7 +45,7 @@ export const childWords: typeof en.childWords = {
     },
     detail: {
       ...statement.detail,
-      category: 'Loja de',
+      category: 'Tipo de loja',
       originalAmount: 'Preço lá',
       balanceAfter: 'Você ficou com',
     },

@@ -33,7 +33,7 @@ export const explanations: typeof en.explanations = {
     'Não dá para tirar foto, porque o Pataca não tem permissão para usar a câmera. Um adulto pode liberar nos ajustes do celular.',
   cameraBusy: 'A câmera não funcionou. Tente de novo.',
   whatWasIt: 'O que era?',
-  left: (count) => `Faltam ${count}`,
+  left: (count) => `${count} para contar`,
   undo: 'Desfazer',
   thanks: 'Obrigado por contar!',
   allTold: 'Você já contou tudo.',

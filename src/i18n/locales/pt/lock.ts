@@ -26,7 +26,7 @@ export const lock: typeof en.lock = {
     child: (count) => `${triesLeft(count)}. Depois, só com um código novo.`,
   },
   biometrics: 'Rosto ou digital',
-  biometricsDetail: 'Qualquer rosto ou digital cadastrado neste celular vale no lugar do PIN',
+  biometricsDetail: 'Qualquer rosto ou digital cadastrado neste aparelho vale no lugar do PIN',
   biometricsShared:
     'Rosto e digital ficam desligados em aparelho compartilhado, porque não dizem quem é quem.',
   useBiometrics: 'Usar biometria',

@@ -15,8 +15,8 @@ export const purchases: typeof en.purchases = {
   chargedOnLostCard: (last4) =>
     `Esta cobrança chegou depois do cancelamento do cartão com final ${last4}. A compra pode ter sido feita antes.`,
   finalAmount: 'Valor final',
-  beforeRefunds: 'Final, sem estornos',
-  afterRefunds: 'Custo após estornos',
+  beforeRefunds: 'Valor cobrado',
+  afterRefunds: 'No fim, custou',
   costInTheEnd: (amount) => `No fim, custou ${amount}.`,
   chargedMore: (day, amount, shop) =>
     `${day}, ${shop} cobrou mais ${amount} por uma compra que você já tinha feito.`,
@@ -75,5 +75,4 @@ export const purchasesForChild: typeof purchases = {
   chargedDirectly: 'Alguns lugares, como o ônibus, só cobram depois.',
   finalAmount: 'Preço final',
   beforeRefunds: 'O preço era',
-  afterRefunds: 'No fim, custou',
 };

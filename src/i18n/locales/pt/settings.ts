@@ -3,7 +3,7 @@ import type * as en from '../en';
 export const settings: typeof en.settings = {
   title: 'Ajustes',
   language: 'Idioma',
-  languages: { phone: 'Igual ao do celular', pt: 'Português', en: 'English' },
+  languages: { phone: 'Igual ao do aparelho', pt: 'Português', en: 'English' },
   security: 'Segurança',
   noBiometrics: 'Não configurado neste celular',
   changePin: 'Trocar o PIN',

@@ -9,8 +9,7 @@ export const statement: typeof en.statement = {
   emptyDetail: 'O dinheiro que entra e sai aparece aqui na hora.',
   showAll: 'Mostrar tudo',
   kinds: {
-    transfer_in: (guardian, isOneOfSeveral) =>
-      isOneOfSeveral ? `Transferência de ${guardian}` : 'Transferência',
+    transfer_in: (guardian, isOneOfSeveral) => (isOneOfSeveral ? `${guardian} enviou` : 'Transferência'),
     transfer_out: () => 'Devolução ao responsável',
     ...CREDIT_NAMES.pt,
     unknown: 'Movimentação',
@@ -48,7 +47,7 @@ export const statement: typeof en.statement = {
     category: 'Seu cartão não funciona nesse tipo de loja.',
     abroad: 'Essa loja fica em outro país.',
     funds: 'Custava mais do que você tinha para gastar. Tudo bem! Dá para juntar ou pedir.',
-    limit: 'Custava mais do que o combinado por enquanto.',
+    limit: 'Essa compra ia passar do combinado.',
     unknown: 'Seu cartão não passou desta vez.',
   },
   notThisTime: 'Não passou desta vez',

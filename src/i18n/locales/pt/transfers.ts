@@ -20,7 +20,7 @@ export const transfers: typeof en.transfers = {
   aboveCeiling: (ceiling) => `O limite por transferência é ${ceiling}`,
   bankIsShort: (available) => `Você só tem ${available} no banco`,
   childIsShort: (name, available) => `${name} só tem ${available} para gastar`,
-  afterwards: (name, balance) => `${name} ficará com ${balance} · sem tarifa`,
+  afterwards: (name, balance) => `${name} vai ficar com ${balance} · sem tarifa`,
   when: 'Quando',
   fee: 'Tarifa',
   noFee: 'Sem tarifa',
@@ -30,7 +30,7 @@ export const transfers: typeof en.transfers = {
     sending: { title: 'Enviando…' },
     checking: {
       title: 'Conferindo a transferência…',
-      detail: 'A resposta está demorando. Ela pode já ter sido feita, e não será enviada duas vezes.',
+      detail: 'A resposta está demorando. O dinheiro pode já ter ido, mas não sai duas vezes.',
     },
     unconfirmed: {
       title: 'Transferência ainda sem confirmação',
@@ -39,7 +39,7 @@ export const transfers: typeof en.transfers = {
     discarding: { title: 'Descartando…', detail: 'Estamos garantindo que ela não foi feita, nem será.' },
   },
   discard: 'Descartar transferência',
-  discarded: { title: 'Transferência descartada', detail: 'Nenhum valor foi movimentado.' },
+  discarded: { title: 'Transferência descartada', detail: 'O dinheiro ficou onde estava.' },
   notDiscarded: { title: 'Não deu para descartar', detail: 'Esta transferência já tinha sido feita.' },
   tryAgain: 'Tentar de novo',
   refused: 'Transferência não realizada',
