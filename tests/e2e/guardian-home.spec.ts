@@ -75,4 +75,12 @@ test('Needs you holds what happened while the app was closed, and each item leav
   await child.explain(bought.id, { text: 'E um suco' });
   await phone.launch();
   await expect(items).toHaveText([/“E um suco”/]);
+
+  await child.buy(400, { merchant: 'Sorveteria' });
+  await child.explain((await child.entries())[0].id, { text: 'Picolé' });
+  await expect(items).toHaveText([/Luna explained 2 purchasesSorveteria, /, /Mark the news as seen/]);
+  await phone.tap(/^Luna explained 2/);
+  await expect(items).toHaveText([/Sorveteria · “Picolé”/, /“E um suco”/, /Mark the news as seen/]);
+  await phone.tap('Mark the news as seen');
+  await expect(phone.heading('Needs you')).toBeHidden();
 });

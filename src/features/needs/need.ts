@@ -21,6 +21,9 @@ export interface Need {
   urgentAction?: string;
   /** It only has to be seen. It leaves once its screen calls `useSeen(key)`, or all news is marked as seen. */
   isNews?: boolean;
+  /** A child's news on one topic shares a row, which names the shops. */
+  topic?: keyof Texts['needs']['several'];
+  shop?: string;
 }
 
 /** Works its items out from the state, so they are there after any absence and leave by themselves. */

@@ -48,6 +48,8 @@ export const declineNeeds: NeedSource = (state, t, now) =>
           amountCents: entry.purchase?.amountCents,
           href: `/entry/${entry.id}`,
           isNews: true,
+          topic: entry.purchase?.cardLost ? undefined : 'declined',
+          shop,
         };
       });
   });
@@ -63,14 +65,17 @@ export const explanationNeeds: NeedSource = (state, t, now) =>
         explanationKey(entry);
       const said = key && explanationOf(entry, []).said;
       if (!said) return [];
+      const shop = describeEntry(entry, t, child).title;
       return {
         key,
         about: child,
         title: t.needs.explained(child.firstName),
-        detail: said.text ? `“${said.text}”` : gistOf(said, t),
+        detail: `${shop} · ${said.text ? `“${said.text}”` : gistOf(said, t)}`,
         sign: said.audio ? 'play' : said.photo ? 'camera' : undefined,
         href: `/entry/${entry.id}`,
         isNews: true,
+        topic: 'explained',
+        shop,
       };
     });
   });

@@ -12,16 +12,18 @@ import { gaps } from '@/constants/tokens';
 import { Avatar } from '@/features/children/components/avatar';
 import { useTexts } from '@/i18n/use-texts';
 
-import type { Need } from '../need';
+import type { NeedOrFold } from '../fold-news';
 
 export function NeedRow({
   need: { about, title, detail, amountCents, sign, href },
+  onUnfold,
 }: {
-  need: Need;
+  need: NeedOrFold;
+  onUnfold?: () => void;
 }): ReactNode {
   const { format } = useTexts();
   return (
-    <Touchable onPress={() => router.navigate(href)} style={styles.row}>
+    <Touchable onPress={href ? () => router.navigate(href) : onUnfold} style={styles.row}>
       {'icon' in about ? <IconTile {...about} /> : <Avatar child={about} />}
       <Column grow>
         <Row spread gap="sm">

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { Button } from '@/components/button';
@@ -14,6 +15,7 @@ import { selectChildren } from '@/store/family.selectors';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { newsSeen } from '@/store/seen.slice';
 
+import { foldNews } from '../fold-news';
 import type { Need } from '../need';
 import { selectNeeds } from '../select-needs';
 
@@ -31,50 +33,52 @@ export function NeedsYou(): ReactNode {
   const dispatch = usePhoneDispatch();
   const backgroundColor = tintOf(usePalette().waiting);
   const [showsAll, setShowsAll] = useState(false);
+  const [unfolded, setUnfolded] = useState<string[]>([]);
   const children = usePhoneState(selectChildren);
   const needs = usePhoneState((state) => selectNeeds(state, t, now), areAlike);
-  const rows = needs.filter(({ urgentAction }) => !urgentAction);
-  const shown = showsAll ? rows : rows.slice(0, FIRST_ROWS);
+  const rows = foldNews(
+    needs.filter(({ urgentAction }) => !urgentAction),
+    unfolded,
+    t,
+  );
+  const shown = showsAll || unfolded.length > 0 ? rows : rows.slice(0, FIRST_ROWS);
   const more = rows.length - shown.length;
-  const news = rows.filter(({ isNews }) => isNews).map(({ key }) => key);
+  const news = needs.filter(({ isNews }) => isNews).map(({ key }) => key);
+  const isEmpty = needs.length === 0 && children.every(({ balanceCents }) => balanceCents >= 0);
 
   return (
-    <>
-      {(needs.length > 0 || children.some(({ balanceCents }) => balanceCents < 0)) && (
-        <Section title={t.needs.title}>
-          {needs.map(
-            (need) =>
-              need.urgentAction && (
-                <Panel key={need.key} role="group" aria-label={need.title} style={{ backgroundColor }}>
-                  <NeedRow need={need} />
-                  <Button label={need.urgentAction} onPress={() => router.navigate(need.href)} />
-                </Panel>
-              ),
-          )}
-          {rows.length > 0 && (
-            <Panel role="group" aria-label={t.needs.title}>
-              {shown.map((need) => (
-                <NeedRow key={need.key} need={need} />
-              ))}
-              {more > 0 && (
-                <Button look="tonal" label={t.needs.more(more)} onPress={() => setShowsAll(true)} />
-              )}
-              {more === 0 && news.length > 1 && (
-                <Button
-                  look="plain"
-                  icon="check"
-                  label={t.needs.allSeen}
-                  onPress={() => dispatch(newsSeen(news))}
-                />
-              )}
-            </Panel>
-          )}
-        </Section>
-      )}
-      {/* Each draws nothing without a debt, and stays mounted so that it can tell of its transfer's arrival. */}
-      {children.map((child) => (
-        <CoverDebt key={child.id} child={child} />
-      ))}
-    </>
+    <View style={isEmpty && { display: 'none' }}>
+      <Section title={t.needs.title}>
+        {needs.map(
+          (need) =>
+            need.urgentAction && (
+              <Panel key={need.key} role="group" aria-label={need.title} style={{ backgroundColor }}>
+                <NeedRow need={need} />
+                <Button label={need.urgentAction} onPress={() => router.navigate(need.href)} />
+              </Panel>
+            ),
+        )}
+        {/* Each draws nothing without a debt, and stays mounted so that it can tell of its transfer's arrival. */}
+        {children.map((child) => (
+          <CoverDebt key={child.id} child={child} />
+        ))}
+        {rows.length > 0 && (
+          <Panel role="group" aria-label={t.needs.title}>
+            {shown.map((need) => (
+              <NeedRow key={need.key} need={need} onUnfold={() => setUnfolded([...unfolded, need.key])} />
+            ))}
+            {more > 0 && <Button look="plain" label={t.needs.more(more)} onPress={() => setShowsAll(true)} />}
+            {more === 0 && news.length > 1 && (
+              <Button
+                look="plain"
+                icon="check"
+                label={t.needs.allSeen}
+                onPress={() => dispatch(newsSeen(news))}
+              />
+            )}
+          </Panel>
+        )}
+      </Section>
+    </View>
   );
 }

@@ -5,6 +5,10 @@ export const needs: typeof en.needs = {
   askedForMoney: (name) => `${name} pediu dinheiro`,
   declined: (name) => `${name} não conseguiu pagar`,
   explained: (name) => `${name} explicou uma compra`,
+  several: {
+    declined: (name, count) => `${name} não conseguiu pagar em ${count} lojas`,
+    explained: (name, count) => `${name} explicou ${count} compras`,
+  },
   cardReady: (name) => `${name} tem um cartão para ativar`,
   cardReadyDetail: 'Quando ele estiver com você',
   more: (count) => `Mostrar mais ${count}`,
