@@ -84,3 +84,15 @@ test('Needs you holds what happened while the app was closed, and each item leav
   await phone.tap('Mark the news as seen');
   await expect(phone.heading('Needs you')).toBeHidden();
 });
+
+test('money goes to either child in three taps and the PIN', async ({ server, phones }) => {
+  const { guardian } = await newFamily(server);
+  const sibling = await addChild(server, guardian, { firstName: 'Téo' });
+  const phone = await phones.guardian(guardian);
+  await phone.tap('Send to Téo');
+  await phone.choose('R$20');
+  await phone.tap('Confirm');
+  await phone.confirm();
+  await phone.sees('Money sent');
+  expect((await sibling.state()).balanceCents).toBe(2000);
+});

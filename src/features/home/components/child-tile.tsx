@@ -1,13 +1,14 @@
 import { ageAt, OLDEST_AGE, type Child } from '@pataca/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/icon-button';
 import { Column, Panel, Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Pill } from '@/components/pill';
 import { Touchable } from '@/components/touchable';
-import { gaps } from '@/constants/tokens';
+import { gaps, TOUCH_TARGET } from '@/constants/tokens';
 import { allowanceGlance } from '@/features/allowances/describe-allowance';
 import { CardStatus } from '@/features/card/components/card-status';
 import { ChildLine } from '@/features/children/components/child-line';
@@ -31,23 +32,35 @@ export function ChildTile({ child }: { child: Child }): ReactNode {
   ];
   return (
     <Panel gap="none" style={styles.tile}>
-      <Touchable onPress={() => router.navigate(`/child/${child.id}`)} style={styles.account}>
-        <ChildLine
-          child={child}
-          detail={child.erasedAt ? t.privacy.erased.everything : details.filter(Boolean).join(' · ')}
-          amount={t.format.money(child.availableCents)}
-        />
-        <Row gap="sm" wrap>
-          {open ? (
-            <CardStatus card={child.card} />
-          ) : (
-            <Pill icon="forbidden" ink="quiet" label={t.children.closed} />
-          )}
-          {child.pendingRequestCount > 0 && (
-            <Pill icon="hand" ink="waiting" label={t.home.pendingCount(child.pendingRequestCount)} />
-          )}
-        </Row>
-      </Touchable>
+      <View>
+        <Touchable onPress={() => router.navigate(`/child/${child.id}`)} style={styles.account}>
+          <ChildLine
+            child={child}
+            detail={child.erasedAt ? t.privacy.erased.everything : details.filter(Boolean).join(' · ')}
+            amount={t.format.money(child.availableCents)}
+          />
+          <Row gap="sm" wrap style={styles.pills}>
+            {open ? (
+              <CardStatus card={child.card} />
+            ) : (
+              <Pill icon="forbidden" ink="quiet" label={t.children.closed} />
+            )}
+            {child.pendingRequestCount > 0 && (
+              <Pill icon="hand" ink="waiting" label={t.home.pendingCount(child.pendingRequestCount)} />
+            )}
+          </Row>
+        </Touchable>
+        {open && (
+          <View style={styles.send}>
+            <IconButton
+              icon="send"
+              ink="accent"
+              label={t.home.sendTo(child.firstName)}
+              onPress={() => router.navigate({ pathname: '/send', params: { childId: child.id } })}
+            />
+          </View>
+        )}
+      </View>
       {open && age > OLDEST_AGE && !dismissed && (
         <Column style={styles.notice}>
           <Notice
@@ -65,5 +78,7 @@ export function ChildTile({ child }: { child: Child }): ReactNode {
 const styles = StyleSheet.create({
   tile: { padding: 0 },
   account: { gap: gaps.md, padding: gaps.lg },
+  pills: { paddingRight: TOUCH_TARGET },
+  send: { position: 'absolute', right: gaps.xs, bottom: gaps.xs },
   notice: { padding: gaps.lg, paddingTop: 0 },
 });

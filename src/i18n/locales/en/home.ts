@@ -10,6 +10,7 @@ export const home = {
   profileDetail: 'Name, animal and early reader',
   children: 'Children',
   balance: 'Balance',
+  sendTo: (name: string): string => `Send to ${name}`,
   pendingCount: (count: number): string => (count === 1 ? '1 request' : `${count} requests`),
   pendingRequests: 'Pending requests',
   latest: 'Latest movements',

@@ -12,6 +12,7 @@ export const home: typeof en.home = {
   profileDetail: 'Nome, bichinho e ajuda para ler',
   children: 'Crianças',
   balance: 'Saldo',
+  sendTo: (name) => `Enviar para ${name}`,
   pendingCount: (count) => (count === 1 ? '1 pedido' : `${count} pedidos`),
   pendingRequests: 'Pedidos pendentes',
   latest: 'Últimas movimentações',
