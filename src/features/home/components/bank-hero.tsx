@@ -27,9 +27,11 @@ export function BankHero({ guardian, accounts }: { guardian: Guardian; accounts:
           {home.bankBalance}
         </AppText>
         <Amount size="hero">{bankMoney(cents)}</Amount>
-        <AppText kind="detail" ink="quiet">
-          {home.withChildren(format.money(childrenCents))}
-        </AppText>
+        {accounts.length > 0 && (
+          <AppText kind="detail" ink="quiet">
+            {home.withChildren(format.money(childrenCents))}
+          </AppText>
+        )}
       </Column>
       <View style={styles.eye}>
         <IconButton
