@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { askForCode, caller, enrolGuardian, newFamily, newId, newPinHash } from '../support/api';
+import { addChild, askForCode, caller, enrolGuardian, newFamily, newId, newPinHash } from '../support/api';
 import { test } from '../support/phones';
 import { addGuardian } from '../support/second-guardian';
 
@@ -10,6 +10,7 @@ test('a second guardian joins by code, and what they do is signed on every phone
 }) => {
   const [{ guardian, child }, paulo] = await Promise.all([newFamily(server), enrolGuardian(server)]);
   const { request } = await child.ask(3000);
+  const sibling = await addChild(server, guardian, { firstName: 'Téo' });
   const [holders, seconds] = await Promise.all([
     phones.guardian(guardian, { path: `/child/${child.id}` }),
     phones.guardian(paulo),
@@ -30,6 +31,16 @@ test('a second guardian joins by code, and what they do is signed on every phone
   await seconds.tap('Accept the invitation');
   await seconds.confirm();
   await holders.sees('Dad has joined');
+
+  await holders.tap('Invite them for Téo too');
+  await holders.tap('Make a code');
+  await holders.confirm();
+  await seconds.open('Settings');
+  await seconds.tap('Accept an invitation');
+  await seconds.field('Invitation code').fill(await holders.text(/^\w{4}-\w{4}$/).innerText());
+  await seconds.tap('Accept the invitation');
+  await seconds.confirm();
+  await expect.poll(async () => (await sibling.state()).guardians.at(-1).nickname).toBe('Dad');
 
   await holders.launch('/requests');
   await holders.sees('Livro');

@@ -24,3 +24,7 @@ export function signerOf(
 /** What the child calls the guardian who is signed in. */
 export const selectOwnNickname = ({ family }: PhoneState, child: Child | undefined): string =>
   child?.guardians.find(({ id }) => id === family.guardian?.id)?.nickname ?? '';
+
+/** Siblings call a guardian the same, so the newest child's name for them is offered for the next. */
+export const selectUsualNickname = (state: PhoneState): string =>
+  selectOwnNickname(state, state.family.children.at(-1));

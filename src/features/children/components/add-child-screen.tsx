@@ -16,7 +16,7 @@ import { usePhoneState } from '@/store/hooks';
 
 import { qualifyingBirthDateField } from '../birth-date';
 import { addChild } from '../child-commands';
-import { selectOwnNickname } from '../nickname-of';
+import { selectUsualNickname } from '../nickname-of';
 import { profileSchema } from '../profile-form';
 
 import { ProfileFields } from './profile-fields';
@@ -26,7 +26,7 @@ export function AddChildScreen(): ReactNode {
   const t = useTexts();
   const command = useCommand();
   const siblings = usePhoneState(selectChildren);
-  const nickname = usePhoneState((state) => selectOwnNickname(state, siblings.at(-1)));
+  const nickname = usePhoneState(selectUsualNickname);
   // One id for the whole visit, so that saving again after a lost reply opens no second account.
   const [id] = useState(usePhone().crypto.newId);
   const freeColour = AVATAR_COLORS.find((colour) =>

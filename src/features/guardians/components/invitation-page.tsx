@@ -15,6 +15,8 @@ import { useNow } from '@/hooks/use-now';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 
+import { SiblingInvitations } from './sibling-invitations';
+
 export interface MadeInvitation extends Invitation {
   email: string;
   /** The child's guardians when it was made. */
@@ -42,6 +44,7 @@ export function InvitationPage({ child, invitation, onAgain }: Props): ReactNode
     return (
       <Page {...frame} footer={<Button label={common.done} onPress={goBack} />}>
         <Spotlight icon="check" title={words.joined(newcomer.nickname)} />
+        <SiblingInvitations email={email} earlier={earlier} />
       </Page>
     );
   if (child.invitedUntil !== expiresAt || expiresAt <= now.toISOString())
@@ -55,7 +58,7 @@ export function InvitationPage({ child, invitation, onAgain }: Props): ReactNode
   return (
     <Page {...frame} footer={<Button icon="send" label={words.share} onPress={share} />}>
       <Panel>
-        <Spotlight icon="people" title={words.giveCode} detail={words.onlyFor(email)}>
+        <Spotlight icon="people" title={words.giveCode} detail={words.onlyFor(email, child.firstName)}>
           <AppText kind="key" selectable>
             {code}
           </AppText>
@@ -66,6 +69,7 @@ export function InvitationPage({ child, invitation, onAgain }: Props): ReactNode
         {words.howToJoin}
       </AppText>
       <ProblemNotice problem={sharing.problem} />
+      <SiblingInvitations email={email} earlier={earlier} />
     </Page>
   );
 }

@@ -1,4 +1,5 @@
 import { invitationInput, type Child } from '@pataca/domain';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { AppText } from '@/components/app-text';
@@ -20,7 +21,7 @@ export function InviteScreen({ child }: { child: Child }): ReactNode {
   const command = useCommand();
   const [made, setMade] = useState<MadeInvitation>();
   const form = useCheckedForm({
-    initialValues: { email: '' },
+    initialValues: { email: useLocalSearchParams<{ email?: string }>().email ?? '' },
     schema: invitationInput,
     command,
     onSubmit: ({ email }) =>

@@ -7,6 +7,7 @@ import { Field } from '@/components/field';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { NicknameField } from '@/features/children/components/nickname-field';
+import { selectUsualNickname } from '@/features/children/nickname-of';
 import { useCommand } from '@/features/commands/use-command';
 import { maskPairingCode } from '@/features/pairing/code-mask';
 import { OnlineButton } from '@/features/sync/components/online-button';
@@ -27,7 +28,7 @@ export function JoinScreen(): ReactNode {
   const email = usePhoneState(({ family }) => family.guardian?.email);
   const goHome = useLeave(() => router.dismissTo('/'));
   const form = useCheckedForm({
-    initialValues: { code: '', nickname: '' },
+    initialValues: { code: '', nickname: usePhoneState(selectUsualNickname) },
     schema: acceptanceInput,
     command,
     onSubmit: (input) =>
