@@ -40,8 +40,8 @@ export function ProfileFields({ field }: { field: (name: keyof ProfileValues) =>
           onFlip={(on) => earlyReader.onChangeText(String(on))}
         />
       </Panel>
-      <NicknameField {...field('nickname')} />
       <LikenessPicker colour={field('avatarColor')} picture={field('picture')} />
+      <NicknameField {...field('nickname')} />
     </>
   );
 }
