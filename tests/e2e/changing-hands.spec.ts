@@ -55,6 +55,8 @@ test("a transfer that ends in a child's hands is told only to the guardian", asy
   await phone.tap('Switch person');
   await enter('guardian');
   await expect(phone.button('See receipt')).toBeVisible();
+  await phone.tap('Dismiss');
+  await expect(phone.button('See receipt')).toBeHidden();
 });
 
 test('a refusal that came behind the lock waits through a change of person', async ({ server, phones }) => {

@@ -5,14 +5,15 @@ import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { useTexts } from '@/i18n/use-texts';
 import { selectChildren } from '@/store/family.selectors';
-import { usePhoneState } from '@/store/hooks';
-import { selectTrackedTransfers } from '@/store/transfers.slice';
+import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import { selectTrackedTransfers, transferDismissed } from '@/store/transfers.slice';
 
 import { describeTransfer } from '../describe-transfer';
 
 /** Transfers whose end the guardian has not seen, as after the app was killed in mid-send. */
 export function TransferNotices(): ReactNode {
   const t = useTexts();
+  const dispatch = usePhoneDispatch();
   const children = usePhoneState(selectChildren);
   const transfers = usePhoneState(selectTrackedTransfers);
   if (!useIsFocused()) return null;
@@ -21,6 +22,7 @@ export function TransferNotices(): ReactNode {
     const { id, childId, direction, amountCents } = tracked.order;
     const name = children.find((child) => child.id === childId)?.firstName ?? '';
     const { icon, ink, title } = describeTransfer(tracked, t);
+    const arrived = tracked.outcome?.status === 'completed';
     return (
       <Notice
         key={id}
@@ -28,9 +30,10 @@ export function TransferNotices(): ReactNode {
         ink={ink}
         title={title}
         text={t.transfers.summary[direction](t.format.money(amountCents), name)}
+        onDismiss={arrived ? () => dispatch(transferDismissed(id)) : undefined}
       >
         <Button
-          label={tracked.outcome?.status === 'completed' ? t.transfers.seeReceipt : t.transfers.seeTransfer}
+          label={arrived ? t.transfers.seeReceipt : t.transfers.seeTransfer}
           onPress={() => router.navigate({ pathname: '/send', params: { childId, direction } })}
         />
       </Notice>
