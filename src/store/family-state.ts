@@ -101,7 +101,9 @@ export function absorb(
     state.erasures += 1;
 
   if (guardian && guardian.revision > (held.guardian?.revision ?? -1)) state.guardian = guardian;
-  state.children = merged(held.children, children);
+  state.children = merged(held.children, children, (one, other) =>
+    one.createdAt && other.createdAt ? Date.parse(one.createdAt) - Date.parse(other.createdAt) : 0,
+  );
   state.requests = merged(
     held.requests,
     requests,

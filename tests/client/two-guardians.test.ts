@@ -4,10 +4,10 @@ import { sendCommand } from '@/features/commands/send-command';
 import { approveRequest, declineRequest } from '@/features/requests/answer-commands';
 import { catchUp } from '@/features/sync/catch-up';
 
-import { newFamily } from '../support/api';
+import { addChild, newFamily } from '../support/api';
 import { signedInApp } from '../support/node-phone';
 import { startRelay } from '../support/relay';
-import { addGuardian } from '../support/second-guardian';
+import { accept, addGuardian, invite } from '../support/second-guardian';
 import { serverForFile } from '../support/servers';
 
 const server = serverForFile();
@@ -33,3 +33,14 @@ test.each([
     expect(outcome).toEqual({ status: 'refused', problem: 'request_decided' });
   },
 );
+
+test('both guardians list the children in one order, whichever account the second joined first', async () => {
+  const { guardian, child } = await newFamily(server);
+  server.clock.advanceMinutes(1);
+  const second = await addGuardian(server, await addChild(server, guardian, { firstName: 'Téo' }));
+  const app = await signedInApp('guardian', second);
+  await app.dispatch(catchUp());
+  await accept(second, await invite(child, second));
+  await app.dispatch(catchUp());
+  expect(app.getState().family.children.map(({ firstName }) => firstName)).toEqual(['Luna', 'Téo']);
+});
