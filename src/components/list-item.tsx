@@ -39,11 +39,17 @@ export function ListAction({
   title,
   detail,
   emblem,
-  trailing = <Icon name="next" ink="quiet" />,
+  disabled,
+  trailing = !disabled && <Icon name="next" ink="quiet" />,
   ...pressable
 }: Props & Omit<PressableProps, 'style'>): ReactNode {
   return (
-    <Touchable aria-label={detail ? `${title}. ${detail}` : title} says={title} {...pressable}>
+    <Touchable
+      aria-label={detail ? `${title}. ${detail}` : title}
+      says={title}
+      disabled={disabled}
+      {...pressable}
+    >
       <ListItem title={title} detail={detail} emblem={emblem} trailing={trailing} />
     </Touchable>
   );
