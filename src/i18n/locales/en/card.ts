@@ -21,7 +21,7 @@ export const card = {
   },
   endingIn: (last4: string): string => `ending in ${last4}`,
   forGuardian: {
-    none: 'The card spends only this balance, and only where you allow.',
+    none: "The card spends only the child's own money, and only where you allow.",
     requested: 'The card is being made. You can activate it once it has been issued.',
     issued: 'The card is on its way. Activate it when it arrives.',
     blocked: 'Every purchase is declined until you unblock the card.',
