@@ -48,6 +48,9 @@ export function PairingCodeScreen({ child }: { child: Child }): ReactNode {
       {shown ? (
         <>
           <CodePanel {...shown} child={child} />
+          <AppText kind="small" ink="quiet" centred>
+            {t.pairing.ifInUse}
+          </AppText>
           <OnlineButton look="tonal" icon="retry" label={t.pairing.regenerate} onPress={regenerate} />
           <Button
             look="tonal"

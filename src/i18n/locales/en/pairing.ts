@@ -1,7 +1,8 @@
 export const pairing = {
   codeTitle: 'Pairing code',
   instructions: (name: string): string =>
-    `On ${name}'s phone, open Pataca, tap “I'm a child” and scan this code.`,
+    `On ${name}'s phone or tablet, open Pataca, tap “I'm a child” and scan this code.`,
+  ifInUse: 'If someone already uses Pataca there, first tap “Add someone” in their Settings.',
   qrCode: 'QR code',
   expiresIn: (left: string): string => `Works once. Expires in ${left}`,
   expired: 'This code has expired',
@@ -12,7 +13,7 @@ export const pairing = {
   useThisDeviceDetail: (name: string): string =>
     `${name} now chooses a PIN, and your side stays locked behind yours. Face and fingerprint are switched off, since they can't tell people apart.`,
   later: 'Pair later',
-  paired: (name: string): string => `${name}'s phone is paired`,
+  paired: (name: string): string => `${name}'s device is paired`,
   pairTitle: 'Pair this device',
   scan: 'Scan',
   aim: "Point the camera at the code on your guardian's phone.",

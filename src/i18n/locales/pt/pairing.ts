@@ -2,7 +2,9 @@ import type * as en from '../en';
 
 export const pairing: typeof en.pairing = {
   codeTitle: 'Código de conexão',
-  instructions: (name) => `No celular de ${name}, abra o Pataca, toque em “Sou criança” e leia este código.`,
+  instructions: (name) =>
+    `No celular ou tablet de ${name}, abra o Pataca, toque em “Sou criança” e leia este código.`,
+  ifInUse: 'Se alguém já usa o Pataca nele, toque antes em “Adicionar alguém”, nos Ajustes.',
   qrCode: 'QR code',
   expiresIn: (left) => `Uso único. Restam ${left} min`,
   expired: 'Este código venceu',
@@ -13,7 +15,7 @@ export const pairing: typeof en.pairing = {
   useThisDeviceDetail: (name) =>
     `Agora ${name} cria um PIN, e a sua parte fica trancada com o seu. Rosto e digital são desligados, porque não dizem quem é quem.`,
   later: 'Conectar depois',
-  paired: (name) => `O celular de ${name} foi conectado`,
+  paired: (name) => `O aparelho de ${name} foi conectado`,
   pairTitle: 'Conectar aparelho',
   scan: 'Ler código',
   aim: 'Aponte a câmera para o código no celular do seu responsável.',
