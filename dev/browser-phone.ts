@@ -11,6 +11,14 @@ export function testPinHash(role: Role): string {
   return hash('sha256', TEST_PINS[role] + TEST_SALT);
 }
 
+const UNWANTED_FEATURES = [
+  // Each would start another process for every phone.
+  'InitialWebUI,SpareRendererForSitePerProcess,WebUIOmniboxAimPopup,WebUIOmniboxPopup',
+  // This list replaces Playwright's own, which keeps Chromium from calling Google and from hindering automation.
+  'AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch',
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,PaintHolding',
+];
+
 export function chromiumOptions(moreArguments: string[] = []): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM ??
@@ -24,6 +32,7 @@ export function chromiumOptions(moreArguments: string[] = []): LaunchOptions {
       '--deny-permission-prompts',
       '--disable-gpu',
       '--disable-quic',
+      `--disable-features=${UNWANTED_FEATURES.join()}`,
       ...moreArguments,
     ],
   };
@@ -69,6 +78,13 @@ export function storedPeople(people: SignIn[], phoneName = 'phone'): { name: str
   }));
 }
 
+/** Runs in the page. Playwright's `storageState` would open a window and a process just for this. */
+function storeAtFirstLaunch(stored: ReturnType<typeof storedPeople>): void {
+  if (location.protocol !== 'http:' || sessionStorage.getItem('launched')) return;
+  sessionStorage.setItem('launched', 'yes');
+  for (const { name, value } of stored) localStorage.setItem(name, value);
+}
+
 /** A blank page of phone size, with storage of its own. */
 export async function newBrowserPhone(
   browser: Browser,
@@ -79,15 +95,10 @@ export async function newBrowserPhone(
     locale: 'en-GB',
     timezoneId: 'America/Sao_Paulo',
     permissions: ['camera', 'microphone'],
-    storageState: {
-      cookies: [],
-      origins: signedIn
-        ? [{ origin: options.baseURL, localStorage: storedPeople([signedIn, ...sharedWith]) }]
-        : [],
-    },
     ...options,
   });
   await context.addInitScript(`globalThis.patacaApiUrl = ${JSON.stringify(apiUrl)}`);
+  if (signedIn) await context.addInitScript(storeAtFirstLaunch, storedPeople([signedIn, ...sharedWith]));
   return context.newPage();
 }
 

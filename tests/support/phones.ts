@@ -9,6 +9,11 @@ import { newDatabase } from './database';
 /** Chromium itself logs each refusal and lost connection that a test brings about. */
 const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
 
+/** Runs in the page. */
+function pressKeys(keys) {
+  for (const key of keys) document.querySelector(`[role=button][aria-label="${key}"]`).click();
+}
+
 function handle(page, role) {
   const byRole = (kind) => (name) => page.getByRole(kind, { name, exact: true }).last();
   const phone = {
@@ -35,9 +40,12 @@ function handle(page, role) {
       await expect(page.getByRole('dialog')).toBeVisible();
       await tapKeys(page, TEST_PINS[role]);
     },
+    /** The first tap waits for the lock. The others, which every test would repeat, skip the pointer. */
     async launch(path = '/') {
+      const [first, ...others] = TEST_PINS[role];
       await page.goto(path);
-      await tapKeys(page, TEST_PINS[role]);
+      await tapKeys(page, first);
+      await page.evaluate(pressKeys, others);
     },
     /** As the phone's own switching between apps looks to the page. */
     setInFront: (inFront) =>
