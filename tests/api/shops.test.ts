@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { addChild, newId, times } from '../support/api';
+import { addChild, newId } from '../support/api';
 import { newRuledChild } from '../support/ruled-child';
 import { serverForFile } from '../support/servers';
 
@@ -125,7 +125,8 @@ test('the longest name that a shop can send can be blocked', async () => {
 
 test('the 101st shop is too many, while a listed one can still change', async () => {
   const { shop, child } = await newRuledChild(server);
-  await times(101, (index) => child.buy(1, { merchant: `Loja ${index}`, type: 'purchase.cleared' }));
+  for (let index = 0; index < 101; index++)
+    await child.buy(1, { merchant: `Loja ${index}`, type: 'purchase.cleared' });
   const [last, ...entries] = await child.entries();
   for (const { id } of entries.slice(0, 100)) await shop('block', { entryId: id });
   expect(await shop('block', { entryId: last.id })).toMatchObject({ http: 422, outcome: 'too_many' });
