@@ -24,6 +24,7 @@ export async function startInbox(): Promise<Inbox> {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onData(stream, { envelope }, done): void {
       buffer(stream)
