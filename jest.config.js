@@ -3,6 +3,8 @@ const UNTRANSPILED =
 
 module.exports = {
   testTimeout: 120_000,
+  // One for each platform. More would compile the same modules side by side.
+  maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests/app'],

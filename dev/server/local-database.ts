@@ -26,7 +26,7 @@ export async function runSql<Row extends object>(
   }
 }
 
-async function findPostgres(): Promise<string> {
+export async function findPostgres(): Promise<string> {
   for (const address of process.env.DATABASE_URL ? [process.env.DATABASE_URL] : USUAL_ADDRESSES) {
     if (await runSql(address, 'SELECT 1').catch(() => null)) return address;
   }

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { CATEGORIES, saoPauloDate, switchesAllowing } from '@pataca/domain';
-import { subMonths } from 'date-fns';
+import { subMonths } from 'date-fns/subMonths';
 
 export const newId = randomUUID;
 export const newPinHash = () => randomBytes(32).toString('hex');

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createDatabase, prepareDatabase } from '../../dev/server/local-database';
 
-const newName = () => `pataca_test_${randomUUID().slice(0, 8)}`;
+export const newDatabaseName = () => `pataca_test_${randomUUID().slice(0, 8)}`;
 
-export const newDatabase = () => prepareDatabase(newName());
-export const newEmptyDatabase = () => createDatabase(newName());
+export const newDatabase = () => prepareDatabase(newDatabaseName());
+export const newEmptyDatabase = () => createDatabase(newDatabaseName());

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { afterAll, afterEach, beforeAll } from 'vitest';
+import { afterAll, afterEach, beforeAll, inject } from 'vitest';
 
 import { startDevServer } from '../../dev/server/dev-server';
 import { startInbox } from '../../dev/server/inbox';
@@ -8,22 +8,18 @@ import { newPartnerSecrets, simulatePartners } from '../../dev/server/partners';
 import { productionSettings, spawnServer } from '../../dev/server/server-process';
 
 import { newDatabase } from './database';
+import { emptiedWorkerDatabase } from './worker-databases';
 
 /** One server in this process for the file, on PostgreSQL or in memory as the test project says. */
 export function serverForFile() {
   const server = {};
-  let database;
   beforeAll(async () => {
-    database = process.env.STORAGE === 'postgres' ? await newDatabase() : undefined;
-    Object.assign(server, await startDevServer({ databaseUrl: database?.url }), {
-      databaseUrl: database?.url,
-    });
+    const databaseUrl =
+      process.env.STORAGE === 'postgres' ? await emptiedWorkerDatabase(inject('databasePrefix')) : undefined;
+    Object.assign(server, await startDevServer({ databaseUrl }), { databaseUrl });
   });
   afterEach(() => server.clock.reset());
-  afterAll(async () => {
-    await server.stop();
-    await database?.drop();
-  });
+  afterAll(() => server.stop());
   return server;
 }
 

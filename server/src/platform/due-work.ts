@@ -1,4 +1,5 @@
-import { milliseconds, type Duration } from 'date-fns';
+import type { Duration } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 
 import type { Background } from './background';
 import type { Clock } from './clock';
