@@ -1,4 +1,4 @@
-import { countOut, isNote, type CashPile, type Denomination } from '@pataca/domain';
+import { isNote, type CashPile, type Denomination } from '@pataca/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
@@ -8,11 +8,11 @@ import { useAppStatus } from '@/hooks/use-app-status';
 import type { Sentences } from '@/hooks/use-speech';
 import { useTexts } from '@/i18n/use-texts';
 
+import { layOutCash } from './cash-line';
 import { Touchable } from './touchable';
 
 const NOTE_HEIGHT = 40;
-/** More of one kind than this are drawn as a stack. */
-const MOST_LOOSE = 2;
+const SMALLEST_NUMERAL = 12;
 
 interface FaceProps {
   cents: Denomination;
@@ -21,10 +21,12 @@ interface FaceProps {
   /** In degrees. */
   tilt?: number;
   disabled?: boolean;
+  /** In place of its numeral. */
+  mark?: string;
 }
 
 /** The drawing of a note or coin. Whatever holds it gives it its name. */
-export function CashFace({ cents, count = 1, scale = 1, tilt = 0, disabled }: FaceProps): ReactNode {
+export function CashFace({ cents, count = 1, scale = 1, tilt = 0, disabled, mark }: FaceProps): ReactNode {
   const { fill, edge, width } = CASH_LOOKS[cents];
   const note = isNote(cents);
   const shape = {
@@ -44,8 +46,14 @@ export function CashFace({ cents, count = 1, scale = 1, tilt = 0, disabled }: Fa
           <View key={offset} style={[shape, styles.beneath, { top: -offset, left: offset }]} />
         ))}
       <View style={[shape, styles.face]}>
-        <Text allowFontScaling={false} style={[styles.worth, { fontSize: (cents < 100 ? 14 : 21) * scale }]}>
-          {cents < 100 ? cents : cents / 100}
+        <Text
+          allowFontScaling={false}
+          style={[
+            styles.worth,
+            { fontSize: Math.max(SMALLEST_NUMERAL, (cents < 100 && !mark ? 14 : 21) * scale) },
+          ]}
+        >
+          {mark ?? (cents < 100 ? cents : cents / 100)}
         </Text>
       </View>
     </View>
@@ -83,19 +91,39 @@ export function CashPiece({ onPress, says, ...face }: PieceProps): ReactNode {
   );
 }
 
-const spread = (pile: CashPile): CashPile[] =>
-  pile.count > MOST_LOOSE ? [pile] : Array.from({ length: pile.count }, () => ({ ...pile, count: 1 }));
+/** What a line has no room for, as one stack that says its worth. */
+function Remainder({ piles, scale }: { piles: CashPile[]; scale: number }): ReactNode {
+  const { pictures, format } = useTexts();
+  const [largest] = piles;
+  const name = pictures.andMore(
+    format.money(piles.reduce((sum, { cents, count }) => sum + cents * count, 0)),
+  );
+  return (
+    largest && (
+      <Touchable aria-label={name} says={name} style={styles.piece}>
+        <CashFace cents={largest.cents} count={2} scale={scale} mark="+" />
+      </Touchable>
+    )
+  );
+}
+
+interface Props {
+  cents: number;
+  centred?: boolean;
+  /** Keeps it to one line of this width. */
+  within?: number;
+}
 
 /** A sum as notes and coins. Only an early reader sees it. */
-export function Cash({ cents, centred }: { cents: number; centred?: boolean }): ReactNode {
+export function Cash({ cents, centred, within = Infinity }: Props): ReactNode {
   if (!useAppStatus().earlyReader || cents <= 0) return null;
+  const { shown, rest, scale } = layOutCash(cents, within);
   return (
     <View style={[styles.cash, centred && styles.face]}>
-      {countOut(cents)
-        .flatMap(spread)
-        .map((pile, index) => (
-          <CashPiece key={index} {...pile} tilt={index % 2 === 0 ? -3 : 2} />
-        ))}
+      {shown.map((pile, index) => (
+        <CashPiece key={index} {...pile} scale={scale} tilt={index % 2 === 0 ? -3 : 2} />
+      ))}
+      <Remainder piles={rest} scale={scale} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-nat
 import type { DrawingName } from '@/constants/drawings';
 import { corners, gaps, READABLE_WIDTH, type Ink } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
+import { useScaledWidth } from '@/hooks/use-scaled-width';
 import type { Sentences } from '@/hooks/use-speech';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -60,11 +61,16 @@ interface GridProps extends Omit<ViewProps, 'children'> {
   children: ReactNode | ((columns: number) => ReactNode);
 }
 
+/** How many tiles fit across a grid. Until it is measured, it is taken to be as wide as the page. */
+export function useColumns(narrowest: number, measured?: number): number {
+  const acrossPage = Math.min(useWindowDimensions().width, READABLE_WIDTH) - 2 * gaps.lg + gaps.sm;
+  return Math.max(2, Math.floor((measured ?? acrossPage) / (useScaledWidth(narrowest) + gaps.sm)));
+}
+
 /** Sets its children in equal columns, as many as fit: three tiles on a phone, more on a tablet. */
 export function TileGrid({ narrowest = 90, children, ...view }: GridProps): ReactNode {
-  const screen = useWindowDimensions();
-  const [width, setWidth] = useState(Math.min(screen.width, READABLE_WIDTH) - 2 * gaps.lg + gaps.sm);
-  const columns = Math.max(2, Math.floor(width / (narrowest * Math.max(1, screen.fontScale) + gaps.sm)));
+  const [width, setWidth] = useState<number>();
+  const columns = useColumns(narrowest, width);
   return (
     <View
       {...view}

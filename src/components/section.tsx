@@ -4,14 +4,24 @@ import { StyleSheet } from 'react-native';
 import { gaps } from '@/constants/tokens';
 
 import { AppText } from './app-text';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 
-export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+interface Props {
+  title: string;
+  /** At the end of the title's line. */
+  aside?: ReactNode;
+  children: ReactNode;
+}
+
+export function Section({ title, aside, children }: Props): ReactNode {
   return (
     <Column gap="sm" style={styles.section}>
-      <AppText role="heading" kind="heading">
-        {title}
-      </AppText>
+      <Row spread>
+        <AppText role="heading" kind="heading">
+          {title}
+        </AppText>
+        {aside}
+      </Row>
       {children}
     </Column>
   );

@@ -73,7 +73,7 @@ test('check 11: three taps block the card, the child sees it, and a purchase is 
   const { guardians, childs, pay } = await familyAtTheTill({ server, phones });
   for (const name of [/^Luna R\$/, 'Card', 'Block']) await guardians.tap(name);
   await guardians.confirm();
-  await expect(childs.balance).toContainText('Card blocked');
+  await childs.sees('Card blocked');
   await expect(childs.heading('Where I can use it')).toBeHidden();
   await expect(guardians.heading('Where it works')).toBeHidden();
   expect((await pay()).declineReason).toBe('blocked');
@@ -82,7 +82,7 @@ test('check 11: three taps block the card, the child sees it, and a purchase is 
   await guardians.tap(/^Cantina Bella.*Card blocked/);
   await guardians.tap('Unblock card');
   await guardians.confirm();
-  await expect(childs.balance).toContainText('Card active');
+  await childs.sees('Card active');
 });
 
 test('a decline for funds offers a way on to both, and an adult-only shop offers nothing', async ({
@@ -133,7 +133,7 @@ test('a card is requested, issued, activated into Restrictions, lost and request
   await phone.confirm();
   await phone.tap('Request a new card');
   await phone.confirm();
-  await expect(childs.balance).toContainText('Card requested');
+  await childs.sees('Card requested');
   await phone.setOffline(true);
   await expect(phone.button('Report lost')).toBeDisabled();
 });

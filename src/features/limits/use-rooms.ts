@@ -38,3 +38,13 @@ export function useRooms(child: Child): ShownRoom[] {
     return { ...room, category, picture, sentence: roomSentence(room, category, child, t) };
   });
 }
+
+/** The one that matters most today: of those with a daily limit, or else of all, the one with least left. */
+export function foremostRoom(rooms: ShownRoom[], child: Child): ShownRoom | undefined {
+  // An overall limit that leaves more than the money there is would only repeat the balance.
+  const telling = rooms.filter(({ category, period }) => category ?? period);
+  const daily = telling.filter(({ category }) =>
+    limitsOn(child, category).some(({ period }) => period === 'day'),
+  );
+  return (daily.length > 0 ? daily : telling).sort((one, other) => one.cents - other.cents)[0];
+}

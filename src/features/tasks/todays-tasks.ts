@@ -39,6 +39,13 @@ export function taskOn(date: string, task: Task, requests: ShownRequest[]): Task
   return { task, standing: claimedUnseen ? 'claimed' : 'toDo', claim: claims[0] };
 }
 
+/** One full row: the first that has something to do, or else the first. */
+export function rowToDo(tasks: TaskToday[], columns: number): TaskToday[] {
+  const next = tasks.findIndex(({ standing }) => standing === 'toDo');
+  const start = Math.max(0, Math.min(next - (next % columns), tasks.length - columns));
+  return tasks.slice(start, start + columns);
+}
+
 /** Gives the request's id. It carries its date, since it may wait days to be sent. */
 export function claimTask(task: Task, doneOn: string, attachments?: Attachments): Thunk<Promise<string>> {
   const { id: taskId, childId, rewardCents: amountCents, title: reason, picture } = task;

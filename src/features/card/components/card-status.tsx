@@ -7,13 +7,7 @@ import { useTexts } from '@/i18n/use-texts';
 
 import { cardEmblem } from '../card-emblems';
 
-export function CardStatus({ card, solid }: { card: Card | null; solid?: boolean }): ReactNode {
+export function CardStatus({ card }: { card: Card | null }): ReactNode {
   const state = card?.state ?? 'none';
-  return (
-    <Pill
-      {...cardEmblem(state, useAppStatus().forChild)}
-      label={useTexts().card.status[state]}
-      solid={solid}
-    />
-  );
+  return <Pill {...cardEmblem(state, useAppStatus().forChild)} label={useTexts().card.status[state]} />;
 }

@@ -33,7 +33,7 @@ export function MyCardScreen({ child: stored, children }: { child: Child; childr
     <Page title={t.card.mine} says={says} refreshControl={refresher}>
       <CardFace child={child} />
       {children}
-      <RoomTiles rooms={rooms} inCash />
+      <RoomTiles rooms={rooms} />
       <PlaceGrid child={child} allowed />
       <PlaceGrid child={child} allowed={false} />
     </Page>

@@ -55,7 +55,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: gaps.md,
-    padding: gaps.lg,
+    paddingVertical: gaps.md,
+    paddingHorizontal: gaps.lg,
     borderRadius: corners.hero,
   },
 });

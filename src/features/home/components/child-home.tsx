@@ -1,27 +1,31 @@
 import type { Child } from '@pataca/domain';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Column, Row } from '@/components/layout';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Shortcuts, type Shortcut } from '@/components/shortcuts';
 import { Moons } from '@/features/allowances/components/moons';
 import { useCountdown } from '@/features/allowances/use-countdown';
+import { cardEmblem } from '@/features/card/card-emblems';
 import { cardStory } from '@/features/card/card-story';
+import { CardGlance } from '@/features/card/components/card-glance';
 import { CommandNotices } from '@/features/commands/components/command-notices';
 import { selectUnexplainedCount } from '@/features/explanations/explanation.selectors';
 import { NearestGoal } from '@/features/goals/components/nearest-goal';
-import { RoomTiles } from '@/features/limits/components/room-tiles';
-import { useRooms } from '@/features/limits/use-rooms';
+import { RoomGlance } from '@/features/limits/components/room-glance';
+import { foremostRoom, useRooms } from '@/features/limits/use-rooms';
 import { SwitchPersonButton } from '@/features/people/components/switch-person-button';
-import { RequestsGlance } from '@/features/requests/components/requests-glance';
+import { RequestsGlance, selectCurrentRequests } from '@/features/requests/components/requests-glance';
 import { selectUnseenAnswers } from '@/features/requests/request.service';
 import { PassTiles } from '@/features/rescue/components/pass-tiles';
-import { PlaceGrid } from '@/features/restrictions/components/place-grid';
 import { LatestEntries } from '@/features/statement/components/latest-entries';
 import { useRefresher } from '@/features/sync/use-refresher';
 import { TaskTiles } from '@/features/tasks/components/task-tiles';
 import { useTodaysTasks } from '@/features/tasks/use-todays-tasks';
+import { useIsTallScreen } from '@/hooks/use-is-tall-screen';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
@@ -32,15 +36,20 @@ import { ExplainPrompt } from './explain-prompt';
 import { OwnAvatar } from './own-avatar';
 
 const LATEST_ENTRIES = 3;
+/** From this height there is room for both the tasks and the latest entries. */
+const TABLET_HEIGHT = 1000;
 
 export function ChildHome({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const refresher = useRefresher();
   const belowZero = belowZeroStory(child, t);
-  // An overall limit that leaves more than the money there is would only repeat the balance.
-  const rooms = useRooms(child).filter(({ category, period }) => category ?? period);
+  const room = foremostRoom(useRooms(child), child);
+  const cardState = child.card?.state ?? 'none';
+  const requests = usePhoneState(selectCurrentRequests);
+  const unexplained = usePhoneState((state) => selectUnexplainedCount(state, child));
   const countdown = useCountdown(child);
   const tasks = useTodaysTasks(child);
+  const showsEntries = useIsTallScreen(TABLET_HEIGHT) || tasks.length === 0;
   const toDo = tasks.filter(({ standing }) => standing === 'toDo').length;
   const says = [
     t.home.greeting(child.firstName),
@@ -48,18 +57,18 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
     child.savedCents > 0 && t.piggy.total(t.format.money(child.savedCents)),
     ...(belowZero ? Object.values(belowZero) : []),
     countdown?.sentence,
-    ...rooms.map(({ sentence }) => sentence),
+    room?.sentence,
     child.card && child.card.state !== 'active' && cardStory(child, t),
     usePhoneState(selectUnseenAnswers).length > 0 && t.spoken.newAnswer,
-    usePhoneState((state) => selectUnexplainedCount(state, child)) > 0 && t.spoken.toExplain,
+    unexplained > 0 && t.spoken.toExplain,
     toDo > 0 && t.tasks.mine.says.toDo(toDo),
     t.spoken.homeActions,
   ];
-  const shortcut = (icon: 'ask' | 'statement', label: string): Shortcut => ({
+  const shortcut = (icon: Shortcut['icon'], label: string, href: Href): Shortcut => ({
     icon,
     label,
     says: label,
-    onPress: () => router.navigate(`/${icon}`),
+    onPress: () => router.navigate(href),
   });
 
   return (
@@ -70,19 +79,44 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
       says={says}
       refreshControl={refresher}
     >
-      <CommandNotices />
-      <PassTiles child={child} />
-      <ChildHero child={child} />
-      {belowZero && <Notice icon="purse" ink="waiting" {...belowZero} />}
-      <Moons countdown={countdown} />
-      <RoomTiles rooms={rooms} />
-      <NearestGoal child={child} />
-      <TaskTiles tasks={tasks} />
-      <Shortcuts items={[shortcut('ask', t.requests.ask), shortcut('statement', t.statement.title)]} />
-      <ExplainPrompt child={child} />
-      <RequestsGlance />
-      <PlaceGrid child={child} allowed />
-      <LatestEntries accounts={[child]} count={LATEST_ENTRIES} />
+      <Column gap="sm">
+        <CommandNotices />
+        <PassTiles child={child} />
+        <ChildHero child={child} />
+        {belowZero && <Notice icon="purse" ink="waiting" {...belowZero} />}
+        {cardState !== 'active' && (
+          <Notice
+            {...cardEmblem(cardState, true)}
+            title={t.card.status[cardState]}
+            text={cardStory(child, t)}
+          />
+        )}
+        {(requests.length > 0 || unexplained > 0) && (
+          <Row gap="sm" wrap style={styles.pair}>
+            <RequestsGlance requests={requests} />
+            <ExplainPrompt child={child} count={unexplained} />
+          </Row>
+        )}
+        {(countdown ?? room) && (
+          <Row gap="sm" wrap style={styles.pair}>
+            {countdown && <Moons countdown={countdown} />}
+            {room && <RoomGlance room={room} />}
+          </Row>
+        )}
+        <NearestGoal child={child} />
+        <TaskTiles tasks={tasks} />
+        {cardState === 'active' && <CardGlance child={child} />}
+        <Shortcuts
+          items={[
+            shortcut('ask', t.requests.ask, '/ask'),
+            shortcut('requests', t.requests.mine, '/my-requests'),
+            shortcut('statement', t.statement.title, '/statement'),
+          ]}
+        />
+        {showsEntries && <LatestEntries accounts={[child]} count={LATEST_ENTRIES} />}
+      </Column>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ pair: { alignItems: 'stretch' } });

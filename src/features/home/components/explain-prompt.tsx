@@ -1,32 +1,23 @@
 import type { Child } from '@pataca/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { CountBadge } from '@/components/count-badge';
-import { Drawing } from '@/components/drawing';
-import { Column } from '@/components/layout';
-import { ListItem } from '@/components/list-item';
-import { ProblemNotice } from '@/components/notice';
-import { Touchable } from '@/components/touchable';
-import { corners, gaps, tintOf } from '@/constants/tokens';
-import {
-  selectEntriesBeingExplained,
-  selectUnexplainedCount,
-} from '@/features/explanations/explanation.selectors';
+import { AppText } from '@/components/app-text';
+import { PromptTile } from '@/components/prompt-tile';
+import { selectEntriesBeingExplained } from '@/features/explanations/explanation.selectors';
 import { findUnexplained } from '@/features/statement/statement.service';
-import { usePalette } from '@/hooks/use-palette';
+import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
-export function ExplainPrompt({ child }: { child: Child }): ReactNode {
-  const { home } = useTexts();
+export function ExplainPrompt({ child, count }: { child: Child; count: number }): ReactNode {
+  const { home, common } = useTexts();
   const dispatch = usePhoneDispatch();
-  const count = usePhoneState((state) => selectUnexplainedCount(state, child));
   const queued = usePhoneState(selectEntriesBeingExplained);
   const task = useTask();
-  const backgroundColor = tintOf(usePalette().waiting);
+  const trouble = task.problem && common.problems[task.problem];
+  useReadAloud(trouble);
   if (count <= 0) return null;
 
   async function explainNewest(): Promise<void> {
@@ -35,33 +26,20 @@ export function ExplainPrompt({ child }: { child: Child }): ReactNode {
   }
 
   return (
-    <>
-      <Touchable
-        says={home.whatDidYouBuy}
-        onPress={() => task.run(explainNewest)}
-        aria-label={`${home.whatDidYouBuy} ${home.toExplain(count)}`}
-        style={[styles.prompt, { backgroundColor }]}
-      >
-        <Drawing name="tell" size={52} />
-        <Column grow>
-          <ListItem
-            title={home.whatDidYouBuy}
-            detail={home.toExplain(count)}
-            trailing={<CountBadge count={count} size={32} />}
-          />
-        </Column>
-      </Touchable>
-      <ProblemNotice problem={task.problem} />
-    </>
+    <PromptTile
+      picture="tell"
+      ink="waiting"
+      count={count}
+      narrowest={144}
+      says={trouble ?? [home.whatDidYouBuy, home.toExplain(count)]}
+      onPress={() => task.run(explainNewest)}
+    >
+      <AppText kind="smallStrong">{home.whatDidYouBuy}</AppText>
+      {trouble && (
+        <AppText role="alert" kind="small" ink="danger">
+          {trouble}
+        </AppText>
+      )}
+    </PromptTile>
   );
 }
-
-const styles = StyleSheet.create({
-  prompt: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: gaps.md,
-    padding: gaps.lg,
-    borderRadius: corners.hero,
-  },
-});

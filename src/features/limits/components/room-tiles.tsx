@@ -12,8 +12,8 @@ import type { ShownRoom } from '../use-rooms';
 
 const PICTURE = 44;
 
-/** What the child can still spend, place by place. `inCash` also draws it in notes and coins for an early reader. */
-export function RoomTiles({ rooms, inCash }: { rooms: ShownRoom[]; inCash?: boolean }): ReactNode {
+/** What the child can still spend, place by place. An early reader also sees it in notes and coins. */
+export function RoomTiles({ rooms }: { rooms: ShownRoom[] }): ReactNode {
   if (rooms.length === 0) return null;
   return (
     <Panel style={styles.panel}>
@@ -28,7 +28,9 @@ export function RoomTiles({ rooms, inCash }: { rooms: ShownRoom[]; inCash?: bool
             </AppText>
             {cents === 0 && <Drawing name="waiting" size={32} />}
           </Sayable>
-          <View style={styles.cash}>{inCash && cents > 0 && <Cash cents={cents} />}</View>
+          <View style={styles.cash}>
+            <Cash cents={cents} />
+          </View>
         </View>
       ))}
     </Panel>

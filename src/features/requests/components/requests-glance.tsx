@@ -1,41 +1,51 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/button';
-import { Column } from '@/components/layout';
+import { AppText } from '@/components/app-text';
+import { Drawing } from '@/components/drawing';
+import { Row } from '@/components/layout';
+import { PromptTile } from '@/components/prompt-tile';
 import { useTexts } from '@/i18n/use-texts';
-import { usePhoneState } from '@/store/hooks';
 
+import { STANDING_LOOKS, statusOf } from '../describe-request';
 import { selectUnseenAnswers } from '../request.service';
-import { isOpen, isWaiting, selectShownRequests } from '../shown-request';
+import { isOpen, isWaiting, selectShownRequests, type ShownRequest } from '../shown-request';
 
-import { RequestRow } from './request-row';
-
-const MOST_ROWS = 2;
-
-/** For the child's Home: new answers first, then what still waits, and the way to all of them. */
-export function RequestsGlance(): ReactNode {
-  const words = useTexts().requests;
-  const requests = usePhoneState(selectShownRequests);
-  const unseen = usePhoneState(selectUnseenAnswers);
-  const current = [
+/** New answers first, then what could not be sent, then what waits. A task that waits has its own tile. */
+export const selectCurrentRequests = createSelector(
+  [selectShownRequests, selectUnseenAnswers],
+  (requests, unseen) => [
     ...requests.filter(({ onServer }) => onServer && unseen.includes(onServer)),
-    // A task that is waiting has its tile.
-    ...requests.filter((request) => isOpen(request) && !(request.kind === 'task' && isWaiting(request))),
-  ];
-  const more = current.length - MOST_ROWS;
+    ...requests.filter((request) => isOpen(request) && !isWaiting(request)),
+    ...requests.filter((request) => isWaiting(request) && request.kind !== 'task'),
+  ],
+);
+
+/** For the child's Home: the first of these requests. It opens that one, or My requests if there are more. */
+export function RequestsGlance({ requests }: { requests: ShownRequest[] }): ReactNode {
+  const t = useTexts();
+  const [first] = requests;
+  if (!first) return null;
+  const { sign, ink } = STANDING_LOOKS[first.standing];
+  const status = statusOf(first, t);
 
   return (
-    <Column gap="sm">
-      {current.slice(0, MOST_ROWS).map((request) => (
-        <RequestRow key={request.id} request={request} />
-      ))}
-      <Button
-        look="tonal"
-        icon="requests"
-        label={more > 0 ? words.mineAndMore(more) : words.mine}
-        onPress={() => router.navigate('/my-requests')}
-      />
-    </Column>
+    <PromptTile
+      picture="requests"
+      ink={ink}
+      count={requests.length}
+      narrowest={196}
+      says={[first.reason, status]}
+      onPress={() => router.navigate(requests.length > 1 ? '/my-requests' : `/request/${first.id}`)}
+    >
+      <AppText kind="smallStrong" numberOfLines={1}>
+        {first.reason}
+      </AppText>
+      <Row gap="xs">
+        <Drawing name={sign} size={20} />
+        <AppText kind="small">{first.standing === 'pending' ? t.pictures.names[sign] : status}</AppText>
+      </Row>
+    </PromptTile>
   );
 }

@@ -32,6 +32,11 @@ function PlacePicture({ name, allowed }: { name: DrawingName; allowed: boolean }
   );
 }
 
+export function NowhereYet({ child }: { child: Child }): ReactNode {
+  const t = useTexts();
+  return <Notice icon="waiting" text={t.card.nowhereForChild(nicknameOf(child, t))} />;
+}
+
 /** In pictures, for the child: where an active card works, or with `allowed` false where it doesn't. */
 export function PlaceGrid({ child: stored, allowed }: { child: Child; allowed: boolean }): ReactNode {
   const t = useTexts();
@@ -39,8 +44,7 @@ export function PlaceGrid({ child: stored, allowed }: { child: Child; allowed: b
   const [places, shops] = [placesOf(child, allowed), shopExceptions(child, allowed)];
   const verdict = allowed ? t.spoken.allowed : t.spoken.notAllowed;
   if (child.card?.state !== 'active') return null;
-  if (places.length + shops.length === 0)
-    return allowed && <Notice icon="waiting" text={t.card.nowhereForChild(nicknameOf(child, t))} />;
+  if (places.length + shops.length === 0) return allowed && <NowhereYet child={child} />;
 
   return (
     <Section title={allowed ? t.card.whereICanUse : t.card.whereICannot}>

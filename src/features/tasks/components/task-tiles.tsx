@@ -1,11 +1,12 @@
+import type { Picture, Task } from '@pataca/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
 import { Drawing } from '@/components/drawing';
-import { TileGrid } from '@/components/picture-tile';
+import { Icon } from '@/components/icon';
+import { TileGrid, useColumns } from '@/components/picture-tile';
 import { Section } from '@/components/section';
 import { Touchable } from '@/components/touchable';
 import type { DrawingName } from '@/constants/drawings';
@@ -16,9 +17,9 @@ import { usePalette } from '@/hooks/use-palette';
 import { joinSentences } from '@/hooks/use-speech';
 import { useTexts, type Texts } from '@/i18n/use-texts';
 
-import type { TaskStanding, TaskToday } from '../todays-tasks';
+import { rowToDo, type TaskStanding, type TaskToday } from '../todays-tasks';
 
-const FIRST_TILES = 6;
+const TILE_WIDTH = 90;
 
 /** Only a paid task is green. */
 const LOOKS: Record<TaskStanding, { sign: DrawingName; ink: Ink } | null> = {
@@ -44,12 +45,19 @@ function wordsFor({ task, standing, claim }: TaskToday, t: Texts): { shown: stri
   return { shown, said: standing === 'waiting' ? words.says.waiting : shown };
 }
 
+/** A task that keeps its suggested title goes by its picture's one word. */
+function captionOf({ title, picture }: Task, t: Texts): string {
+  const suggested: Partial<Record<Picture, string>> = t.tasks.suggestions;
+  return picture && suggested[picture] === title ? t.pictures.names[picture] : title;
+}
+
 function TaskTile(today: TaskToday): ReactNode {
   const { task, standing, claim } = today;
   const palette = usePalette();
-  const { shown, said } = wordsFor(today, useTexts());
+  const t = useTexts();
+  const { shown, said } = wordsFor(today, t);
   const look = LOOKS[standing];
-  // The tile tells all of a plain yes, which then needs no row of its own on Home.
+  // The tile tells all of a plain yes, which then needs no other mention on Home.
   useAnswerSeen(claim?.onServer ?? null, standing === 'paid' && !claim?.onServer?.guardianReply);
 
   return (
@@ -60,15 +68,15 @@ function TaskTile(today: TaskToday): ReactNode {
       style={[styles.tile, { backgroundColor: look ? tintOf(palette[look.ink]) : palette.card }]}
     >
       <View>
-        <Drawing name={task.picture ?? 'task'} size={52} />
+        <Drawing name={task.picture ?? 'task'} size={40} />
         {look && (
           <View style={[styles.sign, { backgroundColor: palette.card }]}>
-            <Drawing name={look.sign} size={24} />
+            <Drawing name={look.sign} size={20} />
           </View>
         )}
       </View>
-      <AppText kind="smallStrong" centred maxFontSizeMultiplier={1.5} style={styles.title}>
-        {task.title}
+      <AppText kind="smallStrong" centred maxFontSizeMultiplier={1.5} numberOfLines={2} style={styles.title}>
+        {captionOf(task, t)}
       </AppText>
       <AppText kind="smallStrong" ink={look?.ink ?? 'accent'} centred maxFontSizeMultiplier={1.5}>
         {shown}
@@ -77,30 +85,38 @@ function TaskTile(today: TaskToday): ReactNode {
   );
 }
 
-/** For the child's Home. Each task keeps its place all day, so that a child finds it without reading. */
+/** For the child's Home: the first row with something to do. A task keeps its place, so a child finds it without reading. */
 export function TaskTiles({ tasks }: { tasks: TaskToday[] }): ReactNode {
-  const { today: title, more } = useTexts().tasks.mine;
+  const { today: title, more, fewer } = useTexts().tasks.mine;
   const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? tasks : tasks.slice(0, FIRST_TILES);
+  const columns = useColumns(TILE_WIDTH);
   if (tasks.length === 0) return null;
+  const label = showsAll ? fewer : more(tasks.length - columns);
+  const toggle = tasks.length > columns && (
+    <Touchable
+      aria-label={label}
+      aria-expanded={showsAll}
+      says={label}
+      onPress={() => setShowsAll(!showsAll)}
+      style={styles.toggle}
+    >
+      <AppText kind="smallStrong" ink="accent">
+        {label}
+      </AppText>
+      <View style={showsAll && styles.upturned}>
+        <Icon name="down" ink="accent" />
+      </View>
+    </Touchable>
+  );
+
   return (
-    <View style={styles.apart}>
-      <Section title={title}>
-        <TileGrid role="group" aria-label={title} narrowest={98}>
-          {shown.map((today) => (
-            <TaskTile key={today.task.id} {...today} />
-          ))}
-        </TileGrid>
-        {shown.length < tasks.length && (
-          <Button
-            look="tonal"
-            icon="down"
-            label={more(tasks.length - shown.length)}
-            onPress={() => setShowsAll(true)}
-          />
-        )}
-      </Section>
-    </View>
+    <Section title={title} aside={toggle}>
+      <TileGrid role="group" aria-label={title} narrowest={TILE_WIDTH}>
+        {(showsAll ? tasks : rowToDo(tasks, columns)).map((today) => (
+          <TaskTile key={today.task.id} {...today} />
+        ))}
+      </TileGrid>
+    </Section>
   );
 }
 
@@ -108,17 +124,17 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    gap: gaps.xs,
-    paddingVertical: gaps.md,
+    paddingVertical: gaps.sm,
     borderRadius: corners.hero,
   },
   sign: {
     position: 'absolute',
     top: -gaps.xs,
-    right: -gaps.xl,
+    right: -gaps.lg - 2,
     padding: gaps.xs,
     borderRadius: corners.round,
   },
-  title: { flexGrow: 1, paddingHorizontal: gaps.sm },
-  apart: { marginBottom: gaps.md },
+  title: { flexGrow: 1, paddingHorizontal: gaps.xs },
+  toggle: { flexDirection: 'row', alignItems: 'center', marginVertical: -gaps.sm },
+  upturned: { transform: [{ rotate: '180deg' }] },
 });

@@ -53,5 +53,6 @@ export const pictures = {
   noVoice: 'This phone could not speak. Ask a grown-up to install a voice in its text-to-speech settings.',
   note: (amount: string): string => `${amount} note`,
   coin: (amount: string): string => `${amount} coin`,
+  andMore: (amount: string): string => `And ${amount} more`,
   times: (count: number): string => `${count} of them`,
 };

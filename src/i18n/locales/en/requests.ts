@@ -31,7 +31,6 @@ const stories: Record<RequestStatus | 'unknown' | 'queued' | 'unsent' | 'cancell
 export const requests = {
   title: 'Requests',
   mine: 'My requests',
-  mineAndMore: (count: number): string => `My requests (${count} more)`,
   one: 'Request',
   ask: 'Ask for money',
   howMuch: 'How much?',

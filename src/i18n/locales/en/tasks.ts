@@ -77,6 +77,7 @@ export const tasks = {
   mine: {
     today: "Today's tasks",
     more: (count: number): string => `${count} more`,
+    fewer: 'Fewer',
     one: 'Task',
     done: 'Done!',
     standings: { queued: 'To send', unsent: "Didn't go", waiting: 'Waiting', claimed: 'Done' },

@@ -53,5 +53,6 @@ export const pictures: typeof en.pictures = {
   noVoice: 'Este celular não conseguiu falar. Peça para um adulto instalar uma voz nos ajustes de fala.',
   note: (amount) => `Nota de ${amount}`,
   coin: (amount) => `Moeda de ${amount}`,
+  andMore: (amount) => `E mais ${amount}`,
   times: (count) => `São ${count}`,
 };

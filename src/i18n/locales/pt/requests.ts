@@ -3,7 +3,6 @@ import type * as en from '../en';
 export const requests: typeof en.requests = {
   title: 'Pedidos',
   mine: 'Meus pedidos',
-  mineAndMore: (count) => `Meus pedidos (mais ${count})`,
   one: 'Pedido',
   ask: 'Pedir dinheiro',
   howMuch: 'Quanto?',

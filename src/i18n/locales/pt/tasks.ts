@@ -79,6 +79,7 @@ export const tasks: typeof en.tasks = {
   mine: {
     today: 'Tarefas de hoje',
     more: (count) => `Mais ${count}`,
+    fewer: 'Menos',
     one: 'Tarefa',
     done: 'Feito!',
     standings: { queued: 'Já vai', unsent: 'Não foi', waiting: 'Esperando', claimed: 'Feito' },
