@@ -1,4 +1,4 @@
-/** What a child asks for, buys or does, said without writing. */
+/** What a child asks for or buys, said without writing. */
 const THINGS = [
   'snack',
   'book',
@@ -18,6 +18,12 @@ const THINGS = [
   'pharmacy',
   'internet',
   'bicycle',
+  'other',
+] as const;
+export type Thing = (typeof THINGS)[number];
+
+/** What a child does as a task. None is also a thing, so that a picture has one meaning. */
+const CHORES = [
   'bed',
   'dog_walk',
   'plant',
@@ -27,8 +33,11 @@ const THINGS = [
   'laundry',
   'rubbish',
   'homework',
-  'other',
+  'tidying',
+  'reading',
+  'cooking',
 ] as const;
+export type Chore = Exclude<(typeof CHORES)[number], Thing>;
 
 /** Avatars. The pig is left out, since it stands for saving. */
 export const ANIMALS = [
@@ -46,5 +55,5 @@ export const ANIMALS = [
   'penguin',
 ] as const;
 
-export const PICTURES = [...THINGS, ...ANIMALS] as const;
+export const PICTURES = [...THINGS, ...CHORES, ...ANIMALS] as const;
 export type Picture = (typeof PICTURES)[number];

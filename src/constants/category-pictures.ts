@@ -1,7 +1,7 @@
-import type { Category, Picture } from '@pataca/domain';
+import type { Category, Picture, Thing } from '@pataca/domain';
 
 /** A child knows a kind of shop by its picture, and by that picture's name. */
-export const CATEGORY_PICTURES: Record<Category, Picture> = {
+export const CATEGORY_PICTURES: Record<Category, Thing> = {
   restaurants: 'meal',
   snack_bars: 'snack',
   entertainment: 'outing',

@@ -3,6 +3,7 @@ import bonus from '@lobehub/fluent-emoji-3d/assets/1f331.webp';
 import meal from '@lobehub/fluent-emoji-3d/assets/1f35d.webp';
 import iceCream from '@lobehub/fluent-emoji-3d/assets/1f366.webp';
 import sweet from '@lobehub/fluent-emoji-3d/assets/1f36d.webp';
+import cooking from '@lobehub/fluent-emoji-3d/assets/1f373.webp';
 import table from '@lobehub/fluent-emoji-3d/assets/1f37d-fe0f.webp';
 import outing from '@lobehub/fluent-emoji-3d/assets/1f37f.webp';
 import gift from '@lobehub/fluent-emoji-3d/assets/1f381.webp';
@@ -31,15 +32,18 @@ import moneyIn from '@lobehub/fluent-emoji-3d/assets/1f4b0.webp';
 import card from '@lobehub/fluent-emoji-3d/assets/1f4b3.webp';
 import moneyOut from '@lobehub/fluent-emoji-3d/assets/1f4b8.webp';
 import internet from '@lobehub/fluent-emoji-3d/assets/1f4bb.webp';
-import month from '@lobehub/fluent-emoji-3d/assets/1f4c5.webp';
+import month from '@lobehub/fluent-emoji-3d/assets/1f4ca.webp';
+import reading from '@lobehub/fluent-emoji-3d/assets/1f4d6.webp';
 import book from '@lobehub/fluent-emoji-3d/assets/1f4da.webp';
 import homework from '@lobehub/fluent-emoji-3d/assets/1f4dd.webp';
+import tidying from '@lobehub/fluent-emoji-3d/assets/1f4e6.webp';
 import requests from '@lobehub/fluent-emoji-3d/assets/1f4ec.webp';
 import device from '@lobehub/fluent-emoji-3d/assets/1f4f1.webp';
 import camera from '@lobehub/fluent-emoji-3d/assets/1f4f7.webp';
 import search from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
 import key from '@lobehub/fluent-emoji-3d/assets/1f511.webp';
 import lock from '@lobehub/fluent-emoji-3d/assets/1f512.webp';
+import digits from '@lobehub/fluent-emoji-3d/assets/1f522.webp';
 import trash from '@lobehub/fluent-emoji-3d/assets/1f5d1-fe0f.webp';
 import allowance from '@lobehub/fluent-emoji-3d/assets/1f5d3-fe0f.webp';
 import ask from '@lobehub/fluent-emoji-3d/assets/1f64b.webp';
@@ -110,6 +114,9 @@ const CHOSEN: Record<Picture, number> = {
   laundry,
   rubbish,
   homework,
+  tidying,
+  reading,
+  cooking,
   other,
   fox,
   unicorn,
@@ -139,6 +146,7 @@ const SIGNS = {
   moneyOut,
   moneyBack,
   purse,
+  digits,
   piggy,
   wish,
   allowance,

@@ -22,3 +22,8 @@ test.each([
 ])('with no room left, a child is promised only what will hold: %s', (words, period, availableCents) => {
   expect(roomSentence({ cents: 0, period }, 'snack_bars', { availableCents }, CATALOGUES.pt)).toBe(words);
 });
+
+test.each(['pt', 'en'])('no two pictures share a name in %s', (language) => {
+  const names = Object.values(CATALOGUES[language].pictures.names);
+  expect([...new Set(names)]).toEqual(names);
+});

@@ -64,7 +64,7 @@ test('offline savings wait in view and stop at what there is, and one that no lo
   const family = await newFamily(server, { childCents: 1700 });
   await giveGoal(family, 500);
   const phone = await phones.child(family.child);
-  await expect(phone.balance).toContainText(/To spendR\$12R\$5 saved/);
+  await expect(phone.balance).toContainText(/To spendR\$5 savedR\$12/);
   await phone.tap(/^Bicicleta/);
   await phone.sees('Marina put it in');
   await phone.setOffline(true);
@@ -104,7 +104,7 @@ test("a declined request becomes a wish, and its photo becomes the goal's pictur
   await guardian.post(`/requests/${wish.id}/decision`, { decision: 'approve', kind: 'goal' });
   await phone.tap('Start saving');
   await expect(goalOn(phone).getByTestId('picture-photo')).toBeVisible();
-  await phone.tap('Save more');
+  await phone.tap('Another amount');
   await phone.field('Amount').fill('11');
   await phone.tap('Save');
   await expect(phone.page.getByRole('alert')).toContainText('You can save up to R$10.');

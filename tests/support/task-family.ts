@@ -4,7 +4,7 @@ import { smallJpeg } from './photos';
 const TASKS = [
   { title: 'Arrumar a cama', picture: 'bed', repeat: 'day', rewardCents: 100 },
   { title: 'Passear com o cachorro', picture: 'dog_walk', repeat: 'day', rewardCents: 300 },
-  { title: 'Arrumar os brinquedos', picture: 'toy', repeat: 'week', rewardCents: 200 },
+  { title: 'Arrumar os brinquedos', picture: 'tidying', repeat: 'week', rewardCents: 200 },
   { title: 'Lavar o carro com o vovô no domingo', repeat: 'once', rewardCents: 2000 },
   { title: 'Varrer o chão', picture: 'broom', repeat: 'week', rewardCents: 500 },
 ];

@@ -1,9 +1,9 @@
-import type { Category, Picture } from '@pataca/domain';
+import type { Category, Picture, Thing } from '@pataca/domain';
 
 import { CATEGORY_PICTURES } from '@/constants/category-pictures';
 
 /** Most wanted first, since a small screen shows only the first few. */
-const USUAL: Picture[] = [
+const USUAL: Thing[] = [
   'snack',
   'book',
   'toy',
@@ -19,18 +19,9 @@ const USUAL: Picture[] = [
   'drink',
 ];
 
-export const SAVED_UP_FOR: Picture[] = [
-  'bicycle',
-  'toy',
-  'game',
-  'sport',
-  'book',
-  'outing',
-  'clothes',
-  'gift',
-];
+export const SAVED_UP_FOR: Thing[] = ['bicycle', 'toy', 'game', 'sport', 'book', 'outing', 'clothes', 'gift'];
 
-const ALSO_SOLD: Partial<Record<Category, Picture[]>> = {
+const ALSO_SOLD: Partial<Record<Category, Thing[]>> = {
   restaurants: ['snack', 'drink', 'ice_cream'],
   snack_bars: ['drink', 'ice_cream', 'sweet'],
   entertainment: ['game', 'sport'],
@@ -40,7 +31,7 @@ const ALSO_SOLD: Partial<Record<Category, Picture[]>> = {
   online: ['game'],
 };
 
-export const picturesSoldAt = (category: Category): Picture[] => [
+export const picturesSoldAt = (category: Category): Thing[] => [
   CATEGORY_PICTURES[category],
   ...(ALSO_SOLD[category] ?? []),
 ];

@@ -37,7 +37,7 @@ export function SavedPart({ goals, goalId, savePercent, amountCents, onChange }:
   return (
     <Panel>
       <ListSwitch
-        emblem={{ icon: (goal ?? usual).picture ?? 'gift', ink: 'waiting' }}
+        emblem={{ icon: (goal ?? usual).picture ?? 'other', ink: 'waiting' }}
         title={saving.title}
         detail={goal?.name ?? saving.off}
         on={goal !== undefined}
@@ -48,7 +48,7 @@ export function SavedPart({ goals, goalId, savePercent, amountCents, onChange }:
           {goals.map(({ id, name, picture }) => (
             <PictureTile
               key={id}
-              name={picture ?? 'gift'}
+              name={picture ?? 'other'}
               label={name}
               fill="background"
               chosen={id === goalId}

@@ -81,7 +81,7 @@ export function MyGoalScreen({ goal, child }: GoalProps): ReactNode {
     onPress: () => router.navigate(`/goal/${goal.id}/${kind}`),
   });
   const shortcuts = [
-    ...(canSave ? [shortcut('save', 'purse', words.saveOther)] : []),
+    ...(canSave ? [shortcut('save', 'digits', t.requests.otherAmount)] : []),
     ...(canWithdraw ? [shortcut('withdraw', 'moneyOut', words.amount.withdraw.title)] : []),
   ];
   const footer = reached

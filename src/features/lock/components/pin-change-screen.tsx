@@ -38,7 +38,7 @@ export function PinChangeScreen(): ReactNode {
   return (
     <Page title={t.settings.changePin} exit="back" says={[enterCurrent, thisPhoneOnly]}>
       <PinHead
-        picture={(size) => <IconTile icon="lock" ink="accent" size={size} />}
+        picture={(size) => <IconTile icon="key" ink="accent" size={size} />}
         title={enterCurrent}
         detail={thisPhoneOnly}
       />

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AmountInput } from '@/components/amount-input';
 import { AmountKeypad } from '@/components/amount-keypad';
 import { AppText } from '@/components/app-text';
+import { Drawing } from '@/components/drawing';
 import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/layout';
 import { QuickAmounts } from '@/components/quick-amounts';
@@ -17,7 +18,6 @@ import { useTexts } from '@/i18n/use-texts';
 import { CashBuilder } from './cash-builder';
 
 const QUICK_CENTS = [500, 1000, 2000, 5000];
-const KEYPAD_FACE = '123';
 
 interface Props extends FieldBinding {
   question: string;
@@ -50,9 +50,7 @@ export function AmountChooser({ question, quickCents = QUICK_CENTS, error, ...am
           onPress={() => setKeypadOpen(!keypadOpen)}
           style={styles.keypadSwitch}
         >
-          <AppText kind="smallStrong" ink={keypadOpen ? 'onAccent' : 'accent'} maxFontSizeMultiplier={1.3}>
-            {KEYPAD_FACE}
-          </AppText>
+          <Drawing name="digits" size={30} />
         </Touchable>
         {amount.value !== '' && (
           <IconButton

@@ -142,7 +142,6 @@ export const piggy = {
   newWish: 'Save up for something',
   start: 'Start saving',
   howMuch: 'How much to save',
-  saveOther: 'Save more',
   chooseAmount: 'Choose how much',
   save: (amount: string): string => `Save ${amount}`,
   notSentYet: (amount: string): string => `${amount} not sent yet`,
@@ -196,7 +195,7 @@ export const piggy = {
     notSentYet: (amount: string): string => `${amount} will go in as soon as there is internet.`,
     noMoney: 'When more money comes, you can save it here.',
     withdraw: 'To ask to take some out, tap the money with wings.',
-    askForMoney: 'To ask for the money, tap the raised hand.',
+    askForMoney: 'To ask for the money, tap the child with a raised hand.',
     amount: {
       save: 'How much do you want to save? Tap the notes and coins, and then the pig.',
       withdraw: 'How much do you want to take out? Tap the notes and coins, and then the rocket.',

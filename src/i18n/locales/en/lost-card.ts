@@ -14,7 +14,7 @@ export const lostCard = {
   iHaveIt: 'I have it here',
   says: {
     start: 'If you lost your card, tap the magnifying glass.',
-    tell: 'To say that you lost it, tap the raised hand.',
+    tell: 'To say that you lost it, tap the child with a raised hand.',
   },
   stories,
   title: 'Lost card',

@@ -58,7 +58,7 @@ export const till = {
   paid: 'It worked!',
   paidDetail: (amount: string): string => `You paid ${amount}.`,
   says: {
-    ask: 'To ask for help with this purchase, tap the raised hand.',
+    ask: 'To ask for help with this purchase, tap the child with a raised hand.',
     asking: 'You asked! The answer will show up here.',
   },
 };

@@ -4,7 +4,7 @@ export const spoken = {
   noMoney: 'You have no money to spend right now.',
   newAnswer: 'Your request has an answer! Tap the mailbox to see it.',
   toExplain: 'Tap the thinking face to tell what you bought.',
-  homeActions: 'To ask for money, tap the raised hand. To see what happened, tap the paper.',
+  homeActions: 'To ask for money, tap the child with a raised hand. To see what happened, tap the paper.',
   transfer: (day: string, what: string, amount: string): string => `${day}, ${what} ${amount}.`,
   spent: (day: string, amount: string, shop: string): string => `${day}, you spent ${amount} at ${shop}.`,
   declined: (day: string, amount: string, shop: string): string =>
@@ -13,7 +13,7 @@ export const spoken = {
   message: (words: string): string => `The message is: ${words}`,
   youSaid: (words: string): string => `You said: ${words}`,
   leftWith: (amount: string): string => `After that you had ${amount}.`,
-  statementActions: 'Tap a picture to know more. The calendar shows your month.',
+  statementActions: 'Tap a picture to know more. The coloured bars show your month.',
   cardWorks: 'Your card is working.',
   cardWorksFor: (places: string): string => `You can use it for: ${places}.`,
   allowed: 'Your card works here.',

@@ -133,7 +133,6 @@ export const piggy: typeof en.piggy = {
   newWish: 'Juntar para uma coisa nova',
   start: 'Começar a juntar',
   howMuch: 'Quanto guardar',
-  saveOther: 'Guardar mais',
   chooseAmount: 'Guardar quanto?',
   save: (amount) => `Guardar ${amount}`,
   notSentYet: (amount) => `Falta enviar ${amount}`,
@@ -189,7 +188,7 @@ export const piggy: typeof en.piggy = {
     notSentYet: (amount) => `Assim que tiver internet, o cofrinho ganha mais ${amount}.`,
     noMoney: 'Quando chegar mais dinheiro, dá para guardar aqui.',
     withdraw: 'Para pedir para tirar um pouco, toque no dinheiro com asas.',
-    askForMoney: 'Para pedir o dinheiro, toque na mão levantada.',
+    askForMoney: 'Para pedir o dinheiro, toque na criança de mão levantada.',
     amount: {
       save: 'Quanto você quer guardar? Toque nas notas e nas moedas, e depois no porquinho.',
       withdraw: 'Quanto você quer tirar? Toque nas notas e nas moedas, e depois no foguete.',

@@ -8,7 +8,7 @@ export const lostCard: typeof en.lostCard = {
   iHaveIt: 'Ele está comigo',
   says: {
     start: 'Se você perdeu o cartão, toque na lupa.',
-    tell: 'Para avisar que perdeu, toque na mão levantada.',
+    tell: 'Para avisar que perdeu, toque na criança de mão levantada.',
   },
   stories: {
     approved: { title: 'Que bom que você avisou!' },

@@ -57,7 +57,7 @@ export const till: typeof en.till = {
   paid: 'Deu certo!',
   paidDetail: (amount) => `Você pagou ${amount}.`,
   says: {
-    ask: 'Para pedir para liberar, toque na mão levantada.',
+    ask: 'Para pedir para liberar, toque na criança de mão levantada.',
     asking: 'Você pediu! A resposta vai aparecer aqui.',
   },
 };

@@ -5,7 +5,8 @@ export const spoken: typeof en.spoken = {
   noMoney: 'Agora você está sem dinheiro para gastar.',
   newAnswer: 'Seu pedido tem resposta! Toque na caixa de correio para ver.',
   toExplain: 'Toque na carinha pensando para contar o que você comprou.',
-  homeActions: 'Para pedir dinheiro, toque na mão levantada. Para ver o que aconteceu, toque no papelzinho.',
+  homeActions:
+    'Para pedir dinheiro, toque na criança de mão levantada. Para ver o que aconteceu, toque no papelzinho.',
   transfer: (day, what, amount) => `${day}, ${what} ${amount}.`,
   spent: (day, amount, shop) => `${day}, você gastou ${amount} em ${shop}.`,
   declined: (day, amount, shop) => `${day}, uma compra de ${amount} em ${shop} não passou.`,
@@ -13,7 +14,7 @@ export const spoken: typeof en.spoken = {
   message: (words) => `O recado é: ${words}`,
   youSaid: (words) => `Você contou: ${words}`,
   leftWith: (amount) => `Você ficou com ${amount}.`,
-  statementActions: 'Toque numa figura para saber mais. O calendário mostra o seu mês.',
+  statementActions: 'Toque numa figura para saber mais. As barras coloridas mostram o seu mês.',
   cardWorks: 'Seu cartão está funcionando.',
   cardWorksFor: (places) => `Você pode usar para: ${places}.`,
   allowed: 'Aqui seu cartão funciona.',
