@@ -5,6 +5,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { CASH_LOOKS } from '@/constants/cash';
 import { corners, gaps, ON_PAINT, palettes, typefaces } from '@/constants/tokens';
 import { useAppStatus } from '@/hooks/use-app-status';
+import { useContentWidth } from '@/hooks/use-side-margin';
 import type { Sentences } from '@/hooks/use-speech';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -110,18 +111,24 @@ function Remainder({ piles, scale }: { piles: CashPile[]; scale: number }): Reac
 interface Props {
   cents: number;
   centred?: boolean;
-  /** Keeps it to one line of this width. */
-  within?: number;
+  /** From the left of its card's content. */
+  indent?: number;
 }
 
-/** A sum as notes and coins. Only an early reader sees it. */
-export function Cash({ cents, centred, within = Infinity }: Props): ReactNode {
+/** A sum as one line of notes and coins. Only an early reader sees it. */
+export function Cash({ cents, centred, indent = 0 }: Props): ReactNode {
+  const width = useContentWidth() - 2 * gaps.lg - indent;
   if (!useAppStatus().earlyReader || cents <= 0) return null;
-  const { shown, rest, scale } = layOutCash(cents, within);
+  const { shown, rest, scale } = layOutCash(cents, width);
   return (
-    <View style={[styles.cash, centred && styles.face]}>
+    <View style={[styles.cash, centred && styles.face, { marginLeft: indent }]}>
       {shown.map((pile, index) => (
-        <CashPiece key={index} {...pile} scale={scale} tilt={index % 2 === 0 ? -3 : 2} />
+        <CashPiece
+          key={index}
+          {...pile}
+          scale={isNote(pile.cents) ? scale : Math.sqrt(scale)}
+          tilt={index % 2 === 0 ? -3 : 2}
+        />
       ))}
       <Remainder piles={rest} scale={scale} />
     </View>

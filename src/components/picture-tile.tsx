@@ -1,10 +1,11 @@
 import { Children, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { DrawingName } from '@/constants/drawings';
-import { corners, gaps, READABLE_WIDTH, type Ink } from '@/constants/tokens';
+import { corners, gaps, type Ink } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 import { useScaledWidth } from '@/hooks/use-scaled-width';
+import { useContentWidth } from '@/hooks/use-side-margin';
 import type { Sentences } from '@/hooks/use-speech';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -63,7 +64,7 @@ interface GridProps extends Omit<ViewProps, 'children'> {
 
 /** How many tiles fit across a grid. Until it is measured, it is taken to be as wide as the page. */
 export function useColumns(narrowest: number, measured?: number): number {
-  const acrossPage = Math.min(useWindowDimensions().width, READABLE_WIDTH) - 2 * gaps.lg + gaps.sm;
+  const acrossPage = useContentWidth() + gaps.sm;
   return Math.max(2, Math.floor((measured ?? acrossPage) / (useScaledWidth(narrowest) + gaps.sm)));
 }
 

@@ -11,6 +11,7 @@ import { Touchable } from './touchable';
 
 const LOOKS = {
   usual: { fill: 'card', icon: 'accent', text: 'text' },
+  tonal: { fill: 'hero', icon: 'accent', text: 'accent' },
   coin: { fill: 'coin', icon: 'onCoin', text: 'onCoin' },
   danger: { fill: 'card', icon: 'danger', text: 'danger' },
   disabled: { fill: 'card', icon: 'switchOff', text: 'quiet' },
@@ -22,7 +23,7 @@ export interface Shortcut {
   onPress: () => void;
   /** What an early reader hears on tapping it. */
   says?: string;
-  look?: 'coin' | 'danger';
+  look?: 'tonal' | 'coin' | 'danger';
   /** Why it can't be used now. It stays in view, with the reason under the row. */
   unavailable?: string;
 }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { keepSending } from '@/features/outbox/send-queue';
 import { cancelRequest, selectShownRequests } from '@/features/requests/shown-request';
 import { catchUp } from '@/features/sync/catch-up';
-import { claimTask, taskOn } from '@/features/tasks/todays-tasks';
+import { claimTask, rowToDo, taskOn } from '@/features/tasks/todays-tasks';
 
 import { times } from '../support/api';
 import { queueOf, untilIdle } from '../support/childs-phone';
@@ -85,4 +85,16 @@ test('tasks past the five that may be pending are kept, and each goes when an an
   await app.dispatch(catchUp());
   await untilIdle(app);
   expect(standings(app, FRIDAY).slice(4)).toEqual(['waiting', 'waiting', 'queued']);
+});
+
+test.each([
+  [0, 7, [0, 1, 2]],
+  [2, 7, [0, 1, 2]],
+  [3, 7, [3, 4, 5]],
+  [6, 7, [4, 5, 6]],
+  [7, 7, [0, 1, 2]],
+  [1, 2, [0, 1]],
+])("with %i of %i tasks done, Home's row holds %j", (done, length, shown) => {
+  const tasks = Array.from({ length }, (_, task) => ({ task, standing: task < done ? 'paid' : 'toDo' }));
+  expect(rowToDo(tasks, 3).map(({ task }) => task)).toEqual(shown);
 });

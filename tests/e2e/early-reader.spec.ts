@@ -4,7 +4,7 @@ import { bornYearsAgo, enrolGuardian, newFamily } from '../support/api';
 import { allHeard, heard, picture, tapPicture, WITHOUT_WORDS } from '../support/early-reader';
 import { test } from '../support/phones';
 
-const cash = (phone) => phone.balance.getByRole('button', { name: /^(Nota|Moeda) de/ });
+const cash = (phone) => phone.balance.getByRole('button', { name: /^(Nota de|Moeda de|E mais)/ });
 
 test('with every word hidden, pictures and sound tell how much there is and what happened', async ({
   server,
@@ -40,6 +40,13 @@ test('with every word hidden, pictures and sound tell how much there is and what
   await tapPicture(phone, 'no');
   await phone.tap('Ouvir');
   await heard(phone).toMatch(/não funciona nesse tipo de loja\. Seu dinheiro continua aqui\.$/);
+
+  await child.receive(16_435);
+  await phone.tap('Voltar');
+  await tapPicture(phone, 'home');
+  await expect(cash(phone)).toHaveText(['200×4', '100', '50', '20', '+']);
+  await cash(phone).last().click();
+  await heard(phone).toBe('E mais dezoito reais e oitenta e cinco centavos');
 });
 
 test('a six-year-old starts as an early reader, and the guardian’s choices reach their phone', async ({

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { heard, tapPicture, WITHOUT_WORDS } from '../support/early-reader';
+import { newId, times } from '../support/api';
+import { heard, picture, tapPicture, WITHOUT_WORDS } from '../support/early-reader';
 import { test } from '../support/phones';
 import { newRuledChild } from '../support/ruled-child';
 
@@ -46,7 +47,7 @@ test("at midnight an offline phone renews the child's number and ends the trip, 
 }) => {
   const evening = new Date('2031-03-11T23:57:00-03:00');
   server.clock.set(evening);
-  const { child, limit, restrict } = await newRuledChild(server, {
+  const { guardian, child, limit, restrict } = await newRuledChild(server, {
     birthDate: '2024-06-01',
     categories: ['snack_bars'],
   });
@@ -54,11 +55,18 @@ test("at midnight an offline phone renews the child's number and ends the trip, 
   await limit(null, 'week', 2000);
   await restrict({ allowAbroad: true, abroadUntil: '2031-03-11' });
   await child.buy(1200);
+  const add = (list, terms) => guardian.post(list, { id: newId(), childId: child.id, ...terms });
+  await add('/allowances', { amountCents: 2000, every: 'week', day: 1 });
+  await times(2, () => add('/goals', { name: 'Bicicleta', targetCents: 30_000 }));
+  await times(4, () => add('/tasks', { title: 'Cama', rewardCents: 100, repeat: 'day' }));
+  await times(2, () => child.ask(500));
   const phone = await phones.child(child, {
     ...WITHOUT_WORDS,
     timezoneId: 'Europe/Lisbon',
     before: (page) => WITHOUT_WORDS.before(page).then(() => page.clock.install({ time: evening })),
   });
+  // With everything on, Home's last section is still on its first screen.
+  await expect(picture(phone, 'abroad')).toBeInViewport({ ratio: 1 });
   await phone.tap(/^Lanche de novo amanhã/);
   await heard(phone).toMatch(/^Lanche de novo amanhã/);
   await tapPicture(phone, 'abroad');

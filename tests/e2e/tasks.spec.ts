@@ -138,12 +138,12 @@ test('a claim goes on without a photo that is refused, and is let go when its ta
 
   await phone.tap('Done');
   await phone.setOffline(true);
-  for (const name of [/^Varrer/, 'Done!']) await phone.tap(name);
+  for (const name of ['2 more', /^Varrer/, 'Done!']) await phone.tap(name);
   await phone.sees('Waiting to send');
   await guardian.delete(`/tasks/${tasks[4].id}`);
   await phone.setOffline(false);
   await phone.sees("This task isn't on your list any more.");
   await phone.tap('OK');
   await phone.sees("Today's tasks");
-  await expect(phone.page.getByText('Varrer o chão')).toHaveCount(0);
+  await expect(phone.button(/^Varrer/)).toHaveCount(0);
 });

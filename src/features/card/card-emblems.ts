@@ -12,7 +12,13 @@ export const CARD_EMBLEMS: Record<CardState | 'none' | 'unknown', Emblem> = {
   unknown: { icon: 'info', ink: 'quiet' },
 };
 
-/** A blocked card is no alarm to a child, who has done nothing wrong. */
+/** To a child a blocked card is no alarm, and having none is nothing grey. */
+const CHILD_INKS: Partial<Record<keyof typeof CARD_EMBLEMS, Emblem['ink']>> = {
+  blocked: 'violet',
+  none: 'blue',
+};
+
 export function cardEmblem(state: keyof typeof CARD_EMBLEMS, forChild: boolean): Emblem {
-  return forChild && state === 'blocked' ? { ...CARD_EMBLEMS.blocked, ink: 'violet' } : CARD_EMBLEMS[state];
+  const { icon, ink } = CARD_EMBLEMS[state];
+  return { icon, ink: forChild ? (CHILD_INKS[state] ?? ink) : ink };
 }

@@ -27,4 +27,4 @@ export function Moons({ countdown: { nights, words, sentence } }: { countdown: C
 }
 
 // Where they lack room, the crescents nest.
-const styles = StyleSheet.create({ moon: { width: FACT_PICTURE, flexShrink: 1 } });
+const styles = StyleSheet.create({ moon: { width: FACT_PICTURE, flexShrink: 1, alignItems: 'center' } });

@@ -1,6 +1,6 @@
 import type { Child } from '@pataca/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Amount } from '@/components/amount';
 import { AppText } from '@/components/app-text';
@@ -8,7 +8,8 @@ import { Cash } from '@/components/cash';
 import { Column, Row } from '@/components/layout';
 import { Pill } from '@/components/pill';
 import { Sayable } from '@/components/sayable';
-import { avatarPaints, corners, gaps, ON_PAINT, READABLE_WIDTH } from '@/constants/tokens';
+import { avatarPaints, corners, gaps, ON_PAINT } from '@/constants/tokens';
+import { Avatar } from '@/features/children/components/avatar';
 import { shownCentsOf } from '@/features/children/money-facts';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { useCounting } from '@/hooks/use-counting';
@@ -20,7 +21,6 @@ export function ChildHero({ child }: { child: Child }): ReactNode {
   const { earlyReader } = useAppStatus();
   const shownCents = shownCentsOf(child, earlyReader);
   const cents = useCounting(shownCents);
-  const innerWidth = Math.min(useWindowDimensions().width, READABLE_WIDTH) - 4 * gaps.lg;
   const label = goals.toSpend;
   const saved = goals.saved(format.money(child.savedCents));
 
@@ -44,12 +44,18 @@ export function ChildHero({ child }: { child: Child }): ReactNode {
           {format.money(cents)}
         </Amount>
       </Sayable>
-      <Cash cents={shownCents} within={innerWidth} />
+      <Cash cents={shownCents} />
+      {child.balanceCents === 0 && (
+        <View style={styles.animal}>
+          <Avatar child={child} size={84} />
+        </View>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   hero: { paddingVertical: gaps.md, paddingHorizontal: gaps.lg, borderRadius: corners.hero + gaps.xs },
+  animal: { position: 'absolute', top: gaps.lg, right: gaps.lg, pointerEvents: 'none' },
   ink: { color: ON_PAINT },
 });

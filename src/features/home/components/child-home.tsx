@@ -68,6 +68,7 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
     icon,
     label,
     says: label,
+    look: 'tonal',
     onPress: () => router.navigate(href),
   });
 

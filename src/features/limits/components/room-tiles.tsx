@@ -28,9 +28,7 @@ export function RoomTiles({ rooms }: { rooms: ShownRoom[] }): ReactNode {
             </AppText>
             {cents === 0 && <Drawing name="waiting" size={32} />}
           </Sayable>
-          <View style={styles.cash}>
-            <Cash cents={cents} />
-          </View>
+          <Cash cents={cents} indent={PICTURE + gaps.md} />
         </View>
       ))}
     </Panel>
@@ -41,6 +39,5 @@ const styles = StyleSheet.create({
   panel: { paddingVertical: gaps.md, borderRadius: corners.hero },
   room: { flexDirection: 'row', alignItems: 'center', gap: gaps.md },
   sentence: { flex: 1 },
-  cash: { marginLeft: PICTURE + gaps.md },
   faded: { opacity: 0.5 },
 });

@@ -6,7 +6,9 @@ import { shallowEqual } from 'react-redux';
 import { Panel } from '@/components/layout';
 import { ListItem } from '@/components/list-item';
 import { Section } from '@/components/section';
+import { Spotlight } from '@/components/spotlight';
 import { AwaitingSync } from '@/features/sync/components/awaiting-sync';
+import { useAppStatus } from '@/hooks/use-app-status';
 import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
@@ -19,6 +21,7 @@ import { EntryRow } from './entry-row';
 export function LatestEntries({ accounts, count }: { accounts: Child[]; count: number }): ReactNode {
   const t = useTexts();
   const now = useNow();
+  const { forChild } = useAppStatus();
   const mixed = accounts.length > 1;
   const newest = usePhoneState(
     (state) => accounts.flatMap(({ id }) => selectStatement(state, id, 'all').slice(0, count)),
@@ -30,6 +33,8 @@ export function LatestEntries({ accounts, count }: { accounts: Child[]; count: n
   const loaded = usePhoneState((state) =>
     accounts.every(({ id }) => selectCompleteFrom(state, id, 'all') !== undefined),
   );
+  const emblem = { icon: 'statement', ink: 'accent' } as const;
+  const empty = { title: t.statement.empty.all, detail: t.statement.emptyDetail };
 
   return (
     <Section title={t.home.latest}>
@@ -44,11 +49,7 @@ export function LatestEntries({ accounts, count }: { accounts: Child[]; count: n
       {!loaded && <AwaitingSync />}
       {loaded && entries.length === 0 && (
         <Panel>
-          <ListItem
-            emblem={{ icon: 'statement', ink: 'accent' }}
-            title={t.statement.empty.all}
-            detail={t.statement.emptyDetail}
-          />
+          {forChild ? <Spotlight {...emblem} {...empty} /> : <ListItem emblem={emblem} {...empty} />}
         </Panel>
       )}
     </Section>
