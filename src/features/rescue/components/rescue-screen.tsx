@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/button';
 import { Panel } from '@/components/layout';
-import { ListItem } from '@/components/list-item';
+import { ListAction, ListItem } from '@/components/list-item';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Section } from '@/components/section';
@@ -118,11 +118,16 @@ export function RescueScreen({ decline, child, request }: Props): ReactNode {
               {describeObstacles(decline.purchase, child, outlook, sendCents !== null, t).map((line) => (
                 <ListItem key={`${line.title} ${line.detail}`} {...line} />
               ))}
+              {restIsSaved(decline.purchase, child) && (
+                <ListAction
+                  emblem={{ icon: 'piggy', ink: 'accent' }}
+                  title={t.goals.saved(format.money(child.savedCents))}
+                  detail={t.goals.outOfCardsReach}
+                  onPress={() => router.navigate(`/child/${child.id}/goals`)}
+                />
+              )}
             </Panel>
           </Section>
-          {restIsSaved(decline.purchase, child) && (
-            <Notice icon="piggy" ink="quiet" text={t.goals.restIsSaved} />
-          )}
           {hitch === 'bank' && (
             <Notice icon="alert" ink="waiting" text={words.bankIsShort(format.money(missingCents))} />
           )}
@@ -131,7 +136,7 @@ export function RescueScreen({ decline, child, request }: Props): ReactNode {
       ) : (
         <RetryVerdict outlook={outlook} child={child} />
       )}
-      <SavingRemedy purchase={decline.purchase} child={child} outlook={outlook} />
+      {!deciding && <SavingRemedy purchase={decline.purchase} child={child} outlook={outlook} />}
       <CoverDebt child={child} />
       {stopped && passable && !deciding && (
         <Button look="tonal" label={words.allowThis} onPress={() => router.replace(`/till/${decline.id}`)} />

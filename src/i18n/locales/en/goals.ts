@@ -16,6 +16,7 @@ export const goals = {
   withPiggyBank: (amount: string): string => `${amount}, counting the piggy bank`,
   restIsSaved:
     "It costs more than there is to spend. The rest is in the piggy bank, which the card can't spend.",
+  outOfCardsReach: "The card can't spend it",
   see: 'See the piggy bank',
   alsoSaved: (amount: string): string => `Another ${amount} is in the piggy bank.`,
   of: (target: string): string => `of ${target}`,

@@ -14,6 +14,7 @@ export const goals: typeof en.goals = {
   inPiggyBank: 'No cofrinho',
   withPiggyBank: (amount) => `${amount}, contando o cofrinho`,
   restIsSaved: 'Custa mais do que há para gastar. O resto está no cofrinho, que o cartão não gasta.',
+  outOfCardsReach: 'O cartão não gasta de lá',
   see: 'Ver o cofrinho',
   alsoSaved: (amount) => `Há mais ${amount} no cofrinho.`,
   of: (target) => `de ${target}`,
