@@ -50,13 +50,13 @@ export function PiggyBankScreen({ child }: { child: Child }): ReactNode {
       {goals.length > 0 ? (
         <TintedCard ink="pink">
           <Sayable says={total} style={styles.total}>
-            <Drawing name="piggy" size={72} />
+            <Drawing name="piggy" size={tall ? 72 : 44} />
             <Column>
               <AppText kind="strong">{t.goals.inPiggyBank}</AppText>
               <Amount size="hero">{t.format.money(savedCents)}</Amount>
             </Column>
           </Sayable>
-          {tall && <Cash cents={savedCents} centred />}
+          <Cash cents={savedCents} centred />
         </TintedCard>
       ) : (
         <Spotlight icon="piggy" ink="pink" title={words.empty} detail={words.emptyDetail} />

@@ -48,7 +48,7 @@ export function HeadlineTiles({ totals }: { totals: StatementTotals }): ReactNod
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, minWidth: '48%', padding: gaps.lg, borderRadius: corners.card },
+  tile: { flexGrow: 1, minWidth: '48.5%', padding: gaps.lg, borderRadius: corners.card },
   forChild: { alignItems: 'center', padding: gaps.md, borderRadius: corners.hero },
   name: { marginTop: gaps.xs },
 });

@@ -85,7 +85,12 @@ export function ChildTillScreen({ decline, child }: { decline: Decline; child: C
   return (
     <Page title="" exit="close" says={says} footer={!waiting && footer}>
       <Column gap="md" style={styles.story}>
-        <Spotlight {...story} detail={trouble ? undefined : story.detail} says={says}>
+        <Spotlight
+          {...story}
+          sign={stage === 'stopped' ? 'no' : stage === 'clear' ? 'yes' : undefined}
+          detail={trouble ? undefined : story.detail}
+          says={says}
+        >
           {stage === 'stopped' && (
             <AppText kind="heading" centred>
               {statement.moneyIsSafe}

@@ -53,6 +53,7 @@ export function ChildEntryScreen({ entry, child }: { entry: Entry; child: Child 
         <>
           <Spotlight
             {...obstaclePicture(purchase.declineReason, purchase, child)}
+            sign="no"
             title={purchase.cardLost ? t.purchases.lostCard.title : statement.notThisTime}
             detail={why}
             says={story}
