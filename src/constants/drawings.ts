@@ -13,6 +13,7 @@ import microphone from '@lobehub/fluent-emoji-3d/assets/1f3a4.webp';
 import making from '@lobehub/fluent-emoji-3d/assets/1f3a8.webp';
 import game from '@lobehub/fluent-emoji-3d/assets/1f3ae.webp';
 import home from '@lobehub/fluent-emoji-3d/assets/1f3e0.webp';
+import shop from '@lobehub/fluent-emoji-3d/assets/1f3ea.webp';
 import dogWalk from '@lobehub/fluent-emoji-3d/assets/1f415.webp';
 import penguin from '@lobehub/fluent-emoji-3d/assets/1f427.webp';
 import rabbit from '@lobehub/fluent-emoji-3d/assets/1f430.webp';
@@ -163,6 +164,7 @@ const SIGNS = {
   lock,
   key,
   abroad,
+  shop,
   forbidden,
   making,
   delivery,

@@ -15,7 +15,7 @@ interface KindLook {
 
 export const KIND_LOOKS: Record<MoneyRequest['kind'], KindLook> = {
   money: { icon: 'hand', picture: 'other' },
-  purchase: { icon: 'shop', picture: 'card', urgent: true },
+  purchase: { icon: 'shop', picture: 'shop', urgent: true },
   lost_card: { icon: 'card', picture: 'card', urgent: true },
   goal: { icon: 'piggy', picture: 'wish' },
   save: { icon: 'piggy', picture: 'piggy' },

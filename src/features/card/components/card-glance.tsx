@@ -6,7 +6,6 @@ import { Drawing } from '@/components/drawing';
 import { Panel } from '@/components/layout';
 import { Sayable } from '@/components/sayable';
 import { Section } from '@/components/section';
-import { CATEGORY_PICTURES } from '@/constants/category-pictures';
 import { corners, gaps, TOUCH_TARGET } from '@/constants/tokens';
 import { useChildNow } from '@/features/limits/use-child-now';
 import { NowhereYet } from '@/features/restrictions/components/place-grid';
@@ -37,9 +36,9 @@ export function CardGlance({ child: stored }: { child: Child }): ReactNode {
               <Drawing name={place} size={36} />
             </Sayable>
           ))}
-          {shops.map(({ id, name, category }) => (
+          {shops.map(({ id, name }) => (
             <Sayable key={id} says={[name, t.spoken.allowed]} style={styles.place}>
-              <Drawing name={CATEGORY_PICTURES[category]} size={36} />
+              <Drawing name="shop" size={36} />
               <AppText kind="smallStrong">{name}</AppText>
             </Sayable>
           ))}

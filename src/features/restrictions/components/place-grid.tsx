@@ -9,7 +9,6 @@ import { Notice } from '@/components/notice';
 import { TileGrid } from '@/components/picture-tile';
 import { Sayable } from '@/components/sayable';
 import { Section } from '@/components/section';
-import { CATEGORY_PICTURES } from '@/constants/category-pictures';
 import type { DrawingName } from '@/constants/drawings';
 import { corners, gaps } from '@/constants/tokens';
 import { nicknameOf } from '@/features/children/nickname-of';
@@ -59,9 +58,9 @@ export function PlaceGrid({ child: stored, allowed }: { child: Child; allowed: b
             </Sayable>
           ))}
         </TileGrid>
-        {shops.map(({ id, name, category }) => (
+        {shops.map(({ id, name }) => (
           <Sayable key={id} says={[name, verdict]} style={styles.shop}>
-            <PlacePicture name={CATEGORY_PICTURES[category]} allowed={allowed} />
+            <PlacePicture name="shop" allowed={allowed} />
             <AppText kind="smallStrong" ink={allowed ? 'text' : 'quiet'} style={styles.shopName}>
               {name}
             </AppText>

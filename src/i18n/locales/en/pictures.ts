@@ -33,6 +33,7 @@ export const pictures = {
     lock: 'Locked',
     key: 'PIN',
     abroad: 'Other countries',
+    shop: 'Shop',
     forbidden: 'Not allowed',
     making: 'Being made',
     delivery: 'On its way',

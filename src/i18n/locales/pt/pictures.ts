@@ -33,6 +33,7 @@ export const pictures: typeof en.pictures = {
     lock: 'Trancado',
     key: 'PIN',
     abroad: 'Outros países',
+    shop: 'Loja',
     forbidden: 'Não pode',
     making: 'Sendo feito',
     delivery: 'A caminho',
