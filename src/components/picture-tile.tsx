@@ -58,6 +58,7 @@ export function PictureTile({
 
 interface GridProps extends Omit<ViewProps, 'children'> {
   narrowest?: number;
+  mostColumns?: number;
   /** A function is told the number of columns, so that it can fill whole rows. */
   children: ReactNode | ((columns: number) => ReactNode);
 }
@@ -69,9 +70,14 @@ export function useColumns(narrowest: number, measured?: number): number {
 }
 
 /** Sets its children in equal columns, as many as fit: three tiles on a phone, more on a tablet. */
-export function TileGrid({ narrowest = 90, children, ...view }: GridProps): ReactNode {
+export function TileGrid({
+  narrowest = 90,
+  mostColumns = Infinity,
+  children,
+  ...view
+}: GridProps): ReactNode {
   const [width, setWidth] = useState<number>();
-  const columns = useColumns(narrowest, width);
+  const columns = Math.min(useColumns(narrowest, width), mostColumns);
   return (
     <View
       {...view}

@@ -111,7 +111,7 @@ export function TaskTiles({ tasks }: { tasks: TaskToday[] }): ReactNode {
 
   return (
     <Section title={title} aside={toggle}>
-      <TileGrid role="group" aria-label={title} narrowest={TILE_WIDTH}>
+      <TileGrid role="group" aria-label={title} narrowest={TILE_WIDTH} mostColumns={tasks.length}>
         {(showsAll ? tasks : rowToDo(tasks, columns)).map((today) => (
           <TaskTile key={today.task.id} {...today} />
         ))}
