@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { roomSentence } from '@/features/limits/describe-limit';
-import { storyOf } from '@/features/requests/describe-request';
+import { statusOf, storyOf } from '@/features/requests/describe-request';
 import { CATALOGUES } from '@/i18n/use-texts';
 
 test.each([
@@ -13,6 +13,7 @@ test.each([
   const onServer = { kind, amountCents: 300, approvedAmountCents: 200 };
   const request = { ...onServer, standing: 'approved', onServer };
   expect(storyOf(request, { guardians: [] }, CATALOGUES.en).detail).toBe(detail);
+  expect(statusOf(request, CATALOGUES.en)).toBe(kind === 'goal' ? 'Approved' : 'Approved at R$2.00');
 });
 
 test.each([

@@ -23,10 +23,11 @@ export function loweredCentsOf(request: MoneyRequest | null): number | null {
   return request && !asAsked ? request.approvedAmountCents : null;
 }
 
-export function statusOf({ standing, onServer }: ShownRequest, { requests, format }: Texts): string {
+export function statusOf({ kind, standing, onServer }: ShownRequest, { requests, format }: Texts): string {
   if (standing === 'declined') return requests.stories.declined.title;
   const paid = loweredCentsOf(onServer);
-  return paid ? requests.approvedAt(format.money(paid)) : requests.statuses[standing];
+  // A goal's new target is not money received.
+  return paid && kind !== 'goal' ? requests.approvedAt(format.money(paid)) : requests.statuses[standing];
 }
 
 /** How a request stands, as its page tells the child. It names the guardian who answered, or else the only one. */

@@ -14,7 +14,8 @@ import { Shortcuts, type Shortcut } from '@/components/shortcuts';
 import { corners, gaps } from '@/constants/tokens';
 import { RequestRow } from '@/features/requests/components/request-row';
 import { statusOf } from '@/features/requests/describe-request';
-import { isOpen, selectShownRequests } from '@/features/requests/shown-request';
+import { isOpen, selectShownRequest, selectShownRequests } from '@/features/requests/shown-request';
+import { useAnswerSeen } from '@/features/requests/use-answer-seen';
 import { useRefresher } from '@/features/sync/use-refresher';
 import { useNow } from '@/hooks/use-now';
 import { useTask } from '@/hooks/use-task';
@@ -56,6 +57,9 @@ export function MyGoalScreen({ goal, child }: GoalProps): ReactNode {
   const waiting = usePhoneState(selectShownRequests).filter(
     (request) => request.goalId === goal.id && isOpen(request),
   );
+  // The goal itself is the yes to the wish for it.
+  const wish = usePhoneState((state) => selectShownRequest(state, goal.id))?.onServer ?? null;
+  useAnswerSeen(wish, !wish?.guardianReply);
   const withdrawal = waiting.find(({ kind }) => kind === 'withdraw');
   const reached = roomInGoal(goal) === 0;
   const canWithdraw = goal.savedCents > 0 && !withdrawal;

@@ -43,7 +43,8 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
   const t = useTexts();
   const refresher = useRefresher();
   const belowZero = belowZeroStory(child, t);
-  const room = foremostRoom(useRooms(child), child);
+  const rooms = useRooms(child);
+  const room = belowZero ? undefined : foremostRoom(rooms, child);
   const cardState = child.card?.state ?? 'none';
   const requests = usePhoneState(selectCurrentRequests);
   const unexplained = usePhoneState((state) => selectUnexplainedCount(state, child));
@@ -106,7 +107,7 @@ export function ChildHome({ child }: { child: Child }): ReactNode {
         )}
         <NearestGoal child={child} />
         <TaskTiles tasks={tasks} />
-        {cardState === 'active' && <CardGlance child={child} />}
+        {cardState === 'active' && !belowZero && <CardGlance child={child} />}
         <Shortcuts
           items={[
             shortcut('ask', t.requests.ask, '/ask'),
