@@ -37,7 +37,7 @@ function wholeCentavos(typed: string): number {
 }
 
 async function withServices<Result>(work: (services: Services) => Promise<Result>): Promise<Result> {
-  const log = createLog('error');
+  const log = createLog('warn');
   const storage = await openPostgresStorage(databaseUrl(), log);
   const handedIn = { storage, log, clock: systemClock, mailer: NO_MAILER, readClip: readAacClip };
   return work(createServices(handedIn)).finally(() => storage.close());

@@ -43,16 +43,23 @@ test("every table is in a feature's childData or is known to hold nothing of a c
   expect(Object.fromEntries(kept)).toEqual(TEXT_THAT_STAYS);
 });
 
-test("the operator can erase an open account's media alone", async () => {
+test("the operator can erase an open account's media alone, and every erasure is logged without a name", async () => {
   const { child } = await newFamily(cluster.at(0));
   const { path } = await child.upload(fixture('iphone.m4a'));
-  expect((await admin('erase', '--child', child.id, '--what', 'media', '--yes')).code).toBe(0);
+  const { code, output } = await admin('erase', '--child', child.id, '--what', 'media', '--yes');
+  expect([code, output.includes('Luna')]).toEqual([0, false]);
+  expect(JSON.parse(output.split('\n').find((line) => line.startsWith('{')))).toMatchObject({
+    msg: "A child's data was erased",
+    childId: child.id,
+    what: 'media',
+    by: 'operator',
+  });
   expect([(await child.get(path)).http, (await child.state()).firstName]).toEqual([404, 'Luna']);
   await child.holder.post(`/children/${child.id}/close`);
   await child.holder.post(`/children/${child.id}/erase`, { what: 'everything' });
   await expect
     .poll(() => cluster.at(0).logLines.join())
-    .toContain(`"childId":"${child.id}","what":"everything"`);
+    .toContain(`"childId":"${child.id}","what":"everything","by":"holder"`);
 });
 
 test("after the operator's erasure the whole database has no word, name or file of the family, and the books balance", async () => {

@@ -6,8 +6,7 @@ import { Children, type ChildRecord } from '../../core/families/child.model';
 import { Guardians } from '../../core/families/guardian.model';
 import { parseInput } from '../../platform/parse-input';
 
-import { eraseEverything } from './erase-everything';
-import { eraseMedia } from './erase-media';
+import { erase } from './erase';
 
 const eraseOptions = erasureInput.extend({ child: idField, yes: z.boolean().optional() });
 
@@ -31,10 +30,8 @@ export async function eraseAsOperator(core: Core, options: object): Promise<stri
   const child = await core.database.read(Children.one({ id }));
   if (!child) throw new Error(`No child's account has the id ${id}`);
   if (!yes) throw new Error(`${lineOf(child)}\nErasing it cannot be undone. Add --yes to go ahead.`);
-  if (what === 'media') {
-    await eraseMedia(core, 'system', id);
-    return `Erased the voices and photos of ${id}.`;
-  }
-  await eraseEverything(core, 'system', id);
-  return `Erased ${id}. Its amounts, times and merchants stay.`;
+  await erase(core, 'system', id, what);
+  return what === 'media'
+    ? `Erased the voices and photos of ${id}.`
+    : `Erased ${id}. Its amounts, times and merchants stay.`;
 }

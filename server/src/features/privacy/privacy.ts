@@ -6,12 +6,11 @@ import { sendPieces } from '../../platform/http/send-range';
 import type { UploadNeeds } from '../uploads/uploads';
 
 import { openCopy } from './data-copy';
-import { eraseEverything } from './erase-everything';
-import { eraseMedia } from './erase-media';
+import { erase } from './erase';
 import { storedData } from './stored-data';
 
 export function privacy(core: Core & UploadNeeds): void {
-  const { accounts, clock, log } = core;
+  const { accounts, clock } = core;
   core.routes.push(
     route('get', '/children/:id/data/summary', 'guardian', async ({ caller, pathId }) => ({
       stored: await accounts.readFor(caller, pathId(), storedData(pathId())),
@@ -22,9 +21,7 @@ export function privacy(core: Core & UploadNeeds): void {
     }),
     route('post', '/children/:id/erase', 'confirmedGuardian', async ({ caller, pathId, body }) => {
       const [childId, { what }] = [pathId(), body(erasureInput)];
-      await (what === 'media' ? eraseMedia : eraseEverything)(core, caller, childId);
-      // A backup still holds the data, so whoever restores one must know what to erase again.
-      log.warn({ childId, what }, "A child's data was erased");
+      await erase(core, caller, childId, what);
       if (what === 'media') return { child: await accounts.child(caller, childId) };
     }),
   );
