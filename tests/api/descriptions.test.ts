@@ -1,6 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 
 import { newCardHolder } from '../support/card-holder';
+import { newRuledChild } from '../support/ruled-child';
 import { serverForFile } from '../support/servers';
 
 const server = serverForFile();
@@ -49,9 +50,21 @@ test.each([
   }
 });
 
-test('an unknown channel is refused where a switch rests on it, and never in a clearing', async () => {
-  expect((await holder.child.buy(1, { channel: 'moto' })).error.fields).toHaveProperty('channel');
-  expect((await holder.clear(1, undefined, { channel: 'moto' })).chargedCents).toBe(1);
+test.each([
+  [['snack_bars', 'online'], { status: 'approved', category: 'snack_bars', channel: 'in_store' }],
+  [['snack_bars'], { declineReason: 'category', category: 'online', channel: 'online' }],
+  [['online'], { declineReason: 'category', category: 'snack_bars', channel: 'in_store' }],
+])('an unknown channel gets round no switch, with %j on', async (categories, booked) => {
+  const { visit } = await newRuledChild(server, { categories });
+  expect((await visit(100, { channel: 'moto' })).purchase).toMatchObject(booked);
+});
+
+test('a pass lets one purchase of an unknown channel through, and its clearing is booked', async () => {
+  const { visit, pass, obstacles, clear } = await newRuledChild(server, { categories: [] });
+  const moto = { channel: 'moto' };
+  await pass(await visit(100, moto));
+  expect([await obstacles(100, moto), await obstacles(100, moto)]).toEqual([[], ['category']]);
+  expect((await clear(1, undefined, moto)).chargedCents).toBe(1);
 });
 
 test('a decline lists every obstacle, and a missing country counts as abroad', async () => {

@@ -20,9 +20,11 @@ const anyText = z
   );
 const code = anyText.transform((text) => text.toUpperCase());
 
-const channel = anyText
-  .transform((text) => text.toLowerCase().replace(/[\s-]/, '_') || 'in_store')
-  .pipe(z.enum(CHANNELS));
+/** Null for one that we don't know. */
+const channel = anyText.transform((text) => {
+  const tidied = text.toLowerCase().replace(/[\s-]/, '_') || 'in_store';
+  return CHANNELS.find((known) => known === tidied) ?? null;
+});
 
 /** An id's fingerprint is taken of what this gives, so what release 1 accepted must come out as it did then. */
 const atAShop = z.object({
@@ -31,8 +33,6 @@ const atAShop = z.object({
   merchant: anyText.transform((text) => Array.from(text).slice(0, TEXT_LIMITS.merchant).join('').trimEnd()),
   mcc: anyText.transform((text) => (/^\d{1,4}$/.test(text) ? text.padStart(4, '0') : UNLISTED_MCC)),
   country: code,
-  // Either guess at an unknown channel could get round a switch.
-  channel,
   originalAmount: orNull(z.int().min(0)).catch(null),
   originalCurrency: code.transform((text) => text || null),
 });
@@ -41,7 +41,7 @@ export type EventAtAShop = z.infer<typeof atAShop> & { amountCents: number };
 const afterTheTill = atAShop.extend({
   amountCents: z.int().min(1),
   purchaseId: orNull(partnerIdField.or(z.literal(''))).transform((id) => (id?.trim() ? id : null)),
-  channel: channel.catch('in_store'),
+  channel: channel.transform((known) => known ?? 'in_store'),
 });
 
 const reversal = z.object({
@@ -69,7 +69,7 @@ export const issuerEventInput = z.discriminatedUnion('type', [
     cardId: idField,
     last4: z.string().regex(/^\d{4}$/, 'Expected 4 digits'),
   }),
-  atAShop.extend({ type: z.literal('purchase.requested'), amountCents: z.int().min(0) }),
+  atAShop.extend({ type: z.literal('purchase.requested'), amountCents: z.int().min(0), channel }),
   afterTheTill.extend({ type: z.literal('purchase.cleared') }),
   afterTheTill.extend({
     type: z.literal('card.credited'),

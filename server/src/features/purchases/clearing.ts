@@ -33,7 +33,7 @@ export function purchaseFor({ account, card, namesakes }: Facts, event: Clearing
   const id = (takesTheId && event.purchaseId) || event.id;
   return {
     account,
-    purchase: newPurchase(card, { ...event, id }, spendingTime(account)),
+    purchase: newPurchase(card, { ...event, id }, event.channel, spendingTime(account)),
     explained: false,
     isNew: true,
   };

@@ -2,6 +2,7 @@ import {
   judgePurchase,
   switchesAllowing,
   type CardDecision,
+  type Channel,
   type IssuerEvent,
   type AtAShop,
   type SpendingRules,
@@ -34,6 +35,8 @@ interface Facts {
   otherRules: Partial<SpendingRules>[];
 }
 
+type Judged = ReturnType<typeof judgePurchase> & { attempt: PurchaseRecord };
+
 async function decline(account: ChildAccount, purchase: PurchaseRecord): Promise<void> {
   const onlyChecksTheCard = purchase.amountCents === 0;
   const entryId = onlyChecksTheCard ? null : account.post('card_decline', purchase.id, 0);
@@ -45,12 +48,7 @@ async function decline(account: ChildAccount, purchase: PurchaseRecord): Promise
     });
 }
 
-export async function bookDecision(
-  { account, card, otherRules }: Facts,
-  event: PurchaseEvent,
-  shopName: string,
-): Promise<CardDecision> {
-  const { child, availableCents } = account;
+function spendingRules({ account: { child, availableCents }, card, otherRules }: Facts): SpendingRules {
   const rules: SpendingRules = {
     cardState: card.state,
     categories: switchesAllowing(child.allowedCategories),
@@ -62,10 +60,31 @@ export async function bookDecision(
     passes: child.passes,
   };
   Object.assign(rules, ...otherRules);
+  return rules;
+}
 
-  const attempt = newPurchase(card, event, spendingTime(account));
-  const { obstacles, usedPass } = judgePurchase(rules, { shopName, ...attempt }, attempt.createdAt);
-  if (usedPass) account.change({ passes: child.passes.filter((pass) => pass !== usedPass) });
+/** A guess at an unknown channel could get round a switch, so it must pass as both, unless a pass answers one. */
+function judgeAsBoth(judgeAs: (channel: Channel) => Judged): Judged {
+  const [inStore, online] = [judgeAs('in_store'), judgeAs('online')];
+  const both = [inStore, online];
+  return (
+    both.find(({ usedPass }) => usedPass) ?? both.find(({ obstacles }) => obstacles.length > 0) ?? inStore
+  );
+}
+
+export async function bookDecision(
+  facts: Facts,
+  event: PurchaseEvent,
+  shopName: string,
+): Promise<CardDecision> {
+  const { account, card } = facts;
+  function judgeAs(channel: Channel): Judged {
+    const attempt = newPurchase(card, event, channel, spendingTime(account));
+    return { attempt, ...judgePurchase(spendingRules(facts), { shopName, ...attempt }, attempt.createdAt) };
+  }
+
+  const { attempt, obstacles, usedPass } = event.channel ? judgeAs(event.channel) : judgeAsBoth(judgeAs);
+  if (usedPass) account.change({ passes: account.child.passes.filter((pass) => pass !== usedPass) });
   const [declineReason] = obstacles;
   if (declineReason) {
     await decline(account, { ...attempt, status: 'declined', declineReason, obstacles });

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { categoryOfPurchase, NO_SUMS, shopNameOf, UNKNOWN_COUNTRY, type EventAtAShop } from '@pataca/domain';
+import {
+  categoryOfPurchase,
+  NO_SUMS,
+  shopNameOf,
+  UNKNOWN_COUNTRY,
+  type Channel,
+  type EventAtAShop,
+} from '@pataca/domain';
 import { data as currencies } from 'currency-codes';
 import countries from 'i18n-iso-countries';
 
@@ -36,8 +43,13 @@ export function shopOfEvent(event: EventAtAShop): { shopName: string; country: s
 }
 
 /** A purchase as the first event about it describes it, before any money is counted. */
-export function newPurchase(card: CardRecord, event: EventAtAShop, createdAt: Date): PurchaseRecord {
-  const { mcc, channel, amountCents } = event;
+export function newPurchase(
+  card: CardRecord,
+  event: EventAtAShop,
+  channel: Channel,
+  createdAt: Date,
+): PurchaseRecord {
+  const { mcc, amountCents } = event;
   return {
     id: randomUUID(),
     issuerEventId: event.id,
