@@ -71,6 +71,22 @@ test('a save and a purchase that reach two processes at once never use the same 
   }
 });
 
+test("an edit of an allowance that waits for its account holds up no other family's", async () => {
+  const [held, other] = await times(2, async () => {
+    const [{ guardian, child }, id] = [await newFamily(cluster.at(0)), newId()];
+    await guardian.post('/allowances', { id, childId: child.id, amountCents: 100, every: 'week', day: 1 });
+    return { child, pause: () => guardian.patch(`/allowances/${id}`, { paused: true }) };
+  });
+  const letGo = await cluster.holdChild(held.child.id);
+  const waiting = held.pause();
+  await expect.poll(cluster.callsWaiting).toBe(1);
+
+  const { outcome } = await other.pause();
+  await letGo();
+  // Had the other waited its turn, this one would have given up first.
+  expect([outcome, (await waiting).outcome]).toEqual(['ok', 'ok']);
+});
+
 test('the database refuses a second payment of one date', async () => {
   const { child } = await familyWithGoal();
   const payTwice = `INSERT INTO transfers SELECT copy.* FROM transfers, generate_series(1, 2) n, jsonb_populate_record(transfers,

@@ -137,7 +137,7 @@ export class Booking extends Writes {
   private addSubject(id: Operand<string>): void {
     if (typeof id === 'string') this.subjects.add(id);
     else if (id.plan.kind === 'value')
-      for (const { operand } of id.plan.source.conditions)
-        if (operand.kind === 'constant') this.subjects.add(String(operand.value));
+      for (const { column, operand } of id.plan.source.conditions)
+        if (column === 'id' && operand.kind === 'constant') this.subjects.add(String(operand.value));
   }
 }
