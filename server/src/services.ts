@@ -23,7 +23,7 @@ import { restrictions } from './features/restrictions/restrictions';
 import { shops } from './features/shops/shops';
 import { signIn } from './features/sign-in/sign-in';
 import type { ContactNeeds } from './features/sign-in/signed-in.routes';
-import { payStandingOrders } from './features/standing-orders/pay-standing-orders';
+import { standingOrders } from './features/standing-orders/standing-orders';
 import { statement } from './features/statement/statement';
 import { tasks } from './features/tasks/tasks';
 import { transfers } from './features/transfers/transfers';
@@ -47,7 +47,7 @@ const FEATURES: ((services: Services) => unknown)[] = [
   allowances,
   goals,
   tasks,
-  payStandingOrders,
+  standingOrders,
   lostCards,
   links,
   disputes,

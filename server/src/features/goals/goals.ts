@@ -4,7 +4,6 @@ import { route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
 import { childData } from '../../core/families/child-data';
 import { requests } from '../requests/requests';
-import { endBonuses } from '../standing-orders/stop-standing-orders';
 
 import { goalRequests, saveRequests, withdrawRequests } from './goal-requests';
 import { GoalMoves, Goals } from './goal.model';
@@ -36,7 +35,7 @@ export function goals(core: Core): GoalService {
   requestService.addKind('save', saveRequests);
   requestService.addKind('withdraw', withdrawRequests);
   core.accounts.addToChildView(({ id }) => ({ goals: openGoalViews(id) }));
-  core.onClosing.push(endBonuses, async (account) => {
+  core.onClosing.push(async (account) => {
     for (const goal of await openGoalsNewestFirst(account)) emptyAndClose(account, goal);
   });
   core.childData.push(

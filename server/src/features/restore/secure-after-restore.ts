@@ -3,7 +3,7 @@ import { Children } from '../../core/families/child.model';
 import { Guardians } from '../../core/families/guardian.model';
 import { mailGuardian } from '../../core/ledger/mail';
 import type { Query } from '../../platform/database/query';
-import { stopStandingOrders } from '../standing-orders/stop-standing-orders';
+import { stopStandingOrders } from '../standing-orders/running-orders';
 
 import { RESTORE_LETTERS } from './restore.letters';
 
