@@ -16,3 +16,12 @@ export type OutcomeRecord = RowOf<typeof Outcomes>;
 export const PLACEHOLDER = 'placeholder';
 /** The fingerprint of an id that no call may use. */
 export const MATCHES_NO_CALL = 'reserved';
+
+/** The key of the row that retires an id whose call has not arrived. It stops only that caller's own call. */
+export function cancellationOf(
+  kind: 'transfer' | 'request',
+  id: string,
+  callerId: string,
+): Pick<OutcomeRecord, 'scope' | 'id'> {
+  return { scope: `cancelled ${kind}`, id: `${callerId} ${id}` };
+}

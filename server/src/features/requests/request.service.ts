@@ -10,7 +10,7 @@ import type {
 
 import type { Core } from '../../core/core';
 import { eachChildOf, type Caller, type ChildCaller } from '../../core/families/access';
-import { Outcomes } from '../../core/ledger/outcome.model';
+import { cancellationOf, Outcomes } from '../../core/ledger/outcome.model';
 import type { Operand, Query } from '../../platform/database/query';
 import { pageOf } from '../../platform/paging';
 import { found, invalidFields, Refusal } from '../../platform/refusal';
@@ -32,11 +32,6 @@ function childOfRequest(id: string): Query<string | null> {
   return Requests.value('childId', { id });
 }
 
-/** A child cancels an id only for their own requests. */
-function cancellationOf(id: string, childId: string): { scope: string; id: string } {
-  return { scope: 'cancelled request', id: `${childId} ${id}` };
-}
-
 export class RequestService {
   private readonly kinds = new Map<RequestKind, KindRules>();
 
@@ -55,7 +50,7 @@ export class RequestService {
       (booking) => ({
         account: booking.child(caller, childId),
         outcome: booking.outcome('request', { ...input, kind, childId }),
-        cancelled: Outcomes.count(cancellationOf(input.id, childId)),
+        cancelled: Outcomes.count(cancellationOf('request', input.id, childId)),
       }),
       ({ account, outcome, cancelled }) => {
         if (cancelled) throw new Refusal('id_reused', 'This request was cancelled');
@@ -101,7 +96,7 @@ export class RequestService {
   /** A request that is not found may still be on its way, so its id is retired. */
   async cancel(caller: ChildCaller, id: string): Promise<MoneyRequest> {
     const { childId } = caller;
-    const cancellation = cancellationOf(id, childId);
+    const cancellation = cancellationOf('request', id, childId);
     await this.core.ledger.book(
       (booking) => ({
         account: booking.child(caller, childId),

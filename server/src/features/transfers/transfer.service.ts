@@ -3,17 +3,12 @@ import type { Transfer, TransferOrder } from '@pataca/domain';
 import type { Core } from '../../core/core';
 import { holdsErased, type Caller } from '../../core/families/access';
 import { bookTransfer } from '../../core/ledger/book-transfer';
-import { Outcomes } from '../../core/ledger/outcome.model';
+import { cancellationOf, Outcomes } from '../../core/ledger/outcome.model';
 import { maySeeTransfer, Transfers, type TransferRecord } from '../../core/ledger/transfer.model';
 import { together } from '../../platform/database/query';
 import { found, Refusal } from '../../platform/refusal';
 
 import { transferView } from './transfer.view';
-
-/** A guardian cancels an id only for their own transfers. */
-function cancellationOf(id: string, guardianId: string): { scope: string; id: string } {
-  return { scope: 'cancelled transfer', id: `${guardianId} ${id}` };
-}
 
 export class TransferService {
   constructor(private readonly core: Core) {}
@@ -47,7 +42,7 @@ export class TransferService {
         bank: booking.guardian(guardianId),
         account: booking.child(caller, order.childId, order.direction === 'to_child' ? 'family' : 'holder'),
         outcome: booking.outcome('transfer', order),
-        cancelled: Outcomes.count(cancellationOf(order.id, guardianId)),
+        cancelled: Outcomes.count(cancellationOf('transfer', order.id, guardianId)),
       }),
       async ({ bank, account, outcome, cancelled }, booking) => {
         if (cancelled) throw new Refusal('id_reused', 'This transfer was cancelled');
@@ -66,7 +61,7 @@ export class TransferService {
 
   /** The transfer and its cancellation both rest on the guardian's revision, so the later one sees the earlier. */
   cancelUnlessArrived({ guardianId }: Caller, id: string): Promise<Transfer | null> {
-    const cancellation = cancellationOf(id, guardianId);
+    const cancellation = cancellationOf('transfer', id, guardianId);
     return this.core.ledger.book(
       (booking) => ({
         bank: booking.guardian(guardianId),
