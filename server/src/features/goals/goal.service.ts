@@ -40,14 +40,7 @@ export class GoalService {
   move(caller: Caller, goalId: string, input: GoalMoveInput): Promise<Child> {
     const once = { scope: 'goal move', call: { ...input, goalId } };
     return changeOnce(this.core, caller, childOfGoal(goalId), once, async (account) =>
-      moveSavings(
-        account,
-        await findOpenGoal(account, goalId),
-        input.amountCents,
-        'guardian',
-        input.id,
-        caller.guardianId,
-      ),
+      moveSavings(account, await findOpenGoal(account, goalId), input.amountCents, 'guardian', input.id),
     );
   }
 

@@ -33,7 +33,6 @@ export function moveSavings(
   amountCents: number,
   origin: MoveOrigin,
   id: string = randomUUID(),
-  guardianId: string | null = null,
 ): void {
   if (amountCents === 0) return;
   requireHeld(goal, -amountCents);
@@ -51,7 +50,7 @@ export function moveSavings(
     goalId: goal.id,
     childId: child.id,
     amountCents,
-    guardianId,
+    guardianId: origin === 'guardian' ? account.signerId : null,
     createdAt: booking.now,
   });
 }
