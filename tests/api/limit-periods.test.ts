@@ -67,7 +67,7 @@ describe.each(['Pacific/Kiritimati', 'America/Los_Angeles'])('with the server in
     setClock('2031-03-12T00:00:00');
     expect(await child.state()).toMatchObject({ allowAbroad: false, abroadUntil: null });
     expect(await obstacles(100, { country: 'AR' })).toEqual(['abroad']);
-    // One revision for the decline, and one that tells an app which knows nothing of trips.
+    // One revision for the decline, and one that tells the phones.
     await server.services.dueWork.catchUp();
     expect((await child.state()).revision).toBe(revision + 2);
   });

@@ -11,7 +11,7 @@ import { RecentMails } from './ledger/recent-mail.model';
 import { maySeeTransfer, Transfers } from './ledger/transfer.model';
 import { Sessions } from './sessions/session.model';
 
-/** Release 1's clients need a date, so an erased account has one that can be no child's. */
+/** Every `Child` has a date, so an erased account has one that can be no child's. */
 const NO_BIRTH_DATE = '1900-01-01';
 
 export const CORE_DATA: ChildData[] = [

@@ -71,7 +71,7 @@ export class RateLimits {
     await this.limiters[name].consume(digestOf(key)).catch(refuse);
   }
 
-  async refund(name: LimitName, key: string): Promise<void> {
+  private async refund(name: LimitName, key: string): Promise<void> {
     await this.limiters[name].reward(digestOf(key)).catch(refuse);
   }
 

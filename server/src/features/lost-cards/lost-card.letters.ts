@@ -1,6 +1,6 @@
 import type { Letters } from '../../core/ledger/mail';
 
-export function missingCardLetters(firstName: string, link: string): Letters {
+export function lostCardLetters(firstName: string, link: string): Letters {
   return {
     en: {
       subject: 'A card needs blocking in Pataca',

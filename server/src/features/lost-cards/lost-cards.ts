@@ -7,7 +7,7 @@ import { links, type LinkNeeds } from '../links/links';
 import { URGENT_MAIL } from '../requests/request.letters';
 import { requests } from '../requests/requests';
 
-import { missingCardLetters } from './lost-card.letters';
+import { lostCardLetters } from './lost-card.letters';
 
 /** A child says that the card is lost, and a guardian's approval blocks it. */
 export function lostCards(core: Core & LinkNeeds): void {
@@ -20,7 +20,7 @@ export function lostCards(core: Core & LinkNeeds): void {
       return { cardId: card.id, amountCents: 0, reason: card.nameOnCard, subject: card.id };
     },
     onAsked: (account, { id }) =>
-      mailGuardians(account, missingCardLetters(account.child.firstName, link.toRequest(id)), URGENT_MAIL),
+      mailGuardians(account, lostCardLetters(account.child.firstName, link.toRequest(id)), URGENT_MAIL),
     answer: {
       approvedCents: () => null,
       async approve({ account, request, approval }) {

@@ -16,7 +16,7 @@ import { spendingTime } from '../limits/count-spending';
 
 import { addToPurchase } from './add-to-purchase';
 import { newPurchase } from './new-purchase';
-import { lostCardLetters } from './purchase.letters';
+import { cancelledCardLetters } from './purchase.letters';
 import { Purchases, type PurchaseRecord } from './purchase.model';
 
 export type PurchaseEvent = IssuerEvent<'purchase.requested'>;
@@ -42,7 +42,7 @@ async function decline(account: ChildAccount, purchase: PurchaseRecord): Promise
   const entryId = onlyChecksTheCard ? null : account.post('card_decline', purchase.id, 0);
   account.booking.insert(Purchases, { ...purchase, entryId });
   if (purchase.cardState === 'cancelled')
-    await mailGuardians(account, lostCardLetters(account.child.firstName, purchase.cardLast4), {
+    await mailGuardians(account, cancelledCardLetters(account.child.firstName, purchase.cardLast4), {
       topic: 'cancelled card',
       perHour: 1,
     });

@@ -17,7 +17,7 @@ export function belowZeroLetters(firstName: string, debtCents: number): Letters 
   };
 }
 
-export function lostCardLetters(firstName: string, last4: string | null): Letters {
+export function cancelledCardLetters(firstName: string, last4: string | null): Letters {
   return {
     en: {
       subject: 'Someone tried a cancelled Pataca card',

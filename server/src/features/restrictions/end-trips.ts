@@ -5,7 +5,7 @@ import { Children } from '../../core/families/child.model';
 import type { Job } from '../../platform/due-work';
 import { jobOverRows } from '../../platform/job-over-rows';
 
-/** No decision waits for this. It is for apps that know nothing of trips, which would go on showing abroad as on. */
+/** Stores the switch as off, and so tells the phones. No decision waits for this, since each goes by the clock. */
 export function endTrips({ database, ledger, log }: Core): Job {
   return jobOverRows(log, {
     name: 'end trips',
