@@ -21,6 +21,11 @@ export function decimalSeparator(language: Language): string {
   return NOTATION[language].decimal;
 }
 
+/** Takes the two parts of a written amount, such as `1.200` and `5`. */
+export function centsOfWritten(reais: string, centavos: string): number {
+  return Number(reais.replace(/\D/g, '') + centavos.padEnd(2, '0'));
+}
+
 // Works on the digits, since dividing would round large amounts.
 function groupDigits(minorUnits: number, decimals: number, language: Language): string {
   const { group, decimal } = NOTATION[language];

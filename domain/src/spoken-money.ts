@@ -1,4 +1,5 @@
 import type { Language } from './language';
+import { centsOfWritten } from './money';
 
 interface Counting {
   belowTwenty: string[];
@@ -101,7 +102,7 @@ const WRITTEN_AMOUNT = /(?:\B([+-]))?R\$\s?(\d{1,3}(?:[.,]\d{3}){1,3}|\d{1,12})(
 /** Spells out the amounts in a text, which a phone's voice would read as "R, dollar". */
 export function withSpokenAmounts(text: string, language: Language): string {
   return text.replace(WRITTEN_AMOUNT, (_, sign?: string, reais: string = '', centavos: string = '') => {
-    const cents = Number(reais.replace(/\D/g, '') + centavos.padEnd(2, '0'));
+    const cents = centsOfWritten(reais, centavos);
     return sayReais(sign === '-' ? -cents : cents, language);
   });
 }

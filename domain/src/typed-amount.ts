@@ -1,5 +1,5 @@
 import type { Language } from './language';
-import { decimalSeparator, formatRoundReais } from './money';
+import { centsOfWritten, decimalSeparator, formatRoundReais } from './money';
 
 export type AmountTrouble = 'ambiguous' | 'unreadable';
 export type AmountReading = { cents: number; trouble?: never } | { cents?: never; trouble: AmountTrouble };
@@ -27,7 +27,7 @@ export function readAmount(text: string, language: Language): AmountReading {
   if (!match || (groupMark && groupMark === decimalMark)) return { trouble: 'unreadable' };
   if (groupMark === decimalSeparator(language) && !decimalMark && reais.split(groupMark).length === 2)
     return { trouble: 'ambiguous' };
-  return { cents: Number(reais.replace(/\D/g, '') + centavos.padEnd(2, '0')) };
+  return { cents: centsOfWritten(reais, centavos) };
 }
 
 function rekeyed(text: string, language: Language, change: (keys: string) => string): string {
