@@ -86,8 +86,3 @@ export function judgePurchase(rules: SpendingRules, attempt: PurchaseAttempt, no
 export function spendingRulesOf(child: Child): SpendingRules {
   return { ...child, cardState: child.card?.state ?? null };
 }
-
-/** What the server would hold against the attempt at that time, worked out from what a phone has. */
-export function obstaclesTo(child: Child, attempt: PurchaseAttempt, now: Date): DeclineReason[] {
-  return judgePurchase(spendingRulesOf(child), attempt, now).obstacles;
-}

@@ -1,6 +1,6 @@
 import {
   childSchema,
-  obstaclesTo,
+  judgePurchase,
   roomToSpend,
   saoPauloDate,
   spendingRulesOf,
@@ -20,6 +20,7 @@ const SHOPS = [
   { country: 'AR' },
   { merchant: 'PAG*BRINQUEDOS PIÃO', mcc: '5945' },
 ];
+const obstaclesTo = (child, purchase, now) => judgePurchase(spendingRulesOf(child), purchase, now).obstacles;
 const pick = (options, number) => options[number % options.length];
 
 /** Each gets the entry of the purchase before it. */
