@@ -1,8 +1,11 @@
+import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 
 import type { Job } from './due-work';
 
 const AT_A_TIME = 64;
+/** Several times as many, so that the next rows are read and decided while the database stores the last. */
+const FOUND_AT_ONCE = 512;
 
 interface RowWork<Row> extends Omit<Job, 'run'> {
   /** Reads at most `limit` rows that are due. One that chooses among them must choose among those wanted. */
@@ -28,8 +31,8 @@ export function jobOverRows<Row extends { id: string }>(
     name,
     every,
     async run(now): Promise<boolean> {
-      const rows = (await find(now, AT_A_TIME + setAside.size, isWanted)).filter(isWanted);
-      await Promise.all(rows.slice(0, AT_A_TIME).map(attempt));
+      const rows = (await find(now, FOUND_AT_ONCE + setAside.size, isWanted)).filter(isWanted);
+      await pLimit(AT_A_TIME).map(rows, attempt);
       if (rows.length === 0) setAside.clear();
       return rows.length > 0;
     },
