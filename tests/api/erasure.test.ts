@@ -1,3 +1,5 @@
+import { Outcomes } from '@pataca/server/core/ledger/outcome.model';
+import { Transfers } from '@pataca/server/core/ledger/transfer.model';
 import { Disputes } from '@pataca/server/features/disputes/dispute.model';
 import { uploads } from '@pataca/server/features/uploads/uploads';
 import { expect, test } from 'vitest';
@@ -116,6 +118,35 @@ test('everything takes the account out of every list, tells each socket, and can
     const reads = [`/statement?childId=${child.id}`, `/entries/${entryId}`, `/children/${child.id}/data`];
     expect(tally(await Promise.all(reads.map(who.get)))).toEqual({ not_found: 3 });
   }
+});
+
+test('a long history is erased whole, in commits that do not hold the account', async () => {
+  const { database, ledger, onCommit } = server.services;
+  const { guardian, child } = await newFamily(server);
+  const childId = child.id;
+  const sent = await database.read(
+    Transfers.one({ id: (await child.receive(1, { note: 'Oi' })).transfer.id }),
+  );
+  await ledger.book(
+    () => ({}),
+    (_found, booking) => {
+      for (let count = 0; count < 1200; count++) {
+        const id = newId();
+        booking.insert(Transfers, { ...sent, id, status: 'failed', createdAt: new Date(count) });
+        booking.insert(Outcomes, { scope: 'transfer', id, fingerprint: childId, result: null, childId });
+      }
+    },
+  );
+  await guardian.post(`/children/${childId}/close`);
+  const unheld = [];
+  onCommit.push(({ restsOn, writes }) => restsOn.length === 0 && unheld.push(...writes));
+
+  expect((await guardian.post(`/children/${childId}/erase`, { what: 'everything' })).http).toBe(204);
+  onCommit.pop();
+  expect(await database.read(Transfers.count({ childId, note: 'Oi' }))).toBe(0);
+  expect(await database.read(Outcomes.count({ fingerprint: childId }))).toBe(0);
+  for (const model of [Transfers, Outcomes])
+    expect(unheld.filter(({ table }) => table === model).length).toBeGreaterThan(1200);
 });
 
 test('a later charge shows the holder alone a nameless account until it is paid, and a later credit reaches them', async () => {
