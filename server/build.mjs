@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import { build } from 'esbuild';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+// The domain workspace is TypeScript source, and date-fns would load 300 modules for the few that are used.
+const BUNDLED = ['@pataca/domain', 'date-fns'];
 
 await build({
   entryPoints: ['src/main.ts', 'src/migrate.ts', 'src/admin.ts'],
@@ -12,6 +14,5 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  // The domain workspace is TypeScript source, so it alone goes into the bundle.
-  external: Object.keys(dependencies).filter((name) => name !== '@pataca/domain'),
+  external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
 });

@@ -1,5 +1,5 @@
 import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
-import { Umzug } from 'umzug';
+import type { Umzug } from 'umzug';
 
 import { familiesAndLedger } from './001-families-and-ledger';
 import { signIn } from './002-sign-in';
@@ -24,9 +24,20 @@ const MIGRATIONS: Record<string, string> = {
   '009-search': search,
 };
 
+async function appliedNames(sequelize: Sequelize, transaction?: Transaction): Promise<string[]> {
+  if (!(await sequelize.getQueryInterface().tableExists('SequelizeMeta', { transaction }))) return [];
+  const rows = await sequelize.query<{ name: string }>('SELECT name FROM "SequelizeMeta"', {
+    transaction,
+    type: QueryTypes.SELECT,
+  });
+  return rows.map(({ name }) => name);
+}
+
 /** Umzug's own storage for Sequelize uses this table too, but cannot join a transaction. */
-function migrator(sequelize: Sequelize, transaction?: Transaction): Umzug {
-  const run = (sql: string, bind?: string[]): Promise<{ name: string }[]> =>
+async function migrator(sequelize: Sequelize, transaction: Transaction): Promise<Umzug> {
+  // A running server never migrates, and is spared the memory.
+  const { Umzug } = await import('umzug');
+  const run = (sql: string, bind?: string[]): Promise<unknown> =>
     sequelize.query(sql, { bind, transaction, type: QueryTypes.SELECT });
   return new Umzug({
     migrations: Object.entries(MIGRATIONS).map(([name, sql]) => ({
@@ -34,10 +45,7 @@ function migrator(sequelize: Sequelize, transaction?: Transaction): Umzug {
       up: (): Promise<unknown> => run(sql),
     })),
     storage: {
-      async executed(): Promise<string[]> {
-        if (!(await sequelize.getQueryInterface().tableExists('SequelizeMeta', { transaction }))) return [];
-        return (await run('SELECT name FROM "SequelizeMeta"')).map(({ name }) => name);
-      },
+      executed: () => appliedNames(sequelize, transaction),
       logMigration: async ({ name }) => void (await run('INSERT INTO "SequelizeMeta" VALUES ($1)', [name])),
       unlogMigration: () => Promise.reject(new Error('A migration is never undone')),
     },
@@ -53,12 +61,12 @@ export function migrateDatabase(sequelize: Sequelize): Promise<string[]> {
       CREATE TABLE IF NOT EXISTS "SequelizeMeta" (name varchar(255) PRIMARY KEY)`,
       { transaction },
     );
-    return (await migrator(sequelize, transaction).up()).map(({ name }) => name);
+    return (await (await migrator(sequelize, transaction)).up()).map(({ name }) => name);
   });
 }
 
 export async function requireMigrated(sequelize: Sequelize): Promise<void> {
-  const pending = await migrator(sequelize).pending();
-  if (pending.length > 0)
+  const applied = await appliedNames(sequelize);
+  if (Object.keys(MIGRATIONS).some((name) => !applied.includes(name)))
     throw new Error('The database is not migrated. Run `npm run server:migrate` first.');
 }

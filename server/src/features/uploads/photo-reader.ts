@@ -18,21 +18,29 @@ function refuseDamaged(): never {
   throw new Refusal('unsupported_media', 'The photo is damaged and cannot be read');
 }
 
-function requireDecodable({ width, height, channels, format, depth, isProgressive }: Metadata): void {
+/** A progressive file is held whole while it is decoded. Any other goes a strip at a time. */
+function bytesHeldFor({ width, height, channels, format, depth, isProgressive }: Metadata): number {
+  const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
+  return isProgressive ? width * height * channels * bytesPerSample : 0;
+}
+
+function requireDecodable(metadata: Metadata): void {
+  const { width, height } = metadata;
   if (width * height > MAX_PIXELS) throw new Refusal('too_large', 'The photo has more than 50 megapixels');
   if (Math.max(width, height) > MAX_SIDE)
     throw new Refusal('too_large', 'The photo has a side above 20,000 pixels');
-  // Such a file is held whole while it is decoded.
-  const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
-  if (isProgressive && width * height * channels * bytesPerSample > MAX_DECODED_BYTES)
+  if (bytesHeldFor(metadata) > MAX_DECODED_BYTES)
     throw new Refusal('too_large', 'The photo would take more than 300 MB to decode');
 }
 
 /** Encodes the photo afresh and upright, which leaves its location and all other metadata behind. */
 export async function readPhoto(original: Buffer): Promise<CleanMedia> {
   const photo = sharp(original, { autoOrient: true, limitInputPixels: false, failOn: 'error' });
-  requireDecodable(await photo.metadata().catch(refuseDamaged));
+  const metadata = await photo.metadata().catch(refuseDamaged);
+  requireDecodable(metadata);
 
+  // V8 cannot see the decoder's memory, so it would keep its garbage, and the last files with it, beside that.
+  if (bytesHeldFor(metadata) > MAX_DECODED_BYTES / 2) globalThis.gc?.();
   const content = await photo
     .resize(PHOTO_LONGEST_SIDE, PHOTO_LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
