@@ -28,14 +28,26 @@ test('the CSV is written as a spreadsheet of that language reads it, and no text
 
   expect(withoutTimesAndIds(await csvOf(child, 'csv'))).toEqual([
     '\ufeffData;Hora;Tipo;Descrição;Categoria;Recado ou explicação;Valor (R$);Saldo (R$);Valor original;Identificador',
-    'Transferência;Transferência;;;1234,56;1234,56;',
-    `Compra no cartão;'=1+1;Lanchonetes;"'@Pão; ""doce"",=2 quente";-7,50;1227,06;`,
-    `"Compra recusada (R$\u00a09.000,00)";'-2;Lanchonetes;;0,00;1227,06;`,
+    'Transferência;Transferência;;;"1234,56";"1234,56";',
+    `Compra no cartão;'=1+1;Lanchonetes;"'@Pão; ""doce"",=2 quente";"-7,50";"1227,06";`,
+    `"Compra recusada (R$\u00a09.000,00)";'-2;Lanchonetes;;"0,00";"1227,06";`,
     '',
   ]);
   expect(withoutTimesAndIds(await csvOf(child, 'csv', { language: 'en-GB' }))[2]).toBe(
     `Card purchase,'=1+1,Snack bars,"'@Pão; ""doce"",=2 quente",-7.50,1227.06,`,
   );
+});
+
+test("the CSV's date is in the one form that every spreadsheet takes for a date, and a reference of digits stays text", async () => {
+  const { child } = await newFamily(server, { childCents: 5000 });
+  await child.buy(750, { id: '000123456789012345678' });
+  expect((await csvOf(child, 'csv')).split('\r\n')[2]).toMatch(/^\d{4}-\d\d-\d\d;.*;'000123456789012345678$/);
+});
+
+test('the PDF spells in Latin letters what its fonts lack, and keeps what they have', async () => {
+  const { child } = await newFamily(server);
+  await child.receive(100, { note: '北京 𝓛𝓾𝓷𝓪 Ação 🎉' });
+  expect((await pagesOf(exportOf(child, 'pdf')))[0]).toMatch(/BeiJing Luna Ação ?🎉/);
 });
 
 test("the PDF opens and closes on the period's balances, and lists only its entries", async () => {
@@ -66,7 +78,7 @@ test('a long statement has every entry once and in order, in both files', async 
   const balances = Array.from({ length: 520 }, (_, index) => `${index + 1},00`);
 
   const rows = (await csvOf(child, 'csv')).trim().split('\r\n').slice(1);
-  expect(rows.map((row) => row.split(';')[7])).toEqual(balances);
+  expect(rows.map((row) => row.split(';')[7].slice(1, -1))).toEqual(balances);
   const pages = await pagesOf(exportOf(child, 'pdf'));
   expect(pages.join().match(/(?<=\+R\$ 1,00 R\$ )\d+,00/g)).toEqual(balances);
   expect(pages.at(-1)).toMatch(new RegExp(`Página ${pages.length}.*Saldo final R\\$ 520,00`));

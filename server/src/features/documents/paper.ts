@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { visibleLine } from '@pataca/domain';
+import anyAscii from 'any-ascii';
 import PDFDocument from 'pdfkit';
 
 import { momentOf, type DocumentWords } from './document-words';
@@ -32,6 +33,8 @@ const BRAND_FONT = require.resolve('@expo-google-fonts/manrope/800ExtraBold/Manr
 
 /** Every reader has Helvetica, which is quick to set but knows only Western Europe's letters. */
 const RUNS = /(?<western>[ -~\xa0-\xff€‘’“”–—…•]+)|(?<emoji>(?:[^\P{Emoji}\0-\xff]|\u200d)+)|./gu;
+/** None of the fonts has these, such as Chinese or Arabic, so they are spelt in Latin letters. */
+const UNPRINTABLE = /(?!\u200d)[^\0-\u017eƠơƯưȘ-țΆ-ώЀ-џҐґẠ-ỹ€‘’“”–—…•\p{Emoji}]/gu;
 
 /** A PDF with Pataca's letterhead, which is sent while it is being drawn. */
 export class Paper {
@@ -130,7 +133,7 @@ export class Paper {
   /** Splits a text by the font that has its letters, and chooses each font in turn. */
   private *inTheirFonts(text: string, { size = 9, bold }: Style): Generator<string> {
     const [usual, wider] = bold ? ['Helvetica-Bold', BRAND_FONT] : ['Helvetica', WIDER_FONT];
-    for (const { 0: run, groups } of text.replaceAll('\ufe0f', '').matchAll(RUNS)) {
+    for (const { 0: run, groups } of text.replace(UNPRINTABLE, anyAscii).matchAll(RUNS)) {
       this.document.font(groups?.western ? usual : groups?.emoji ? EMOJI_FONT : wider, size);
       yield run;
     }
