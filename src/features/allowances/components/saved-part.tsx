@@ -1,11 +1,10 @@
 import { percentOf, roomInGoal, type Goal } from '@pataca/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Choice } from '@/components/choice';
-import { Panel, Row } from '@/components/layout';
+import { Panel } from '@/components/layout';
 import { ListSwitch } from '@/components/list-item';
+import { Options } from '@/components/options';
 import { PictureTile, TileGrid } from '@/components/picture-tile';
 import { useTexts } from '@/i18n/use-texts';
 
@@ -59,22 +58,14 @@ export function SavedPart({ goals, goalId, savePercent, amountCents, onChange }:
       )}
       {goal && (
         <>
-          <Row role="radiogroup" aria-label={saving.part} gap="sm" wrap>
-            {[...new Set([...PERCENTS, savePercent])].map((percent) => (
-              <Choice
-                key={percent}
-                label={`${percent}%`}
-                fill="background"
-                chosen={percent === savePercent}
-                onPress={() => onChange({ goalId, savePercent: percent })}
-                style={styles.percent}
-              >
-                <AppText kind="smallStrong" ink={percent === savePercent ? 'accent' : 'text'}>
-                  {`${percent}%`}
-                </AppText>
-              </Choice>
-            ))}
-          </Row>
+          <Options
+            stretched
+            fill="background"
+            name={saving.part}
+            options={[...new Set([...PERCENTS, savePercent])].map((value) => ({ value, label: `${value}%` }))}
+            chosen={savePercent}
+            onChoose={(percent) => onChange({ goalId, savePercent: percent })}
+          />
           {amountCents > 0 && (
             <AppText kind="small" ink="quiet">
               {roomInGoal(goal) > 0
@@ -87,5 +78,3 @@ export function SavedPart({ goals, goalId, savePercent, amountCents, onChange }:
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ percent: { flexGrow: 1, paddingHorizontal: 0 } });

@@ -7,7 +7,7 @@ import { Button } from '@/components/button';
 import { Drawing } from '@/components/drawing';
 import { Column, Panel } from '@/components/layout';
 import { ListItem } from '@/components/list-item';
-import { Notice, ProblemNotice } from '@/components/notice';
+import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Sayable } from '@/components/sayable';
 import { Shortcuts, type Shortcut } from '@/components/shortcuts';
@@ -40,10 +40,13 @@ function AskForTheMoney({ goal }: { goal: Goal }): ReactNode {
     router.replace(`/request/${await dispatch(enqueueForGoal('withdraw', goal, goal.savedCents))}`);
   }
   return (
-    <>
-      <ProblemNotice problem={task.problem} />
-      <Button icon="ask" label={piggy.askForMoney} says={piggy.askForMoney} onPress={() => task.run(ask)} />
-    </>
+    <Button
+      icon="ask"
+      label={piggy.askForMoney}
+      says={piggy.askForMoney}
+      problem={task.problem}
+      onPress={() => task.run(ask)}
+    />
   );
 }
 

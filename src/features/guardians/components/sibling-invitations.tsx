@@ -6,7 +6,7 @@ import { Button } from '@/components/button';
 import { isHeldBy } from '@/features/children/holder';
 import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
-import { selectOpenChildren } from '@/store/family.selectors';
+import { selectGuardianId, selectOpenChildren } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 interface Props {
@@ -19,7 +19,7 @@ interface Props {
 export function SiblingInvitations({ email, earlier }: Props): ReactNode {
   const words = useTexts().guardians;
   const now = useNow().toISOString();
-  const ownId = usePhoneState(({ family }) => family.guardian?.id);
+  const ownId = usePhoneState(selectGuardianId);
   const lacksThem = ({ guardians, invitedUntil }: Child): boolean =>
     (invitedUntil ?? now) <= now && guardians.every(({ id }) => earlier.some((known) => known.id === id));
 

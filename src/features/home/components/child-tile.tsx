@@ -14,6 +14,7 @@ import { CardStatus } from '@/features/card/components/card-status';
 import { ChildLine } from '@/features/children/components/child-line';
 import { SetupGuide } from '@/features/setup/components/setup-guide';
 import { useNow } from '@/hooks/use-now';
+import { dotted } from '@/i18n/dotted';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { newsSeen, selectIsSeen } from '@/store/seen.slice';
@@ -36,7 +37,7 @@ export function ChildTile({ child }: { child: Child }): ReactNode {
         <Touchable onPress={() => router.navigate(`/child/${child.id}`)} style={styles.account}>
           <ChildLine
             child={child}
-            detail={child.erasedAt ? t.privacy.erased.everything : details.filter(Boolean).join(' · ')}
+            detail={child.erasedAt ? t.privacy.erased.everything : dotted(details)}
             amount={t.format.money(child.availableCents)}
           />
           <Row gap="sm" wrap style={styles.pills}>

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
 import { Button } from '@/components/button';
 import { Panel } from '@/components/layout';
@@ -12,19 +11,15 @@ import { useNow } from '@/hooks/use-now';
 import { usePalette } from '@/hooks/use-palette';
 import { useTexts } from '@/i18n/use-texts';
 import { selectChildren } from '@/store/family.selectors';
-import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import { haveEqualItems, usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { newsSeen } from '@/store/seen.slice';
 
 import { foldNews } from '../fold-news';
-import type { Need } from '../need';
 import { selectNeeds } from '../select-needs';
 
 import { NeedRow } from './need-row';
 
 const FIRST_ROWS = 3;
-
-const areAlike = (some: Need[], others: Need[]): boolean =>
-  some.length === others.length && some.every((need, place) => shallowEqual(need, others[place]));
 
 /** The head of the guardian's Home: all that waits for them, the most pressing first. */
 export function NeedsYou(): ReactNode {
@@ -35,7 +30,7 @@ export function NeedsYou(): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   const [unfolded, setUnfolded] = useState<string[]>([]);
   const children = usePhoneState(selectChildren);
-  const needs = usePhoneState((state) => selectNeeds(state, t, now), areAlike);
+  const needs = usePhoneState((state) => selectNeeds(state, t, now), haveEqualItems);
   const rows = foldNews(
     needs.filter(({ urgentAction }) => !urgentAction),
     unfolded,

@@ -84,7 +84,7 @@ export function ChildTillScreen({ decline, child }: { decline: Decline; child: C
 
   return (
     <Page title="" exit="close" says={says} footer={!waiting && footer}>
-      <Column gap="md" style={styles.story}>
+      <Column gap="md" middle>
         <Spotlight
           {...story}
           sign={stage === 'stopped' ? 'no' : stage === 'clear' ? 'yes' : undefined}
@@ -113,6 +113,5 @@ export function ChildTillScreen({ decline, child }: { decline: Decline; child: C
 }
 
 const styles = StyleSheet.create({
-  story: { flexGrow: 1, justifyContent: 'center' },
   purchase: { borderRadius: corners.hero },
 });
