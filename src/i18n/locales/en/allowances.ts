@@ -29,7 +29,7 @@ export const allowances = {
     gist: (percent: number, goal: string): string => `${percent}% to ${goal}`,
   },
   coming: 'Next dates',
-  howItIsPaid: 'It leaves your bank balance at 06:00, São Paulo time.',
+  howItIsPaid: 'It leaves your bank balance at 06:00, Brasília time.',
   confirm: 'Confirm',
   next: (date: string): string => `Next: ${date}`,
   paidBy: (nickname: string): string => `Only ${nickname}, who pays it, can change it.`,

@@ -34,7 +34,7 @@ export const tasks = {
     picture: 'Picture',
     explains: {
       once: 'It leaves the list once it is paid.',
-      day: 'It can be done once a day, and comes back at midnight, São Paulo time.',
+      day: 'It can be done once a day, and comes back at midnight, Brasília time.',
       week: 'It can be done once a week, and comes back on Monday.',
     },
     keepsReward: 'What is waiting for your approval keeps its old reward.',
