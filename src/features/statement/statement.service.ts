@@ -1,6 +1,7 @@
 import { awaitsExplanation, passesFilter, type Entry, type StatementFilter } from '@pataca/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
+import { selectEntriesBeingExplained } from '@/features/explanations/explanation.selectors';
 import { selectEntries } from '@/store/family.selectors';
 import { olderPageReceived, received } from '@/store/family.slice';
 import type { Thunk } from '@/store/phone-store';
@@ -48,8 +49,9 @@ export function loadEntry(id: string): Thunk<Promise<Entry>> {
 }
 
 /** The newest purchase that waits for an explanation, however far back it is. */
-export function findUnexplained(childId: string, alreadyQueued: string[]): Thunk<Promise<Entry | undefined>> {
+export function findUnexplained(childId: string): Thunk<Promise<Entry | undefined>> {
   return async (dispatch, getState) => {
+    const alreadyQueued = selectEntriesBeingExplained(getState());
     do {
       const entry = selectEntries(getState(), childId).find(
         (each) => awaitsExplanation(each) && !alreadyQueued.includes(each.id),

@@ -4,24 +4,22 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { PromptTile } from '@/components/prompt-tile';
-import { selectEntriesBeingExplained } from '@/features/explanations/explanation.selectors';
 import { findUnexplained } from '@/features/statement/statement.service';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
-import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
+import { usePhoneDispatch } from '@/store/hooks';
 
 export function ExplainPrompt({ child, count }: { child: Child; count: number }): ReactNode {
   const { home, common } = useTexts();
   const dispatch = usePhoneDispatch();
-  const queued = usePhoneState(selectEntriesBeingExplained);
   const task = useTask();
   const trouble = task.problem && common.problems[task.problem];
   useReadAloud(trouble);
   if (count <= 0) return null;
 
   async function explainNewest(): Promise<void> {
-    const entry = await dispatch(findUnexplained(child.id, queued));
+    const entry = await dispatch(findUnexplained(child.id));
     if (entry) router.navigate(`/explain/${entry.id}`);
   }
 

@@ -6,11 +6,7 @@ import { Column } from '@/components/layout';
 import { Page } from '@/components/page';
 import { Spotlight } from '@/components/spotlight';
 import { ExplanationForm } from '@/features/explanations/components/explanation-form';
-import {
-  explanationOf,
-  selectEntriesBeingExplained,
-  selectUnexplainedCount,
-} from '@/features/explanations/explanation.selectors';
+import { explanationOf, selectUnexplainedCount } from '@/features/explanations/explanation.selectors';
 import { goBack, useLeave } from '@/hooks/go-back';
 import { useNow } from '@/hooks/use-now';
 import { useTexts } from '@/i18n/use-texts';
@@ -29,7 +25,7 @@ import { PurchaseInQuestion } from './purchase-in-question';
 function findNext(childId: string): Thunk<Promise<Entry | undefined>> {
   return async (dispatch, getState) => {
     if (selectUnexplainedCount(getState(), selectChild(getState(), childId)) === 0) return undefined;
-    return dispatch(findUnexplained(childId, selectEntriesBeingExplained(getState()))).catch(() => undefined);
+    return dispatch(findUnexplained(childId)).catch(() => undefined);
   };
 }
 
