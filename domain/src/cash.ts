@@ -11,6 +11,9 @@ export interface CashPile {
 
 export const isNote = (cents: Denomination): boolean => cents > COINS[0];
 
+export const worthOf = (piles: CashPile[]): number =>
+  piles.reduce((sum, { cents, count }) => sum + cents * count, 0);
+
 /** A sum as a cashier would count it out. A debt has no notes. */
 export function countOut(totalCents: number): CashPile[] {
   let left = totalCents;

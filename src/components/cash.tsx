@@ -1,4 +1,4 @@
-import { isNote, type CashPile, type Denomination } from '@pataca/domain';
+import { isNote, worthOf, type CashPile, type Denomination } from '@pataca/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
@@ -96,9 +96,7 @@ export function CashPiece({ onPress, says, ...face }: PieceProps): ReactNode {
 function Remainder({ piles, scale }: { piles: CashPile[]; scale: number }): ReactNode {
   const { pictures, format } = useTexts();
   const [largest] = piles;
-  const name = pictures.andMore(
-    format.money(piles.reduce((sum, { cents, count }) => sum + cents * count, 0)),
-  );
+  const name = pictures.andMore(format.money(worthOf(piles)));
   return (
     largest && (
       <Touchable aria-label={name} says={name} style={styles.piece}>

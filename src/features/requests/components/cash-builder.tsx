@@ -1,4 +1,4 @@
-import { countOut, MAX_AMOUNT_CENTS, type CashPile, type Denomination } from '@pataca/domain';
+import { countOut, MAX_AMOUNT_CENTS, worthOf, type CashPile, type Denomination } from '@pataca/domain';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -13,8 +13,6 @@ const TRAY: Denomination[] = [200, 500, 1000, 2000, 5000, 100, 50, 25];
 /** In points, at their usual size: the first four notes, and the margins and gaps beside them. */
 const [ROW_OF_NOTES, AROUND_THEM] = [268, 80];
 const LARGEST_SCALE = 1.22;
-
-const sumOf = (piles: CashPile[]): number => piles.reduce((sum, { cents, count }) => sum + cents * count, 0);
 
 function withMore(piles: CashPile[], cents: Denomination, more: number): CashPile[] {
   const count = (piles.find((pile) => pile.cents === cents)?.count ?? 0) + more;
@@ -31,15 +29,15 @@ export function CashBuilder({ value, onChangeText }: TypedAmount): ReactNode {
   const total = format.centsOf(value);
   const [tapped, setTapped] = useState<CashPile[]>([]);
   // Two tens stay two tens, as they would on a table. A sum that came another way is counted out.
-  const laid = sumOf(tapped) === total ? tapped : countOut(total);
+  const laid = worthOf(tapped) === total ? tapped : countOut(total);
 
   function change(cents: Denomination, more: number): { says: string; onPress: () => void } {
     const next = withMore(laid, cents, more);
     return {
-      says: format.money(sumOf(next)),
+      says: format.money(worthOf(next)),
       onPress() {
         setTapped(next);
-        onChangeText(textOf(sumOf(next)));
+        onChangeText(textOf(worthOf(next)));
       },
     };
   }
