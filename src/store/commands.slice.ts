@@ -7,6 +7,11 @@ import type { ProblemCode } from '@/api/problem';
 import { childForgotten } from './family.slice';
 import { sessionEnded } from './session.slice';
 
+const lookForSchema = z.union([
+  z.object({ what: z.literal('goalMove'), goalId: z.string(), id: z.string() }),
+  z.object({ what: z.enum(['pass', 'noDevice', 'noSignIn']), id: z.string() }),
+]);
+
 /** What is kept on the phone. It holds neither the call nor its PIN hash, so a restart repeats nothing. */
 const keptCommandSchema = z.object({
   subject: z.string(),
@@ -14,6 +19,7 @@ const keptCommandSchema = z.object({
   label: z.string(),
   leaves: z.unknown().optional(),
   removes: z.unknown().optional(),
+  lookFor: lookForSchema.optional(),
   /** `checking` while the call is being repeated, and `unconfirmed` once only reading the state can settle it. */
   stage: z.enum(['sending', 'checking', 'unconfirmed', 'done', 'failed']),
 });

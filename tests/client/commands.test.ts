@@ -3,11 +3,14 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { actOnCard } from '@/features/card/card-commands';
 import { describeCommand } from '@/features/commands/describe-command';
 import { sendCommand } from '@/features/commands/send-command';
+import { unpairDevice } from '@/features/pairing/pairing-commands';
 import { approveRequest } from '@/features/requests/answer-commands';
+import { givePass } from '@/features/rescue/pass-commands';
 import { restrict, selectUnsaved } from '@/features/restrictions/restriction-commands';
 import { CATALOGUES } from '@/i18n/use-texts';
 import { selectChild } from '@/store/family.selectors';
 
+import { newId } from '../support/api';
 import { dropping, refusal } from '../support/relay';
 import { serverForFile } from '../support/servers';
 import { sceneFor } from '../support/write-faults';
@@ -78,6 +81,35 @@ test('after a restart each switch is told apart, and a call that arrives later c
   await held[0]();
   await phone.sync();
   expect(phone.titles()).toEqual(['Done: Switch off “Transport” for Luna', pharmacies]);
+});
+
+/** Restarts the app while the command's call is on its way, and gives what delivers that call. */
+async function restartDuring(phone, command) {
+  const held = phone.holdWrites();
+  void phone.send(command);
+  await expect.poll(() => held.length).toBe(1);
+  await phone.restart(structuredClone(phone.app.disk));
+  return () => held[0]().then(phone.sync);
+}
+
+test('after a restart the list of devices settles an unpairing, also one that arrives later', async () => {
+  const phone = await guardiansPhone();
+  const { devices } = await phone.guardian.get(`/devices?childId=${phone.child.id}`);
+  const deliver = await restartDuring(phone, unpairDevice(phone.child.id, devices[0]));
+  await expect.poll(phone.titles).toEqual(["Not done: Unpair Luna's Moto G"]);
+  await deliver();
+  await expect.poll(phone.titles).toEqual(["Done: Unpair Luna's Moto G"]);
+});
+
+test('after a restart a live pass reads as given, and a missing one, which may have been used, as unconfirmed', async () => {
+  const phone = await guardiansPhone();
+  await phone.child.buy(5500);
+  const pass = { id: newId(), entryId: (await phone.child.entries())[0].id, amountCents: 500 };
+  const deliver = await restartDuring(phone, givePass(phone.child.id, pass));
+  await phone.sync();
+  expect(phone.titles()).toEqual([expect.stringMatching(/^Not confirmed/)]);
+  await deliver();
+  await expect.poll(phone.titles).toEqual([expect.stringMatching(/^Done/)]);
 });
 
 test('a refusal names every switch that its call carried', async () => {

@@ -3,6 +3,7 @@ import type { Child, Entry, ErrorCode, MoneyRequest, RulesSeries } from '@pataca
 import type { PatacaApi } from '@/api/pataca-api';
 import type { ProblemCode } from '@/api/problem';
 import type { Texts } from '@/i18n/use-texts';
+import type { KeptCommand } from '@/store/commands.slice';
 import type { Thunk } from '@/store/phone-store';
 
 type Part<Whole> = Whole extends (infer Item)[] ? Part<Item>[] : { [Key in keyof Whole]?: Part<Whole[Key]> };
@@ -32,10 +33,12 @@ export interface Command<Reply = unknown> {
   send: (api: PatacaApi, attempt: Attempt) => Promise<Reply>;
   /** Stores whatever else the reply holds. */
   apply?: (reply: Reply) => Thunk<unknown>;
-  /** What the state shows once it is done. Without this or `removes`, only a reply can settle it. */
+  /** What the state shows once it is done. */
   leaves?: StatePattern;
   /** What the state no longer shows once it is done. */
   removes?: StatePattern;
+  /** What to look for once it is no longer sent, where neither pattern can describe its result. */
+  lookFor?: KeptCommand['lookFor'];
   /** The subjects of unsettled commands whose changes this call makes too. */
   carries?: string[];
   /** The refusal that a repeat gets when an earlier try succeeded. */

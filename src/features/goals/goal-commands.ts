@@ -35,6 +35,7 @@ export const moveSavings = ({ id, childId }: Named, move: GoalMoveInput): Comman
   label: ({ goals, format }, name) =>
     goals.move[move.amountCents > 0 ? 'in' : 'out'].order(name, format.money(Math.abs(move.amountCents))),
   send: (api, { pinHash }) => api.moveSavings(id, move, pinHash),
+  lookFor: { what: 'goalMove', goalId: id, id: move.id },
 });
 
 /** The approval goes first, since closing a goal cancels its requests. It alone decides what the guardian is told. */

@@ -37,4 +37,5 @@ export const unpairDevice = (childId: string, { id, deviceLabel }: PairedDevice)
   label: (t, name) => t.pairing.unpairFrom(deviceLabel, name),
   send: (api) => api.unpair(id),
   doneIfRepeatGets: 'not_found',
+  lookFor: { what: 'noDevice', id },
 });

@@ -48,4 +48,5 @@ export const endSignIn = ({ id, deviceLabel }: SignIn): Command => ({
       throw error;
     }),
   apply: () => (dispatch) => dispatch(signInEnded(id)),
+  lookFor: { what: 'noSignIn', id },
 });

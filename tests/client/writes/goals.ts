@@ -41,7 +41,6 @@ export default [
     ...row,
     says: 'Save R$5.00 for Luna',
     call: 'moveSavings',
-    unsureAfterRestart: true,
     command: ({ goal, id }) => moveSavings(goal, { id, amountCents: 500 }),
     onServer: async ({ child }) => ((await stored(child))[0].savedCents - 1000) / 500,
   },

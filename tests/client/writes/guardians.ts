@@ -62,7 +62,6 @@ export default [
       return { other: (await signInsOf(scene)).find(({ current }) => !current) };
     },
     command: ({ other }) => endSignIn(other),
-    unsureAfterRestart: true,
     onServer: async (scene) => (await signInsOf(scene)).length === 1,
   },
 ];

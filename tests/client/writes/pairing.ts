@@ -37,7 +37,6 @@ export default [
       device: (await guardian.get(`/devices?childId=${child.id}`)).devices[0],
     }),
     command: ({ child, device }) => unpairDevice(child.id, device),
-    unsureAfterRestart: true,
     onServer: async ({ child }) => (await child.state()).deviceCount === 0,
   },
 ];
