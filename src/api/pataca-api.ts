@@ -72,10 +72,12 @@ export class PatacaApi {
     this.send('put', '/auth/pin', { pinHash }, oldPinHash);
   setPassword = (password: string, pinHash: string): Promise<void> =>
     this.send('put', '/auth/password', { password }, pinHash);
-  logout = (everywhere: boolean): Promise<void> => this.send('post', '/auth/logout', { everywhere });
+  logout = (): Promise<void> => this.send('post', '/auth/logout', {});
   signIns = (): Promise<{ signIns: SignIn[] }> => this.get('/auth/sign-ins');
   endSignIn = (id: string, pinHash: string): Promise<void> =>
     this.send('delete', `/auth/sign-ins/${id}`, undefined, pinHash);
+  endOtherSignIns = (pinHash: string): Promise<void> =>
+    this.send('delete', '/auth/other-sign-ins', undefined, pinHash);
   savePushToken = (token: string | null): Promise<void> => this.send('put', '/push-token', { token });
   setLanguage = (language: Language): Promise<void> => this.send('put', '/me/language', { language });
   me = (): Promise<Me> => this.get('/me');

@@ -10,6 +10,7 @@ import { sessionEnded } from './session.slice';
 const lookForSchema = z.union([
   z.object({ what: z.literal('goalMove'), goalId: z.string(), id: z.string() }),
   z.object({ what: z.enum(['pass', 'noDevice', 'noSignIn']), id: z.string() }),
+  z.object({ what: z.literal('noOtherSignIn') }),
 ]);
 
 /** What is kept on the phone. It holds neither the call nor its PIN hash, so a restart repeats nothing. */

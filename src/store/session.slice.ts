@@ -5,7 +5,7 @@ import { z } from 'zod';
 /** Why a sign-in ended, when whoever finds the phone signed out would wonder. */
 export const farewellSchema = z.object({
   role: z.enum(ROLES),
-  cause: z.enum(['elsewhere', 'everywhere', 'tooLate', 'wrongPins', 'noPin']),
+  cause: z.enum(['elsewhere', 'everywhere', 'cutShort', 'wrongPins', 'noPin']),
 });
 export type Farewell = z.infer<typeof farewellSchema> & {
   /** Whose it was, on a shared device. It is never stored. */

@@ -51,6 +51,14 @@ test('the other phones hear of a new sign-in, and one of them can end it', async
   expect(await signInsOf(guardian)).toMatchObject([{ current: true }]);
 });
 
+test("ending all other sign-ins leaves the caller's, the child's device and another guardian's", async () => {
+  const [{ guardian, child }, other] = await Promise.all([newFamily(server), enrolGuardian(server)]);
+  const phones = [await signInOn(guardian, 'Moto G54'), guardian, child, other];
+  expect((await guardian.delete('/auth/other-sign-ins')).http).toBe(204);
+  const replies = await Promise.all(phones.map((phone) => phone.get('/me')));
+  expect(replies.map(({ http }) => http)).toEqual([401, 200, 200, 200]);
+});
+
 test("the route ends neither a child's device nor another guardian's sign-in, and tells nothing of one that ended", async () => {
   const [{ guardian, child }, other] = await Promise.all([newFamily(server), enrolGuardian(server)]);
   const [device] = (await guardian.get(`/devices?childId=${child.id}`)).devices;

@@ -21,6 +21,7 @@ const NEED_NO_ROW = [
   // A token that never arrived signs nobody in.
   'login',
   // The app's own upkeep, of which the user is told nothing.
+  'logout',
   'savePushToken',
   'setLanguage',
 ];

@@ -24,5 +24,6 @@ export async function familyCalls(server, { id, holder }, guardianId) {
       toSecond: 'not_found',
       id: signIns.find(({ current }) => !current).id,
     },
+    'delete /auth/other-sign-ins': { who: 'confirmed' },
   };
 }

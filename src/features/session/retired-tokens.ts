@@ -31,7 +31,7 @@ function endOnServer(token: string): Thunk<Promise<boolean>> {
       onDeadToken: () => undefined,
     });
     transport.setToken(token);
-    return new PatacaApi(transport).logout(false).then(
+    return new PatacaApi(transport).logout().then(
       () => true,
       (error: unknown) => problemOf(error) === 'unauthenticated' || isFinalRefusal(problemOf(error)),
     );

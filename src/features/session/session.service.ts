@@ -41,21 +41,8 @@ function wipe(cause?: Farewell['cause']): Thunk {
 /** For when the server says that the sign-in is over. */
 export function wipePhone(): Thunk {
   return async (dispatch, getState) => {
-    // The end of this sign-in is how signing out everywhere shows, often before its own reply.
     const asked = selectCommand(getState(), ALL_SIGN_INS);
-    if (getState().session.role)
-      await dispatch(wipe(asked && !isSettled(asked) ? 'everywhere' : 'elsewhere'));
-  };
-}
-
-/** Goes before signing out everywhere, whose success would look just like a sign-in that had already ended. */
-export function proveSignIn(): Thunk {
-  return async (dispatch, getState, { api }) => {
-    await api.me().catch(async (error: unknown) => {
-      const { farewell } = getState().session;
-      if (farewell?.cause === 'elsewhere') await dispatch(setFarewell({ ...farewell, cause: 'tooLate' }));
-      throw error;
-    });
+    if (getState().session.role) await dispatch(wipe(asked && !isSettled(asked) ? 'cutShort' : 'elsewhere'));
   };
 }
 

@@ -1,5 +1,5 @@
 import type { Command } from '@/features/commands/command';
-import { ALL_SIGN_INS, wipePhone } from '@/features/session/session.service';
+import { ALL_SIGN_INS, signOut } from '@/features/session/session.service';
 
 export const setPassword = (password: string): Command => ({
   subject: 'password',
@@ -7,11 +7,11 @@ export const setPassword = (password: string): Command => ({
   send: (api, { pinHash }) => api.setPassword(password, pinHash),
 });
 
-export const signOutEverywhere: Command = {
+/** This phone goes last, so that it can still learn whether the others went. */
+export const signOutEverywhere = (): Command => ({
   subject: ALL_SIGN_INS,
   label: (t) => t.settings.signOutEverywhere,
-  send: (api) => api.logout(true),
-  apply: wipePhone,
-  // Once it is done this phone can read nothing, so any state at all shows that it is not.
-  removes: {},
-};
+  send: (api, { pinHash }) => api.endOtherSignIns(pinHash),
+  apply: () => signOut('everywhere'),
+  lookFor: { what: 'noOtherSignIn' },
+});

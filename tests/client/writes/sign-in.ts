@@ -5,6 +5,7 @@ import { setPassword, signOutEverywhere } from '@/features/sign-in/sign-in-comma
 import { selectCommands } from '@/store/commands.slice';
 
 import { caller } from '../../support/api';
+import { idOf } from '../../support/second-guardian';
 
 export default [
   {
@@ -32,12 +33,16 @@ export default [
   },
   {
     says: 'Sign out everywhere',
-    call: 'logout',
-    act: ({ app }) => app.dispatch(sendCommand(signOutEverywhere)),
+    call: 'endOtherSignIns',
+    async prepare({ server, guardian }) {
+      const guardianId = await idOf(guardian);
+      return { otherPhone: guardian.with({ token: await server.signIn({ guardianId, childId: null }) }) };
+    },
+    act: ({ app, guardian }) => app.dispatch(sendCommand(signOutEverywhere(), guardian.pinHash)),
     told({ app }) {
       if (app.getState().session.farewell?.cause === 'everywhere') return 'done';
       return selectCommands(app.getState())[0]?.stage === 'failed' ? 'not done' : 'unsure';
     },
-    onServer: async ({ guardian }) => (await guardian.get('/me')).outcome === 'unauthenticated',
+    onServer: async ({ otherPhone }) => (await otherPhone.get('/me')).outcome === 'unauthenticated',
   },
 ];

@@ -1,7 +1,7 @@
 import type { SignIn } from '@pataca/domain';
 
 import type { Core } from '../../core/core';
-import { endSession } from '../../core/sessions/session-changes';
+import { endSession, endSessions } from '../../core/sessions/session-changes';
 import { Sessions, type SessionRecord } from '../../core/sessions/session.model';
 import { hasEnded } from '../../core/sessions/session.service';
 import { found, Refusal } from '../../platform/refusal';
@@ -20,6 +20,13 @@ export async function listSignIns({ database, clock }: Core, caller: SessionReco
       lastUsedAt: lastUsedAt.toISOString(),
       current: id === caller.id,
     }));
+}
+
+export function endOtherSignIns({ ledger }: Core, { id, guardianId }: SessionRecord): Promise<void> {
+  return ledger.book(
+    (booking) => ({ account: booking.guardian(guardianId) }),
+    (_found, booking) => endSessions(booking, { guardianId, childId: null, id: { ne: id } }),
+  );
 }
 
 export function endSignIn({ ledger }: Core, { guardianId }: SessionRecord, id: string): Promise<void> {

@@ -4,7 +4,7 @@ import { route, type Route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
 import { Refusal } from '../../platform/refusal';
 
-import { endSignIn, listSignIns } from './own-sign-ins';
+import { endOtherSignIns, endSignIn, listSignIns } from './own-sign-ins';
 
 export interface ContactNeeds {
   /** How a family reaches the bank, in the words that the app shows. */
@@ -19,6 +19,9 @@ export function signedInRoutes(core: Core & ContactNeeds): Route[] {
     route('get', '/auth/sign-ins', 'guardian', async ({ caller }) => ({
       signIns: await listSignIns(core, caller),
     })),
+    route('delete', '/auth/other-sign-ins', 'confirmedGuardian', ({ caller }) =>
+      endOtherSignIns(core, caller),
+    ),
     route('delete', '/auth/sign-ins/:id', 'confirmedGuardian', ({ caller, pathId }) =>
       endSignIn(core, caller, pathId()),
     ),

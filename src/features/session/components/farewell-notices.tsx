@@ -26,7 +26,7 @@ function FarewellNotice(): ReactNode {
       : ({
           icon: 'signOut',
           ink: 'waiting',
-          text: cause === 'tooLate' ? farewells.tooLate : farewells[cause][role],
+          text: cause === 'cutShort' ? farewells.cutShort : farewells[cause][role],
           detail: farewells.wayBack[role],
         } as const);
   return (

@@ -5,8 +5,9 @@ import { Panel } from '@/components/layout';
 import { ListAction } from '@/components/list-item';
 import { Sheet } from '@/components/sheet';
 import { useCommand } from '@/features/commands/use-command';
+import { confirmationHash } from '@/features/lock/pin.service';
 import { SignOutWarning } from '@/features/session/components/sign-out-warning';
-import { proveSignIn, signOut } from '@/features/session/session.service';
+import { signOut } from '@/features/session/session.service';
 import { signOutEverywhere } from '@/features/sign-in/sign-in-commands';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useTask } from '@/hooks/use-task';
@@ -20,9 +21,9 @@ export function SignOutOptions(): ReactNode {
   const command = useCommand();
   const [asking, setAsking] = useState<'signOut' | 'signOutEverywhere' | null>(null);
 
+  /** The PIN need not be typed, since whoever taps this loses their own access too. */
   async function endAll(): Promise<void> {
-    await dispatch(proveSignIn());
-    await command.send(signOutEverywhere);
+    await command.send(signOutEverywhere(), { pinHash: await dispatch(confirmationHash()) });
   }
 
   return (

@@ -7,7 +7,9 @@ export const signIn = {
   childSpoken: 'If you are a child, tap the animals',
   farewells: {
     everywhere: 'You are signed out on all your phones.',
-    tooLate: "This phone was already signed out, so it couldn't sign out your other phones.",
+    cutShort:
+      'This phone was signed out from elsewhere, and your others may still be signed in. Check My phones.',
+    someoneElse: "Can't find yourself here?",
     elsewhere: {
       guardian: 'Your sign-in was ended from elsewhere, or it lapsed.',
       child: 'Your guardian unpaired you from this device.',

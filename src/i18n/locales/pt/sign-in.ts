@@ -9,7 +9,9 @@ export const signIn: typeof en.signIn = {
   childSpoken: 'Se você é criança, toque nos bichinhos',
   farewells: {
     everywhere: 'Você saiu de todos os seus aparelhos.',
-    tooLate: 'O acesso deste aparelho já tinha terminado, então ele não conseguiu sair dos outros.',
+    cutShort:
+      'Este acesso foi encerrado de outro lugar, e os outros podem continuar abertos. Confira em Meus celulares.',
+    someoneElse: 'Não se achou aqui?',
     elsewhere: {
       guardian: 'Seu acesso foi encerrado de outro lugar ou venceu.',
       child: 'Seu responsável desconectou você deste aparelho.',
