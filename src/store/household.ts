@@ -22,6 +22,8 @@ const storedSeatCount = storedValue('seats', z.int().min(1));
 
 const isVacant = ({ store }: Seat): boolean => store.getState().session.role === null;
 
+const hasFarewell = ({ store }: Seat): boolean => Boolean(store.getState().session.farewell);
+
 /** The first seat has no prefix, so a phone that was only ever one person's needs no moving. */
 function phoneOfSeat(device: Phone, number: number): Phone {
   if (number === 1) return device;
@@ -59,8 +61,13 @@ export class Household {
     const [first, others] = await Promise.all([this.openSeat(1), this.openLaterSeats()]);
     this.seats = [first, ...others];
     this.countPeople();
-    const [someone, another] = this.people;
-    this.currentSeat = someone && !another ? someone : await this.vacantSeat();
+    const [someone] = this.people;
+    this.currentSeat = someone && !this.expectsOthersThan(someone) ? someone : await this.vacantSeat();
+  }
+
+  /** Someone who was signed out will come back too, and must find the reason and not another's PIN pad. */
+  expectsOthersThan(own: Seat): boolean {
+    return this.seats.some((seat) => seat !== own && (!isVacant(seat) || hasFarewell(seat)));
   }
 
   subscribe = (listener: () => void): StopWatching => {
@@ -120,8 +127,11 @@ export class Household {
   private async openSeat(number: number): Promise<Seat> {
     const phone = phoneOfSeat(this.device, number);
     const seat = { number, phone, store: await this.openStore(phone, this) };
+    let hadFarewell = hasFarewell(seat);
     seat.store.subscribe(() => {
-      if (isVacant(seat) === this.people.includes(seat)) this.countPeople();
+      const changed = isVacant(seat) === this.people.includes(seat) || hadFarewell !== hasFarewell(seat);
+      hadFarewell = hasFarewell(seat);
+      if (changed) this.countPeople();
       if (this.leftoversMustGo) this.clearLeftovers().catch(phone.reportCrash);
     });
     return seat;

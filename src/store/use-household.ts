@@ -19,3 +19,8 @@ export function useHouseholdState<Part>(select: (household: Household) => Part):
 export function useIsSharedDevice(): boolean {
   return useHouseholdState(({ people, current }) => people.some((seat) => seat !== current));
 }
+
+/** Whether there must be a way to "Who's there?". */
+export function useExpectsOthers(): boolean {
+  return useHouseholdState((household) => household.expectsOthersThan(household.current));
+}

@@ -6,7 +6,7 @@ import { enqueue } from '@/features/outbox/outbox.service';
 import { sendQueue } from '@/features/outbox/send-queue';
 import { keepPushOffSharedDevice } from '@/features/people/withdraw-push';
 import { selectOwnName } from '@/features/session/person';
-import { signOut } from '@/features/session/session.service';
+import { setFarewell, signOut, wipePhone } from '@/features/session/session.service';
 import { signInWithCode } from '@/features/sign-in/sign-in.service';
 import { catchUp } from '@/features/sync/catch-up';
 import { reachabilityLearnt } from '@/store/connection.slice';
@@ -116,9 +116,25 @@ test.each([
   await end(tablet, storeOf(tablet.app, 'Luna'));
 
   const next = await restart(tablet.app);
-  expect([selectOwnName(next.getState()), await next.dispatch(catchUp())]).toEqual(['Téo', true]);
+  expect([namesOn(next), await storeOf(next, 'Téo').dispatch(catchUp())]).toEqual([['Téo'], true]);
   expect([...next.disk.files.keys()]).toEqual(['seat-2.cache/clip']);
   expect([...next.disk.storage.values()].join()).not.toContain('Luna');
+});
+
+test('a child unpaired while her brother is in keeps a way to the reason, until it is dismissed', async () => {
+  const { app } = await familyTablet();
+  const [luna, teo] = [storeOf(app, 'Luna'), seatOf(app, 'Téo')];
+  app.household.enter(teo);
+  const offersSwitch = vi.fn(() => app.household.expectsOthersThan(teo));
+  app.household.subscribe(offersSwitch);
+  const opensFor = async () => selectOwnName((await restart(app)).getState());
+
+  await luna.dispatch(wipePhone());
+  expect(offersSwitch).toHaveLastReturnedWith(true);
+  expect(await opensFor()).toBeUndefined();
+  await luna.dispatch(setFarewell(null));
+  expect(offersSwitch).toHaveLastReturnedWith(false);
+  expect(await opensFor()).toBe('Téo');
 });
 
 test('a child who forgot the PIN finds her queue again, although the guardian joined meanwhile', async () => {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/icon-button';
 import { useTexts } from '@/i18n/use-texts';
-import { useIsSharedDevice } from '@/store/use-household';
+import { useExpectsOthers } from '@/store/use-household';
 
 import { useLeaveSeat } from '../use-leave-seat';
 
@@ -11,7 +11,7 @@ export function SwitchPersonButton(): ReactNode {
   const t = useTexts();
   const leaveSeat = useLeaveSeat();
   return (
-    useIsSharedDevice() && (
+    useExpectsOthers() && (
       <IconButton
         icon="people"
         ink="accent"

@@ -16,7 +16,7 @@ import { useTexts } from '@/i18n/use-texts';
 import { selectOwnAccount } from '@/store/family.selectors';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { sessionChanged } from '@/store/session.slice';
-import { useIsSharedDevice } from '@/store/use-household';
+import { useExpectsOthers } from '@/store/use-household';
 
 import { useLeaveSeat } from '../use-leave-seat';
 
@@ -27,7 +27,7 @@ export function UnlockScreen({ owner }: { owner: Role }): ReactNode {
   const t = useTexts();
   const dispatch = usePhoneDispatch();
   const status = useAppStatus();
-  const shared = useIsSharedDevice();
+  const shared = useExpectsOthers();
   const leaveSeat = useLeaveSeat();
   const name = usePhoneState(selectOwnName);
   const child = usePhoneState((state) => (owner === 'child' ? selectOwnAccount(state) : undefined));

@@ -7,7 +7,7 @@ import { usePhone } from '@/device/use-phone';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { selectSession } from '@/store/session.slice';
-import { useHouseholdState } from '@/store/use-household';
+import { useHouseholdState, useIsSharedDevice } from '@/store/use-household';
 
 import { setFarewell } from '../session.service';
 
@@ -16,6 +16,7 @@ function FarewellNotice(): ReactNode {
   const dispatch = usePhoneDispatch();
   const { reportCrash } = usePhone();
   const { farewell } = usePhoneState(selectSession);
+  const othersStay = useIsSharedDevice();
   if (!farewell) return null;
 
   const { cause, role, name } = farewell;
@@ -30,7 +31,7 @@ function FarewellNotice(): ReactNode {
           detail: farewells.wayBack[role],
         } as const);
   return (
-    <Notice title={name} {...notice}>
+    <Notice title={name ?? (othersStay ? farewells.someoneElse : undefined)} {...notice}>
       <Button look="plain" label={farewells.understood} onPress={dismiss} />
     </Notice>
   );
