@@ -1,6 +1,7 @@
 import { useStore } from 'react-redux';
 
 import type { PhoneState } from '@/store/root-reducer';
+import { selectIsUnlocked } from '@/store/session.slice';
 
 /**
  * Whether the person who opened this screen still has the app unlocked. Ask before telling of work that may
@@ -8,5 +9,5 @@ import type { PhoneState } from '@/store/root-reducer';
  */
 export function useIsStillIn(): () => boolean {
   const store = useStore<PhoneState>();
-  return () => store.getState().session.hasPin && !store.getState().session.locked;
+  return () => selectIsUnlocked(store.getState());
 }

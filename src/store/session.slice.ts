@@ -53,8 +53,12 @@ export const sessionSlice = createSlice({
     sessionChanged: (state, { payload }: PayloadAction<Partial<SignInState>>) => ({ ...state, ...payload }),
     sessionEnded: () => SIGNED_OUT,
   },
-  selectors: { selectSession: (state) => state, selectIsGuardian: ({ role }) => role === 'guardian' },
+  selectors: {
+    selectSession: (state) => state,
+    selectIsGuardian: ({ role }) => role === 'guardian',
+    selectIsUnlocked: ({ hasPin, locked }) => hasPin && !locked,
+  },
 });
 
 export const { sessionChanged, sessionEnded } = sessionSlice.actions;
-export const { selectSession, selectIsGuardian } = sessionSlice.selectors;
+export const { selectSession, selectIsGuardian, selectIsUnlocked } = sessionSlice.selectors;

@@ -7,6 +7,7 @@ import { usePhone } from '@/device/use-phone';
 import { selectEntry } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 import type { PhoneState } from '@/store/root-reducer';
+import { selectIsUnlocked } from '@/store/session.slice';
 import { useIsSharedDevice } from '@/store/use-household';
 
 import { screenAbout } from './news';
@@ -24,8 +25,8 @@ function linkIn(url: string | null): Link | null {
 }
 
 function isForWhoIsIn({ topic, from }: Link, state: PhoneState): boolean {
-  const { role, hasPin, locked } = state.session;
-  if (!hasPin || locked) return false;
+  const { role } = state.session;
+  if (!selectIsUnlocked(state)) return false;
   if (role === 'guardian' || from === 'mail') return role === 'guardian';
   return topic.about === 'entry'
     ? selectEntry(state, topic.entryId) !== undefined

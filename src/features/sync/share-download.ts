@@ -2,6 +2,7 @@ import { CallFailure } from '@/api/problem';
 import type { RemoteFile } from '@/device/files.adapter';
 import { selectLanguage } from '@/store/language.slice';
 import type { Thunk } from '@/store/phone-store';
+import { selectIsUnlocked } from '@/store/session.slice';
 
 /** Hands a file that the server makes to the system's share sheet. */
 export function shareDownload(
@@ -16,7 +17,7 @@ export function shareDownload(
       ...(pinHash && { 'X-Confirmation': pinHash }),
     };
     // A long download may end after the phone was locked or handed to someone else.
-    const isWanted = (): boolean => getState().session.role !== null && !getState().session.locked;
+    const isWanted = (): boolean => selectIsUnlocked(getState());
     if (!(await phone.files.share({ ...file, url: phone.apiUrl + path, headers }, isWanted)))
       throw new CallFailure('no_answer');
   };
