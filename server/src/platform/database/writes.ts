@@ -62,7 +62,8 @@ export function keyOf<Row extends object>({ primaryKey }: Table, row: Row): Part
 }
 
 export function wholeRow(kind: Write['kind'], table: Table, row: object): Write {
-  return { kind, table, where: keyOf(table, row), fields: row as Values };
+  const fields = row as Values;
+  return { kind, table, where: keyOf(table, fields), fields };
 }
 
 /** Leaves out the fields that are undefined, as an edit's are when they are not to change. */
