@@ -23,22 +23,25 @@ export function withLines(block: Words | null, lines: Map<number, string>): Word
   };
 }
 
-/** The places whose lines have every term. */
-export function placesWith(block: Words, terms: string[]): number[] {
-  if (terms.length === 0) return placesWith(block, ['']);
+/** The places of every word that has the term in it. */
+function placesOfTerm({ words, places }: Words, term: string): Buffer {
   // A common word comes early, so most of a block need not be split.
-  const end = Math.max(...terms.map((term) => block.words.lastIndexOf(term) + term.length));
-  const words = block.words.slice(0, end).split(' ');
-  const places = block.places.split(' ', words.length);
+  const candidates = words.slice(0, words.lastIndexOf(term) + term.length).split(' ');
+  const wanted = places
+    .split(' ', candidates.length)
+    .filter((_places, index) => candidates[index]?.includes(term));
+  return Buffer.concat(wanted.map(decode));
+}
 
-  const termsFound = new Array<number>(BLOCK_ENTRIES).fill(0);
-  const matches: number[] = [];
-  terms.forEach((term, earlier) =>
-    words.forEach((word, index) => {
-      if (!word.includes(term)) return;
-      for (const place of decode(places[index]))
-        if (termsFound[place] === earlier && ++termsFound[place] === terms.length) matches.push(place);
-    }),
-  );
-  return matches;
+/** The places whose lines have every term. The longest goes first, since it leaves the fewest. */
+export function placesWith(block: Words, terms: string[]): number[] {
+  const [longest = '', ...others] = terms.toSorted((one, other) => other.length - one.length);
+  let matches: Uint8Array = placesOfTerm(block, longest);
+  for (const term of others) {
+    if (matches.length === 0) break;
+    const hasTerm = new Array<boolean>(BLOCK_ENTRIES);
+    for (const place of placesOfTerm(block, term)) hasTerm[place] = true;
+    matches = matches.filter((place) => hasTerm[place]);
+  }
+  return [...new Set(matches)];
 }
