@@ -1,13 +1,17 @@
 import { expect, test } from 'vitest';
 
 import { enqueueForGoal, selectQueuedCents, selectSavableCents } from '@/features/goals/saving.service';
+import { newsIn } from '@/features/notifications/news';
 import { selectUnseenAnswers } from '@/features/requests/request.service';
 import { selectShownRequests } from '@/features/requests/shown-request';
 import { catchUp } from '@/features/sync/catch-up';
+import { CATALOGUES } from '@/i18n/use-texts';
 import { reachabilityLearnt } from '@/store/connection.slice';
 import { selectOwnAccount } from '@/store/family.selectors';
 
+import { newCardHolder } from '../support/card-holder';
 import { childsPhone, queueOf, untilIdle } from '../support/childs-phone';
+import { signedInApp } from '../support/node-phone';
 import { losingReplyTo } from '../support/relay';
 import { giveGoal } from '../support/saving-family';
 import { serverForFile } from '../support/servers';
@@ -69,4 +73,21 @@ test('a saving whose money was spent meanwhile is shown as refused, and holds up
   await expect.poll(() => queueOf(next)).toMatchObject([{ id, refusal: 'insufficient_balance' }]);
   expect(selectShownRequests(next.getState())).toMatchObject([{ id, kind: 'save', standing: 'unsent' }]);
   expect([selectQueuedCents(next.getState()), accountOn(next).savedCents]).toEqual([0, 1000]);
+});
+
+test.each([
+  [4150, "A charge took R$1.50 from Luna's piggy bank"],
+  [4000, 'Luna spent R$40.00'],
+])('with 10 of 50 reais saved, a late charge of %i centavos is told as "%s"', async (cents, title) => {
+  const family = await newCardHolder(server);
+  await giveGoal(family, 1000);
+  const app = await signedInApp('guardian', family.guardian);
+  await app.dispatch(catchUp());
+  const before = app.getState();
+  await family.clear(cents);
+  const { child } = await family.child.get('/me');
+  const { entries } = await family.child.get(`/statement?childId=${child.id}`);
+  expect(newsIn({ childId: child.id, child, entries, requests: [] }, before, CATALOGUES.en).title).toBe(
+    title,
+  );
 });

@@ -111,6 +111,19 @@ function goalReached({ child }: Changes, before: PhoneState, t: Texts): News | n
   return goal ? { icon: 'piggy', title, detail: goal.name, href: `/goal/${goal.id}` } : null;
 }
 
+/** Only a charge that cannot be declined reaches saved money, once all the rest is spent. */
+function savingsDrawnOn({ child, entries }: Changes, before: PhoneState, t: Texts): News | null {
+  const drawnCents = (selectChild(before, child.id)?.savedCents ?? 0) - child.savedCents;
+  const charge = entries.find(({ cause, amountCents }) => cause && -amountCents >= drawnCents);
+  if (!charge || drawnCents <= 0 || child.availableCents > 0) return null;
+  return {
+    icon: 'piggy',
+    title: t.purchases.news.drewOnSavings(child.firstName, t.format.money(drawnCents)),
+    detail: describeEntry(charge, t, child).title,
+    href: `/entry/${charge.id}`,
+  };
+}
+
 /** The newest thing in these changes that this phone's owner didn't do and hasn't seen. */
 export function newsIn(changes: Changes, before: PhoneState, t: Texts): News | null {
   const newestSeen = selectEntries(before, changes.childId)[0]?.sequence ?? 0;
@@ -126,6 +139,8 @@ export function newsIn(changes: Changes, before: PhoneState, t: Texts): News | n
       .filter(({ id, status }) => !seenRequests.some((seen) => seen.id === id && seen.status === status))
       .reverse(),
   };
+  const drawnOn = savingsDrawnOn(unseen, before, t);
+  if (drawnOn) return drawnOn;
   const reached = goalReached(changes, before, t);
   return selectIsGuardian(before)
     ? (forGuardian(unseen, before.family.guardian?.id, t) ?? reached)

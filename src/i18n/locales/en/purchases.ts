@@ -55,11 +55,14 @@ export const purchases = {
   news: {
     lostCard: (name: string): string => `Someone tried ${name}'s cancelled card`,
     chargedLater: (name: string, amount: string): string => `${name} was charged ${amount} more`,
+    drewOnSavings: (name: string, amount: string): string =>
+      `A charge took ${amount} from ${name}'s piggy bank`,
   },
 };
 
 export const purchasesForChild: typeof purchases = {
   ...purchases,
+  news: { ...purchases.news, drewOnSavings: (_name, amount) => `Your piggy bank paid the missing ${amount}` },
   steps: {
     ...purchases.steps,
     authorised: 'You paid',

@@ -59,6 +59,7 @@ export const purchases: typeof en.purchases = {
   news: {
     lostCard: (name) => `Tentaram usar o cartão cancelado de ${name}`,
     chargedLater: (name, amount) => `Cobraram mais ${amount} de ${name}`,
+    drewOnSavings: (name, amount) => `Uma cobrança usou ${amount} do cofrinho de ${name}`,
   },
 };
 
@@ -75,4 +76,5 @@ export const purchasesForChild: typeof purchases = {
   chargedDirectly: 'Alguns lugares, como o ônibus, só cobram depois.',
   finalAmount: 'Preço final',
   beforeRefunds: 'O preço era',
+  news: { ...purchases.news, drewOnSavings: (_name, amount) => `Seu cofrinho pagou o que faltou: ${amount}` },
 };
