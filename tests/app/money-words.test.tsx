@@ -35,3 +35,13 @@ test("the child's statement accounts for what was saved", async () => {
   await open('child', '/statement');
   expect(await sees('Another R$10 is in the piggy bank.')).toBeOnTheScreen();
 });
+
+test.each([
+  ['card_purchase', 1],
+  ['card_decline', 0],
+])('a guardian is told that an entry of kind %s awaits an explanation %i times', async (kind, times) => {
+  const { childId, entryId } = release1;
+  await phoneThatStored('guardian', `/entry/${entryId}`, ({ entries }) => (entries[childId][0].kind = kind));
+  await sees('Padaria Estrela');
+  expect(screen.queryAllByText("Luna hasn't explained this yet.")).toHaveLength(times);
+});

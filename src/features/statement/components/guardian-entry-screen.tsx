@@ -32,6 +32,7 @@ export function GuardianEntryScreen({ entry, child }: { entry: Entry; child: Chi
   const decline = purchase && describeDecline(purchase, child, t);
   useSeen(decline ? entry.id : undefined);
   useSeen(explanationKey(entry));
+  const nothingToExplain = entry.kind === 'card_decline' && !entry.justification;
   const canDispute = entry.kind === 'card_purchase' && purchase?.status === 'approved' && !purchase.dispute;
 
   return (
@@ -56,7 +57,9 @@ export function GuardianEntryScreen({ entry, child }: { entry: Entry; child: Chi
       {purchase?.dispute && <DisputeState dispute={purchase.dispute} />}
       {entry.balanceAfterCents < 0 && !decline && <CoverDebt child={child} />}
       <PurchaseStory entry={entry} />
-      {showsExplanation(entry) && <ExplanationSection entry={entry} childName={child.firstName} />}
+      {showsExplanation(entry) && !nothingToExplain && (
+        <ExplanationSection entry={entry} childName={child.firstName} />
+      )}
       <EntryFacts entry={entry} child={child} />
       <ShareReceipt transfer={entry.transfer} child={child} />
       <RepeatTransfer transfer={entry.transfer} child={child} />
