@@ -87,6 +87,7 @@ export function AllowancesScreen({ child }: { child: Child }): ReactNode {
       exit="back"
       footer={
         <Button
+          look={child.allowances.length > 0 ? 'tonal' : 'filled'}
           icon="plus"
           label={allowances.add}
           disabled={isFull}

@@ -9,7 +9,7 @@ import { Panel, Row } from '@/components/layout';
 import { ListAction } from '@/components/list-item';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
-import { openAllowances } from '@/features/allowances/open-allowance';
+import { openAllowance, openAllowances } from '@/features/allowances/open-allowance';
 import { nicknameOf } from '@/features/children/nickname-of';
 import { useCommand } from '@/features/commands/use-command';
 import { RequestCard } from '@/features/requests/components/request-card';
@@ -19,6 +19,7 @@ import { useRefresher } from '@/features/sync/use-refresher';
 import { useNow } from '@/hooks/use-now';
 import { dotted } from '@/i18n/dotted';
 import { useTexts } from '@/i18n/use-texts';
+import { selectGuardianId } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
 
 import { allowancesToGo } from '../allowances-to-go';
@@ -34,7 +35,10 @@ function StandingIncome({ goal, child }: GoalProps): ReactNode {
   const t = useTexts();
   const { bonus, fromAllowance } = t.goals;
   const now = useNow();
-  const isPayer = usePhoneState(({ family }) => family.guardian?.id === goal.bonusGuardianId);
+  const ownId = usePhoneState(selectGuardianId);
+  const isPayer = ownId === goal.bonusGuardianId;
+  const [allowance, another] = child.allowances;
+  const onlyOwn = !another && allowance?.guardianId === ownId && allowance;
   const { bonusPercent, bonusDueOn, unpaidOn, unpaidCents } = goal;
   const outlook = allowancesToGo(goal, child.allowances, now);
   const terms = bonusDueOn && [
@@ -48,7 +52,7 @@ function StandingIncome({ goal, child }: GoalProps): ReactNode {
       <ListAction
         emblem={{ icon: 'repeat', ink: 'accent' }}
         {...(outlook?.automaticCents.length ? describeOutlook(outlook, t) : fromAllowance)}
-        onPress={() => openAllowances(child)}
+        onPress={() => (onlyOwn ? openAllowance(child.id, { id: onlyOwn.id }) : openAllowances(child))}
       />
       <ListAction
         emblem={{ icon: 'bonus', ink: 'accent' }}
