@@ -113,6 +113,7 @@ export function AllowanceForm({ child, id, stored }: Props): ReactNode {
         <>
           <ProblemNotice problem={acting.problem} />
           <OnlineButton
+            icon="biometrics"
             label={stored ? t.common.save : t.allowances.confirm}
             disabled={acting.busy}
             {...form.button}

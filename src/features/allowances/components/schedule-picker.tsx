@@ -25,12 +25,15 @@ interface Props extends Schedule {
 
 export function SchedulePicker({ every, day, onEvery, onDay }: Props): ReactNode {
   const { allowances } = useTexts();
-  const weekFits = useWindowDimensions().width - 2 * gaps.lg >= LAST_DAY.week * NARROWEST_DAY;
+  const spare = useWindowDimensions().width - 2 * gaps.lg - LAST_DAY.week * NARROWEST_DAY;
+  const weekFits = spare >= 0;
+  // A week on one line matters more than a margin around it.
+  const padding = weekFits && spare <= 2 * gaps.xs ? 0 : gaps.xs;
   const width = `${99.99 / (weekFits ? LAST_DAY.week : COLUMNS_WHEN_NARROW[every])}%` as const;
   return (
     <>
       <Segments labels={allowances.every} chosen={every} onChoose={onEvery} />
-      <Panel role="radiogroup" aria-label={allowances.day} gap="none" style={styles.days}>
+      <Panel role="radiogroup" aria-label={allowances.day} gap="none" style={[styles.days, { padding }]}>
         {DAYS[every].map((each) => (
           <Choice
             key={each}
@@ -55,6 +58,6 @@ export function SchedulePicker({ every, day, onEvery, onDay }: Props): ReactNode
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', flexWrap: 'wrap', padding: 0 },
+  days: { flexDirection: 'row', flexWrap: 'wrap' },
   day: { paddingHorizontal: 0 },
 });
