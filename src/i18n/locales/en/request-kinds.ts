@@ -37,7 +37,7 @@ export const requestKinds: Record<RequestKind | 'unknown', KindWords> = {
   },
   goal: {
     headline: (name, amount) => `${name} wants to save up ${amount}`,
-    answer: 'Answer',
+    answer: 'Approve',
     order: (name) => `Open ${name}'s goal`,
     asked: (amount, goal) => `You want to save up ${amount}: ${goal}`,
     approved: 'You can start saving for it.',
@@ -51,7 +51,7 @@ export const requestKinds: Record<RequestKind | 'unknown', KindWords> = {
   },
   withdraw: {
     headline: (name, amount) => `${name} asked for ${amount} from the piggy bank`,
-    answer: 'Answer',
+    answer: 'Approve',
     order: (name, amount) => `Free ${amount} of ${name}'s savings`,
     asked: (amount, goal) => `You asked to take out ${amount}: ${goal}`,
     approved: 'You can spend it now.',

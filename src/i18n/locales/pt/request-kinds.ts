@@ -24,7 +24,7 @@ export const requestKinds: typeof en.requestKinds = {
   },
   goal: {
     headline: (name, amount) => `${name} quer juntar ${amount}`,
-    answer: 'Responder',
+    answer: 'Aprovar',
     order: (name) => `Criar a meta de ${name}`,
     asked: (amount, goal) => `Você quer juntar ${amount}: ${goal}`,
     approved: 'Você já pode começar a juntar.',
@@ -38,7 +38,7 @@ export const requestKinds: typeof en.requestKinds = {
   },
   withdraw: {
     headline: (name, amount) => `${name} pediu ${amount} do cofrinho`,
-    answer: 'Responder',
+    answer: 'Aprovar',
     order: (name, amount) => `Liberar ${amount} do cofrinho de ${name}`,
     asked: (amount, goal) => `Você pediu para tirar ${amount}: ${goal}`,
     approved: 'Agora você pode gastar.',
