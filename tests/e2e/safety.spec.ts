@@ -146,7 +146,7 @@ test('a child of 13 brings a notice, and the account is renamed and then closed 
   await childs.sees('Hi, Caio José!');
   await phone.tap('Edit account');
   await phone.tap('Close account');
-  await phone.sees(/^R\$70\.00 goes back to you/);
+  await phone.sees(/^The balance goes back to you: R\$70\.00/);
   await phone.tap('Close account');
   await phone.confirm();
 

@@ -18,7 +18,7 @@ import { closeAndEraseMedia } from '../privacy-commands';
 import { CopyPanel } from './copy-panel';
 
 export function CloseScreen({ child }: { child: Child }): ReactNode {
-  const { children, privacy, purchases, common, format } = useTexts();
+  const { children, privacy, purchases, common, goals, format } = useTexts();
   const command = useCommand();
   const holdersOnly = useHoldersOnly(child);
   const [erases, setErases] = useState(true);
@@ -27,8 +27,11 @@ export function CloseScreen({ child }: { child: Child }): ReactNode {
   // The account can close and its erasure then fail, which leaves that to try again.
   const isClosed = child.status === 'closed';
   const title = isClosed ? children.closed : children.closeQuestion(child.firstName);
+  const amount = format.money(Math.abs(child.balanceCents));
   const consequence = child.balanceCents < 0 ? purchases.belowZero.closing : children.closeDetail;
-  const detail = isClosed ? children.closedDetail : consequence(format.money(Math.abs(child.balanceCents)));
+  const detail = isClosed
+    ? children.closedDetail
+    : consequence(child.savedCents > 0 ? goals.withPiggyBank(amount) : amount);
   const whatRemains = erases ? privacy.media.label : common.done;
 
   function close(): void {
