@@ -24,6 +24,7 @@ test('by pictures and sound alone, an early reader asks, hears the answer and ex
   await heard(phone).toBe('Brinquedo');
   await tapPicture(phone, 'send');
   await expect(picture(phone, 'waiting')).toBeVisible();
+  await heard(phone).toBe('Pronto! Agora é esperar a resposta.');
 
   const [request] = (await guardian.get('/requests')).requests;
   expect(request).toMatchObject({ amountCents: 2500, picture: 'toy', reason: 'Brinquedo' });

@@ -57,7 +57,8 @@ export function ExplanationForm({ entry, changing, about, lastStep, onQueued, ch
     if (oneTap) form.button.onPress();
   }
 
-  const send = <Button icon="send" label={words.send} {...form.button} />;
+  const onSend = form.picture || form.saysMore ? words.thanks : words.needsContent;
+  const send = <Button icon="send" label={words.send} says={onSend} {...form.button} />;
   return (
     <Page
       title={words.explain}

@@ -26,7 +26,7 @@ function GoalAmountScreen({
   kind: 'save' | 'withdraw';
   mostCents: number;
 }): ReactNode {
-  const { piggy, requests, format } = useTexts();
+  const { piggy, requests, outbox, format } = useTexts();
   const dispatch = usePhoneDispatch();
   const leave = useLeave();
   const { title, tooMuch } = piggy.amount[kind];
@@ -44,7 +44,7 @@ function GoalAmountScreen({
       {...(kind === 'save'
         ? { look: 'coin', icon: 'piggy', label: title }
         : { icon: 'send', label: requests.send })}
-      says={obstacle || undefined}
+      says={obstacle || (kind === 'save' ? piggy.says.saving(format.money(cents)) : outbox.says.asked)}
       {...form.button}
     />
   );

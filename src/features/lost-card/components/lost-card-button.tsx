@@ -55,6 +55,7 @@ export function LostCardButton({ child }: { child: Child }): ReactNode {
           <Button
             icon="ask"
             label={words.tell(guardian)}
+            says={t.outbox.says.asked}
             busy={task.busy}
             onPress={() => task.run(tell)}
             problem={task.problem}

@@ -26,13 +26,13 @@ import { gistOf } from '@/features/explanations/gist';
 import { SAVED_UP_FOR } from '@/features/explanations/offered-pictures';
 import { useMessageForm } from '@/features/explanations/use-message-form';
 import { enqueue } from '@/features/outbox/outbox.service';
-import { useLeave } from '@/hooks/go-back';
 import { useAmountRule } from '@/hooks/use-amount-rule';
 import { useSuggestedCents } from '@/hooks/use-suggested-cents';
 import { useTexts, type Texts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
 import { cancelRequest, selectShownRequest, selectWaitingCount, type ShownRequest } from '../shown-request';
+import { useShowRequest } from '../use-show-request';
 
 import { AmountChooser } from './amount-chooser';
 
@@ -64,7 +64,7 @@ export function AskScreen({ child, kind = 'money' }: { child: Child; kind?: keyo
   const suggestedCents = useSuggestedCents();
   const waiting =
     usePhoneState((state) => selectWaitingCount(state, kind)) - Number(replaced?.standing === 'queued');
-  const showRequest = useLeave((id: string) => router.replace(`/request/${id}`));
+  const showRequest = useShowRequest();
   const amount = useAmountRule({
     missing: words.needsAmount,
     tooMuch: words.aboveCeiling(t.format.roundMoney(MAX_AMOUNT_CENTS)),

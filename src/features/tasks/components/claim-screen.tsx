@@ -1,5 +1,5 @@
 import { saoPauloDate, type Child } from '@pataca/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 
@@ -16,7 +16,8 @@ import { AttachmentComposer } from '@/features/explanations/components/attachmen
 import { useMessageForm } from '@/features/explanations/use-message-form';
 import { GuardianReply } from '@/features/requests/components/guardian-reply';
 import { cancelRequest, selectShownRequest } from '@/features/requests/shown-request';
-import { goBack, useLeave } from '@/hooks/go-back';
+import { useShowRequest } from '@/features/requests/use-show-request';
+import { goBack } from '@/hooks/go-back';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
@@ -34,7 +35,7 @@ export function ClaimScreen({ child }: { child: Child }): ReactNode {
   const [replaced] = useState(usePhoneState((state) => selectShownRequest(state, mend)));
   const { task, standing, claim } = useTodaysTasks(child).find((each) => each.task.id === taskId) ?? {};
   const [claimedHere, setClaimedHere] = useState(false);
-  const showClaim = useLeave((id: string) => router.replace(`/request/${id}`));
+  const showClaim = useShowRequest();
   const form = useMessageForm({
     name: ['task', taskId, mend].join(' '),
     // With a picture, the form asks for nothing more.

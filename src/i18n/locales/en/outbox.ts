@@ -32,6 +32,7 @@ export const outbox = {
   },
   mend: 'Change and send',
   says: {
+    asked: 'All done! Now wait for the answer.',
     mend: 'Tap the pencil to change it and send it again.',
     binOrKeep: 'For yes, tap the bin. For no, tap just under it.',
   },

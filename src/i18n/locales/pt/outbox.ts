@@ -29,6 +29,7 @@ export const outbox: typeof en.outbox = {
   },
   mend: 'Mudar e enviar',
   says: {
+    asked: 'Pronto! Agora é esperar a resposta.',
     mend: 'Toque no lápis para mudar e enviar de novo.',
     binOrKeep: 'Se sim, toque na lixeira. Se não, toque logo embaixo dela.',
   },
