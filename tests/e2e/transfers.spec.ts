@@ -50,7 +50,7 @@ test('check 6: Confirm is disabled at zero and at R$10,000.01, and says why', as
   await phone.keys('0');
   await expect(phone.button('Confirm')).toBeEnabled();
   await phone.setOffline(true);
-  await phone.sees("You're offline. This needs a connection.");
+  await phone.sees("This needs a connection to Pataca. We're trying again.");
   await expect(phone.button('Confirm')).toBeDisabled();
 });
 

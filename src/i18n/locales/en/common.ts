@@ -51,7 +51,7 @@ export const common = {
   offline: "You're offline",
   lastUpdated: (when: string): string => `Last updated ${when}`,
   offlineSince: (when: string): string => `Offline · Last updated ${when}`,
-  needsConnection: "You're offline. This needs a connection.",
+  needsConnection: "This needs a connection to Pataca. We're trying again.",
   tabs: {
     home: 'Home',
     statement: 'Statement',

@@ -14,7 +14,7 @@ export const common: typeof en.common = {
   offline: 'Sem conexão',
   lastUpdated: (when) => `Última atualização ${when}`,
   offlineSince: (when) => `Sem conexão · Última atualização ${when}`,
-  needsConnection: 'Você está sem conexão. Conecte-se para continuar.',
+  needsConnection: 'Sem conexão com o Pataca. Estamos tentando de novo.',
   tabs: {
     home: 'Início',
     statement: 'Extrato',
