@@ -36,14 +36,14 @@ export const goals: typeof en.goals = {
     open: 'Criar meta',
     mayCorrect: 'Você pode corrigir o nome e o valor. Nenhum dinheiro sai agora.',
   },
-  fromAllowance: { title: 'Da mesada', detail: 'Uma parte de cada uma pode entrar sozinha' },
+  fromAllowance: { title: 'Da mesada', detail: 'Guarde uma parte automaticamente' },
   bonus: {
     title: 'Prêmio mensal',
     none: 'Nenhum',
     rate: (percent) => `${percent}% ao mês`,
-    invitation: 'Incentive a guardar: todo dia 1º, a meta rende um pouco, pago com o seu saldo no banco.',
+    invitation: 'Incentive a guardar: todo dia 1º, a meta ganha um prêmio, que sai do seu saldo no banco.',
     example: (bonus, held) =>
-      `No dia 1º, uma meta com ${held} ganha ${bonus} do saldo no banco. O prêmio para quando ela é alcançada.`,
+      `No dia 1º, uma meta com ${held} ganha ${bonus}, do seu saldo no banco. Isso se repete até ela ficar completa.`,
     next: (amount, date) => `${amount} em ${date}, pelo que tem hoje`,
     paidBy: (payer) => `Quem paga é ${payer}`,
     unpaid: (amount, date) => `O prêmio de ${amount}, de ${date}, ainda não foi pago.`,
