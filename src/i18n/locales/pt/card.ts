@@ -24,7 +24,7 @@ export const card: typeof en.card = {
   endingIn: (last4) => `final ${last4}`,
   forGuardian: {
     none: 'O cartão usa só o dinheiro da criança, e só onde você permitir.',
-    requested: 'O cartão está sendo produzido. Você poderá ativá-lo depois da emissão.',
+    requested: 'O cartão está sendo feito. Você ativa quando ele chegar.',
     issued: 'O cartão está a caminho. Ative quando ele chegar.',
     blocked: 'Todas as compras são recusadas até você desbloquear o cartão.',
     cancelled: 'Este cartão não funciona mais. O saldo está seguro, e você pode pedir outro.',
