@@ -49,7 +49,13 @@ export function PictureTile({
       {...touchable}
     >
       <Drawing name={name} size={size} />
-      <AppText kind="smallStrong" ink={chosen ? 'accent' : 'text'} centred maxFontSizeMultiplier={1.5}>
+      <AppText
+        kind="smallStrong"
+        ink={chosen ? 'accent' : 'text'}
+        centred
+        maxFontSizeMultiplier={1.5}
+        style={caption.includes(' ') && styles.phrase}
+      >
         {caption}
       </AppText>
     </Touchable>
@@ -103,6 +109,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: corners.hero,
   },
+  // A single word can't wrap, so it keeps the tile's whole width.
+  phrase: { paddingHorizontal: gaps.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -gaps.xs },
   cell: { padding: gaps.xs },
 });

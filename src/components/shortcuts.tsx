@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: gaps.xs,
+    paddingHorizontal: gaps.xs,
     paddingVertical: gaps.lg,
     borderRadius: corners.card,
   },
