@@ -137,6 +137,13 @@ test('a guardian opens a goal with a bonus, moves money, edits it and closes it'
   phones,
 }) => {
   const { guardian, child } = await newFamily(server, { childCents: 5000 });
+  await guardian.post('/allowances', {
+    id: newId(),
+    childId: child.id,
+    amountCents: 2000,
+    every: 'week',
+    day: 1,
+  });
   const phone = await phones.guardian(guardian, { path: `/child/${child.id}` });
   const confirm = (button) => phone.tap(button).then(phone.confirm);
   await phone.tap('Piggy bank');
@@ -155,6 +162,9 @@ test('a guardian opens a goal with a bonus, moves money, edits it and closes it'
   await phone.field('Take out').fill('5');
   await confirm('Take out');
   await phone.sees(/^5% a month · R\$2\.00 on /);
+  await phone.tap(/^From the allowance/);
+  await phone.sees('Save a part');
+  await phone.tap('Back');
 
   await phone.tap('Edit goal');
   await phone.field('Target').fill('39');
