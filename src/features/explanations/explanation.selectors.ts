@@ -38,6 +38,11 @@ export function explanationOf({ id, justification }: Entry, queue: QueuedItem[])
   return { standing: refusal ? 'unsent' : 'queued', said, queuedId: queued.id };
 }
 
+/** An explanation is news again each time that the child changes it. A decline's key is its entry's id. */
+export function explanationKey({ refId, justification }: Entry): string | undefined {
+  return justification ? `${refId} ${justification.updatedAt}` : undefined;
+}
+
 /** The entries about which the child has done their part, though the phone's copy doesn't show it yet. */
 export const selectEntriesBeingExplained = createSelector(selectQueue, (queue) =>
   queue.flatMap((item) => {

@@ -1,13 +1,12 @@
 import { shopKey, type Entry } from '@pataca/domain';
 import { subDays } from 'date-fns/subDays';
 
-import { explanationOf } from '@/features/explanations/explanation.selectors';
+import { explanationKey, explanationOf } from '@/features/explanations/explanation.selectors';
 import { gistOf } from '@/features/explanations/gist';
 import { selectShownRequests } from '@/features/requests/shown-request';
 import { describeEntry } from '@/features/statement/describe-entry';
 import { isMainEntry } from '@/features/statement/purchase-steps';
 import { isRetriable, retryOutlook } from '@/features/statement/retry-outlook';
-import { explanationKey } from '@/features/statement/use-seen';
 import { selectEntries, selectOpenChildren } from '@/store/family.selectors';
 import { selectIsSeen } from '@/store/seen.slice';
 

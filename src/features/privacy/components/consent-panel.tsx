@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/app-text';
 import { WhatIsKept } from '@/features/children/components/what-is-kept';
 import { useCommand } from '@/features/commands/use-command';
-import { useSeen } from '@/features/statement/use-seen';
 import { OnlineButton } from '@/features/sync/components/online-button';
+import { useSeen } from '@/hooks/use-seen';
 import { useTexts } from '@/i18n/use-texts';
 
 import { giveConsent } from '../privacy-commands';

@@ -20,10 +20,10 @@ import { SavingRemedy, savingRemedyOf } from '@/features/statement/components/sa
 import type { Decline } from '@/features/statement/retry-outlook';
 import { shopTitle } from '@/features/statement/shop-title';
 import { useRetryOutlook } from '@/features/statement/use-retry-outlook';
-import { useSeen } from '@/features/statement/use-seen';
 import { goBack } from '@/hooks/go-back';
 import { useIsLookedAt } from '@/hooks/use-is-looked-at';
 import { useReadAloud } from '@/hooks/use-read-aloud';
+import { useSeen } from '@/hooks/use-seen';
 import { useTexts } from '@/i18n/use-texts';
 
 import { minutesLeftOf, tillStory } from '../till-story';

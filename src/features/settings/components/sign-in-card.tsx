@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { Panel } from '@/components/layout';
 import { ListItem } from '@/components/list-item';
 import { useCommand } from '@/features/commands/use-command';
-import { useSeen } from '@/features/statement/use-seen';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useNow } from '@/hooks/use-now';
+import { useSeen } from '@/hooks/use-seen';
 import { useTexts } from '@/i18n/use-texts';
 
 import { endSignIn } from '../sign-ins';

@@ -10,15 +10,16 @@ import { Pill } from '@/components/pill';
 import { Spotlight } from '@/components/spotlight';
 import { RepeatTransfer } from '@/features/allowances/components/repeat-transfer';
 import { ExplanationSection } from '@/features/explanations/components/explanation-section';
+import { explanationKey } from '@/features/explanations/explanation.selectors';
 import { EntryShop } from '@/features/shops/components/entry-shop';
 import { CoverDebt } from '@/features/transfers/components/cover-debt';
 import { ShareReceipt } from '@/features/transfers/components/share-receipt';
+import { useSeen } from '@/hooks/use-seen';
 import { useTexts } from '@/i18n/use-texts';
 
 import { describeDecline } from '../describe-decline';
 import { isMainEntry, showsExplanation, stepOf } from '../purchase-steps';
 import { useEntryWords } from '../use-entry-words';
-import { explanationKey, useSeen } from '../use-seen';
 
 import { DeclineRemedy } from './decline-remedy';
 import { DisputeState } from './dispute-state';
