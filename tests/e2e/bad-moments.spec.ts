@@ -80,7 +80,7 @@ test('a request cancelled while the guardian is at the PIN shows as cancelled, a
   await childs.sees('No movements yet');
   await guardian.post(`/requests/${other.request.id}/decision`, { decision: 'decline' });
   await childs.open('Home, 1');
-  await childs.tap('Not this time New');
+  await childs.tap('Livro. Not this time.');
   await childs.tap('Done');
   await expect(childs.tab('Home')).toHaveAccessibleName('Home');
 });

@@ -125,7 +125,7 @@ test('a card is requested, issued, activated into Restrictions, lost and request
 
   await phone.toggle('Toys and games').click();
   await phone.confirm();
-  await childs.sees('Toy');
+  await expect(childs.page.getByRole('img', { name: /^Toy\./ })).toBeVisible();
   await phone.tap('Back');
   await phone.tap('Report lost');
   await phone.tap("It's gone: cancel it");

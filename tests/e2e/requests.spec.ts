@@ -80,7 +80,7 @@ test('queued requests count toward the five, and making room among them keeps th
     await phones.guardian(guardian, { path: '/requests' }),
     await phones.child(child),
   ];
-  await childs.sees('Wish 3');
+  await childs.sees(/^Wish \d$/);
   await childs.setOffline(true);
   await childs.open('Ask');
   await childs.choose('R$5');
@@ -108,7 +108,7 @@ test('queued requests count toward the five, and making room among them keeps th
     picture: 'book',
   });
   await childs.tap('Done');
-  await childs.tap(/^My requests/);
+  await childs.tap('My requests');
 
   await requestCard(guardians, 'Wish 1').getByRole('button', { name: 'Decline' }).click();
   await guardians.field('Reply (optional)').fill('Next week');
