@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     paddingRight: gaps.sm,
     borderRadius: corners.hero,
   },
-  count: { position: 'absolute', top: -gaps.xs, right: -gaps.sm },
+  count: { position: 'absolute', bottom: -gaps.xs, right: -gaps.sm },
 });

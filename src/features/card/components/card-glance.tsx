@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
     paddingVertical: gaps.xs,
-    paddingHorizontal: gaps.sm,
+    paddingHorizontal: 0,
     borderRadius: corners.hero,
   },
   place: {

@@ -27,7 +27,7 @@ export function ChildHero({ child }: { child: Child }): ReactNode {
   return (
     <Column testID="balance" style={[styles.hero, { backgroundColor: avatarPaints[child.avatarColor].fill }]}>
       <Sayable says={[`${label}: ${format.money(shownCents)}`, child.savedCents > 0 && saved]}>
-        <Row spread gap="sm">
+        <Row spread gap="sm" style={styles.head}>
           <AppText kind="strong" style={styles.ink}>
             {label}
           </AppText>
@@ -57,5 +57,7 @@ export function ChildHero({ child }: { child: Child }): ReactNode {
 const styles = StyleSheet.create({
   hero: { paddingVertical: gaps.md, paddingHorizontal: gaps.lg, borderRadius: corners.hero + gaps.xs },
   animal: { position: 'absolute', top: gaps.lg, right: gaps.lg, pointerEvents: 'none' },
+  // Savings that don't fit beside the label go above it, never between it and its amount.
+  head: { flexWrap: 'wrap-reverse' },
   ink: { color: ON_PAINT },
 });

@@ -3,10 +3,10 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { Panel } from '@/components/layout';
+import { IconTile } from '@/components/icon-tile';
+import { Column, Panel, Row } from '@/components/layout';
 import { ListItem } from '@/components/list-item';
 import { Section } from '@/components/section';
-import { Spotlight } from '@/components/spotlight';
 import { AwaitingSync } from '@/features/sync/components/awaiting-sync';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { useNow } from '@/hooks/use-now';
@@ -33,8 +33,6 @@ export function LatestEntries({ accounts, count }: { accounts: Child[]; count: n
   const loaded = usePhoneState((state) =>
     accounts.every(({ id }) => selectCompleteFrom(state, id, 'all') !== undefined),
   );
-  const emblem = { icon: 'statement', ink: 'accent' } as const;
-  const empty = { title: t.statement.empty.all, detail: t.statement.emptyDetail };
 
   return (
     <Section title={t.home.latest}>
@@ -49,7 +47,12 @@ export function LatestEntries({ accounts, count }: { accounts: Child[]; count: n
       {!loaded && <AwaitingSync />}
       {loaded && entries.length === 0 && (
         <Panel>
-          {forChild ? <Spotlight {...emblem} {...empty} /> : <ListItem emblem={emblem} {...empty} />}
+          <Row>
+            <IconTile icon="statement" ink="accent" size={forChild ? 88 : undefined} />
+            <Column grow>
+              <ListItem title={t.statement.empty.all} detail={t.statement.emptyDetail} />
+            </Column>
+          </Row>
         </Panel>
       )}
     </Section>
