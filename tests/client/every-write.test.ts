@@ -7,7 +7,18 @@ import { newFamily, times } from '../support/api';
 import { serverForFile } from '../support/servers';
 import { FAULTS, sceneFor } from '../support/write-faults';
 
-/** docs/app.md describes a row. */
+/**
+ * A row's functions get `{ server, guardian, child, app }` and whatever its `prepare` returned.
+ * - `says`: the command's label in English, for a child named Luna.
+ * - `call`: the method of the API client whose call goes wrong.
+ * - `command`: gives the command.
+ * - `onServer`: whether, or how many times, it took effect.
+ * - `role`, `family`, `prepare`: optionally who holds the phone, options for the family, and more setting up.
+ * - `unsureAfterRestart`: marks a result that the app cannot look up.
+ *
+ * A write that is no command gives `act` (what the user does), `told` (done, not done or unsure),
+ * `background` (the watchers to run) and `afterRestart` (what the user does on coming back).
+ */
 const ROWS = Object.values(import.meta.glob('./writes/*.ts', { eager: true, import: 'default' })).flat();
 
 const server = serverForFile();
