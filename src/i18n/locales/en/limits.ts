@@ -7,7 +7,7 @@ export const limits = {
   allSpending: 'All spending',
   set: 'Set a limit',
   setOverall: 'Set an overall limit',
-  anyPeriod: 'For a purchase, a day, a week or a month',
+  anyPeriod: 'Per purchase, day, week or month',
   limitsOf: (what: string): string => `Limits: ${what}`,
   periods: { purchase: 'Each', day: 'Day', week: 'Week', month: 'Month' },
   per: { purchase: 'per purchase', day: 'per day', week: 'per week', month: 'per month' },

@@ -36,7 +36,7 @@ export const privacy = {
   everything: {
     label: 'Erase everything',
     detail:
-      'The name, the birth date and all that anyone wrote or recorded go, and the account leaves the app. Amounts, times and shops stay with the bank.',
+      'This erases the name, the birth date and everything written or recorded, and the account leaves the app. Amounts, times and shops stay with the bank.',
     order: (name: string): string => `Erase all of ${name}'s data`,
   },
   closeAndErase: (name: string): string => `Close ${name}'s account and erase the voice clips and photos`,
