@@ -21,7 +21,7 @@ interface ServerOptions extends HandedIn {
   secrets: PartnerSecrets;
   host: string;
   port: number;
-  /** By default, one proxy on a loopback or private address. */
+  /** If unset, a single proxy is trusted, provided that its address is private or loopback. */
   trustedProxies?: number;
   /** Lets an entry point put routes of its own in front of the API. */
   wrap?: (api: RequestListener) => RequestListener;

@@ -43,7 +43,7 @@ test('closing takes the shortfall from the holder, or changes nothing if they la
   expect(await holder.guardian.balance()).toBe(1);
 });
 
-test('a closed account that is charged takes at most its debt, and passes on only what a credit leaves over', async () => {
+test('a closed account accepts no more than it owes, and a credit pays the debt before the holder', async () => {
   const holder = await newCardHolder(server, { bankCents: 10_000 });
   const balances = async () => [await holder.balance(), await holder.guardian.balance()];
   await close(holder);

@@ -118,7 +118,7 @@ test('catching up waits for a job that another job wakes', async () => {
   expect(steps).toEqual(['woken', 'waking', 'woken']);
 });
 
-test('a push token belongs to one sign-in, however many claim it at once, and can be withdrawn', async () => {
+test('only one sign-in keeps a push token that several claim at once, and it can be withdrawn', async () => {
   const phones = await times(4, async () => (await newFamily(server)).child);
   const pushToken = 'ç'.repeat(4096);
   const owners = async () => (await read(Sessions.all({ pushToken }))).map(({ childId }) => childId);

@@ -29,7 +29,7 @@ test.each([
   ['no card', undefined],
   ['an unknown card', newId()],
 ])(
-  'one that names %s is 404 for a minute from its first delivery, and is then remembered',
+  'one that names %s gets 404 at first, and is remembered when retried a minute later',
   async (_what, cardId) => {
     const purchase = (await newCardHolder()).purchase(2000);
     const reversal = reversalOf(purchase, { cardId });

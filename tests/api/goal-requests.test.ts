@@ -9,7 +9,7 @@ const server = serverForFile();
 
 const WISH = { amountCents: 30_000, reason: 'Bici', picture: 'bicycle' };
 
-test("an approved wish opens a goal with the request's id, picture and photo, and moves no money", async () => {
+test('an approved wish becomes a goal, keeps its id, picture and photo, and moves no money', async () => {
   const { child, ask, approve, addGoal } = await newSaver(server);
   const { path: photoPath } = await child.upload(await smallJpeg());
   const { request } = await ask('goal', { ...WISH, photoPath });
@@ -40,7 +40,7 @@ test('a wish needs a name, an id of its own and room for another goal', async ()
   expect([(await approve(request)).outcome, await statusOf(request)]).toEqual(['too_many', 'pending']);
 });
 
-test("a save is approved at once and once only, and shows in the goal's moves and in no list", async () => {
+test("a save is approved at once and once only, and is listed as a goal's move but never as a request", async () => {
   const { guardian, child, ask, addGoal } = await newSaver(server);
   const { id: goalId } = await addGoal();
   const save = { id: newId(), goalId, amountCents: 500 };

@@ -138,7 +138,7 @@ test('closing a goal frees its money, cancels its requests and ends its bonus, a
   expect((await move(goal, 1)).outcome).toBe('not_found');
 });
 
-test('closing the account returns its savings too, and ends its goals, allowances and tasks', async () => {
+test('closing gives savings back as well, and leaves no goal, allowance or task running', async () => {
   const { guardian, child, addAllowance, addGoal, addTask, move, goTo } = await newSaver(server, {
     on: '2027-01-29',
   });

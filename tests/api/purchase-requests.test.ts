@@ -116,7 +116,7 @@ test('with a short bank balance the request stays pending, with no pass and no r
   });
 });
 
-test('a request that nobody answers in 24 hours is cancelled, and the phones hear of it', async () => {
+test('an unanswered request is cancelled after 24 hours, and the phones hear of it', async () => {
   const { child, decline, visit, askFor, approve } = await newDeclinedChild(server);
   const other = await visit(100);
   server.clock.advanceMinutes(23 * 60);

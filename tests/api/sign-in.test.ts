@@ -142,7 +142,7 @@ test("a guardian's token lapses after 30 days unused, and a child's does not", a
   expect((await child.get('/me')).http).toBe(200);
 });
 
-test('five wrong PINs in a row end the sign-in, and a right one starts the count over', async () => {
+test('the fifth wrong PIN running signs the guardian out, and a right one starts the count over', async () => {
   const { guardian, child } = await newFamily(server);
   const restrict = (who) => who.put('/restrictions', { childId: child.id });
   const guesser = guardian.with({ pinHash: newPinHash() });

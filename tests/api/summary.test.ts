@@ -5,7 +5,7 @@ import { serverForFile } from '../support/servers';
 
 const server = serverForFile();
 
-test('a toy bought in September and refunded in October leaves each month adding up by itself', async () => {
+test('a refund in the month after its purchase leaves each month adding up by itself', async () => {
   const family = await newSaver(server, { on: '2027-09-20', childCents: 20_000 });
   const { child, addGoal, addTask, ask, approve, authorise, credit, move, goTo } = family;
   const midnight = (date) => instantOf(`${date} 00:00`).toISOString();

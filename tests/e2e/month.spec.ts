@@ -4,7 +4,7 @@ import { heard, WITHOUT_WORDS } from '../support/early-reader';
 import { test } from '../support/phones';
 import { instantOf, newSaver } from '../support/saver';
 
-test("a toy bought in September and refunded in October reads truly in both of São Paulo's months", async ({
+test("a purchase and its refund in the following month read truly in both of São Paulo's months", async ({
   server,
   phones,
 }) => {

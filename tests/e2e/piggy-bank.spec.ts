@@ -113,7 +113,7 @@ test("a declined request becomes a wish, and its photo becomes the goal's pictur
   await expect(goalOn(phone)).toHaveText('R$7.25of R$80');
 });
 
-test('a decline for funds says when the rest is saved, and otherwise offers to save up', async ({
+test('a child who is short at the till is pointed to their savings, or offered to save up', async ({
   server,
   phones,
 }) => {

@@ -50,7 +50,7 @@ test('a search finds old purchases, ignores a late reply, and says how far it go
   await phone.sees('Nothing found');
 });
 
-test("the balance and the filters stay in reach, and a bar of the month's chart opens its purchases", async ({
+test("scrolling keeps the balance and filters in view, and tapping a chart's bar lists that category", async ({
   server,
   phones,
 }) => {

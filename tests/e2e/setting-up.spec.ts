@@ -63,7 +63,7 @@ test('a guardian signs in by e-mailed code, past slips with the code, the passwo
   await phone.sees('R$1,000.00');
 });
 
-test('check 1: a child of 9 is added with R$0.00, and a pairing code is shown', async ({
+test('check 1: adding a child of 9 opens an empty account and gives a pairing code', async ({
   server,
   phones,
 }) => {

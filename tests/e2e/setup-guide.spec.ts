@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import { caller, newFamily, newPinHash } from '../support/api';
 import { test } from '../support/phones';
 
-test("a new child's tile leads through what is left, and one confirmation sets the suggested places and limits", async ({
+test("a new child's tile lists the steps to set up, and one confirmation sets the suggested places and limits", async ({
   server,
   phones,
 }) => {
