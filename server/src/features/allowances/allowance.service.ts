@@ -1,6 +1,6 @@
 import type { AllowanceEditInput, AllowanceInput, Child } from '@pataca/domain';
 
-import { changeChild, changeOnce, changeSettings } from '../../core/change-settings';
+import { changeChild, changeOnce, changeOpenChild } from '../../core/change-child';
 import type { Core } from '../../core/core';
 import type { Caller } from '../../core/families/access';
 import type { Query } from '../../platform/database/query';
@@ -26,7 +26,7 @@ export class AllowanceService {
   }
 
   edit(caller: Caller, id: string, edits: AllowanceEditInput): Promise<Child> {
-    return changeSettings(this.core, caller, childOfAllowance(id), async (account, booking) => {
+    return changeOpenChild(this.core, caller, childOfAllowance(id), async (account, booking) => {
       const order = found(await booking.read(runningOrder(booking, { id, origin })));
       if (order.row.guardianId !== caller.guardianId)
         throw new Refusal('forbidden', 'Only the guardian who pays an allowance may change it');

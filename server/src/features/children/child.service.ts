@@ -8,7 +8,7 @@ import {
   type PairingCode,
 } from '@pataca/domain';
 
-import { changeSettings } from '../../core/change-settings';
+import { changeOpenChild } from '../../core/change-child';
 import type { Core } from '../../core/core';
 import type { Caller } from '../../core/families/access';
 import { Children } from '../../core/families/child.model';
@@ -109,7 +109,7 @@ export class ChildService {
   }
 
   edit(caller: Caller, childId: string, { nickname, consent, ...edits }: ChildEditInput): Promise<Child> {
-    return changeSettings(this.core, caller, childId, (account, booking) => {
+    return changeOpenChild(this.core, caller, childId, (account, booking) => {
       if (edits.birthDate && !canCorrectBirthDate(edits.birthDate, account.child.createdAt, booking.now))
         throw new Refusal('age_out_of_range');
       account.change(edits);

@@ -1,6 +1,6 @@
 import type { Child, GoalEditInput, GoalInput, GoalMoveInput, GoalMovePage, PageQuery } from '@pataca/domain';
 
-import { changeChild, changeOnce, changeSettings } from '../../core/change-settings';
+import { changeChild, changeOnce, changeOpenChild } from '../../core/change-child';
 import type { Core } from '../../core/core';
 import type { Caller } from '../../core/families/access';
 import type { ChildAccount } from '../../core/ledger/child-account';
@@ -32,7 +32,7 @@ export class GoalService {
   }
 
   edit(caller: Caller, id: string, edits: GoalEditInput): Promise<Child> {
-    return changeSettings(this.core, caller, childOfGoal(id), (account) =>
+    return changeOpenChild(this.core, caller, childOfGoal(id), (account) =>
       editGoal(account, caller.guardianId, id, edits),
     );
   }

@@ -8,7 +8,7 @@ import {
 } from '@pataca/domain';
 
 import { route } from '../../core/callers/route';
-import { changeSettings } from '../../core/change-settings';
+import { changeOpenChild } from '../../core/change-child';
 import type { Core } from '../../core/core';
 import type { Caller } from '../../core/families/access';
 import type { ChildAccount } from '../../core/ledger/child-account';
@@ -33,7 +33,7 @@ export async function applyRestrictions(account: ChildAccount, input: Restrictio
 
 export function restrictions(core: Core): { restrict: Restrict } {
   const restrict: Restrict = (caller, input) =>
-    changeSettings(core, caller, input.childId, (account) => applyRestrictions(account, input));
+    changeOpenChild(core, caller, input.childId, (account) => applyRestrictions(account, input));
 
   core.routes.push(
     route('put', '/restrictions', 'confirmedGuardian', async ({ caller, body }) => ({

@@ -1,7 +1,7 @@
 import { shopRuleInput, type Child, type Shop, type ShopRuleInput } from '@pataca/domain';
 
 import { route } from '../../core/callers/route';
-import { changeSettings } from '../../core/change-settings';
+import { changeOpenChild } from '../../core/change-child';
 import type { Core } from '../../core/core';
 import type { Caller } from '../../core/families/access';
 import { childData } from '../../core/families/child-data';
@@ -20,7 +20,7 @@ function shopView({ id, name, country, rule, tills }: ShopRecord): Shop {
 
 export function shops(core: Core): { setRule: SetRule } {
   const setRule: SetRule = (caller, { childId, entryId, shopId, rule, rulesRevision }) =>
-    changeSettings(core, caller, childId, async (account) => {
+    changeOpenChild(core, caller, childId, async (account) => {
       if (entryId) await ruleShopOfPurchase(account, await purchaseOfEntry(account, entryId), rule);
       else await ruleListedShop(account, found(shopId), rule);
       account.reviseRules({ rulesRevision });

@@ -1,6 +1,6 @@
 import { MAX_TASKS, saoPauloDate, type Child, type TaskEditInput, type TaskInput } from '@pataca/domain';
 
-import { changeChild, changeOnce, changeSettings } from '../../core/change-settings';
+import { changeChild, changeOnce, changeOpenChild } from '../../core/change-child';
 import type { Core } from '../../core/core';
 import type { Caller } from '../../core/families/access';
 import type { Query } from '../../platform/database/query';
@@ -33,7 +33,7 @@ export class TaskService {
 
   /** A claim that is pending keeps the reward that it was made for. */
   edit(caller: Caller, id: string, edits: TaskEditInput): Promise<Child> {
-    return changeSettings(this.core, caller, childOfTask(id), async (_account, booking) => {
+    return changeOpenChild(this.core, caller, childOfTask(id), async (_account, booking) => {
       if ((await booking.read(Tasks.value('status', { id }))) !== 'open') throw new Refusal('not_found');
       booking.update(Tasks, { id }, edits);
     });

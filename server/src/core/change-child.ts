@@ -27,7 +27,7 @@ export async function changeChild(
 }
 
 /** The usual shape of a guardian's call: change something of an open account, and answer with the child. */
-export function changeSettings(
+export function changeOpenChild(
   core: Core,
   caller: Caller,
   childId: Operand<string>,
