@@ -1,7 +1,7 @@
 import { setInterval as every } from 'node:timers/promises';
 
 import type { CardOrder } from '@pataca/domain';
-import { randomCode } from '@pataca/server/platform/digest';
+import { randomCode } from '@pataca/server/platform/random-code';
 
 import type { Partners } from './partners';
 

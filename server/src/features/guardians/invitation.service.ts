@@ -13,7 +13,8 @@ import type { Core } from '../../core/core';
 import type { Caller } from '../../core/families/access';
 import { Guardianships } from '../../core/families/guardianship.model';
 import type { ChildAccount } from '../../core/ledger/child-account';
-import { digestOf, randomCode } from '../../platform/digest';
+import { digestOf } from '../../platform/digest';
+import { randomCode } from '../../platform/random-code';
 import { Refusal } from '../../platform/refusal';
 
 import { Invitations } from './invitation.model';

@@ -11,7 +11,8 @@ import { Children } from '../../core/families/child.model';
 import type { ChildAccount } from '../../core/ledger/child-account';
 import { Sessions } from '../../core/sessions/session.model';
 import type { Query } from '../../platform/database/query';
-import { digestOf, randomCode } from '../../platform/digest';
+import { digestOf } from '../../platform/digest';
+import { randomCode } from '../../platform/random-code';
 import { found, Refusal } from '../../platform/refusal';
 
 import { PairingCodes, type PairingCodeRecord } from './pairing-code.model';

@@ -14,7 +14,8 @@ import type { GuardianAccount } from '../../core/ledger/guardian-account';
 import { mailGuardian } from '../../core/ledger/mail';
 import { endSessions, openSession } from '../../core/sessions/session-changes';
 import { Sessions, type SessionRecord } from '../../core/sessions/session.model';
-import { digestOf, randomCode } from '../../platform/digest';
+import { digestOf } from '../../platform/digest';
+import { randomCode } from '../../platform/random-code';
 import { Refusal } from '../../platform/refusal';
 
 import { hashPassword, passwordMatches } from './passwords';
