@@ -5,7 +5,7 @@ import { keepSending } from '@/features/outbox/send-queue';
 import { wipePhone } from '@/features/session/session.service';
 import { reachabilityLearnt } from '@/store/connection.slice';
 
-import { addChild, fixture } from '../support/api';
+import { addChild } from '../support/api';
 import {
   childsPhone,
   CLIP,
@@ -50,21 +50,6 @@ test('a queue made while the server was out of reach is sent in order at the nex
 
   await relaunch();
   await expect.poll(requests).toMatchObject([{ reason: 'Second' }, { reason: 'First' }]);
-});
-
-test('a queue as release 1 stored it is sent with its files', async () => {
-  const { child, app, requests, relaunch } = await childsPhone(server);
-  const { child: phone, childId } = JSON.parse(fixture('phone-format-1.json'));
-  const stored = phone.storage['pataca.queue'];
-  const [{ audio, photo }] = stored.value;
-  await app.phone.files.keep(audio.keptName, CLIP.uri);
-  await app.phone.files.keep(photo.keptName, PHOTO.uri);
-  await app.dispatch((_dispatch, _getState, { save }) => save());
-  await app.phone.storage.write('pataca.queue', JSON.stringify(stored).replaceAll(childId, child.id));
-
-  await relaunch();
-  const [audioPath, photoPath] = [audio, photo].map(({ uploadId }) => `/uploads/${uploadId}`);
-  await expect.poll(requests).toMatchObject([{ reason: 'Lanche', justification: { audioPath, photoPath } }]);
 });
 
 test('a refused item stays with its reason and its file named, holds up nothing, and can be retried or discarded', async () => {

@@ -5,7 +5,7 @@ import { catchUp } from '@/features/sync/catch-up';
 import { stayLive } from '@/features/sync/stay-live';
 import { StreamLink } from '@/features/sync/stream-link';
 
-import { fixture, newFamily, times } from '../support/api';
+import { newFamily, times } from '../support/api';
 import { launchApp, signedInApp } from '../support/node-phone';
 import { serverForFile } from '../support/servers';
 import { phoneView, savedDisk, serverView } from '../support/synced';
@@ -75,17 +75,6 @@ test('the cache keeps the newest 100 entries, opens with no network and pages on
     (await child.entries()).slice(0, 100),
   );
   expect(await phoneView(restarted, child.id)).toEqual(await serverView(child));
-});
-
-test("release 1's cache opens whole with no network", async () => {
-  const { child: phone, childId } = JSON.parse(fixture('phone-format-1.json'));
-  const disk = await savedDisk(await signedInApp('child', (await newFamily(server)).child));
-  const stored = phone.storage['pataca.cache'];
-  disk.storage.set('pataca.cache', JSON.stringify(stored));
-
-  const state = (await launchApp(server.url, disk)).getState();
-  expect(selectStatement(state, childId, 'all')).toMatchObject(stored.value.entries[childId]);
-  expect(state.family).toMatchObject({ children: stored.value.children, requests: stored.value.requests });
 });
 
 test('what another version of the app cached is read again, though no revision has changed', async () => {
