@@ -58,6 +58,7 @@ test('unpairing the child who is in leads to who is there, where the sibling sti
 
   await tablet.sees('Luna');
   await tablet.sees('Your guardian unpaired you from this device.');
+  await tablet.sees('Ask your family what happened. Coming back takes a new code.');
   await expect(tablet.button('Luna')).toBeHidden();
   await tablet.tap('Téo');
   await tablet.keys('1357');

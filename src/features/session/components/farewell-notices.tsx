@@ -21,6 +21,8 @@ function FarewellNotice(): ReactNode {
 
   const { cause, role, name } = farewell;
   const dismiss = (): void => void dispatch(setFarewell(null)).catch(reportCrash);
+  // Closing an account unpairs its devices too, and then the money is gone.
+  const mayBeClosed = role === 'child' && cause === 'elsewhere';
   const notice =
     cause === 'everywhere'
       ? ({ icon: 'check', text: farewells.everywhere } as const)
@@ -28,7 +30,7 @@ function FarewellNotice(): ReactNode {
           icon: 'signOut',
           ink: 'waiting',
           text: cause === 'cutShort' ? farewells.cutShort : farewells[cause][role],
-          detail: farewells.wayBack[role],
+          detail: mayBeClosed ? farewells.askWhy : farewells.wayBack[role],
         } as const);
   return (
     <Notice title={name ?? (othersStay ? farewells.someoneElse : undefined)} {...notice}>

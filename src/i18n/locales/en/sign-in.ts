@@ -21,6 +21,7 @@ export const signIn = {
       guardian: 'The money is safe. Sign in again to go on.',
       child: 'Your money is safe. Ask for a new code to come back.',
     },
+    askWhy: 'Ask your family what happened. Coming back takes a new code.',
   },
   title: 'Sign in',
   email: 'E-mail',

@@ -23,6 +23,7 @@ export const signIn: typeof en.signIn = {
       guardian: 'O dinheiro está seguro. Entre de novo para continuar.',
       child: 'Seu dinheiro continua guardado. Peça um código novo para voltar.',
     },
+    askWhy: 'Pergunte para a sua família o que aconteceu. Para voltar, só com um código novo.',
   },
   title: 'Entrar',
   email: 'E-mail',
