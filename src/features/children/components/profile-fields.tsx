@@ -31,6 +31,7 @@ export function ProfileFields({ field }: { field: (name: keyof ProfileValues) =>
         {...birthDate}
         onChangeText={(typed) => birthDate.onChangeText(maskDate(typed))}
       />
+      <NicknameField {...field('nickname')} />
       <Panel>
         <ListSwitch
           emblem={{ icon: 'speaker', ink: 'accent' }}
@@ -41,7 +42,6 @@ export function ProfileFields({ field }: { field: (name: keyof ProfileValues) =>
         />
       </Panel>
       <LikenessPicker colour={field('avatarColor')} picture={field('picture')} />
-      <NicknameField {...field('nickname')} />
     </>
   );
 }
