@@ -80,7 +80,7 @@ export function GoalFormScreen({ child, goal }: { child: Child; goal?: Goal }): 
 
   return (
     <Page
-      title={goal ? t.goals.edit : t.goals.add}
+      title={goal ? t.goals.edit : t.goals.addFor(child.firstName)}
       exit="close"
       footer={<OnlineButton icon="biometrics" label={goal ? t.common.save : words.open} {...form.button} />}
     >

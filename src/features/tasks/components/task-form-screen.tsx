@@ -79,7 +79,7 @@ export function TaskFormScreen({ child }: { child: Child }): ReactNode {
   }
   return (
     <Page
-      title={opened ? words.edit : words.add}
+      title={opened ? words.edit : words.add(child.firstName)}
       exit="back"
       footer={
         <OnlineButton

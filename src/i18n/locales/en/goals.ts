@@ -26,6 +26,7 @@ export const goals = {
   reachedBy: (name: string): string => `${name} reached a goal`,
   gone: { title: 'This goal is no longer open', detail: 'Whatever it held is free to spend.' },
   add: 'New goal',
+  addFor: (name: string): string => `New goal for ${name}`,
   opened: 'Goal opened',
   edit: 'Edit goal',
   full: (most: number): string => `A child can have ${most} goals. Close one to make room.`,

@@ -27,7 +27,7 @@ export const tasks = {
   doneIn: { once: 'Done', day: 'Done today', week: 'Done this week' },
   doneOn: (date: string): string => `Done on ${date}`,
   form: {
-    add: 'New task',
+    add: (name: string): string => `New task for ${name}`,
     edit: 'Edit task',
     title: 'What to do',
     reward: 'Reward',

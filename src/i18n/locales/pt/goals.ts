@@ -24,6 +24,7 @@ export const goals: typeof en.goals = {
   reachedBy: (name) => `${name} alcançou uma meta`,
   gone: { title: 'Esta meta não está mais aberta', detail: 'O que havia nela ficou livre para gastar.' },
   add: 'Nova meta',
+  addFor: (name) => `Nova meta para ${name}`,
   opened: 'Meta criada',
   edit: 'Editar meta',
   full: (most) => `Cada criança pode ter ${most} metas. Encerre uma para abrir espaço.`,

@@ -31,7 +31,7 @@ export const tasks: typeof en.tasks = {
   doneIn: { once: 'Feita', day: 'Feita hoje', week: 'Feita nesta semana' },
   doneOn: (date) => `Feita em ${date}`,
   form: {
-    add: 'Nova tarefa',
+    add: (name) => `Nova tarefa para ${name}`,
     edit: 'Editar tarefa',
     title: 'O que fazer',
     reward: 'Quanto vale',
