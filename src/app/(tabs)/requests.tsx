@@ -8,7 +8,7 @@ import { selectIsGuardian } from '@/store/session.slice';
 
 export default function Requests(): ReactNode {
   return usePhoneState(selectIsGuardian) ? (
-    <GuardianRequestsScreen shortcut={<ReviewButton />} />
+    <GuardianRequestsScreen shortcut={<ReviewButton fewest={2} />} />
   ) : (
     <Redirect href="/my-requests" />
   );

@@ -7,11 +7,11 @@ import { usePhoneState } from '@/store/hooks';
 
 import { selectPendingClaims } from '../payments';
 
-/** Leads to the tasks that wait for approval, when there are any. */
-export function ReviewButton(): ReactNode {
+/** Leads to the tasks that wait for approval, when there are at least `fewest`. */
+export function ReviewButton({ fewest = 1 }: { fewest?: number }): ReactNode {
   const words = useTexts().tasks.review;
   const count = usePhoneState(selectPendingClaims).length;
-  if (count === 0) return null;
+  if (count < fewest) return null;
   return (
     <Button
       look="tonal"
