@@ -1,3 +1,4 @@
+import { storedData } from '@pataca/server/features/privacy/stored-data';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startDevServer } from '../../dev/server/dev-server';
@@ -60,6 +61,19 @@ test('its entries are found by their shops, notes and explanations', async () =>
     const entry = entries.find(wordsOf);
     expect(await find(wordsOf(entry).toUpperCase())).toContainEqual(entry);
   }
+});
+
+test("the count of a child's data takes in what it stored", async () => {
+  const { child } = await as(facts.childToken).get('/me');
+  const count = (rows) => `(SELECT count(*)::int FROM ${rows} "childId" = $1)`;
+  const [counted] = await runSql(
+    database.url,
+    `SELECT ${count('requests WHERE')} AS "requestCount", ${count("uploads WHERE kind = 'photo' AND")} AS "photoCount",
+      ${count(`justifications WHERE "targetType" = 'entry' AND`)} AS "explanationCount"`,
+    [child.id],
+  );
+  expect(Object.values(counted)).not.toContain(0);
+  expect(await server.services.database.read(storedData(child.id))).toMatchObject(counted);
 });
 
 test('its transfers gain their origin', async () => {
