@@ -1,6 +1,7 @@
 import { CATEGORIES, foldText, passesFilter } from '@pataca/domain';
 import { indexLongHistories, MOST_UNINDEXED } from '@pataca/server/features/search/index-ahead';
 import { SearchBlocks, SearchIndexes } from '@pataca/server/features/search/search.model';
+import { updateIndex } from '@pataca/server/features/search/update-index';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -87,6 +88,36 @@ test('a growing history is indexed before anyone searches it, and so is one whos
   await indexLongHistories(database);
   expect(await indexedUpTo()).toBe((await child.state()).revision);
   expect(await find(child, { q: 'sorvete' })).toHaveLength(1);
+});
+
+/** Runs `interruption` just before the index is first stored, and gives how many reads were made with the account held. */
+async function indexInterruptedBy({ id }, interruption) {
+  const { database } = server.services;
+  let [interrupted, heldReads] = [undefined, 0];
+  const watched = {
+    read: (query) => database.read(query),
+    repository: (model) => database.repository(model),
+    commit: (commit) => (interrupted ??= interruption()).then(() => database.commit(commit)),
+    holding: (rows, work) =>
+      database.holding(rows, (held) => work({ ...held, read: (query) => ++heldReads && held.read(query) })),
+  };
+  await updateIndex(watched, { id, revision: 1 }, null);
+  return heldReads;
+}
+
+test('a purchase during indexing makes no entry be read again while the card waits', async () => {
+  const { child } = await newFamily(server, { childCents: 5000 });
+  expect(await indexInterruptedBy(child, () => child.buy(100, { merchant: 'Quitanda' }))).toBe(1);
+  expect(await find(child, { q: 'quitanda' })).toEqual([2]);
+});
+
+test('words that are erased during indexing are not stored', async () => {
+  const { guardian, child } = await newFamily(server);
+  await child.receive(100, { note: 'Segredo' });
+  await guardian.post(`/children/${child.id}/close`);
+  await indexInterruptedBy(child, () => guardian.post(`/children/${child.id}/erase`, { what: 'everything' }));
+  const blocks = await server.services.database.read(SearchBlocks.all({ childId: child.id }));
+  expect(JSON.stringify(blocks)).not.toContain('segredo');
 });
 
 test("a date is São Paulo's whole day at either end, and an instant as the end is left out", async () => {

@@ -12,6 +12,8 @@ import { updateIndex } from './update-index';
 
 /** A search takes in fewer changes than this at little cost, so an index may wait for that many. */
 export const MOST_UNINDEXED = 100;
+/** Erasing clips and photos revises many entries in each change. */
+const WRITES_OF_A_LARGE_CHANGE = 40;
 /** So that a busy process spends little on indexing. Those who wait are then done in larger steps. */
 const CHILDREN_A_SECOND = 2;
 const AT_ONCE_WHEN_MIGRATING = 4;
@@ -29,9 +31,11 @@ async function indexIfBehind(database: Database, id: string): Promise<void> {
 /** Indexes a child in the background after every hundredth change, so no booking waits for it or writes more. */
 export function indexAhead({ database, dueWork, onCommit }: Core): void {
   const behind = new Set<string>();
-  onCommit.push(({ announcements }) => {
+  onCommit.push(({ announcements, writes }) => {
+    const isLarge = writes.length >= WRITES_OF_A_LARGE_CHANGE;
     for (const change of announcements as Announcement[])
-      if (change.about === 'child' && change.revision % MOST_UNINDEXED === 0) behind.add(change.id);
+      if (change.about === 'child' && (isLarge || change.revision % MOST_UNINDEXED === 0))
+        behind.add(change.id);
   });
   dueWork.add({
     name: 'index for search',

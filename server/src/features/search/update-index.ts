@@ -1,7 +1,7 @@
 import { searchLineOf, type Entry } from '@pataca/domain';
 
 import { Children, type ChildRecord } from '../../core/families/child.model';
-import type { Connection, Database } from '../../platform/database/database';
+import type { Connection, Database, Revision } from '../../platform/database/database';
 import { together } from '../../platform/database/query';
 import { wholeRow } from '../../platform/database/writes';
 import { found } from '../../platform/refusal';
@@ -28,33 +28,42 @@ async function blocksWith(connection: Connection, childId: string, changed: Entr
   return blocks;
 }
 
-/** Gives the revision that the index has then reached, or null if a booking or another indexer came first. */
-async function indexNextChanges(connection: Connection, id: string): Promise<number | null> {
-  const { revision, since } = await connection.read(
-    together({
-      revision: Children.value('revision', { id }).map(found),
-      since: SearchIndexes.value('revision', { id }),
-    }),
+/** Gives the revision that the index has then reached. */
+async function indexNextChanges(database: Database, id: string): Promise<number> {
+  const childNow = Children.one({ id }).map(found);
+  const { child, since } = await database.read(
+    together({ child: childNow, since: SearchIndexes.value('revision', { id }) }),
   );
-  const furthest = (since ?? 0) + REVISIONS_AT_ONCE;
-  const until = Math.min(furthest, revision);
-  const changed = await connection.read(
-    entryViews({ childId: id, revision: { gt: since ?? 0, lte: furthest } }),
-  );
-  const blocks = await blocksWith(connection, id, changed);
-  const stored = await connection.commit({
-    // On the child too, so that words which were erased meanwhile are not stored again.
-    restsOn: [
-      { table: Children, id, revision },
-      ...(since === null ? [] : [{ table: SearchIndexes, id, revision: since }]),
-    ],
-    writes: [
-      wholeRow(since === null ? 'insert' : 'save', SearchIndexes, { id, revision: until }),
-      ...blocks.map((block) => wholeRow('save', SearchBlocks, block)),
-    ],
-    announcements: [],
-  });
-  return stored ? until : null;
+  if (since === null) {
+    // Before any word is read, so that an explanation which is replaced meanwhile finds an index to correct.
+    await database.repository(SearchIndexes).insert({ id, revision: 0 });
+    return 0;
+  }
+  if (since >= child.revision) return since;
+  const furthest = since + REVISIONS_AT_ONCE;
+  const until = Math.min(furthest, child.revision);
+  const changed = await database.read(entryViews({ childId: id, revision: { gt: since, lte: furthest } }));
+  const blocks = await blocksWith(database, id, changed);
+
+  const at = ({ revision }: ChildRecord): Revision => ({ table: Children, id, revision });
+  const store = (connection: Connection, standing: ChildRecord): Promise<boolean> =>
+    connection.commit({
+      restsOn: [at(standing), { table: SearchIndexes, id, revision: since }],
+      writes: [
+        wholeRow('save', SearchIndexes, { id, revision: until }),
+        ...blocks.map((block) => wholeRow('save', SearchBlocks, block)),
+      ],
+      announcements: [],
+    });
+  // A purchase made meanwhile spoils nothing, but words that were erased meanwhile must not be stored again.
+  // The child's card waits while this runs, so no more is done in it.
+  async function storeUnlessErased(held: Connection): Promise<boolean> {
+    const standing = await held.read(childNow);
+    return (!standing.erasedAt || child.erasedAt !== null) && store(held, standing);
+  }
+  return (await store(database, child)) || (await database.holding([at(child)], storeUnlessErased))
+    ? until
+    : since;
 }
 
 /** The index follows a child's changes by revision, as a phone does. */
@@ -63,9 +72,5 @@ export async function updateIndex(
   { id, revision }: ChildRecord,
   indexedUpTo: number | null,
 ): Promise<void> {
-  for (let reached = indexedUpTo ?? 0; reached < revision;)
-    reached =
-      (await indexNextChanges(database, id)) ??
-      (await database.holding([{ table: Children, id, revision }], (held) => indexNextChanges(held, id))) ??
-      reached;
+  for (let reached = indexedUpTo ?? 0; reached < revision;) reached = await indexNextChanges(database, id);
 }
