@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest';
 
 import { retryItem, selectTrouble, withdrawItem } from '@/features/outbox/outbox.service';
 import { keepSending } from '@/features/outbox/send-queue';
-import { wipePhone } from '@/features/session/session.service';
+import { wipeEndedSignIn } from '@/features/session/session.service';
 import { reachabilityLearnt } from '@/store/connection.slice';
 
 import { addChild } from '../support/api';
@@ -127,7 +127,7 @@ test.each([
   const { guardian, child, app, ask, requests } = await childsPhone(server);
   app.dispatch(reachabilityLearnt(false));
   await ask('Livro');
-  await app.dispatch(wipePhone());
+  await app.dispatch(wipeEndedSignIn());
 
   const { id } = sameChild ? child : await addChild(server, guardian);
   await pairApp(app, (await guardian.post(`/children/${id}/pairing-code`)).pairingCode.code);

@@ -6,7 +6,7 @@ import { enqueue } from '@/features/outbox/outbox.service';
 import { sendQueue } from '@/features/outbox/send-queue';
 import { keepPushOffSharedDevice } from '@/features/people/withdraw-push';
 import { selectOwnName } from '@/features/session/person';
-import { setFarewell, signOut, wipePhone } from '@/features/session/session.service';
+import { setFarewell, signOut, wipeEndedSignIn } from '@/features/session/session.service';
 import { signInWithCode } from '@/features/sign-in/sign-in.service';
 import { catchUp } from '@/features/sync/catch-up';
 import { reachabilityLearnt } from '@/store/connection.slice';
@@ -129,7 +129,7 @@ test('a child unpaired while her brother is in keeps a way to the reason, until 
   app.household.subscribe(offersSwitch);
   const opensFor = async () => selectOwnName((await restart(app)).getState());
 
-  await luna.dispatch(wipePhone());
+  await luna.dispatch(wipeEndedSignIn());
   expect(offersSwitch).toHaveLastReturnedWith(true);
   expect(await opensFor()).toBeUndefined();
   await luna.dispatch(setFarewell(null));

@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { z } from 'zod';
 
-import { wipePhone } from '@/features/session/session.service';
+import { wipeEndedSignIn } from '@/features/session/session.service';
 import { storedValue } from '@/store/stored-value';
 
 import { launchApp, signedInApp } from '../support/node-phone';
@@ -56,6 +56,6 @@ test('a second unreadable value does not replace the first', async () => {
 test("signing out removes a family's unreadable data too", async () => {
   const app = await relaunched(await signedInApp('guardian', NO_SERVER), { cache: '{"name":"Luna' });
   expect(app.getState().unreadable).toEqual([]);
-  await app.dispatch(wipePhone());
+  await app.dispatch(wipeEndedSignIn());
   await expect.poll(() => [...app.disk.storage.values()].join()).not.toContain('Luna');
 });

@@ -6,13 +6,13 @@ import { Household } from '@/store/household';
 import { selectLanguage } from '@/store/language.slice';
 import { createPhoneStore, type PhoneStore } from '@/store/phone-store';
 
-import { resumeSession, wipePhone } from './session.service';
+import { resumeSession, wipeEndedSignIn } from './session.service';
 
 async function openStore(phone: Phone, household: Household): Promise<PhoneStore> {
   const transport = createTransport(phone.apiUrl, {
     language: () => selectLanguage(store.getState()),
     onReachable: (reachable) => store.dispatch(reachabilityLearnt(reachable)),
-    onDeadToken: () => void store.dispatch(wipePhone()).catch(phone.reportCrash),
+    onDeadToken: () => void store.dispatch(wipeEndedSignIn()).catch(phone.reportCrash),
   });
   const store: PhoneStore = await createPhoneStore(phone, new PatacaApi(transport), household);
   await store.dispatch(resumeSession());

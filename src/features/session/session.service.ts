@@ -39,7 +39,7 @@ function wipe(cause?: Farewell['cause']): Thunk {
 }
 
 /** For when the server says that the sign-in is over. */
-export function wipePhone(): Thunk {
+export function wipeEndedSignIn(): Thunk {
   return async (dispatch, getState) => {
     const asked = selectCommand(getState(), ALL_SIGN_INS);
     if (getState().session.role) await dispatch(wipe(asked && !isSettled(asked) ? 'cutShort' : 'elsewhere'));

@@ -1,7 +1,7 @@
 import type { StreamMessage } from '@pataca/domain';
 
 import type { StopWatching } from '@/device/signals.adapter';
-import { wipePhone } from '@/features/session/session.service';
+import { wipeEndedSignIn } from '@/features/session/session.service';
 import { reachabilityLearnt, selectIsOutOfDate, synced } from '@/store/connection.slice';
 import { selectChild, selectIsBehind } from '@/store/family.selectors';
 import { changesReceived, childForgotten, received } from '@/store/family.slice';
@@ -47,7 +47,7 @@ export function stayLive(): Thunk<StopWatching> {
         case 'ready':
           return refresh();
         case 'revoked':
-          return dispatch(wipePhone()).catch(phone.reportCrash);
+          return dispatch(wipeEndedSignIn()).catch(phone.reportCrash);
         case 'guardian':
           return dispatch(received({ guardian: message.guardian }));
         case 'removed':
