@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { TabStrip, type TabSpec } from '@/components/tab-strip';
 import { selectUnexplainedCount } from '@/features/explanations/explanation.selectors';
 import { selectNewlyReachedCount } from '@/features/goals/reached-news';
-import { selectUnseenAnswers } from '@/features/requests/request.service';
+import { selectUnseenAnswers } from '@/features/requests/request.selectors';
 import { useTexts } from '@/i18n/use-texts';
 import { selectOwnAccount, selectPendingCount } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';

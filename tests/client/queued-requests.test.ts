@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { keepSending } from '@/features/outbox/send-queue';
-import { selectUnseenAnswers } from '@/features/requests/request.service';
-import { cancelRequest, selectShownRequest } from '@/features/requests/shown-request';
+import { selectUnseenAnswers } from '@/features/requests/request.selectors';
+import { cancelRequest } from '@/features/requests/request.service';
+import { selectShownRequest } from '@/features/requests/shown-request';
 import { catchUp } from '@/features/sync/catch-up';
 import { reachabilityLearnt } from '@/store/connection.slice';
 import { answerSeen } from '@/store/family.slice';

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { enqueueForGoal, selectQueuedCents, selectSavableCents } from '@/features/goals/saving.service';
 import { newsIn } from '@/features/notifications/news';
-import { selectUnseenAnswers } from '@/features/requests/request.service';
+import { selectUnseenAnswers } from '@/features/requests/request.selectors';
 import { selectShownRequests } from '@/features/requests/shown-request';
 import { catchUp } from '@/features/sync/catch-up';
 import { CATALOGUES } from '@/i18n/use-texts';

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { keepSending } from '@/features/outbox/send-queue';
-import { cancelRequest, selectShownRequests } from '@/features/requests/shown-request';
+import { cancelRequest } from '@/features/requests/request.service';
+import { selectShownRequests } from '@/features/requests/shown-request';
 import { catchUp } from '@/features/sync/catch-up';
 import { claimTask, rowToDo, taskOn } from '@/features/tasks/todays-tasks';
 

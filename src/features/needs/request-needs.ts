@@ -1,5 +1,5 @@
 import { headlineOf, KIND_LOOKS } from '@/features/requests/request-kinds';
-import { selectPendingRequests } from '@/features/requests/request.service';
+import { selectPendingRequests } from '@/features/requests/request.selectors';
 import { selectChild } from '@/store/family.selectors';
 
 import type { NeedSource } from './need';

@@ -5,7 +5,7 @@ import type { ToastSpec } from '@/components/toasts';
 import type { PushTopic } from '@/device/push.adapter';
 import { nicknameOf } from '@/features/children/nickname-of';
 import { headlineOf, KIND_LOOKS } from '@/features/requests/request-kinds';
-import { selectRequests } from '@/features/requests/request.service';
+import { selectRequests } from '@/features/requests/request.selectors';
 import { isFreshDecline } from '@/features/rescue/till-news';
 import { describeEntry } from '@/features/statement/describe-entry';
 import { isMainEntry } from '@/features/statement/purchase-steps';

@@ -1,20 +1,10 @@
-import type { MoneyRequest } from '@pataca/domain';
-import { createSelector } from '@reduxjs/toolkit';
-
-import { isUnseenAnswer, received } from '@/store/family.slice';
+import { enqueueCancellation, withdrawItem } from '@/features/outbox/outbox.service';
+import { received } from '@/store/family.slice';
+import { selectQueuedItem } from '@/store/outbox.slice';
 import type { Thunk } from '@/store/phone-store';
-import type { PhoneState } from '@/store/root-reducer';
 
-export const selectRequests = ({ family }: PhoneState): MoneyRequest[] => family.requests;
-export const selectRequest = (state: PhoneState, id: string | null | undefined): MoneyRequest | undefined =>
-  selectRequests(state).find((request) => request.id === id);
-
-export const selectPendingRequests = createSelector(selectRequests, (requests) =>
-  requests.filter(({ status }) => status === 'pending'),
-);
-export const selectAnsweredRequests = createSelector(selectRequests, (requests) =>
-  requests.filter(({ status }) => status !== 'pending'),
-);
+import { selectRequests } from './request.selectors';
+import { selectShownRequest } from './shown-request';
 
 /** Reads on until a page brings something new. Gives where the next page starts, or null after the last. */
 export function loadOlderRequests(before?: number): Thunk<Promise<number | null>> {
@@ -28,7 +18,18 @@ export function loadOlderRequests(before?: number): Thunk<Promise<number | null>
   };
 }
 
-export const selectUnseenAnswers = createSelector(
-  [selectRequests, ({ family }: PhoneState) => family.feeds],
-  (requests, feeds) => requests.filter((request) => isUnseenAnswer(request, feeds[request.childId])),
-);
+export function loadRequest(id: string): Thunk {
+  return async (dispatch, getState, { api }) => {
+    if (!selectShownRequest(getState(), id))
+      dispatch(received({ requests: [(await api.request(id)).request] }));
+  };
+}
+
+export function cancelRequest(id: string): Thunk {
+  return async (dispatch, getState) => {
+    await dispatch(withdrawItem(id));
+    const request = selectShownRequest(getState(), id)?.onServer;
+    if (request?.status === 'pending' && !selectQueuedItem(getState(), id))
+      await dispatch(enqueueCancellation(request));
+  };
+}

@@ -2,15 +2,12 @@ import type { MoneyRequest, RequestKind } from '@pataca/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { attachmentsOf } from '@/features/outbox/attachment';
-import { enqueueCancellation, withdrawItem } from '@/features/outbox/outbox.service';
 import type { Texts } from '@/i18n/use-texts';
 import type { Attachments } from '@/store/drafts.slice';
-import { received } from '@/store/family.slice';
-import { selectQueue, selectQueuedItem, type QueuedItem } from '@/store/outbox.slice';
-import type { Thunk } from '@/store/phone-store';
+import { selectQueue, type QueuedItem } from '@/store/outbox.slice';
 import type { PhoneState } from '@/store/root-reducer';
 
-import { selectRequests } from './request.service';
+import { selectRequests } from './request.selectors';
 
 export type Standing = keyof Texts['requests']['stories'];
 
@@ -85,19 +82,3 @@ export const isWaiting = ({ standing }: ShownRequest): boolean =>
 /** Toward that kind's limit. Queued requests count, and one being cancelled doesn't, since its cancellation goes first. */
 export const selectWaitingCount = (state: PhoneState, kind: RequestKind = 'money'): number =>
   selectShownRequests(state).filter((request) => request.kind === kind && isWaiting(request)).length;
-
-export function loadRequest(id: string): Thunk {
-  return async (dispatch, getState, { api }) => {
-    if (!selectShownRequest(getState(), id))
-      dispatch(received({ requests: [(await api.request(id)).request] }));
-  };
-}
-
-export function cancelRequest(id: string): Thunk {
-  return async (dispatch, getState) => {
-    await dispatch(withdrawItem(id));
-    const request = selectShownRequest(getState(), id)?.onServer;
-    if (request?.status === 'pending' && !selectQueuedItem(getState(), id))
-      await dispatch(enqueueCancellation(request));
-  };
-}

@@ -5,7 +5,7 @@ import { useIsLookedAt } from '@/hooks/use-is-looked-at';
 import { answerSeen } from '@/store/family.slice';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
-import { selectUnseenAnswers } from './request.service';
+import { selectUnseenAnswers } from './request.selectors';
 
 /** Clears an answer's badge once it is before the child's eyes. Says whether it was news to them here. */
 export function useAnswerSeen(request: MoneyRequest | null, onScreen: boolean): boolean {

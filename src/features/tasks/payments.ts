@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { Command } from '@/features/commands/command';
 import { approveRequest } from '@/features/requests/answer-commands';
-import { selectPendingRequests } from '@/features/requests/request.service';
+import { selectPendingRequests } from '@/features/requests/request.selectors';
 import { selectCommand, type TrackedCommand } from '@/store/commands.slice';
 import type { PhoneState } from '@/store/root-reducer';
 

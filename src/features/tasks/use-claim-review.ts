@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import type { ProblemCode } from '@/api/problem';
 import { sendCommand } from '@/features/commands/send-command';
 import { useConfirmation } from '@/features/lock/use-confirmation';
-import { selectRequest } from '@/features/requests/request.service';
+import { selectRequest } from '@/features/requests/request.selectors';
 import { useTask } from '@/hooks/use-task';
 import { useTexts } from '@/i18n/use-texts';
 import { commandsDismissed } from '@/store/commands.slice';

@@ -2,7 +2,8 @@ import { explanationOf } from '@/features/explanations/explanation.selectors';
 import { removeExplanation } from '@/features/explanations/remove-explanation';
 import { enqueue } from '@/features/outbox/outbox.service';
 import { keepSending } from '@/features/outbox/send-queue';
-import { cancelRequest, selectShownRequests } from '@/features/requests/shown-request';
+import { cancelRequest } from '@/features/requests/request.service';
+import { selectShownRequests } from '@/features/requests/shown-request';
 import { selectEntry } from '@/store/family.selectors';
 
 import { PHOTO, queueOf } from '../../support/childs-phone';

@@ -9,7 +9,7 @@ import { Page } from '@/components/page';
 import { Spotlight } from '@/components/spotlight';
 import { moneyFacts } from '@/features/children/money-facts';
 import { RequestCard } from '@/features/requests/components/request-card';
-import { selectPendingRequests } from '@/features/requests/request.service';
+import { selectPendingRequests } from '@/features/requests/request.selectors';
 import { useRefresher } from '@/features/sync/use-refresher';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';

@@ -13,7 +13,7 @@ import { openAllowance, openAllowances } from '@/features/allowances/open-allowa
 import { nicknameOf } from '@/features/children/nickname-of';
 import { useCommand } from '@/features/commands/use-command';
 import { RequestCard } from '@/features/requests/components/request-card';
-import { selectPendingRequests } from '@/features/requests/request.service';
+import { selectPendingRequests } from '@/features/requests/request.selectors';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useRefresher } from '@/features/sync/use-refresher';
 import { useNow } from '@/hooks/use-now';

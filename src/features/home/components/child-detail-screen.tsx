@@ -6,7 +6,7 @@ import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Section } from '@/components/section';
 import { RequestCard } from '@/features/requests/components/request-card';
-import { selectPendingRequests } from '@/features/requests/request.service';
+import { selectPendingRequests } from '@/features/requests/request.selectors';
 import { LatestEntries } from '@/features/statement/components/latest-entries';
 import { OnlineButton } from '@/features/sync/components/online-button';
 import { useRefresher } from '@/features/sync/use-refresher';

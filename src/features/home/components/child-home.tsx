@@ -19,7 +19,7 @@ import { RoomGlance } from '@/features/limits/components/room-glance';
 import { foremostRoom, useRooms } from '@/features/limits/use-rooms';
 import { SwitchPersonButton } from '@/features/people/components/switch-person-button';
 import { RequestsGlance, selectCurrentRequests } from '@/features/requests/components/requests-glance';
-import { selectUnseenAnswers } from '@/features/requests/request.service';
+import { selectUnseenAnswers } from '@/features/requests/request.selectors';
 import { PassTiles } from '@/features/rescue/components/pass-tiles';
 import { LatestEntries } from '@/features/statement/components/latest-entries';
 import { useRefresher } from '@/features/sync/use-refresher';

@@ -31,7 +31,8 @@ import { useSuggestedCents } from '@/hooks/use-suggested-cents';
 import { useTexts, type Texts } from '@/i18n/use-texts';
 import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 
-import { cancelRequest, selectShownRequest, selectWaitingCount, type ShownRequest } from '../shown-request';
+import { cancelRequest } from '../request.service';
+import { selectShownRequest, selectWaitingCount, type ShownRequest } from '../shown-request';
 import { useShowRequest } from '../use-show-request';
 
 import { AmountChooser } from './amount-chooser';

@@ -4,7 +4,8 @@ import { AskFirstButton } from '@/components/ask-first-button';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneDispatch } from '@/store/hooks';
 
-import { cancelRequest, isWaiting, type ShownRequest } from '../shown-request';
+import { cancelRequest } from '../request.service';
+import { isWaiting, type ShownRequest } from '../shown-request';
 
 export function CancelButton({
   request,

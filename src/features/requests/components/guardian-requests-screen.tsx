@@ -6,7 +6,7 @@ import { Spotlight } from '@/components/spotlight';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
 
-import { selectAnsweredRequests, selectPendingRequests } from '../request.service';
+import { selectAnsweredRequests, selectPendingRequests } from '../request.selectors';
 
 import { RequestCard } from './request-card';
 import { RequestList } from './request-list';

@@ -5,7 +5,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { MissingScreen } from '@/components/missing-screen';
 import { usePhoneState } from '@/store/hooks';
 
-import { selectRequest } from '../request.service';
+import { selectRequest } from '../request.selectors';
 
 /** Hands a screen the request that the route names. */
 export function RequestRoute({

@@ -13,7 +13,8 @@ import { usePhoneState } from '@/store/hooks';
 import { selectIsGuardian } from '@/store/session.slice';
 
 import { KIND_LOOKS } from '../request-kinds';
-import { loadRequest, selectShownRequest, type ShownRequest } from '../shown-request';
+import { loadRequest } from '../request.service';
+import { selectShownRequest, type ShownRequest } from '../shown-request';
 
 import { MyRequestPage } from './my-request-page';
 import { RequestCard } from './request-card';

@@ -9,7 +9,7 @@ import { PromptTile } from '@/components/prompt-tile';
 import { useTexts } from '@/i18n/use-texts';
 
 import { STANDING_LOOKS, statusOf } from '../describe-request';
-import { selectUnseenAnswers } from '../request.service';
+import { selectUnseenAnswers } from '../request.selectors';
 import { isOpen, isWaiting, selectShownRequests, type ShownRequest } from '../shown-request';
 
 /** New answers first, then what could not be sent, then what waits. A task that waits has its own tile. */

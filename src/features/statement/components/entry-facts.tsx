@@ -5,7 +5,7 @@ import { Facts } from '@/components/facts';
 import { Section } from '@/components/section';
 import { signerOf } from '@/features/children/nickname-of';
 import { RequestCard } from '@/features/requests/components/request-card';
-import { selectRequest } from '@/features/requests/request.service';
+import { selectRequest } from '@/features/requests/request.selectors';
 import { useAppStatus } from '@/hooks/use-app-status';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
