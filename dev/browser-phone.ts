@@ -85,6 +85,13 @@ function storeAtFirstLaunch(stored: ReturnType<typeof storedPeople>): void {
   for (const { name, value } of stored) localStorage.setItem(name, value);
 }
 
+/** Even a headless Chromium paints its tab strip, and a spinner in it for as long as a page loads. */
+async function hideToolbars(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const { windowId } = await session.send('Browser.getWindowForTarget');
+  await session.send('Browser.setWindowBounds', { windowId, bounds: { windowState: 'fullscreen' } });
+}
+
 /** A blank page of phone size, with storage of its own. */
 export async function newBrowserPhone(
   browser: Browser,
@@ -99,7 +106,9 @@ export async function newBrowserPhone(
   });
   await context.addInitScript(`globalThis.patacaApiUrl = ${JSON.stringify(apiUrl)}`);
   if (signedIn) await context.addInitScript(storeAtFirstLaunch, storedPeople([signedIn, ...sharedWith]));
-  return context.newPage();
+  const page = await context.newPage();
+  await hideToolbars(page);
+  return page;
 }
 
 const MARK_KEYS: Record<string, string> = { '.': 'Decimal point', ',': 'Vírgula' };
