@@ -106,7 +106,8 @@ test('a phone far behind starts afresh from the newest page, and keeps nothing s
   await leaveFarBehind(child);
 
   expect(await app.dispatch(catchUp())).toBe(true);
-  expect(calls).toHaveLength(5);
+  // The longer the old page is held, the more often the app asks whether the server is there.
+  expect(calls.filter((call) => call !== 'GET /health')).toHaveLength(5);
   deliverOldPage();
   await paging;
   expect(app.getState().family.requests).toEqual((await guardian.get('/requests?limit=20')).requests);
