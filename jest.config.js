@@ -6,6 +6,7 @@ module.exports = {
   // One for each platform. More would compile the same modules side by side.
   maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests/app'],
     testMatch: ['**/*.test.ts?(x)'],
