@@ -6,14 +6,17 @@ import { givenFields } from '../../platform/database/writes';
 import { entryViews } from '../statement/entry.view';
 
 import { placesWith } from './block-words';
-import { SearchBlocks } from './search.model';
+import { BLOCK_ENTRIES, SearchBlocks } from './search.model';
 
 /** A common word fills its page from the newest blocks, so the first reads take few. */
 const BLOCKS_AT_ONCE = { first: 4, growth: 4, most: 256 };
 
+/** `before` is at most one past the child's last entry. */
+type Wanted = StatementQuery & { before: number };
+
 /** The sequences whose lines match, newest first, a block at a time. A few may lie just outside the period. */
-async function* matches(database: Database, wanted: StatementQuery): AsyncGenerator<number[]> {
-  const { childId, from, to, before = Number.MAX_SAFE_INTEGER } = wanted;
+async function* matches(database: Database, wanted: Wanted): AsyncGenerator<number[]> {
+  const { childId, from, to, before } = wanted;
   const terms = termsOf(wanted);
   const where = {
     childId,
@@ -22,21 +25,19 @@ async function* matches(database: Database, wanted: StatementQuery): AsyncGenera
     earliestAt: givenFields({ lt: to }),
   };
   const { first, growth, most } = BLOCKS_AT_ONCE;
-  for (let below = before, limit = first; ; limit = Math.min(limit * growth, most)) {
+  for (let below = before, count = first; below > 0; count = Math.min(count * growth, most)) {
+    // A range, since with a limit the database may read all the child's blocks in order to sort the few that match.
+    const firstSequence = { gte: below - count * BLOCK_ENTRIES, lt: below };
     const blocks = await database.read(
-      SearchBlocks.all(
-        { ...where, firstSequence: { lt: below } },
-        { orderBy: 'firstSequence', descending: true, limit },
-      ),
+      SearchBlocks.all({ ...where, firstSequence }, { orderBy: 'firstSequence', descending: true }),
     );
     for (const block of blocks) {
       const sequences = placesWith(block, terms)
         .map((place) => block.firstSequence + place)
         .filter((sequence) => sequence < before);
       if (sequences.length > 0) yield sequences;
-      below = block.firstSequence;
     }
-    if (blocks.length < limit) return;
+    below = firstSequence.gte;
   }
 }
 
@@ -54,11 +55,7 @@ function entriesAt(
 }
 
 /** The newest matches: at least `count` of them, or else all. The index must be up to date. */
-export async function findEntries(
-  database: Database,
-  wanted: StatementQuery,
-  count: number,
-): Promise<Entry[]> {
+export async function findEntries(database: Database, wanted: Wanted, count: number): Promise<Entry[]> {
   const entries: Entry[] = [];
   const unread: number[][] = [];
   async function read(): Promise<void> {

@@ -37,6 +37,7 @@ export function search(core: Core): Search {
   return async (caller, wanted, count) => {
     const { child, indexedUpTo } = await database.read(indexOf(caller, wanted.childId));
     await updateIndex(database, child, indexedUpTo);
-    return { child, entries: await findEntries(database, wanted, count) };
+    const before = Math.min(wanted.before ?? Infinity, child.lastSequence + 1);
+    return { child, entries: await findEntries(database, { ...wanted, before }, count) };
   };
 }
