@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { EXPO_CLI, EXPO_ENVIRONMENT } from './web-app';
 
 const MOST_BYTES = 6_500_000;
-const NOT_FOR_PHONES = /^\/?(dev|tests|bench|server)\/|@sentry-internal\/replay/;
+const NOT_FOR_PHONES = /^\/?(dev|tests|bench|server)\/|@sentry-internal\/replay|@sentry\/core\/build\/cjs/;
 
 // Exports the production entry for both phones, and fails if a bundle is too large or holds what must not ship.
 execFileSync(
