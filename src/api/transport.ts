@@ -1,5 +1,5 @@
 import type { Language } from '@pataca/domain';
-import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { create, type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { failureIn } from './failure-in-reply';
 import { CallFailure, mayHaveArrived } from './problem';
@@ -26,18 +26,23 @@ const showsServerWorks = (outcome: Outcome): boolean =>
   !(outcome instanceof CallFailure && mayHaveArrived(outcome.code));
 
 export function createTransport(baseURL: string, hooks: TransportHooks): Transport {
-  const http = create({ baseURL, timeout: PATIENCE_MS, validateStatus: null });
+  let http: AxiosInstance | undefined;
   let token: string | null = null;
   let healthCheck: Promise<Outcome> | null = null;
 
-  http.interceptors.request.use((request) => {
-    if (token) request.headers.setAuthorization(`Bearer ${token}`);
-    request.headers.set('Accept-Language', hooks.language());
-    return request;
-  });
+  /** Left until the first call, so that the lock does not wait for axios to load. */
+  function createClient(): AxiosInstance {
+    const client = create({ baseURL, timeout: PATIENCE_MS, validateStatus: null });
+    client.interceptors.request.use((request) => {
+      if (token) request.headers.setAuthorization(`Bearer ${token}`);
+      request.headers.set('Accept-Language', hooks.language());
+      return request;
+    });
+    return client;
+  }
 
   const attempt = (request: AxiosRequestConfig): Promise<Outcome> =>
-    http.request<unknown>(request).then(
+    (http ??= createClient()).request<unknown>(request).then(
       (response) => failureIn(response) ?? response,
       () => new CallFailure('no_answer'),
     );

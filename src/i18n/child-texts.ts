@@ -11,10 +11,11 @@ export function forChildren(t: Texts): Texts {
   for (const category of CATEGORIES)
     categories[category] = { ...categories[category], name: t.pictures.names[CATEGORY_PICTURES[category]] };
 
-  return {
-    ...t,
+  const changed: Partial<Texts> = {
     ...t.childWords,
     restrictions: { ...t.restrictions, categories },
     format: { ...t.format, money, signedMoney: (cents) => `${cents > 0 ? '+' : ''}${money(cents)}` },
   };
+  // Inherited and not copied, so that each other section still loads only when a screen asks for it.
+  return Object.setPrototypeOf(changed, t) as Texts;
 }

@@ -11,13 +11,13 @@ export type Texts = typeof en;
 
 export const CATALOGUES: Record<Language, Texts> = { en, pt };
 
-const CHILD_CATALOGUES: typeof CATALOGUES = {
-  en: forChildren(en),
-  pt: forChildren(pt),
-};
+const childCatalogues: Partial<typeof CATALOGUES> = {};
+const childCatalogue = (language: Language): Texts =>
+  (childCatalogues[language] ??= forChildren(CATALOGUES[language]));
 
 export const SpokenLanguage = createContext<Language>('pt');
 
 export function useTexts(): Texts {
-  return (useAppStatus().forChild ? CHILD_CATALOGUES : CATALOGUES)[use(SpokenLanguage)];
+  const language = use(SpokenLanguage);
+  return useAppStatus().forChild ? childCatalogue(language) : CATALOGUES[language];
 }
