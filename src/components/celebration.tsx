@@ -4,13 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 
 import { avatarPaints } from '@/constants/tokens';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
 import { CoinMark } from './coin-mark';
 

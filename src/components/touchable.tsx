@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { TOUCH_TARGET, type Ink } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { useSpeech, type Sentences } from '@/hooks/use-speech';
 
 interface Props extends PressableProps {

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+
+import { useReducedMotion } from './use-reduced-motion';
 
 const COUNT_MS = 600;
 

@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Phone } from '@/device/phone';
 import { PhoneContext } from '@/device/use-phone';
 import { launch } from '@/features/session/launch';
+import { ReducedMotionProvider } from '@/hooks/use-reduced-motion';
 import { useTypefaces } from '@/hooks/use-typefaces';
 import { SpokenLanguage } from '@/i18n/use-texts';
 import type { Household } from '@/store/household';
@@ -49,7 +50,9 @@ export function PatacaApp({ phone, children }: { phone: Phone; children: ReactNo
         <StatusBar />
         {'household' in opened ? (
           <HouseholdContext value={opened.household}>
-            <HouseholdFrame ofPhone={ofPhone}>{children}</HouseholdFrame>
+            <ReducedMotionProvider>
+              <HouseholdFrame ofPhone={ofPhone}>{children}</HouseholdFrame>
+            </ReducedMotionProvider>
           </HouseholdContext>
         ) : (
           <SafeAreaProvider>

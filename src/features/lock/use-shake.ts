@@ -1,16 +1,16 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import type { ViewStyle } from 'react-native';
-import { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+import type { Animated, ViewStyle } from 'react-native';
 
-const SWINGS = [-12, 12, -8, 8, 0];
+import { useMovement } from '@/hooks/use-movement';
 
-/** A "no" that needs no reading. Reanimated leaves the movement out under reduced motion. */
-export function useShake(): [style: ReturnType<typeof useAnimatedStyle<ViewStyle>>, shake: () => void] {
-  const offset = useSharedValue(0);
-  const style = useAnimatedStyle<ViewStyle>(() => ({ transform: [{ translateX: offset.get() }] }));
+const SWINGS = { inputRange: [0, 0.2, 0.4, 0.6, 0.8, 1], outputRange: [0, -12, 12, -8, 8, 0] };
+
+/** A "no" that needs no reading. */
+export function useShake(): [style: Animated.WithAnimatedObject<ViewStyle>, shake: () => void] {
+  const [progress, play] = useMovement();
   function shake(): void {
     void notificationAsync(NotificationFeedbackType.Error);
-    offset.set(withSequence(...SWINGS.map((to) => withTiming(to, { duration: 60 }))));
+    play();
   }
-  return [style, shake];
+  return [{ transform: [{ translateX: progress.interpolate(SWINGS) }] }, shake];
 }

@@ -1,6 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 
 import { ErrorLine } from '@/components/error-line';
 import { Keypad, type KeySpec } from '@/components/keypad';

@@ -1,27 +1,24 @@
 import type { Entry } from '@pataca/domain';
 import { useLayoutEffect, type ReactNode, type RefObject } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Animated } from 'react-native';
 
 import { gaps } from '@/constants/tokens';
+import { useMovement } from '@/hooks/use-movement';
 
 import { EntryRow } from './entry-row';
 
 /** Slides in when its entry is newer than any that the list has shown. */
 export function ArrivingRow({ entry, shownUpTo }: { entry: Entry; shownUpTo: RefObject<number> }): ReactNode {
-  const arrived = useSharedValue(1);
-  const sliding = useAnimatedStyle(() => ({
-    opacity: 0.3 + 0.7 * arrived.get(),
-    transform: [{ translateX: (1 - arrived.get()) * -gaps.xl }],
-  }));
+  const [progress, slideIn] = useMovement();
+  const opacity = progress.interpolate({ inputRange: [0, 1], outputRange: [0.3, 1] });
+  const translateX = progress.interpolate({ inputRange: [0, 1], outputRange: [-gaps.xl, 0] });
 
   useLayoutEffect(() => {
-    if (entry.sequence <= shownUpTo.current) return;
-    arrived.set(0);
-    arrived.set(withTiming(1));
-  }, [arrived, entry.sequence, shownUpTo]);
+    if (entry.sequence > shownUpTo.current) slideIn();
+  }, [slideIn, entry.sequence, shownUpTo]);
 
   return (
-    <Animated.View style={sliding}>
+    <Animated.View style={{ opacity, transform: [{ translateX }] }}>
       <EntryRow entry={entry} />
     </Animated.View>
   );
