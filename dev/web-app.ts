@@ -20,8 +20,8 @@ export function exportWebApp(): void {
   execFileSync(process.execPath, [EXPO_CLI, 'export', 'dev', '--platform', 'web'], { env: EXPO_ENVIRONMENT });
 }
 
-export async function serveWebApp(): Promise<{ url: string; stop: () => void }> {
-  const root = resolve('dev/dist');
+export async function serveWebApp(project = '.'): Promise<{ url: string; stop: () => void }> {
+  const root = resolve(project, 'dev/dist');
   const server = express()
     .use(serveFiles(root, { index: false, maxAge: '1h' }))
     .use((_request, response) => response.sendFile('index.html', { root }))
