@@ -16,7 +16,7 @@ export const goals: typeof en.goals = {
   restIsSaved: 'Custa mais do que há para gastar. O resto está no cofrinho, que o cartão não gasta.',
   outOfCardsReach: 'O cartão não gasta de lá',
   see: 'Ver o cofrinho',
-  alsoSaved: (amount) => `Há mais ${amount} no cofrinho.`,
+  alsoSaved: (amount) => `E mais ${amount} no cofrinho.`,
   of: (target) => `de ${target}`,
   progress: (saved, target) => `${saved} de ${target}`,
   toGo: (amount) => `Falta juntar ${amount}`,
