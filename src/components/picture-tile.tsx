@@ -10,6 +10,7 @@ import type { Sentences } from '@/hooks/use-speech';
 import { useTexts } from '@/i18n/use-texts';
 
 import { AppText } from './app-text';
+import { captionMargin } from './caption-margin';
 import { Drawing } from './drawing';
 import { Touchable } from './touchable';
 
@@ -54,7 +55,7 @@ export function PictureTile({
         ink={chosen ? 'accent' : 'text'}
         centred
         maxFontSizeMultiplier={1.5}
-        style={caption.includes(' ') && styles.phrase}
+        style={captionMargin(caption)}
       >
         {caption}
       </AppText>
@@ -109,8 +110,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: corners.hero,
   },
-  // A single word can't wrap, so it keeps the tile's whole width.
-  phrase: { paddingHorizontal: gaps.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -gaps.xs },
   cell: { padding: gaps.xs },
 });

@@ -6,6 +6,7 @@ import { corners, gaps, type Ink } from '@/constants/tokens';
 import { useTileBasis } from '@/hooks/use-tile-basis';
 
 import { AppText } from './app-text';
+import { captionMargin } from './caption-margin';
 import { Icon } from './icon';
 import { Touchable } from './touchable';
 
@@ -51,6 +52,7 @@ export function Shortcuts({ items }: { items: Shortcut[] }): ReactNode {
               ink={inks.text}
               centred
               maxFontSizeMultiplier={1.5}
+              style={captionMargin(label)}
             >
               {label}
             </AppText>
@@ -73,7 +75,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: gaps.xs,
-    paddingHorizontal: gaps.xs,
     paddingVertical: gaps.lg,
     borderRadius: corners.card,
   },
