@@ -18,6 +18,7 @@ const keptCommandSchema = z.object({
   subject: z.string(),
   childId: z.string().optional(),
   label: z.string(),
+  page: z.enum(['card', 'restrictions']).optional(),
   leaves: z.unknown().optional(),
   removes: z.unknown().optional(),
   lookFor: lookForSchema.optional(),

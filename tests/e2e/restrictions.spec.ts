@@ -65,6 +65,8 @@ test('a lost reply leaves its switch on, and a restart names the switches that n
     /Not done• Switch off “Transport” for Luna\s• Switch off “Pharmacies” for Luna/,
   );
   expect(await inspectScreen(phone.page)).toEqual([]);
+  await phone.tap('Retry');
+  await expect(phone.toggle('Transport')).toBeChecked();
   await phone.tap('Dismiss');
   await expect(phone.page.getByRole('alert')).toBeHidden();
 });

@@ -15,6 +15,7 @@ export const requestCard = (childId: string, id: string): Command => ({
   subject: cardSubject(childId),
   childId,
   label: (t, name) => t.card.command.request(name),
+  page: 'card',
   send: (api, { pinHash, rulesRevision }) => api.requestCard({ id, childId, rulesRevision }, pinHash),
   leaves: { child: { card: { id } } },
 });
@@ -23,6 +24,7 @@ export const actOnCard = (childId: string, cardId: string, action: GuardianCardA
   subject: cardSubject(childId),
   childId,
   label: (t, name) => t.card.command[action](name),
+  page: 'card',
   send: (api, { pinHash, rulesRevision }) => api.actOnCard(action, { cardId, rulesRevision }, pinHash),
   leaves: { child: { card: { id: cardId, state: STATE_AFTER[action] } } },
   // Whoever changed the rules meanwhile may have had a reason to keep the card blocked.

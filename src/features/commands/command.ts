@@ -29,6 +29,8 @@ export interface Command<Reply = unknown> {
   childId?: string;
   /** Names the action and the child, as an order: "Block Ana's card". */
   label: (t: Texts, childName: string) => string;
+  /** Where it can be given again, if not on the child's own page. */
+  page?: KeptCommand['page'];
   /** Must be safe to repeat. A `child`, `request`, `entry` or `guardian` in its reply goes to the store. */
   send: (api: PatacaApi, attempt: Attempt) => Promise<Reply>;
   /** Stores whatever else the reply holds. */

@@ -28,14 +28,14 @@ function nextInSeries(
 }
 
 function track<Reply>(
-  { subject, childId, label, leaves, removes, lookFor, carries = [] }: Command<Reply>,
+  { subject, childId, label, page, leaves, removes, lookFor, carries = [] }: Command<Reply>,
   call: Pick<TrackedCommand, 'callId' | 'series'>,
 ): Thunk<void> {
   return (dispatch, getState) => {
     const state = getState();
     const commands = [
       ...selectCommands(state).filter((earlier) => carries.includes(earlier.subject)),
-      { subject, childId, label: labelOf({ label, childId }, state), leaves, removes, lookFor },
+      { subject, childId, label: labelOf({ label, childId }, state), page, leaves, removes, lookFor },
     ];
     dispatch(commandsTracked(commands.map((command) => ({ ...command, ...call, stage: 'sending' }))));
   };

@@ -55,6 +55,7 @@ function switchCommand(
   }));
   return {
     subject: restrictionSubject(childId, restriction),
+    page: 'restrictions',
     childId,
     send: (api, { pinHash, rulesRevision, series }) =>
       api.restrict({ childId, rulesRevision, series, ...all }, pinHash),

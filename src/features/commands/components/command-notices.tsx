@@ -1,6 +1,7 @@
-import { useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
+import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { useTexts } from '@/i18n/use-texts';
 import { commandsDismissed, selectCommands, type TrackedCommand } from '@/store/commands.slice';
@@ -33,6 +34,7 @@ export function CommandNotices({ subjects }: { subjects?: string[] }): ReactNode
   return [...new Map(commands.map((command) => [fate(command), command]))].map(([key, command]) => {
     const alike = commands.filter((each) => fate(each) === key);
     const { icon, ink, detail } = describeCommand(command, t);
+    const { childId, page } = command;
     return (
       <Notice
         key={key}
@@ -42,7 +44,15 @@ export function CommandNotices({ subjects }: { subjects?: string[] }): ReactNode
         text={alike.map(({ label }) => (alike.length > 1 ? `• ${label}` : label)).join('\n')}
         detail={detail}
         onDismiss={command.stage === 'checking' ? undefined : () => dispatch(commandsDismissed(alike))}
-      />
+      >
+        {!subjects && childId && command.stage === 'failed' && (
+          <Button
+            look="tonal"
+            label={t.common.retry}
+            onPress={() => router.navigate(page ? `/child/${childId}/${page}` : `/child/${childId}`)}
+          />
+        )}
+      </Notice>
     );
   });
 }
