@@ -23,7 +23,7 @@ test("a child reports a lost card, and the mail's link leads through the lock to
   const guardians = await phones.guardian(guardian, { path: linked() });
   await guardians.tap('Block the card');
   await guardians.confirm();
-  await guardians.sees('Nobody can use this card');
+  await guardians.sees('This card is declined at the till');
   await childs.sees('Well done for telling!');
   await childs.sees(/^The card was blocked/);
   expect((await child.buy(100)).declineReason).toBe('blocked');

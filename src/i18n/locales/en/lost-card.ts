@@ -23,7 +23,7 @@ export const lostCard = {
   blocking: 'Blocking stops purchases at once, and can be undone if the card turns up.',
   block: 'Block the card',
   turnedUp: 'It turned up',
-  stopped: 'Nobody can use this card',
+  stopped: 'This card is declined at the till',
   next: {
     blocked: "If it turns up, unblock it. If it doesn't, report it lost and request another.",
     cancelled: 'It was cancelled for good.',

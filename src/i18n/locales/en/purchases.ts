@@ -37,7 +37,7 @@ export const purchases = {
   },
   search: {
     title: 'Still looking for it?',
-    detail: 'Block the card while you search. Nobody can use it, and you can unblock it if it turns up.',
+    detail: 'Block the card while you search. Purchases are declined, and you can unblock it if it turns up.',
     block: 'Block while I search',
     gone: "It's gone: cancel it",
   },

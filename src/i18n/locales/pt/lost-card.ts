@@ -20,7 +20,7 @@ export const lostCard: typeof en.lostCard = {
   blocking: 'O bloqueio vale na hora, e dá para desfazer se o cartão aparecer.',
   block: 'Bloquear o cartão',
   turnedUp: 'Já apareceu',
-  stopped: 'Ninguém consegue usar este cartão',
+  stopped: 'Este cartão não passa mais no caixa',
   next: {
     blocked: 'Se ele aparecer, é só desbloquear. Se não, informe a perda e peça outro.',
     cancelled: 'Ele foi cancelado de vez.',

@@ -40,7 +40,8 @@ export const purchases: typeof en.purchases = {
   },
   search: {
     title: 'Ainda está procurando?',
-    detail: 'Bloqueie o cartão enquanto procura. Ninguém consegue usar, e você desbloqueia se ele aparecer.',
+    detail:
+      'Bloqueie o cartão enquanto procura. As compras são recusadas, e você desbloqueia se ele aparecer.',
     block: 'Bloquear enquanto procuro',
     gone: 'Perdi mesmo: cancelar o cartão',
   },
