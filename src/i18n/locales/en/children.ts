@@ -43,5 +43,5 @@ export const children = {
   close: 'Close account',
   closeQuestion: (name: string): string => `Close ${name}'s account?`,
   closeDetail: (balance: string): string =>
-    `The balance goes back to you: ${balance}. The card, allowances and pending requests are cancelled, and phones are unpaired. This can't be undone.`,
+    `The balance goes back to you: ${balance}. The card, allowances and pending requests are cancelled, and devices are unpaired. This can't be undone.`,
 };

@@ -30,7 +30,7 @@ export const privacy = {
   final: "This can't be undone.",
   media: {
     label: 'Erase voices and photos',
-    detail: 'Every clip and photo goes, from Pataca and from each phone. Written words stay.',
+    detail: 'Every clip and photo goes, from Pataca and from each device. Written words stay.',
     order: (name: string): string => `Erase ${name}'s voice clips and photos`,
   },
   everything: {

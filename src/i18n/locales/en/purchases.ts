@@ -47,7 +47,7 @@ export const purchases = {
     closedDetail: 'A charge arrived after the account was closed.',
     cover: (amount: string): string => `Cover ${amount}`,
     closing: (amount: string): string =>
-      `The missing ${amount} comes from your bank balance. The card and pending requests are cancelled, and phones are unpaired. This can't be undone.`,
+      `The missing ${amount} comes from your bank balance. The card and pending requests are cancelled, and devices are unpaired. This can't be undone.`,
     missing: (amount: string): string => `${amount} is missing`,
     forChild: "A shop charged more than you had. It's not your fault!",
     whatNow: (guardian: string): string => `We told ${guardian}. Your card rests until that money comes.`,

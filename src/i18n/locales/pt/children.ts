@@ -45,5 +45,5 @@ export const children: typeof en.children = {
   close: 'Encerrar conta',
   closeQuestion: (name) => `Encerrar a conta de ${name}?`,
   closeDetail: (balance) =>
-    `O saldo volta para você: ${balance}. O cartão, as mesadas e os pedidos pendentes são cancelados, e os celulares, desconectados. Não dá para desfazer.`,
+    `O saldo volta para você: ${balance}. O cartão, as mesadas e os pedidos pendentes são cancelados, e os aparelhos, desconectados. Não dá para desfazer.`,
 };

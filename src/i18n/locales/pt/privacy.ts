@@ -32,7 +32,7 @@ export const privacy: typeof en.privacy = {
   final: 'Não dá para desfazer.',
   media: {
     label: 'Apagar áudios e fotos',
-    detail: 'Todos os áudios e fotos somem do Pataca e de cada celular. O que foi escrito fica.',
+    detail: 'Todos os áudios e fotos somem do Pataca e de cada aparelho. O que foi escrito fica.',
     order: (name) => `Apagar os áudios e as fotos de ${name}`,
   },
   everything: {

@@ -52,7 +52,7 @@ export const purchases: typeof en.purchases = {
     closedDetail: 'Chegou uma cobrança depois do encerramento da conta.',
     cover: (amount) => `Cobrir ${amount}`,
     closing: (amount) =>
-      `O saldo negativo de ${amount} sai da sua conta. O cartão e os pedidos pendentes são cancelados, e os celulares, desconectados. Não dá para desfazer.`,
+      `O saldo negativo de ${amount} sai da sua conta. O cartão e os pedidos pendentes são cancelados, e os aparelhos, desconectados. Não dá para desfazer.`,
     missing: (amount) => `Ficou faltando ${amount}`,
     forChild: 'Uma loja cobrou mais do que você tinha. A culpa não é sua!',
     whatNow: (guardian) => `Já avisamos ${guardian}. Seu cartão descansa até esse dinheiro chegar.`,
