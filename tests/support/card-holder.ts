@@ -19,6 +19,8 @@ export async function newCardHolder(server, options) {
     credit: (amountCents, purchaseId, more) =>
       issuer({ type: 'card.credited', cardId: child.cardId, amountCents, purchaseId, ...more }),
     reverse: (purchaseId, more) => issuer({ type: 'purchase.reversed', purchaseId, ...more }),
+    approve: ({ id, kind }, fields, who = guardian) =>
+      who.post(`/requests/${id}/decision`, { decision: 'approve', kind, ...fields }),
     balance: async () => (await child.state()).balanceCents,
     newest: async () => (await child.entries())[0],
     /** The card's entries, oldest first, each as its kind and amount. */

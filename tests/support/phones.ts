@@ -5,6 +5,7 @@ import { startDevServer } from '../../dev/server/dev-server';
 import { serveWebApp } from '../../dev/web-app';
 
 import { newDatabase } from './database';
+import { idOf } from './second-guardian';
 
 /** Chromium itself logs each refusal and lost connection that a test brings about. */
 const NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
@@ -125,7 +126,7 @@ export const test = base.extend({
         return phone;
       },
       async guardian(guardian, options) {
-        const guardianId = (await guardian.get('/me')).guardian.id;
+        const guardianId = await idOf(guardian);
         const token = await server.signIn({ guardianId, childId: null }, testPinHash('guardian'));
         return signedIn('guardian', { token }, options);
       },

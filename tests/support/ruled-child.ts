@@ -25,7 +25,5 @@ export async function newRuledChild(server, options) {
       guardian.post('/passes', { id: newId(), entryId: entry.id, scope, ...more }),
     askFor: (entry, more) =>
       child.post('/requests', { id: newId(), kind: 'purchase', entryId: entry.id, ...more }),
-    approve: ({ id, kind }, more) =>
-      guardian.post(`/requests/${id}/decision`, { decision: 'approve', kind, ...more }),
   };
 }

@@ -39,8 +39,6 @@ export async function newSaver(server, { on = '2027-01-01', ...options } = {}) {
         .map(({ origin, amountCents }) => `${origin} ${amountCents}`)
         .reverse(),
     ask: (kind, fields) => child.post('/requests', { id: newId(), kind, ...fields }),
-    approve: ({ id, kind }, fields, who = guardian) =>
-      who.post(`/requests/${id}/decision`, { decision: 'approve', kind, ...fields }),
     statusOf: async ({ id }) => (await guardian.get(`/requests/${id}`)).request.status,
     /** Moves the clock and lets due work run. The guardian stays signed in over steps of under 30 days. */
     async goTo(time) {
