@@ -1,7 +1,8 @@
 import type { Entry } from '@pataca/domain';
 import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode, RefObject } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { gaps } from '@/constants/tokens';
@@ -33,6 +34,8 @@ export function EntryList({ entries, head, end, shownUpTo, readingPlace, ...list
   const backgroundColor = usePalette().background;
   const refresher = useRefresher();
   const now = useNow();
+  // A browser gives a covered screen's rows no height, so the list would mount them all and keep paging.
+  if (!useIsFocused() && Platform.OS === 'web') return null;
   const lines: StatementLine[] = [HEAD_LINE, ...withDayHeadings(entries)];
 
   function renderLine(line: StatementLine): ReactNode {
