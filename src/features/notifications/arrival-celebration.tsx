@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { Celebration } from '@/components/celebration';
 import { selectCompleteFrom } from '@/features/statement/statement.service';
@@ -9,7 +9,8 @@ import { usePhoneState } from '@/store/hooks';
 function SinceNow({ childId }: { childId: string }): ReactNode {
   const entries = usePhoneState((state) => selectEntries(state, childId));
   const [celebratedUpTo, setCelebratedUpTo] = useState(entries[0]?.sequence ?? 0);
-  const arrival = entries.find(({ kind }) => kind === 'transfer_in')?.sequence ?? 0;
+  // The entry is drawn first, since a celebration may have Reanimated to load.
+  const arrival = useDeferredValue(entries.find(({ kind }) => kind === 'transfer_in')?.sequence ?? 0);
   const { concealed } = useAppStatus();
   if (concealed || arrival <= celebratedUpTo) return null;
   return <Celebration key={arrival} onEnd={() => setCelebratedUpTo(arrival)} />;
