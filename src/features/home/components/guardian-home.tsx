@@ -14,6 +14,7 @@ import { SwitchPersonButton } from '@/features/people/components/switch-person-b
 import { LatestEntries } from '@/features/statement/components/latest-entries';
 import { useRefresher } from '@/features/sync/use-refresher';
 import { TransferNotices } from '@/features/transfers/components/transfer-notices';
+import { useScreenfulFirst } from '@/hooks/use-screenful-first';
 import { useTexts } from '@/i18n/use-texts';
 import { selectChildren, selectGuardian, selectOpenChildren } from '@/store/family.selectors';
 import { lossTold } from '@/store/family.slice';
@@ -22,6 +23,7 @@ import { usePhoneDispatch, usePhoneState } from '@/store/hooks';
 import { BankHero } from './bank-hero';
 import { ChildTile } from './child-tile';
 
+const FIRST_TILES = 5;
 const LATEST_ENTRIES = 5;
 
 export function GuardianHome(): ReactNode {
@@ -32,6 +34,7 @@ export function GuardianHome(): ReactNode {
   const untoldLoss = usePhoneState(({ family }) => family.untoldLoss);
   const open = usePhoneState(selectOpenChildren);
   const children = [...open, ...usePhoneState(selectChildren).filter(({ status }) => status === 'closed')];
+  const tiles = useScreenfulFirst(children, FIRST_TILES);
   const add = children.length > 0 && (
     <IconButton icon="plus" label={t.children.add} onPress={() => router.navigate('/add-child')} />
   );
@@ -57,7 +60,7 @@ export function GuardianHome(): ReactNode {
         <NoChildren />
       ) : (
         <Section title={t.home.children}>
-          {children.map((child) => (
+          {tiles.map((child) => (
             <ChildTile key={child.id} child={child} />
           ))}
         </Section>

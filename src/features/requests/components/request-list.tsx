@@ -78,6 +78,7 @@ export function RequestList<Item extends { id: string }>({
       renderItem={({ item }) => children(item, onScreen.includes(item.id))}
       viewabilityConfig={ON_SCREEN}
       onViewableItemsChanged={noteOnScreen}
+      initialNumToRender={6}
       windowSize={5}
       refreshControl={refresher}
       onEndReached={reachable ? loadOlder : null}

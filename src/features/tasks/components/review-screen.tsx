@@ -10,6 +10,7 @@ import { OnlineButton } from '@/features/sync/components/online-button';
 import { useBankMoney } from '@/features/transfers/use-bank-money';
 import { goBack } from '@/hooks/go-back';
 import { dotted } from '@/i18n/dotted';
+import { useScreenfulFirst } from '@/hooks/use-screenful-first';
 import { useTexts } from '@/i18n/use-texts';
 import { selectGuardian } from '@/store/family.selectors';
 import { usePhoneState } from '@/store/hooks';
@@ -18,6 +19,8 @@ import { isPayable, totalOf, type Payment } from '../payments';
 import { useClaimReview } from '../use-claim-review';
 
 import { ClaimCard } from './claim-card';
+
+const FIRST_CARDS = 6;
 
 /** Sums up what was confirmed, since the rows that went wrong may be out of view. */
 function Tally({ sent }: { sent: Payment[] }): ReactNode {
@@ -43,6 +46,7 @@ export function ReviewScreen(): ReactNode {
   const guardian = usePhoneState(selectGuardian);
   const known = usePhoneState(({ family }) => family.known);
   const { payments, ticked, sent, tick, button, sheet } = useClaimReview();
+  const shown = useScreenfulFirst(payments, FIRST_CARDS);
   const sending = sent.some(({ stage }) => stage === 'sending');
   const finished = ticked.length === 0 && !sending && (sent.length > 0 || !payments.some(isPayable));
 
@@ -81,7 +85,7 @@ export function ReviewScreen(): ReactNode {
         ) : (
           <AwaitingSync heights={[140, 140]} />
         ))}
-      {payments.map((payment) => (
+      {shown.map((payment) => (
         <ClaimCard
           key={payment.claim.id}
           payment={payment}
