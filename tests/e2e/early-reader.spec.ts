@@ -105,6 +105,7 @@ test('money that arrives is celebrated, but not old money, and not under reduced
 
   await child.receive(500);
   for (const phone of both) await phone.sees('+R$5');
+  await expect.poll(counts).toEqual([1, 0]);
   await expect(both[0].page.getByTestId('celebration')).toBeHidden();
   expect(await counts()).toEqual([1, 0]);
 });
