@@ -30,12 +30,21 @@ export * from './wire/shapes';
 export * from './wire/stream';
 
 // By name, since `export *` would have the app build every one of these schemas at launch.
-export { bankEventInput } from './wire/bank-events';
-export type * from './wire/bank-events';
-export { justificationInput, justificationRemovalInput } from './wire/child-inputs';
-export type * from './wire/child-inputs';
-export { acceptanceInput, erasureInput, guardianshipPath, invitationInput } from './wire/family-inputs';
-export type * from './wire/family-inputs';
+export { bankEventInput, type BankEvent } from './wire/bank-events';
+export {
+  justificationInput,
+  justificationRemovalInput,
+  type JustificationInput,
+  type JustificationRemovalInput,
+} from './wire/child-inputs';
+export {
+  acceptanceInput,
+  erasureInput,
+  guardianshipPath,
+  invitationInput,
+  type AcceptanceInput,
+  type Erasure,
+} from './wire/family-inputs';
 export {
   cardActionInput,
   cardRequestInput,
@@ -44,10 +53,14 @@ export {
   disputeInput,
   newChildInput,
   transferOrderInput,
+  type CardActionInput,
+  type CardRequestInput,
+  type ChildEditInput,
+  type DisputeInput,
+  type NewChildInput,
+  type TransferOrder,
 } from './wire/guardian-inputs';
-export type * from './wire/guardian-inputs';
-export { issuerEventInput } from './wire/issuer-events';
-export type * from './wire/issuer-events';
+export { issuerEventInput, type EventAtAShop, type IssuerEvent } from './wire/issuer-events';
 export {
   allowanceEditInput,
   allowanceInput,
@@ -56,8 +69,14 @@ export {
   goalMoveInput,
   taskEditInput,
   taskInput,
+  type AllowanceEditInput,
+  type AllowanceInput,
+  type GoalEditInput,
+  type GoalInput,
+  type GoalMoveInput,
+  type TaskEditInput,
+  type TaskInput,
 } from './wire/pocket-money-inputs';
-export type * from './wire/pocket-money-inputs';
 export {
   childQuery,
   exportQuery,
@@ -65,12 +84,31 @@ export {
   requestsQuery,
   statementQuery,
   totalsQuery,
+  type PageQuery,
+  type RequestsQuery,
+  type StatementQuery,
+  type TotalsQuery,
 } from './wire/queries';
-export type * from './wire/queries';
-export { decisionInput, passInput, requestInput } from './wire/request-inputs';
-export type * from './wire/request-inputs';
-export { limitInput, restrictionsInput, rulesChange, shopRuleInput } from './wire/rule-inputs';
-export type * from './wire/rule-inputs';
+export {
+  decisionInput,
+  passInput,
+  requestInput,
+  type Approval,
+  type DecisionInput,
+  type PassInput,
+  type RequestInput,
+} from './wire/request-inputs';
+export {
+  limitInput,
+  restrictionsInput,
+  shopRuleInput,
+  type LimitChoice,
+  type LimitInput,
+  type RestrictionsInput,
+  type RulesChange,
+  type RulesSeries,
+  type ShopRuleInput,
+} from './wire/rule-inputs';
 export {
   codeRequestInput,
   codeVerifyInput,
@@ -83,5 +121,5 @@ export {
   passwordInput,
   pinInput,
   pushTokenInput,
+  type PairInput,
 } from './wire/sign-in-inputs';
-export type * from './wire/sign-in-inputs';
