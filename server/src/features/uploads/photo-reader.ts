@@ -39,8 +39,6 @@ export async function readPhoto(original: Buffer): Promise<CleanMedia> {
   const metadata = await photo.metadata().catch(refuseDamaged);
   requireDecodable(metadata);
 
-  // V8 cannot see the decoder's memory, so it would keep its garbage, and the last files with it, beside that.
-  if (bytesHeldFor(metadata) > MAX_DECODED_BYTES / 2) globalThis.gc?.();
   const content = await photo
     .resize(PHOTO_LONGEST_SIDE, PHOTO_LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
