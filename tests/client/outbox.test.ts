@@ -6,15 +6,7 @@ import { wipeEndedSignIn } from '@/features/session/session.service';
 import { reachabilityLearnt } from '@/store/connection.slice';
 
 import { addChild } from '../support/api';
-import {
-  childsPhone,
-  CLIP,
-  keptFilesOf,
-  LONG_CLIP,
-  PHOTO,
-  queueOf,
-  untilIdle,
-} from '../support/childs-phone';
+import { childsPhone, keptFilesOf, LONG_CLIP, PHOTO, queueOf, untilIdle } from '../support/childs-phone';
 import { pairApp } from '../support/pair-app';
 import { dropping, losingReplyTo, refusal } from '../support/relay';
 import { serverForFile } from '../support/servers';

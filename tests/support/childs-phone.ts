@@ -8,7 +8,7 @@ import { launchApp, signedInApp } from './node-phone';
 import { smallJpeg } from './photos';
 import { startRelay } from './relay';
 
-export const CLIP = { uri: 'cache/clip', seconds: 2 };
+const CLIP = { uri: 'cache/clip', seconds: 2 };
 export const LONG_CLIP = { uri: 'cache/long', seconds: 62 };
 export const PHOTO = { uri: 'cache/photo', seconds: null };
 

@@ -61,7 +61,7 @@ export function childData<Row extends object>(
         ? booking.remove(table, rowsOf(child))
         : booking.update(table, rowsOf(child), overwritten),
     async eraseAhead(connection, ledger, child) {
-      for await (const rows of pagesToOverwrite(connection, rowsOf(child) as Where<Row>))
+      for await (const rows of pagesToOverwrite(connection, rowsOf(child)))
         await ledger.book(
           () => ({}),
           (_found, booking) => rows.forEach((row) => booking.update(table, keyOf(table, row), overwritten)),

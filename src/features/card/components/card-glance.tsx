@@ -2,6 +2,7 @@ import type { Child } from '@pataca/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/app-text';
 import { Drawing } from '@/components/drawing';
 import { Panel } from '@/components/layout';
 import { Sayable } from '@/components/sayable';
@@ -12,7 +13,6 @@ import { NowhereYet } from '@/features/restrictions/components/place-grid';
 import { placesOf } from '@/features/restrictions/places-of';
 import { shopExceptions } from '@/features/shops/shop-exceptions';
 import { useTexts } from '@/i18n/use-texts';
-import { AppText } from '@/components/app-text';
 
 import { CardStatus } from './card-status';
 
