@@ -2,7 +2,7 @@ import { PAGE_LIMIT } from '@pataca/domain';
 
 import type { PatacaApi } from '@/api/pataca-api';
 import { signOut } from '@/features/session/session.service';
-import { loadSignIns } from '@/features/settings/sign-ins';
+import { loadSignIns } from '@/features/session/sign-ins';
 import type { KeptCommand } from '@/store/commands.slice';
 import { selectChild } from '@/store/family.selectors';
 import type { Thunk } from '@/store/phone-store';

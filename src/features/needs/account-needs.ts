@@ -1,6 +1,6 @@
 import { isHeldBy } from '@/features/children/holder';
 import { giveConsent } from '@/features/privacy/privacy-commands';
-import { selectLaterSignIns } from '@/features/settings/sign-ins';
+import { selectLaterSignIns } from '@/features/session/sign-ins';
 import { selectOpenChildren } from '@/store/family.selectors';
 
 import type { NeedSource } from './need';

@@ -5,7 +5,7 @@ import {
   removeGuardian,
   withdrawInvitation,
 } from '@/features/guardians/guardian-commands';
-import { endSignIn } from '@/features/settings/sign-ins';
+import { endSignIn } from '@/features/settings/end-sign-in';
 
 import { enrolGuardian } from '../../support/api';
 import { addGuardian, idOf, invite } from '../../support/second-guardian';

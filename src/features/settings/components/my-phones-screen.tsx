@@ -5,11 +5,10 @@ import { Awaiting } from '@/components/awaiting';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
+import { loadSignIns } from '@/features/session/sign-ins';
 import { useFetched } from '@/hooks/use-fetched';
 import { useTexts } from '@/i18n/use-texts';
 import { usePhoneState } from '@/store/hooks';
-
-import { loadSignIns } from '../sign-ins';
 
 import { SignInCard } from './sign-in-card';
 import { SignOutOptions } from './sign-out-options';

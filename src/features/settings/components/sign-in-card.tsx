@@ -9,7 +9,7 @@ import { useNow } from '@/hooks/use-now';
 import { useSeen } from '@/hooks/use-seen';
 import { useTexts } from '@/i18n/use-texts';
 
-import { endSignIn } from '../sign-ins';
+import { endSignIn } from '../end-sign-in';
 
 export function SignInCard({ signIn }: { signIn: SignIn }): ReactNode {
   const { myPhones: words, pairing, format } = useTexts();

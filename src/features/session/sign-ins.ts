@@ -2,11 +2,10 @@ import type { SignIn } from '@pataca/domain';
 
 import { CallFailure } from '@/api/problem';
 import type { StopWatching } from '@/device/signals.adapter';
-import type { Command } from '@/features/commands/command';
 import { synced } from '@/store/connection.slice';
 import type { Thunk } from '@/store/phone-store';
 import type { PhoneState } from '@/store/root-reducer';
-import { signInEnded, signInsListed } from '@/store/sign-ins.slice';
+import { signInsListed } from '@/store/sign-ins.slice';
 
 const selectLastSignIn = ({ family }: PhoneState): string | null => family.guardian?.lastSignInAt ?? null;
 
@@ -37,16 +36,3 @@ export function keepSignInsListed(): Thunk<StopWatching> {
 export function selectLaterSignIns({ signIns: { list } }: PhoneState): SignIn[] {
   return list.slice(list.findIndex(({ current }) => current) + 1);
 }
-
-export const endSignIn = ({ id, deviceLabel }: SignIn): Command => ({
-  subject: `sign-in:${id}`,
-  label: (t) => t.myPhones.order(deviceLabel ?? t.myPhones.unnamed),
-  // One that is not found has ended in some other way.
-  send: (api, { pinHash }) =>
-    api.endSignIn(id, pinHash).catch((error: unknown) => {
-      if (error instanceof CallFailure && error.code === 'not_found') return null;
-      throw error;
-    }),
-  apply: () => (dispatch) => dispatch(signInEnded(id)),
-  lookFor: { what: 'noSignIn', id },
-});
