@@ -117,7 +117,7 @@ export const PICTURE_NAMES: Names<Picture> = {
     tidying: 'Tidy up',
     reading: 'Read',
     cooking: 'Cook',
-    other: 'Something else',
+    other: 'Other',
     fox: 'Fox',
     unicorn: 'Unicorn',
     panda: 'Panda',

@@ -36,7 +36,7 @@ export const picturesSoldAt = (category: Category): Thing[] => [
   ...(ALSO_SOLD[category] ?? []),
 ];
 
-/** `count` pictures: the likely ones first, "something else" last, and the chosen one among them. */
+/** `count` pictures: the likely ones first, "other" last, and the chosen one among them. */
 export function offeredPictures(count: number, likely: Picture[], chosen: Picture | null): Picture[] {
   const offered: Picture[] = [...new Set([...likely, ...USUAL])]
     .filter((picture) => picture !== 'other')
