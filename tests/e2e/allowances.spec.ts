@@ -46,7 +46,8 @@ test("a receipt becomes an allowance, and the child's moons follow each skip, pa
   await phone.tap('Allowance');
   await phone.tap(/^R\$20 every Monday/);
   await confirm('Skip: Monday, 1 February');
-  await expect(moons(childs)).toHaveCount(10);
+  await childs.sees('×10');
+  await expect(moons(childs)).toHaveCount(1);
   await confirm('Pause');
   await expect(moons(childs)).toHaveCount(0);
   await phone.tap(/^R\$20 every Monday/);

@@ -79,6 +79,6 @@ test('a request opened over the pairing code stays open when the phone pairs', a
   await expect(phone.page).toHaveURL(`/request/${request.id}`);
 
   await phone.tap('Back');
-  await phone.sees("Luna's phone is paired");
+  await phone.sees("Luna's device is paired");
   await expect(phone.page).toHaveURL('/');
 });

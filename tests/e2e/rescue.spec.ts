@@ -125,6 +125,11 @@ test('a decline waits for a draft, and comes up once, for its own child, and not
   await tablet.sees('R$12.34');
   await tablet.tap('Close');
 
+  const [decline] = await luna.entries();
+  await tablet.page.waitForFunction(
+    (id) => Object.entries(localStorage).some(([key, value]) => key.includes('seen') && value.includes(id)),
+    decline.id,
+  );
   await tablet.page.reload();
   await enter('Luna');
   await tablet.tap('Switch person');

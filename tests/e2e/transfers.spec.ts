@@ -61,7 +61,7 @@ test('the keypad fills reais first and sends what it shows, once for a double ta
   const { guardian, child } = await newFamily(server);
   const phone = await phones.guardian(guardian, { path: '/send', locale: 'pt-BR' });
   await phone.field('Valor').fill('R$ 21,1');
-  await phone.sees('Luna ficará com R$ 21,10 · sem tarifa');
+  await phone.sees('Luna vai ficar com R$ 21,10 · sem tarifa');
   await phone.keys('1,19');
   await phone.tap('Apagar');
   await expect(phone.field('Valor')).toHaveValue(/^R\$\s1,1$/);
