@@ -6,9 +6,9 @@ import { createGuards, type PartnerSecrets } from './core/callers/guards';
 import type { Route } from './core/callers/route';
 import { openStream } from './features/stream/open-stream';
 import { StreamHub } from './features/stream/stream-hub';
-import { answerAfterAccepting } from './platform/http/accept-first';
 import { createApp } from './platform/http/create-app';
 import { messageClassesOf } from './platform/http/message-classes';
+import { paceCalls } from './platform/http/pace-calls';
 import { createServices, type HandedIn, type Services } from './services';
 
 /** Longer than a load balancer's usual 60 seconds, so that it never reuses a connection being closed. */
@@ -49,7 +49,7 @@ export async function startServer({
   const api = createApp(routes, createGuards(services.sessionService, secrets), trustedProxies, log);
 
   const server = createServer({ ...messageClassesOf(api), keepAliveTimeout: KEEP_ALIVE_MS });
-  answerAfterAccepting(server, wrap?.(api) ?? api);
+  paceCalls(server, wrap?.(api) ?? api, ({ url = '' }) => url.startsWith('/issuer/'));
   const closeStream = await openStream(server, new StreamHub(services), storage.announcer);
   await once(server.listen({ port, host, backlog: MOST_UNACCEPTED }), 'listening');
   dueWork.start();

@@ -4,7 +4,7 @@ import type { Request } from 'express';
 import { route } from '../../core/callers/route';
 import type { Core } from '../../core/core';
 import { Deadline } from '../../platform/deadline';
-import { millisecondsPaused } from '../../platform/http/accept-first';
+import { millisecondsPaused } from '../../platform/http/pace-calls';
 import { cards } from '../cards/cards';
 import { disputes } from '../disputes/disputes';
 import { notices } from '../notices/notices';

@@ -1,0 +1,32 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { connect } from 'node:net';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { paceCalls } from '@pataca/server/platform/http/pace-calls';
+import { expect, onTestFinished, test } from 'vitest';
+
+test('an urgent call behind a crowd ends before most of the crowd begins, and the crowd keeps its order', async () => {
+  const crowd = Array.from({ length: 200 }, (_, index) => `/phone/${index}`);
+  const answered = [];
+  const server = createServer();
+  async function answer({ url }, response) {
+    if (url === '/till') await nextTurn().then(nextTurn);
+    answered.push(url);
+    response.end();
+  }
+  paceCalls(server, answer, ({ url }) => url === '/till');
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const socket = connect(server.address().port, '127.0.0.1').resume();
+  onTestFinished(() => {
+    socket.destroy();
+    server.close();
+  });
+
+  // Sent in one piece, the calls all arrive in one turn.
+  socket.write([...crowd, '/till'].map((path) => `GET ${path} HTTP/1.1\r\nHost: pataca\r\n\r\n`).join(''));
+
+  await expect.poll(() => answered).toHaveLength(201);
+  expect(answered.indexOf('/till')).toBeLessThan(100);
+  expect(answered.filter((path) => path !== '/till')).toEqual(crowd);
+});
