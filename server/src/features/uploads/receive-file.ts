@@ -10,16 +10,18 @@ import type { Request } from 'express';
 
 import { invalidFields, Refusal } from '../../platform/refusal';
 
-const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 // busboy takes a file that reaches its limit for one that passed it.
 const FORM_LIMITS = { fileSize: MAX_UPLOAD_BYTES + 1, files: 1, fields: 4, fieldSize: 256 };
 
 type Fields = Record<string, string>;
+/** Reads the file into `workspace`, and gives the part that it fills. */
+export type LoadFile = (workspace: Buffer) => Promise<Buffer>;
 
 interface Receiver<Result> {
   /** May refuse before any of the file is stored. It is given the fields that came before the file. */
   admit: (fields: Fields) => Promise<void>;
-  use: (fields: Fields, load: () => Promise<Buffer>) => Promise<Result>;
+  use: (fields: Fields, load: LoadFile) => Promise<Result>;
 }
 
 const noFile = (): Refusal => invalidFields({ file: 'Expected a multipart form with one file' });
@@ -71,9 +73,9 @@ async function openNamelessFile(): Promise<FileHandle> {
   return file;
 }
 
-async function readWhole(file: FileHandle): Promise<Buffer> {
-  const { size } = await file.stat();
-  return (await file.read(Buffer.alloc(size), 0, size, 0)).buffer;
+async function readWhole(file: FileHandle, workspace: Buffer): Promise<Buffer> {
+  const { bytesRead } = await file.read(workspace, 0, workspace.length, 0);
+  return workspace.subarray(0, bytesRead);
 }
 
 /** The form's `file` waits on disk, where it takes no memory, until `use` loads it. */
@@ -86,7 +88,7 @@ export async function receiveFile<Result>(
     const fields = await readForm(request, (file, early) => admit(early).then(() => writeFile(onDisk, file)));
     // From here the wait is the server's, and no sign of a stalled sender.
     request.setTimeout(0);
-    return await use(fields, () => readWhole(onDisk));
+    return await use(fields, (workspace) => readWhole(onDisk, workspace));
   } finally {
     await onDisk.close();
   }

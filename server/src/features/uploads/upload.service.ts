@@ -13,6 +13,7 @@ import { oneAtATime } from '../../platform/share';
 
 import type { CleanMedia, ClipReader } from './media';
 import { PHOTO_TYPES, readPhoto } from './photo-reader';
+import { MAX_UPLOAD_BYTES, type LoadFile } from './receive-file';
 import { Uploads, type UploadRecord } from './upload.model';
 
 const CLIP_GRACE_SECONDS = 1;
@@ -22,6 +23,8 @@ type UploadIdentity = Pick<UploadRecord, 'id' | 'childId' | 'fingerprint'>;
 export class UploadService {
   /** A decoded photo can take hundreds of megabytes, so files are opened one at a time. */
   private readonly inTurn = pLimit(1);
+  /** Each file in turn is read into this, since dropped buffers would pile up beside the decoder's memory. */
+  private readonly workspace = Buffer.alloc(MAX_UPLOAD_BYTES);
   private readonly childsTurn = oneAtATime();
   /** All downloads together get two connections, and so little of each turn of the event loop. */
   private readonly reading = pLimit(2);
@@ -41,8 +44,10 @@ export class UploadService {
     ]);
   }
 
-  store(childId: string, id: string, load: () => Promise<Buffer>): Promise<void> {
-    return this.childsTurn.take(childId, () => this.inTurn(async () => this.keep(childId, id, await load())));
+  store(childId: string, id: string, load: LoadFile): Promise<void> {
+    return this.childsTurn.take(childId, () =>
+      this.inTurn(async () => this.keep(childId, id, await load(this.workspace))),
+    );
   }
 
   private async keep(childId: string, id: string, original: Buffer): Promise<void> {
@@ -104,7 +109,8 @@ export class UploadService {
     const mime = (await fileTypeFromBuffer(original).catch(() => undefined))?.mime ?? '';
     if (PHOTO_TYPES.includes(mime)) return readPhoto(original);
 
-    const clip = await this.readClip(original, mime);
+    // A clip may keep the bytes that it is given, and the next file overwrites these.
+    const clip = await this.readClip(Buffer.from(original), mime);
     if (!clip) throw new Refusal('unsupported_media');
     if (clip.seconds > MAX_CLIP_SECONDS + CLIP_GRACE_SECONDS) throw new Refusal('audio_too_long');
     return clip;
