@@ -1,5 +1,5 @@
 /** What redraws on every keystroke or arriving entry. Memoising every screen too would leave the bundle no room. */
-const OFTEN_REDRAWN = /\/src\/(components|hooks|i18n|shell|features\/(home|lock|statement))\//;
+const OFTEN_REDRAWN = /\/src\/(components|hooks|i18n|shell|features\/(home|lock|statement|transfers))\//;
 
 module.exports = {
   presets: ['babel-preset-expo'],

@@ -40,9 +40,10 @@ export function ListAction({
   detail,
   emblem,
   disabled,
-  trailing = !disabled && <Icon name="next" ink="quiet" />,
+  trailing,
   ...pressable
 }: Props & Omit<PressableProps, 'style'>): ReactNode {
+  const end = trailing === undefined ? !disabled && <Icon name="next" ink="quiet" /> : trailing;
   return (
     <Touchable
       aria-label={detail ? `${title}. ${detail}` : title}
@@ -50,7 +51,7 @@ export function ListAction({
       disabled={disabled}
       {...pressable}
     >
-      <ListItem title={title} detail={detail} emblem={emblem} trailing={trailing} />
+      <ListItem title={title} detail={detail} emblem={emblem} trailing={end} />
     </Touchable>
   );
 }

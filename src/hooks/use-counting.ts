@@ -13,12 +13,14 @@ export function useCounting(target: number): number {
   useEffect(() => {
     const [from, startedAt] = [reached.current, performance.now()];
     if (reducedMotion || from === target) return;
-    let frame = requestAnimationFrame(function step(): void {
+    let frame = 0;
+    const step = (): void => {
       const left = Math.max(0, 1 - (performance.now() - startedAt) / COUNT_MS);
       reached.current = Math.round(target - (target - from) * left ** 3);
       setShown(reached.current);
       if (left > 0) frame = requestAnimationFrame(step);
-    });
+    };
+    frame = requestAnimationFrame(step);
     return () => cancelAnimationFrame(frame);
   }, [target, reducedMotion]);
 

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { ErrorLine } from '@/components/error-line';
@@ -24,20 +24,26 @@ export function PinEntry({ digits, onComplete, message, disabled = false, extra 
   const t = useTexts();
   const { accent } = usePalette();
   const task = useTask();
+  // Greying the keys must not hold up what the PIN allows.
+  const stillBusy = useDeferredValue(task.busy);
   const [shaking, shake] = useShake();
   // In a ref, so that taps faster than a render lose no digit.
   const pin = useRef('');
   const [count, setCount] = useState(0);
 
-  function type(next: string): void {
-    if (next.length > digits) return;
+  function hold(next: string): void {
     pin.current = next;
     setCount(next.length);
+  }
+
+  function type(next: string): void {
+    if (next.length > digits) return;
+    hold(next);
     if (next.length === digits)
       task.run(() =>
         onComplete(next)
           .then((accepted) => accepted || shake())
-          .finally(() => type('')),
+          .finally(() => hold('')),
       );
   }
 
@@ -60,7 +66,7 @@ export function PinEntry({ digits, onComplete, message, disabled = false, extra 
         {task.problem ? t.common.problems[task.problem] : message}
       </ErrorLine>
       <Keypad
-        disabled={disabled || task.busy}
+        disabled={disabled || (task.busy && stillBusy)}
         extra={extra}
         onDigit={(digit) => type(pin.current + digit)}
         onErase={() => type(pin.current.slice(0, -1))}
