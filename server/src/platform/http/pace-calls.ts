@@ -49,7 +49,8 @@ export function paceCalls(
     while (waiting.length > 0) {
       await nextTurn();
       await currentPause();
-      for (const begin of waiting.splice(0, MOST_BEGUN_IN_A_TURN)) begin();
+      // A callback each, as Node gives them, so that one call runs until it waits before the next begins.
+      for (const begin of waiting.splice(0, MOST_BEGUN_IN_A_TURN)) setImmediate(begin);
     }
   }
 
