@@ -24,7 +24,9 @@ export async function startRelay(target) {
         body: Buffer.from(await reply.arrayBuffer()),
       };
     };
-    const reply = await relay.meddle(`${method} ${url.split('?')[0]}`, forward);
+    const meddled = Promise.resolve(relay.meddle(`${method} ${url.split('?')[0]}`, forward));
+    // A call that outlives its test may find the server stopped.
+    const reply = await meddled.catch((error) => (server.listening ? Promise.reject(error) : null));
     if (reply)
       response.writeHead(reply.status, { 'content-type': reply.type, ...reply.headers }).end(reply.body);
     else response.destroy();
